@@ -1,0 +1,33 @@
+import type { Book } from './book';
+import { checkAmount } from './money';
+import type { Product } from './records';
+import { demand } from './refusal';
+import { fold, requiredText } from './text';
+
+/** Two things in one list may not share a name: nobody could tell their buttons apart. */
+export function uniqueName(
+  typed: string,
+  others: readonly { id: number; name: string }[],
+  ownId?: number,
+): string {
+  const name = requiredText(typed);
+  const taken = others.find((other) => other.id !== ownId && fold(other.name) === fold(name));
+  demand(!taken || others.find((other) => other.id === ownId)?.name === name, 'nameTaken', { name });
+  return name;
+}
+
+export type ProductForm = Pick<Product, 'name' | 'containerType' | 'priceCentavos' | 'kind' | 'soldNotLent'> &
+  Partial<Pick<Product, 'id' | 'active'>>;
+
+export function saveProduct(book: Book, form: ProductForm): Product {
+  const fields = {
+    name: uniqueName(form.name, book.where('products'), form.id),
+    containerType: form.containerType,
+    priceCentavos: checkAmount(form.priceCentavos),
+    kind: form.kind,
+    soldNotLent: (form.kind === 'new' && form.soldNotLent) || undefined,
+    active: form.active ?? true,
+    flagged: undefined,
+  };
+  return form.id === undefined ? book.add('products', fields) : book.update('products', form.id, fields);
+}

@@ -1,0 +1,99 @@
+import type { Day } from './days';
+import { priceFor, totalOf } from './lines';
+import { MAX_CENTAVOS, readPesos, typedPesos } from './money';
+import type { Ticket } from './orders';
+import { readCount } from './quantity';
+import type { Customer, Line, Order, PaymentMethod, Product } from './records';
+import type { RefusalName } from './refusals';
+
+/** A Quick Order as it stands on screen. Typed figures stay as text, so that nothing typed is lost. */
+export interface Draft {
+  key: string;
+  type: Order['type'];
+  /** The last one touched is `activeProductId`, which the quantity shortcuts change. */
+  items: { productId: number; qty: string }[];
+  activeProductId?: number;
+  customerId?: number;
+  method: PaymentMethod | 'credit';
+  /** Left out until the user types an amount. */
+  paid?: string;
+  day?: Day;
+}
+
+export function emptyDraft(key: string): Draft {
+  return { key, type: 'walkin', items: [], method: 'cash' };
+}
+
+export function withQuantity(draft: Draft, productId: number, qty: string): Draft {
+  const known = draft.items.some((item) => item.productId === productId);
+  const items = known
+    ? draft.items.map((item) => (item.productId === productId ? { productId, qty } : item))
+    : [...draft.items, { productId, qty }];
+  return { ...draft, items, activeProductId: productId };
+}
+
+/** Adds or takes away. Going below one takes the product off the ticket. */
+export function withStep(draft: Draft, productId: number, step: number): Draft {
+  const qty = (readCount(draft.items.find((item) => item.productId === productId)?.qty ?? '') ?? 0) + step;
+  if (qty >= 1) return withQuantity(draft, productId, String(qty));
+  const items = draft.items.filter((item) => item.productId !== productId);
+  return { ...draft, items, activeProductId: items.at(-1)?.productId };
+}
+
+export function withMethod(draft: Draft, method: Draft['method']): Draft {
+  return { ...draft, method, paid: method === 'credit' ? undefined : draft.paid };
+}
+
+/** Typing an amount on a credit ticket makes it a cash payment. */
+export function withPaid(draft: Draft, paid: string): Draft {
+  return { ...draft, paid, method: draft.method === 'credit' ? 'cash' : draft.method };
+}
+
+export interface TicketView {
+  /** One for each item of the draft whose product is on sale. A quantity that cannot be read counts as 0. */
+  lines: Line[];
+  totalCentavos: number;
+  paidText: string;
+  changeCentavos: number;
+  balanceCentavos: number;
+  /** Why it cannot be saved yet, or else the ticket to save. */
+  problem?: RefusalName;
+  ticket?: Ticket;
+}
+
+export function viewTicket(
+  draft: Draft,
+  products: readonly Product[],
+  customer: Pick<Customer, 'id' | 'prices'> | undefined,
+): TicketView {
+  const lines = draft.items.flatMap(({ productId, qty }) => {
+    const product = products.find(({ id, active }) => id === productId && active);
+    return product
+      ? [{ productId, qty: readCount(qty) ?? 0, unitPriceCentavos: priceFor(product, customer) }]
+      : [];
+  });
+  const totalCentavos = totalOf(lines);
+  const usual = draft.type === 'walkin' && draft.method !== 'credit' ? totalCentavos : 0;
+  const tendered = draft.paid === undefined ? usual : readPesos(draft.paid);
+  const difference = (tendered ?? totalCentavos) - totalCentavos;
+  const view = {
+    lines,
+    totalCentavos,
+    paidText: draft.paid ?? typedPesos(usual),
+    changeCentavos: Math.max(0, difference),
+    balanceCentavos: Math.max(0, -difference),
+  };
+  if (tendered === undefined) return { ...view, problem: 'invalidAmount' };
+  if (lines.length === 0) return { ...view, problem: 'noLines' };
+  if (lines.some((line) => line.qty < 1)) return { ...view, problem: 'invalidQuantity' };
+  if (totalCentavos > MAX_CENTAVOS) return { ...view, problem: 'totalTooLarge' };
+  if (!customer && (draft.type === 'delivery' || difference < 0))
+    return { ...view, problem: 'customerRequired' };
+  const { key, type, day } = draft;
+  const items = lines.map(({ productId, qty }) => ({ productId, qty }));
+  const method = draft.method === 'ewallet' ? 'ewallet' : 'cash';
+  return {
+    ...view,
+    ticket: { key, type, day, items, method, customerId: customer?.id, tenderedCentavos: tendered },
+  };
+}
