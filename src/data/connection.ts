@@ -1,0 +1,10 @@
+export type SqlValue = string | number | null;
+
+/** What the repository needs from SQLite: expo-sqlite in the app, better-sqlite3 in tests and benchmarks. */
+export interface Connection {
+  /** Runs one statement and returns its rows. Parameters are numbered: ?1, ?2. */
+  query<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
+  /** Runs any number of statements that take no parameters. */
+  execute(sql: string): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,67 @@
+import type { Day, DayRange } from '../../domain/days';
+import type { Figure } from '../../domain/money';
+import { SALE, UNPAID_ORDERS } from '../schema';
+import { Queries, toFigure, type FigureRow } from '../sql';
+
+// Each of these gives one row with `centavos` and `flagged`, for the days between two parameters.
+const sales = (
+  from: string,
+  to: string,
+): string => `SELECT sum(totalCentavos) AS centavos, max(flagged) AS flagged
+  FROM orders WHERE day BETWEEN ${from} AND ${to} AND ${SALE}`;
+
+const collected = (from: string, to: string, only = 'true'): string =>
+  `SELECT sum(amountCentavos) AS centavos, max(flagged) AS flagged FROM payments INDEXED BY payments_day
+   WHERE day BETWEEN ${from} AND ${to} AND voided IS NULL AND ${only}`;
+
+const expenses = (from: string, to: string): string => `SELECT sum(amountCentavos) AS centavos,
+  max(flagged) AS flagged FROM expenses WHERE date BETWEEN ${from} AND ${to}`;
+
+const PERIOD = {
+  sales: sales('?1', '?2'),
+  cash: collected('?1', '?2', "method = 'cash'"),
+  ewallet: collected('?1', '?2', "method = 'ewallet'"),
+  expenses: expenses('?1', '?2'),
+};
+
+const DASHBOARD = {
+  salesToday: sales('?3', '?3'),
+  cashToday: collected('?3', '?3', "method = 'cash'"),
+  cashWithDrivers: collected('?3', '?3', "method = 'cash' AND runId IS NOT NULL AND remittanceId IS NULL"),
+  ewalletToday: collected('?3', '?3', "method = 'ewallet'"),
+  monthCollected: collected('?1', '?2'),
+  monthExpenses: expenses('?1', '?2'),
+  receivables: `SELECT sum(totalCentavos - paidCentavos) AS centavos,
+    (SELECT max(flagged) FROM orders INDEXED BY orders_flagged
+     WHERE flagged IS NOT NULL AND status <> 'cancelled') AS flagged FROM ${UNPAID_ORDERS}`,
+};
+
+export type PeriodFigures = Record<keyof typeof PERIOD, Figure>;
+export type DashboardFigures = Record<keyof typeof DASHBOARD, Figure>;
+
+export class FigureQueries extends Queries {
+  private async together<Name extends string>(
+    parts: Record<Name, string>,
+    params: readonly Day[],
+  ): Promise<Record<Name, Figure>> {
+    const selects = Object.entries<string>(parts).map(
+      ([name, sql]) => `SELECT '${name}' AS name, * FROM (${sql})`,
+    );
+    const rows = await this.connection.query<FigureRow & { name: Name }>(selects.join(' UNION ALL '), params);
+    return Object.fromEntries(rows.map((row) => [row.name, toFigure(row)])) as Record<Name, Figure>;
+  }
+
+  period({ from, to }: DayRange): Promise<PeriodFigures> {
+    return this.together(PERIOD, [from, to]);
+  }
+
+  dashboard(today: Day, month: DayRange): Promise<DashboardFigures> {
+    return this.together(DASHBOARD, [month.from, month.to, today]);
+  }
+
+  /** The day of the first sale. Forecasts count their history from it. */
+  async firstSaleDay(): Promise<Day | undefined> {
+    const sql = `SELECT day FROM orders INDEXED BY orders_day WHERE day > '' AND ${SALE} ORDER BY day LIMIT 1`;
+    return (await this.connection.query<{ day: Day }>(sql))[0]?.day;
+  }
+}

@@ -1,0 +1,3 @@
+import { Queries } from '../sql';
+
+export class InventoryQueries extends Queries {}

@@ -1,0 +1,64 @@
+import type { Collection, Records } from '../../domain/records';
+import { UNPAID_ORDERS } from '../schema';
+import { Queries } from '../sql';
+import { TABLES, toRecord } from '../tables';
+
+/** What a use case is about. An id that is undefined is skipped. */
+export interface Scope {
+  orderIds?: readonly (number | undefined)[];
+  runIds?: readonly (number | undefined)[];
+  customerIds?: readonly (number | undefined)[];
+}
+
+const SCOPE = `WITH
+  given_runs AS (SELECT value AS id FROM json_each(?2)),
+  stops AS MATERIALIZED (SELECT stop.value FROM runs, json_each(runs.stops) AS stop WHERE runs.id IN given_runs),
+  focus AS MATERIALIZED (
+    SELECT value AS id FROM json_each(?1)
+    UNION SELECT value ->> 'orderId' FROM stops
+    UNION SELECT value ->> 'remainderOrderId' FROM stops),
+  people AS MATERIALIZED (
+    SELECT value AS id FROM json_each(?3) UNION SELECT customerId FROM orders WHERE id IN focus),
+  money AS MATERIALIZED (
+    SELECT id, orderId, runId FROM payments WHERE orderId IN focus
+    UNION SELECT id, orderId, runId FROM payments WHERE runId IN given_runs)`;
+
+const AROUND = {
+  profiles: 'true',
+  products: 'true',
+  supplies: 'true',
+  customers: 'id IN people',
+  orders: `id IN (SELECT id FROM focus UNION SELECT orderId FROM money
+    UNION SELECT id FROM ${UNPAID_ORDERS} AND customerId IN people)`,
+  runs: `id IN (SELECT id FROM given_runs UNION SELECT runId FROM money
+    UNION SELECT runId FROM orders WHERE id IN focus)`,
+  payments: 'id IN (SELECT id FROM money)',
+  stockMoves: 'orderId IN focus',
+  containerMoves: `id IN (SELECT id FROM containerMoves WHERE orderId IN focus
+    UNION SELECT id FROM containerMoves WHERE runId IN given_runs)`,
+} satisfies Partial<Record<Collection, string>>;
+
+export type Nearby = keyof typeof AROUND;
+export const NEARBY = Object.keys(AROUND) as Nearby[];
+
+export class SurroundingQueries extends Queries {
+  /**
+   * In one statement, every record that a rule about these orders, runs and customers can touch: the
+   * orders with their payments and moves, their customers with all that they owe, and the short lists.
+   */
+  async of<C extends Nearby>(scope: Scope, collections: readonly C[]): Promise<{ [K in C]: Records[K][] }> {
+    const parts = collections.map(
+      (name) =>
+        `SELECT '${name}' AS name, json_group_array(json_array(${TABLES[name].columns})) AS records
+         FROM ${name} WHERE ${AROUND[name]}`,
+    );
+    const params = [scope.orderIds, scope.runIds, scope.customerIds].map((ids) => JSON.stringify(ids ?? []));
+    const sql = `${SCOPE} ${parts.join(' UNION ALL ')}`;
+    const rows = await this.connection.query<{ name: C; records: string }>(sql, params);
+    const entries = rows.map(({ name, records }) => [
+      name,
+      (JSON.parse(records) as unknown[][]).map((values) => toRecord(name, values)),
+    ]);
+    return Object.fromEntries(entries) as { [K in C]: Records[K][] };
+  }
+}
