@@ -1,0 +1,62 @@
+import type { CustomerEntry } from '../data/queries/customers';
+import * as rules from '../domain/customers';
+import { habitOf, type Habit } from '../domain/habits';
+import { may } from '../domain/permissions';
+import type { Customer } from '../domain/records';
+import { demand } from '../domain/refusal';
+import { searchTerms } from '../domain/text';
+import { PAGE_SIZE, pageOf } from './paging';
+import { command, read } from './useCase';
+
+export type { CustomerEntry, Debtor } from '../data/queries/customers';
+
+export interface CustomerCard extends CustomerEntry {
+  habit: Habit;
+}
+
+/** Drivers search too, for a sale on the road. */
+export const searchCustomers = read(
+  'signedIn',
+  async (
+    { store },
+    { text, archived = false, after }: { text: string; archived?: boolean; after?: number },
+  ) => {
+    const found = await store.customers.search({
+      terms: searchTerms(text),
+      archived,
+      limit: PAGE_SIZE,
+      after,
+    });
+    return pageOf(found, (customer) => customer.id);
+  },
+);
+
+/** Null for a customer who was deleted. */
+export const customerCard = read('signedIn', async ({ store }, id: number): Promise<CustomerCard | null> => {
+  const entry = await store.customers.entry(id);
+  if (!entry || entry.deleted) return null;
+  const sales = await store.customers.latestSales([id]);
+  return { ...entry, habit: habitOf(sales.get(id) ?? []) };
+});
+
+export const listDebtors = read('counter', ({ store }) => store.customers.debtors());
+
+export const saveCustomer = command(
+  'signedIn',
+  async ({ actor, store, book, load }, form: rules.CustomerForm) => {
+    const byNameOnly = form.id === undefined && !form.openingCentavos && !form.openingContainers;
+    demand(byNameOnly || may(actor.role, 'counter'), 'notAllowed');
+    const [saved] = await store.records.withKey('customers', form.key);
+    if (saved) return saved;
+    await load({ customerIds: [form.id] });
+    return rules.saveCustomer(book, form);
+  },
+);
+
+export const setOwnPrices = command(
+  'manage',
+  async ({ book, load }, form: { customerId: number; prices: NonNullable<Customer['prices']> }) => {
+    await load({ customerIds: [form.customerId] });
+    return rules.setOwnPrices(book, form.customerId, form.prices);
+  },
+);

@@ -1,0 +1,13 @@
+import * as rules from '../../domain/remittance';
+import { command } from '../useCase';
+import { loadOwnRun } from './access';
+
+export const enterRemittance = command('drive', async (context, entry: rules.HandIn) => {
+  await loadOwnRun(context, entry.runId);
+  return rules.handIn(context.book, entry);
+});
+
+export const confirmRemittance = command('manage', async ({ book, load }, entry: rules.HandIn) => {
+  await load({ runIds: [entry.runId] });
+  return rules.remit(book, entry);
+});

@@ -1,0 +1,24 @@
+import Database from 'better-sqlite3';
+
+import type { Connection, SqlValue } from '../../src/data/connection';
+
+/** Real SQLite for tests and benchmarks: in memory, or in a file when given a path. */
+export function nodeConnection(path = ':memory:'): Connection {
+  const database = new Database(path);
+  return {
+    async query<Row>(sql: string, params: readonly SqlValue[] = []) {
+      const statement = database.prepare(sql);
+      // better-sqlite3 takes ?1 as a parameter named "1".
+      const bound = params.length > 0 ? [Object.fromEntries(params.map((value, at) => [at + 1, value]))] : [];
+      if (statement.reader) return statement.all(...bound) as Row[];
+      statement.run(...bound);
+      return [];
+    },
+    async execute(sql) {
+      database.exec(sql);
+    },
+    async close() {
+      database.close();
+    },
+  };
+}
