@@ -1,11 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import type { Devices } from '../../src/services/devices';
+import type { Devices, FileStore } from '../../src/services/devices';
+import { memoryFiles } from './nodeFiles';
 
-export function nodeDevices(now: () => Date = () => new Date()): Devices {
+export function nodeDevices(now: () => Date = () => new Date(), files: FileStore = memoryFiles()): Devices {
   return {
     now,
     randomBytes: (length) => randomBytes(length),
     sha256: async (text) => createHash('sha256').update(text).digest('hex'),
+    files,
   };
 }

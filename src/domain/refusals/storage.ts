@@ -1,1 +1,1 @@
-export type StorageRefusal = 'databaseNewer';
+export type StorageRefusal = 'databaseNewer' | 'openElsewhere';

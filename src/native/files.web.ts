@@ -1,0 +1,42 @@
+import type { FileStore } from '../services/devices';
+import { blobSource, browserFolder, placeOf, storedBlob, unlessMissing } from './browserStorage';
+
+/** Browsers have these for an origin's private files, but TypeScript's DOM types do not yet. */
+type Movable = FileSystemFileHandle & { move(to: FileSystemDirectoryHandle, name: string): Promise<void> };
+type Listable = FileSystemDirectoryHandle & { keys(): AsyncIterable<string> };
+
+export const files: FileStore = {
+  async open(path) {
+    const blob = await storedBlob(path);
+    return blob && blobSource(blob);
+  },
+  async create(path) {
+    const [folder, name] = await placeOf(path);
+    const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+    return { write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>), close: () => stream.close() };
+  },
+  async list(folder) {
+    const names: string[] = [];
+    for await (const name of ((await browserFolder(folder)) as Listable).keys()) names.push(name);
+    return names;
+  },
+  async move(from, to) {
+    const [folder, name] = await placeOf(from);
+    await ((await folder.getFileHandle(name)) as Movable).move(...(await placeOf(to)));
+  },
+  async remove(path) {
+    const [folder, name] = await placeOf(path);
+    await folder.removeEntry(name).catch(unlessMissing);
+  },
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};
+
+export async function displayUri(path: string): Promise<{ uri: string; release(): void } | undefined> {
+  const blob = await storedBlob(path);
+  if (!blob) return undefined;
+  const uri = URL.createObjectURL(blob);
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}
