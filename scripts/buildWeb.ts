@@ -1,0 +1,16 @@
+import { cpSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { expo, ROOT } from './lib/run.mjs';
+
+// tesseract.js would fetch these from a CDN. They are served from /ocr, so that scanning works offline.
+const RECOGNITION_FILES = [
+  'tesseract.js/dist/worker.min.js',
+  'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+  'tesseract.js-core/LICENSE',
+  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+];
+
+expo(['export', '--platform', 'web']);
+for (const file of RECOGNITION_FILES) {
+  cpSync(join(ROOT, 'node_modules', file), join(ROOT, 'dist', 'ocr', basename(file)));
+}
