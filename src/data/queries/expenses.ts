@@ -1,3 +1,45 @@
-import { Queries } from '../sql';
+import type { Day, DayRange } from '../../domain/days';
+import type { ExpenseSource } from '../../domain/linkedExpense';
+import type { Figure } from '../../domain/money';
+import type { Expense } from '../../domain/records';
+import { Queries, toFigure, type FigureRow } from '../sql';
 
-export class ExpenseQueries extends Queries {}
+/** The last row of the page before, in a list that runs from the newest date. */
+export interface DatedCursor {
+  date: Day;
+  id: number;
+}
+
+export interface CategoryTotal {
+  category: string;
+  total: Figure;
+}
+
+export class ExpenseQueries extends Queries {
+  /** Newest first. */
+  page({ from, to }: DayRange, limit: number, after?: DatedCursor): Promise<Expense[]> {
+    return this.select(
+      'expenses',
+      `expenses INDEXED BY expenses_date WHERE date BETWEEN ?1 AND ?2 AND (?3 IS NULL OR date < ?2 OR id < ?3)
+       ORDER BY date DESC, id DESC LIMIT CAST(?4 AS INTEGER)`,
+      [from, after?.date ?? to, after?.id ?? null, limit],
+    );
+  }
+
+  /** Largest first. */
+  async categoryTotals({ from, to }: DayRange): Promise<CategoryTotal[]> {
+    const rows = await this.connection.query<FigureRow & { category: string }>(
+      `SELECT category, sum(amountCentavos) AS centavos, max(flagged) AS flagged FROM expenses
+       WHERE date BETWEEN ?1 AND ?2 GROUP BY category ORDER BY centavos DESC, category`,
+      [from, to],
+    );
+    return rows.map((row) => ({ category: row.category, total: toFigure(row) }));
+  }
+
+  /** None or one. */
+  linkedTo(source: ExpenseSource): Promise<Expense[]> {
+    return 'stockMoveId' in source
+      ? this.select('expenses', 'expenses WHERE stockMoveId = ?1', [source.stockMoveId])
+      : this.select('expenses', 'expenses WHERE maintenanceLogId = ?1', [source.maintenanceLogId]);
+  }
+}

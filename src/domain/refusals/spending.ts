@@ -1,1 +1,7 @@
-export type SpendingRefusal = never;
+export type SpendingRefusal =
+  | 'expenseOnRun'
+  | 'intervalRequired'
+  | 'invalidInterval'
+  | 'invalidReading'
+  | 'readingBelowService'
+  | 'itemHasServices';
