@@ -5,6 +5,7 @@ import type { Figure } from '../domain/money';
 import { sumOf } from '../domain/quantity';
 import { loadService } from './maintenance';
 import { PAGE_SIZE, pageOf } from './paging';
+import { withReceipt, type ReceiptChoice } from './receipts';
 import { command, read, type CommandContext } from './useCase';
 
 export type { CategoryTotal } from '../data/queries/expenses';
@@ -34,11 +35,11 @@ export const monthSpending = read('manage', async ({ store }, month: Day) => {
   return { total, categories };
 });
 
-export const saveExpense = command('manage', async (context, form: rules.ExpenseForm) => {
+export const saveExpense = command('manage', async (context, form: rules.ExpenseForm & ReceiptChoice) => {
   const [saved] = await context.store.records.withKey('expenses', form.key);
   if (saved) return saved;
   if (form.id !== undefined) await loadExpense(context, form.id);
-  return rules.saveExpense(context.book, form);
+  return withReceipt(context, form, (receiptId) => rules.saveExpense(context.book, { ...form, receiptId }));
 });
 
 export const deleteExpense = command('manage', async (context, id: number) => {

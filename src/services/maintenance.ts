@@ -2,6 +2,7 @@ import type { DatedCursor } from '../data/queries/expenses';
 import * as rules from '../domain/maintenance';
 import { standingsOf, type Readings } from '../domain/maintenanceDue';
 import { PAGE_SIZE, pageOf } from './paging';
+import { withReceipt, type ReceiptChoice } from './receipts';
 import { command, read, type CommandContext } from './useCase';
 
 type Context = Pick<CommandContext, 'store' | 'book'>;
@@ -52,11 +53,11 @@ export const updateReadings = command('manage', async (context, form: { itemId: 
   return rules.updateReadings(context.book, form.itemId, form);
 });
 
-export const saveService = command('manage', async (context, form: rules.ServiceForm) => {
+export const saveService = command('manage', async (context, form: rules.ServiceForm & ReceiptChoice) => {
   const [saved] = await context.store.records.withKey('maintenanceLogs', form.key);
   if (saved) return saved;
   await (form.id === undefined ? loadItem(context, form.itemId) : loadService(context, form.id));
-  return rules.saveService(context.book, form);
+  return withReceipt(context, form, (receiptId) => rules.saveService(context.book, { ...form, receiptId }));
 });
 
 export const deleteService = command('manage', async (context, id: number) => {

@@ -36,6 +36,20 @@ export class ExpenseQueries extends Queries {
     return rows.map((row) => ({ category: row.category, total: toFigure(row) }));
   }
 
+  /** Gives the image's name if no receipt is left that shows it. */
+  async removeUnusedReceipt(id: number): Promise<string | undefined> {
+    const [removed] = await this.connection.query<{ imageUri: string }>(
+      `DELETE FROM receipts WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM expenses WHERE receiptId = ?1)
+         AND NOT EXISTS (SELECT 1 FROM maintenanceLogs WHERE receiptId = ?1) RETURNING imageUri`,
+      [id],
+    );
+    if (!removed) return undefined;
+    const sharing = await this.connection.query('SELECT 1 FROM receipts WHERE imageUri = ?1 LIMIT 1', [
+      removed.imageUri,
+    ]);
+    return sharing.length > 0 ? undefined : removed.imageUri;
+  }
+
   /** None or one. */
   linkedTo(source: ExpenseSource): Promise<Expense[]> {
     return 'stockMoveId' in source
