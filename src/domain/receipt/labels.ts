@@ -2,10 +2,10 @@
 const LABELS = [
   ['ignored', /AFTER DUE|PENALTY|PREVIOUS|SAVING|SAVED|POINTS?\b|(AVAILABLE|NEW|CARD|REMAINING) BAL/],
   ['change', /\bCHANGE|\bCHG DUE|SUKLI/],
-  ['subtotal', /SUB\W*T(OTA|T)?L|\bEXCL?(\b|U)|BEFORE(?! DUE)|\bGROSS|NET OF/],
+  ['subtotal', /SUB\W*T(OTA|T)?L|\bEXCL?(\b|U)|BEFORE (VAT|GST|TAX|DISC|ROUND|ADJ)|\bGROSS|NET OF/],
   ['payable', /(TOTAL|AMOUNT|AMT).*(ROUNDED|AFTER|(WITH|INC\w*) ROUND)|ROUND(ED|ING)? TOTAL|\bROUNDED\b/],
   ['rounding', /ROUND|\bRND|\bADJ/],
-  ['discount', /\bDISC|\bLESS\b/],
+  ['discount', /\bDISC|\bLESS\b(?!.*VAT)/],
   ['taxBase', /VAT\W?ABLE|TAXABLE|EXEMPT|ZERO.?RATED|VAT SALES?|NON.?VAT/],
   ['tax', /(GST|VAT|TAX)\b.*INCLU\w* IN|INCLUDE[SD] .*(GST|VAT|TAX)|^\W*(GST|VAT|TAX)\b(?!.*TOTAL)/],
   ['total', /(TOTAL|AMOUNT|AMT|SALES?).*(\bINC|WITH|\+).*(GST|VAT|TAX)|TOTAL.*(GST|VAT|TAX)\W*INC/],

@@ -38,6 +38,17 @@ describe('the total', () => {
       ['Amount before due date|2,140.10', 'Amount after due date|2,354.11'],
       214_010,
     ],
+    [
+      'includes the VAT that an invoice takes off and adds back',
+      [
+        'Total Sales (VAT Inclusive)|560.00',
+        'Less: VAT|60.00',
+        'Amount Due|500.00',
+        'Add: VAT|60.00',
+        'Total Amount Due|560.00',
+      ],
+      56_000,
+    ],
     ['is the rounded one', ['TOTAL|64.38', 'ROUNDING|0.02', 'TOTAL|64.40'], 6440],
     ['is not in the table of taxes', ['TOTAL|224.00', 'VAT SUMMARY', 'TOTAL|200.00 24.00'], 22_400],
     ['may sit under its label', ['Fee|15.00', 'Total amount', '₱1,515.00'], 151_500],
