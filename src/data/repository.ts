@@ -9,14 +9,29 @@ export interface Repository {
   read<T>(work: (store: Store) => Promise<T>): Promise<T>;
   /** Commits all that the work wrote, or none of it. */
   write<T>(work: (store: Store) => Promise<T>): Promise<T>;
+  /**
+   * A write that replaces every record. Foreign keys are off, because with them a row that arrives before
+   * its parent makes the work quadratic. The caller must have checked the references.
+   */
+  replace<T>(work: (store: Store) => Promise<T>): Promise<T>;
   /** Returns a function that stops the listening. */
   onCommit(listener: () => void): () => void;
   close(): Promise<void>;
 }
 
-// FULL makes a commit wait for the disk, so that an acknowledged sale survives a brownout.
-// The browser has no WAL, and keeps its own journal mode.
-const SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;';
+const SETTINGS = [
+  // The browser has no WAL, and keeps its own journal mode.
+  'journal_mode = WAL',
+  // A commit waits for the disk, so that an acknowledged sale survives a brownout.
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Android may have no folder for SQLite's scratch files, and the browser allows six files in all.
+  'temp_store = MEMORY',
+  // A restore grows the log to the size of the ledger. This gives the space back.
+  'journal_size_limit = 4194304',
+]
+  .map((setting) => `PRAGMA ${setting};`)
+  .join(' ');
 
 export async function openRepository(connection: Connection): Promise<Repository> {
   await connection.execute(SETTINGS);
@@ -24,13 +39,23 @@ export async function openRepository(connection: Connection): Promise<Repository
   const store = createStore(connection);
   const queue = new Queue();
   const listeners = new Set<() => void>();
+  let keysOn = true;
+
+  // Keys go back on before the next write, not after the commit, where a failure would report a done write as lost.
+  async function commit<T>(withKeys: boolean, work: (store: Store) => Promise<T>): Promise<T> {
+    const result = await queue.run(async () => {
+      if (withKeys !== keysOn) await connection.execute(`PRAGMA foreign_keys = ${withKeys}`);
+      keysOn = withKeys;
+      return inTransaction(connection, () => work(store));
+    });
+    for (const listener of listeners) listener();
+    return result;
+  }
+
   return {
     read: (work) => queue.run(() => work(store)),
-    async write(work) {
-      const result = await queue.run(() => inTransaction(connection, () => work(store)));
-      for (const listener of listeners) listener();
-      return result;
-    },
+    write: (work) => commit(true, work),
+    replace: (work) => commit(false, work),
     onCommit(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,3 +1,4 @@
+import { demand } from '../domain/refusal';
 import type { FileSink, FileSource, FileStore } from './devices';
 
 export const RECEIPTS_FOLDER = 'receipts';
@@ -41,4 +42,22 @@ export async function emptyFolder(
 ): Promise<void> {
   const kept = new Set(keep);
   for (const name of await files.list(folder)) if (!kept.has(name)) await files.remove(`${folder}/${name}`);
+}
+
+/** For a file that must be there. */
+export async function withFile<T>(
+  files: FileStore,
+  path: string,
+  work: (source: FileSource) => Promise<T>,
+): Promise<T> {
+  const source = await files.open(path);
+  demand(source, 'notFound');
+  return closing(source, work);
+}
+
+/** Undefined when there is no such file. */
+export async function sizeOf(files: FileStore, path: string): Promise<number | undefined> {
+  const source = await files.open(path);
+  await source?.close();
+  return source?.size;
 }

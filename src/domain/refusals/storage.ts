@@ -1,1 +1,19 @@
-export type StorageRefusal = 'databaseNewer' | 'openElsewhere';
+type DatabaseRefusal = 'databaseNewer' | 'databaseDamaged' | 'damageFound' | 'copyDamaged' | 'openElsewhere';
+
+type BundleRefusal =
+  | 'notABackup'
+  | 'backupRepacked'
+  | 'backupDamaged'
+  | 'backupCutShort'
+  | 'backupNewer'
+  | 'backupTooLarge'
+  | 'backupUnsafeName'
+  | 'backupCountsDiffer'
+  | 'backupBadRecord'
+  | 'backupBrokenLink'
+  | 'backupLacksImage'
+  | 'backupNoOwner';
+
+type WritingRefusal = 'noSpace' | 'ledgerTooLarge' | 'backupUnverified' | 'folderCopyFailed' | 'cancelled';
+
+export type StorageRefusal = DatabaseRefusal | BundleRefusal | WritingRefusal;

@@ -1,0 +1,61 @@
+import type { Repository } from '../../data/repository';
+import { sumOf } from '../../domain/quantity';
+import type { FileStore } from '../devices';
+import { closing, emptyFolder, receiptPath, RECEIPTS_FOLDER } from '../files';
+import type { Bundle } from './bundle';
+import { counting, type Pace } from './pace';
+import { crc32 } from './zip/crc32';
+import { readEntry, readPieces, type ZipEntry } from './zip/reader';
+
+/** A restore's images wait here until its records are committed. */
+const INCOMING = 'incoming';
+
+async function alreadyHeld(files: FileStore, name: string, entry: ZipEntry): Promise<boolean> {
+  const held = await files.open(receiptPath(name));
+  if (!held) return false;
+  return closing(held, async () => {
+    if (held.size !== entry.size) return false;
+    let crc = 0;
+    await readPieces(held, 0, held.size, async (bytes) => void (crc = crc32(bytes, crc)));
+    return crc === entry.crc;
+  });
+}
+
+/** The images that the device lacks. Going back to a station's own backup needs few, and little space. */
+export async function newImages(files: FileStore, bundle: Bundle, pace: Pace): Promise<Bundle['images']> {
+  const advance = counting(pace, bundle.images.size);
+  const images: Bundle['images'] = new Map();
+  for (const [name, entry] of bundle.images) {
+    if (!(await alreadyHeld(files, name, entry))) images.set(name, entry);
+    await advance(1);
+  }
+  return images;
+}
+
+export function imageBytes(images: Bundle['images']): number {
+  return sumOf([...images.values()], ({ size }) => size);
+}
+
+export async function stageImages(files: FileStore, { source, images }: Bundle, pace: Pace): Promise<void> {
+  const advance = counting(pace, images.size);
+  for (const [name, entry] of images) {
+    await closing(await files.create(`${INCOMING}/${name}`), (sink) =>
+      readEntry(source, entry, (bytes) => sink.write(bytes)),
+    );
+    await advance(1);
+  }
+}
+
+/**
+ * Makes the images agree with the records. Files cannot join a transaction, so a restore commits a mark with its
+ * records: with the mark the waiting images move in, and without it they are dropped. It can stop at any point
+ * and run again, and launch runs it.
+ */
+export async function settleImages(repository: Repository, files: FileStore): Promise<void> {
+  if (!(await repository.read((store) => store.bundle.imagesWaiting()))) return emptyFolder(files, INCOMING);
+  await repository.write(async (store) => {
+    for (const name of await files.list(INCOMING)) await files.move(`${INCOMING}/${name}`, receiptPath(name));
+    await emptyFolder(files, RECEIPTS_FOLDER, await store.bundle.imageNames());
+    await store.bundle.markImagesWaiting(false);
+  });
+}
