@@ -4,7 +4,10 @@ import type { Connection, SqlValue } from '../../src/data/connection';
 
 /** Real SQLite for tests and benchmarks: in memory, or in a file when given a path. */
 export function nodeConnection(path = ':memory:'): Connection {
-  const database = new Database(path);
+  return connectionTo(new Database(path));
+}
+
+export function connectionTo(database: Database.Database): Connection {
   return {
     async query<Row>(sql: string, params: readonly SqlValue[] = []) {
       const statement = database.prepare(sql);
