@@ -14,6 +14,13 @@ const STOPS = `SELECT runs.id AS runId, runs.status AS runStatus, driverId,
   value ->> 'at' AS at, value ->> 'collectedCentavos' AS cash
   FROM runs, json_each(runs.stops) WHERE runs.id BETWEEN ?1 AND ?2`;
 
+/** Sets columns from a query over `stops`. Without the IN, SQLite may walk the whole table for each range. */
+function fromStops(table: string, columns: readonly string[], found: string): string {
+  return `WITH stops AS MATERIALIZED (${STOPS}), found AS MATERIALIZED (${found})
+    UPDATE ${table} SET ${columns.map((column) => `${column} = found.${column}`).join(', ')}
+    FROM found WHERE ${table}.id = found.id AND ${table}.id IN (SELECT id FROM found)`;
+}
+
 const LIVE_PAYMENTS = 'FROM payments WHERE orderId = orders.id AND voided IS NULL';
 const PAID = `(SELECT coalesce(sum(amountCentavos), 0) ${LIVE_PAYMENTS})`;
 
@@ -53,47 +60,33 @@ export class RelinkingQueries extends Queries {
 
   /** Takes the ranges oldest first, so that an order ends on the last run that had it. */
   async linkOrders(runs: IdRange): Promise<void> {
-    await this.connection.query(
-      `WITH stops AS MATERIALIZED (${STOPS})
-       UPDATE orders SET runId = last.runId, failReason = last.failReason
-       FROM (SELECT orderId, max(stops.runId) AS runId, iif(outcome = 'failed', stops.failReason, NULL) AS failReason
-             FROM stops CROSS JOIN orders ON orders.id = orderId
-             WHERE outcome <> 'failed' OR status IN ('open', 'failed', 'cancelled') GROUP BY orderId) AS last
-       WHERE id = last.orderId`,
-      runs,
-    );
+    const found = `SELECT orderId AS id, max(stops.runId) AS runId,
+        iif(outcome = 'failed', stops.failReason, NULL) AS failReason
+      FROM stops CROSS JOIN orders ON orders.id = orderId
+      WHERE outcome <> 'failed' OR status IN ('open', 'failed', 'cancelled') GROUP BY orderId`;
+    await this.connection.query(fromStops('orders', ['runId', 'failReason'], found), runs);
   }
 
   /** A payment was taken at its order's stop if that run's remittance holds it, or by its taker or its time. */
   async linkPayments(runs: IdRange): Promise<void> {
-    await this.connection.query(
-      `WITH stops AS MATERIALIZED (${STOPS} AND value ->> 'outcome' = 'delivered')
-       UPDATE payments SET runId = taken.runId, stopOrderId = orderId
-       FROM (SELECT payments.id, stops.runId FROM stops
-             CROSS JOIN payments INDEXED BY payments_order ON payments.orderId = stops.orderId
-             WHERE payments.remittanceId = stops.remittanceId OR (
-               payments.remittanceId IS NULL AND (method = 'ewallet' OR (runStatus <> 'remitted' AND cash > 0))
-               AND (receivedBy = driverId OR (payments.at = stops.at
-                 AND payments.at <> (SELECT createdAt FROM orders WHERE id = stops.orderId))))) AS taken
-       WHERE payments.id = taken.id`,
-      runs,
-    );
+    const found = `SELECT payments.id, stops.runId, stops.orderId AS stopOrderId FROM stops
+      CROSS JOIN payments INDEXED BY payments_order ON payments.orderId = stops.orderId
+      WHERE outcome = 'delivered' AND (payments.remittanceId = stops.remittanceId OR (
+        payments.remittanceId IS NULL AND (method = 'ewallet' OR (runStatus <> 'remitted' AND cash > 0))
+        AND (receivedBy = driverId OR (payments.at = stops.at
+          AND payments.at <> (SELECT createdAt FROM orders WHERE id = stops.orderId)))))`;
+    await this.connection.query(fromStops('payments', ['runId', 'stopOrderId'], found), runs);
   }
 
   /** Older debts that a driver collected on a run not yet remitted: the same customer, at the stop's time. */
   async linkOldDebts(runs: IdRange): Promise<void> {
-    await this.connection.query(
-      `WITH stops AS MATERIALIZED (${STOPS} AND runs.status <> 'remitted' AND value ->> 'outcome' = 'delivered')
-       UPDATE payments SET runId = taken.runId, stopOrderId = taken.orderId
-       FROM (SELECT payments.id, stops.runId, stops.orderId FROM stops
-             CROSS JOIN orders AS own ON own.id = stops.orderId
-             CROSS JOIN orders AS old ON old.customerId = own.customerId AND old.id <> own.id
-             CROSS JOIN payments INDEXED BY payments_order ON payments.orderId = old.id
-             WHERE payments.runId IS NULL AND payments.remittanceId IS NULL AND payments.at = stops.at
-               AND receivedBy = driverId) AS taken
-       WHERE payments.id = taken.id`,
-      runs,
-    );
+    const found = `SELECT payments.id, stops.runId, stops.orderId AS stopOrderId FROM stops
+      CROSS JOIN orders AS own ON own.id = stops.orderId
+      CROSS JOIN orders AS old ON old.customerId = own.customerId AND old.id <> own.id
+      CROSS JOIN payments INDEXED BY payments_order ON payments.orderId = old.id
+      WHERE runStatus <> 'remitted' AND outcome = 'delivered' AND payments.at = stops.at
+        AND receivedBy = driverId AND payments.runId IS NULL AND payments.remittanceId IS NULL`;
+    await this.connection.query(fromStops('payments', ['runId', 'stopOrderId'], found), runs);
   }
 
   /** Any other remitted payment belongs to its remittance's run, at its customer's stop. */

@@ -73,6 +73,24 @@ describe('a bundle without the app’s own fields', () => {
     expect(held).toEqual(customers.map(({ containersHeld }) => ({ n: containersHeld.gallon })));
   });
 
+  it('is worked out without a statement that walks a whole table', async () => {
+    const [app, other] = [await busyStation(), await freshInstall()];
+    const { query } = other.connection;
+    const steps: string[] = [];
+    other.connection.query = async (sql, params) => {
+      if (sql.includes('BETWEEN')) {
+        const plan = await query<{ detail: string }>(`EXPLAIN QUERY PLAN ${sql}`, params);
+        steps.push(...plan.map(({ detail }) => detail));
+      }
+      return query(sql, params);
+    };
+    await restore(other.gate, await altered(await exported(app.gate), toPlain));
+    expect(steps.length).toBeGreaterThan(20);
+    expect(steps.filter((step) => /^SCAN (orders|payments|runs|remittances|own|old)\b/.test(step))).toEqual(
+      [],
+    );
+  });
+
   it('ends with a recount when its stops cannot lead to the number held', () => {
     const at = '2027-01-15T01:00:00.000Z';
     const customer = { id: 1, createdAt: at, containersHeld: { gallon: 1, slim: 2 } } as Customer;
