@@ -1,16 +1,83 @@
 import type { ExpoConfig } from 'expo/config';
+
 import { version } from './package.json';
 
+// A development build needs the network, so it is a separate app with a ledger of its own.
+const development = process.env.WATER_STATION_VARIANT === 'development';
+
+// An update keeps the ledger only while this id and the signing key stay the same.
+const id = development ? 'ph.waterstation.ledger.dev' : 'ph.waterstation.ledger';
+
+const [major = 0, minor = 0, patch = 0] = version.split('.').map(Number);
+const buildNumber = major * 10_000 + minor * 100 + patch;
+
+const WATER_BLUE = '#0B5C8A';
+const DEEP_BLUE = '#0F3850';
+
+// Expo's template and the libraries ask for these. The gallery and file pickers work without them.
+const UNUSED_PERMISSIONS = [
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+const blocked = development ? UNUSED_PERMISSIONS : [...UNUSED_PERMISSIONS, 'INTERNET'];
+
+const cameraPermission = 'The camera photographs receipts. The pictures stay on this device.';
+const photosPermission = 'A receipt that you choose is copied into the ledger on this device.';
+
 const config: ExpoConfig = {
-  name: 'Water Station Ledger',
+  name: development ? 'Water Ledger Dev' : 'Water Station Ledger',
   slug: 'water-station-ledger',
   version,
-  scheme: 'waterstation',
+  scheme: development ? 'waterstation-dev' : 'waterstation',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  android: { package: 'ph.waterstation.ledger' },
-  ios: { bundleIdentifier: 'ph.waterstation.ledger', supportsTablet: true },
-  web: { bundler: 'metro', output: 'single', lang: 'en-PH' },
+  icon: './assets/icon.png',
+  android: {
+    package: id,
+    versionCode: buildNumber,
+    // Left on, Android uploads the database to Google Drive.
+    allowBackup: false,
+    blockedPermissions: blocked.map((name) => `android.permission.${name}`),
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: WATER_BLUE,
+    },
+  },
+  ios: {
+    bundleIdentifier: id,
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  web: { bundler: 'metro', output: 'single', lang: 'en-PH', favicon: './assets/favicon.png' },
+  plugins: [
+    './plugins/withoutICloudBackup.ts',
+    ...(development ? [] : ['./plugins/withOwnSigningKey.ts']),
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    // `cameraPermission: false` here would block the camera for the whole app.
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['expo-dev-client', { addGeneratedScheme: development }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: WATER_BLUE,
+        dark: { backgroundColor: DEEP_BLUE },
+      },
+    ],
+  ],
 };
 
 export default config;
