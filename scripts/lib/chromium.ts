@@ -20,7 +20,7 @@ const HOW_TO_GET_ONE = `The browser tests need Chromium or Chrome, and none was 
 
 /** How to start this computer's own Chromium, for tests, timings and drawing the icons. */
 export function chromiumOptions(): LaunchOptions {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const candidates = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
     : NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));

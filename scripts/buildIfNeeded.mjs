@@ -1,0 +1,7 @@
+// Brings dist/ up to date from any state, a fresh clone included.
+import { installIfNeeded } from './lib/install.mjs';
+import { npm } from './lib/run.mjs';
+import { isBuilt } from './lib/webSources.mjs';
+
+installIfNeeded();
+if (!isBuilt()) npm('run', '--silent', 'build:web');
