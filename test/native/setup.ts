@@ -1,6 +1,12 @@
-// Stand-ins, for every Jest test, for the libraries whose native halves jest-expo does not cover.
+// Makes every Jest test more like a device than Node is.
 import { jest } from '@jest/globals';
 
+// Hermes lacks these.
+Reflect.deleteProperty(Intl, 'PluralRules');
+Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
+Reflect.deleteProperty(Array.prototype, 'toSorted');
+
+// jest-expo does not cover the native halves of these libraries.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock(
