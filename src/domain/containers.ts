@@ -1,4 +1,5 @@
 import type { Book } from './book';
+import { bringBack } from './deletedCustomer';
 import type { Item } from './lines';
 import { checkCount, sumOf } from './quantity';
 import {
@@ -58,6 +59,7 @@ export function moveContainers(book: Book, cause: Cause, given: Containers, take
     book.add('containerMoves', { ...cause, ...counts, type, at: book.stamp.at, day: book.stamp.day });
   }
   if (moved.length > 0) book.update('customers', cause.customerId, { containersHeld: after });
+  if (CONTAINER_TYPES.some((type) => after[type] > before[type])) bringBack(book, cause.customerId);
 }
 
 /** Moves by a difference, which may be negative for either type. */
@@ -67,18 +69,19 @@ export function shiftContainers(book: Book, cause: Cause, difference: Containers
   moveContainers(book, cause, given, taken);
 }
 
-/** Takes back the change that one stop applied. */
+/** A stop can be marked and undone many times. A reversal that floored at zero still closes what came before it. */
+function sinceLastReversal(moves: readonly ContainerMove[]): ContainerMove[] {
+  return moves.slice(moves.map((move) => move.reason).lastIndexOf('reversal') + 1);
+}
+
+/** Takes back the change that one stop applied, from whoever had the order then. */
 export function reverseContainers(book: Book, runId: number, orderId: number): void {
-  const moves = book.where('containerMoves', (move) => move.runId === runId && move.orderId === orderId);
-  const customerId = moves[0]?.customerId;
+  const ofStop = book.where('containerMoves', (move) => move.runId === runId && move.orderId === orderId);
+  const moves = sinceLastReversal(ofStop.sort((a, b) => a.id - b.id));
+  const customerId = moves.at(-1)?.customerId;
   if (customerId === undefined) return;
-  const applied = (type: ContainerType): number =>
-    sumOf(moves, (move) => (move.type === type ? move.change : 0));
-  shiftContainers(
-    book,
-    { customerId, reason: 'reversal', runId, orderId },
-    byType((type) => -applied(type)),
-  );
+  const difference = byType((type) => -sumOf(moves, (move) => (move.type === type ? move.change : 0)));
+  shiftContainers(book, { customerId, reason: 'reversal', runId, orderId }, difference);
 }
 
 export const COUNTER_REASONS = ['return', 'loan', 'loss', 'recount'] as const;

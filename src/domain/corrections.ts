@@ -1,6 +1,7 @@
 import type { Book } from './book';
 import { byType, containersIn, NO_CONTAINERS, reverseContainers, shiftContainers } from './containers';
 import { checkPastDay, type Day } from './days';
+import { bringBack } from './deletedCustomer';
 import { checkedTotal, priceItems, type Item } from './lines';
 import { liveCustomer } from './orders';
 import { balanceOf, isHandedOver, isVisit, reviseOrder } from './orderState';
@@ -20,14 +21,12 @@ function liveOrder(book: Book, orderId: number): Order {
   return order;
 }
 
-/** A debt needs someone who can be asked for it, so a deleted customer comes back, archived, to carry it. */
+/** A debt needs someone who can be asked for it. */
 export function keepDebtor(book: Book, orderId: number): void {
   const order = book.get('orders', orderId);
   if (balanceOf(order) === 0) return;
   demand(order.customerId !== undefined, 'customerRequired');
-  if (book.get('customers', order.customerId).deleted) {
-    book.update('customers', order.customerId, { deleted: undefined, archived: true });
-  }
+  bringBack(book, order.customerId);
 }
 
 function redeliver(book: Book, order: Order, lines: Line[]): void {

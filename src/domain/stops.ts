@@ -10,6 +10,7 @@ import {
 } from './containers';
 import { keepDebtor } from './corrections';
 import { checkPastDay, type Day } from './days';
+import { bringBack } from './deletedCustomer';
 import { checkedTotal, priceItems, type Item } from './lines';
 import { checkAmount } from './money';
 import { openDelivery } from './orders';
@@ -177,6 +178,6 @@ export function undoStop(book: Book, { runId, orderId }: StopAddress): void {
   if (stop.remainderOrderId !== undefined) rejoinRemainder(book, orderId, stop.remainderOrderId);
   const { paidCentavos } = book.get('orders', orderId);
   demand(paidCentavos <= totalCentavos, 'totalBelowPaid', { paidCentavos });
-  keepDebtor(book, orderId);
+  bringBack(book, order.customerId);
   replaceStop(book, runId, { ...pendingStop(orderId), onRoad: stop.onRoad });
 }

@@ -17,25 +17,29 @@ const SCOPE = `WITH
     SELECT value AS id FROM json_each(?1)
     UNION SELECT value ->> 'orderId' FROM stops
     UNION SELECT value ->> 'remainderOrderId' FROM stops),
-  people AS MATERIALIZED (
-    SELECT value AS id FROM json_each(?3) UNION SELECT customerId FROM orders WHERE id IN focus),
   money AS MATERIALIZED (
     SELECT id, orderId, runId FROM payments WHERE orderId IN focus
-    UNION SELECT id, orderId, runId FROM payments WHERE runId IN given_runs)`;
+    UNION SELECT id, orderId, runId FROM payments WHERE runId IN given_runs),
+  moves AS MATERIALIZED (
+    SELECT id, customerId FROM containerMoves WHERE orderId IN focus
+    UNION SELECT id, customerId FROM containerMoves WHERE runId IN given_runs),
+  touched AS MATERIALIZED (SELECT id FROM focus UNION SELECT orderId FROM money),
+  people AS MATERIALIZED (
+    SELECT value AS id FROM json_each(?3)
+    UNION SELECT customerId FROM orders WHERE id IN touched
+    UNION SELECT customerId FROM moves)`;
 
 const AROUND = {
   profiles: 'true',
   products: 'true',
   supplies: 'true',
   customers: 'id IN people',
-  orders: `id IN (SELECT id FROM focus UNION SELECT orderId FROM money
-    UNION SELECT id FROM ${UNPAID_ORDERS} AND customerId IN people)`,
+  orders: `id IN (SELECT id FROM touched UNION SELECT id FROM ${UNPAID_ORDERS} AND customerId IN people)`,
   runs: `id IN (SELECT id FROM given_runs UNION SELECT runId FROM money
     UNION SELECT runId FROM orders WHERE id IN focus)`,
   payments: 'id IN (SELECT id FROM money)',
   stockMoves: 'orderId IN focus',
-  containerMoves: `id IN (SELECT id FROM containerMoves WHERE orderId IN focus
-    UNION SELECT id FROM containerMoves WHERE runId IN given_runs)`,
+  containerMoves: 'id IN (SELECT id FROM moves)',
 } satisfies Partial<Record<Collection, string>>;
 
 export type Nearby = keyof typeof AROUND;
