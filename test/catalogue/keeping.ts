@@ -1,0 +1,45 @@
+import { exportBackup } from '../../src/services/backup/exporting';
+import { previewRestore, restoreBackup } from '../../src/services/backup/restoring';
+import { backupsOnDevice, backupStatus } from '../../src/services/backup/status';
+import { checkMyData } from '../../src/services/checkData';
+import * as profiles from '../../src/services/profiles';
+import * as sample from '../../src/services/sample';
+import * as station from '../../src/services/station';
+import { key } from '../support/station';
+import { example, noInput } from './example';
+import type { Stage } from './stage';
+
+async function backupFile({ call, devices }: Stage) {
+  const { path } = await call(exportBackup, {});
+  return { source: (await devices.files.open(path))! };
+}
+
+export const KEEPING = [
+  example(station.frontDoor, noInput),
+  example(station.setUpStation, () => ({ name: 'New Station', pin: '1234' }), 'founds'),
+  example(sample.openSample, noInput, 'founds'),
+  example(
+    sample.leaveSample,
+    ({ connection }) => connection.execute('UPDATE stations SET sample = 1'),
+    'replaces',
+  ),
+  example(profiles.saveProfile, () => ({ name: key(), role: 'driver', pin: '4321' }) as const),
+  example(profiles.recoverOwner, async ({ call }) => {
+    const { id, recoveryCode } = await call(profiles.saveProfile, {
+      name: key(),
+      role: 'owner',
+      pin: '1111',
+    });
+    return { profileId: id, code: recoveryCode!, pin: '2222' };
+  }),
+  example(checkMyData, noInput),
+  example(backupStatus, noInput),
+  example(backupsOnDevice, noInput),
+  example(exportBackup, () => ({})),
+  example(previewRestore, backupFile),
+  example(
+    restoreBackup,
+    async (stage) => ({ bundle: (await stage.call(previewRestore, await backupFile(stage))).bundle }),
+    'replaces',
+  ),
+];
