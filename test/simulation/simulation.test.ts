@@ -1,0 +1,130 @@
+import { describe, expect, it } from 'vitest';
+
+import { dayOf } from '../../src/domain/days';
+import { Refusal } from '../../src/domain/refusal';
+import { Dice } from '../../src/domain/sample/dice';
+import { exportBackup } from '../../src/services/backup/exporting';
+import { previewRestore, restoreBackup } from '../../src/services/backup/restoring';
+import { checkMyData } from '../../src/services/checkData';
+import { overview } from '../../src/services/dashboard';
+import { findUseCases } from '../catalogue/useCases';
+import { freshInstall } from '../support/station';
+import { Auditor } from './auditor';
+import { expectedFigures, expectedRows, storedRows } from './statement';
+import { DRIVERS, GOODS, OWNER, STAFF, workload } from './workload';
+
+const STEPS = 800;
+/** Set SIMULATION_SEEDS to a larger number for a longer search. */
+const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 4) }, (_, index) => index + 1);
+/** The auditor has no entry for these, because they move no money, stock or containers. */
+const NO_ENTRY = ['setUpStation', 'saveProfile', 'saveMaintenanceItem', 'editRun', 'enterRemittance'];
+const MANILA_MS = 8 * 3_600_000;
+
+const useCases = await findUseCases();
+
+class Simulation {
+  readonly auditor = new Auditor();
+  readonly accepted = new Set<string>();
+  private time = Date.parse('2027-01-29T08:00:00+08:00');
+
+  constructor(public app: Awaited<ReturnType<typeof freshInstall>>) {}
+
+  pass(seconds: number) {
+    this.time += seconds * 1000;
+    this.app.setClock(new Date(this.time + MANILA_MS).toISOString().slice(0, 19));
+    this.auditor.now = { day: dayOf(new Date(this.time)), at: new Date(this.time).toISOString() };
+  }
+
+  async perform(name: string, input: unknown) {
+    const output = (await this.app.call(useCases.get(name)!, input)) as
+      { changeCentavos?: number } | undefined;
+    this.accepted.add(name);
+    if (NO_ENTRY.includes(name)) return;
+    const enter = this.auditor[name as keyof Auditor] as (input: unknown, output: unknown) => unknown;
+    expect(output?.changeCentavos, 'change').toBe(enter.call(this.auditor, input, output));
+  }
+
+  async setUp() {
+    this.pass(0);
+    await this.perform('setUpStation', { name: 'Simulated' });
+    for (const [index, role] of ['staff', 'driver', 'driver'].entries())
+      await this.perform('saveProfile', { name: `Person ${index}`, role });
+    for (const product of GOODS) await this.perform('saveProduct', product);
+    for (const name of ['Ana', 'Ben', 'Cora']) await this.perform('saveCustomer', { name });
+    await this.perform('saveMaintenanceItem', {
+      name: 'Filter',
+      kind: 'filter',
+      intervalDays: 30,
+      start: { day: '2027-01-01' },
+    });
+    for (const [id, qty] of [
+      [1, 1],
+      [2, 18.9],
+    ] as const) {
+      const recipe = [1, 2, 5].map((productId) => ({ productId, qty }));
+      await this.app.repository.write(({ records }) =>
+        records.save('supplies', [
+          { id, name: `S${id}`, unit: 'x', onHand: 0, reorderLevel: 0, perUnitOfProduct: recipe },
+        ]),
+      );
+      this.auditor.supplies.set(id, { thousandths: 0, recipe });
+    }
+  }
+
+  async moveToNewTablet() {
+    const { path } = await this.app.call(exportBackup, {});
+    const source = (await this.app.devices.files.open(path))!;
+    this.app = await freshInstall();
+    this.pass(60);
+    const { bundle } = await this.app.call(previewRestore, { source });
+    await this.app.call(restoreBackup, { bundle });
+  }
+
+  async audit(after: string) {
+    const { call, connection, signIn } = this.app;
+    await signIn(OWNER);
+    const [stored, expected] = [await storedRows((sql) => connection.query(sql)), expectedRows(this.auditor)];
+    // Comparing as text first is many times quicker than a deep comparison at every step.
+    if (JSON.stringify(stored) !== JSON.stringify(expected)) expect(stored, after).toEqual(expected);
+    const figures = Object.entries(expectedFigures(this.auditor)).map(([name, centavos]) => [
+      name,
+      { centavos },
+    ]);
+    expect(await call(overview, undefined), after).toMatchObject(Object.fromEntries(figures));
+  }
+}
+
+describe('random work by every role', () => {
+  it.each(SEEDS)(
+    'agrees with an independent auditor at every step, and across a restore (seed %i)',
+    async (seed) => {
+      const dice = new Dice(seed);
+      const simulation = new Simulation(await freshInstall());
+      const nextWork = () => workload(dice, simulation.app.connection, () => simulation.auditor.now.day);
+      await simulation.setUp();
+      for (let step = 1; step <= STEPS; step++) {
+        simulation.pass(dice.chance(0.01) ? 20 * 3600 : dice.between(1, 90));
+        const { name, move } = await nextWork().next();
+        if (move) {
+          const [usual, input] = move;
+          const label = `step ${step}: ${name} ${JSON.stringify(input)}`;
+          await simulation.app.signIn(dice.chance(0.85) ? usual : dice.pick([OWNER, STAFF, ...DRIVERS]));
+          await simulation.perform(name, input).catch((error: unknown) => {
+            // Every id here is real, so "not found" would mean that the app failed to load a record.
+            if (!(error instanceof Refusal) || error.reason === 'notFound')
+              throw new Error(label, { cause: error });
+          });
+          await simulation.audit(label);
+        }
+        if (step % (STEPS / 4) === 0) {
+          await simulation.app.signIn(OWNER);
+          await simulation.moveToNewTablet();
+          await simulation.audit(`the restore after step ${step}`);
+          expect((await simulation.app.call(checkMyData, undefined)).failed).toEqual([]);
+        }
+      }
+      const neverAccepted = nextWork().names.filter((name) => !simulation.accepted.has(name));
+      expect(neverAccepted.length, `never accepted: ${neverAccepted}`).toBeLessThanOrEqual(2);
+    },
+  );
+});

@@ -1,0 +1,85 @@
+import { sum, type Bill, type Books } from './books';
+
+type Query = (sql: string) => Promise<unknown[]>;
+
+function statusOf(books: Books, bill: Bill): string {
+  if (books.isOut(bill) && books.owed(bill) === 0) return 'completed';
+  return {
+    counter: 'open',
+    waiting: 'open',
+    onRun: 'assigned',
+    delivered: 'delivered',
+    cancelled: 'cancelled',
+  }[bill.place];
+}
+
+/** What the tables should hold, by the auditor's books. */
+export function expectedRows(books: Books) {
+  const paid = new Map<Bill, number>();
+  for (const { bill, amount } of books.money) paid.set(bill, (paid.get(bill) ?? 0) + amount);
+  return {
+    orders: books.bills.map((bill) => [
+      bill.id,
+      bill.customerId ?? null,
+      books.total(bill),
+      paid.get(bill) ?? 0,
+      statusOf(books, bill),
+    ]),
+    customers: [...books.people].map(([id, { held }]) => [id, held.gallon, held.slim]),
+    supplies: [...books.supplies].map(([id, { thousandths }]) => [id, thousandths]),
+    runs: [...books.trips].map(([id, run]) => {
+      const pending = run.doors.filter((door) => door.outcome === 'pending').length;
+      const status = run.remitted
+        ? 'remitted'
+        : pending === run.doors.length
+          ? 'planned'
+          : pending
+            ? 'active'
+            : 'done';
+      const { expected = null, received = 0 } = run.remitted ?? {};
+      return [
+        id,
+        status,
+        run.doors.length,
+        books.cashOn(run),
+        expected,
+        expected === null ? null : received - expected,
+      ];
+    }),
+  };
+}
+
+export async function storedRows(query: Query) {
+  const rows = async (sql: string) =>
+    (await query(`${sql} ORDER BY 1`)).map((row) => Object.values(row as object));
+  return {
+    orders: await rows('SELECT id, customerId, totalCentavos, paidCentavos, status FROM orders'),
+    customers: await rows("SELECT id, containersHeld ->> 'gallon', containersHeld ->> 'slim' FROM customers"),
+    supplies: await rows('SELECT id, round(onHand * 1000) FROM supplies'),
+    runs: await rows(`SELECT runs.id, status, json_array_length(stops),
+      (SELECT total(value ->> 'collectedCentavos') FROM json_each(stops)), expectedCentavos, diffCentavos
+      FROM runs LEFT JOIN remittances ON runId = runs.id`),
+  };
+}
+
+/** What the Dashboard should show, in centavos. */
+export function expectedFigures(books: Books) {
+  const { day: today } = books.now;
+  const thisMonth = (entry: { day: string; amount: number }) =>
+    entry.day.slice(0, 7) === today.slice(0, 7) ? entry.amount : 0;
+  const takings = (method: string) =>
+    books.money.filter((money) => money.day === today && money.method === method);
+  const sales = books.bills.filter(
+    (bill) => bill.day === today && bill.place !== 'cancelled' && !bill.opening,
+  );
+  return {
+    salesToday: sum(sales, books.total),
+    cashToday: sum(takings('cash'), (money) => money.amount),
+    cashWithDrivers: sum(takings('cash'), (money) =>
+      money.door && !money.door.run.remitted ? money.amount : 0,
+    ),
+    ewalletToday: sum(takings('ewallet'), (money) => money.amount),
+    receivables: sum(books.bills, books.owed),
+    netProfit: sum(books.money, thisMonth) - sum(books.spending.values(), thisMonth),
+  };
+}
