@@ -19,6 +19,7 @@ const ENTRY_HEADER = { mark: 0x04034b50, bytes: 30 };
 const DIRECTORY_ROW = { mark: 0x02014b50, bytes: 46 };
 const DIRECTORY_END = { mark: 0x06054b50, bytes: 22 };
 const LONGEST_COMMENT = 0xffff;
+const SEE_ZIP64 = 0xffffffff;
 const MAX_DIRECTORY_BYTES = 16 << 20;
 const [STORED, DEFLATED] = [0, 8];
 const READ_BYTES = 256 << 10;
@@ -43,7 +44,9 @@ async function findDirectory(source: FileSource): Promise<{ count: number; size:
   const count = tail.getUint16(at + 10, true);
   const size = tail.getUint32(at + 12, true);
   demand(count <= LIMITS.entries && size <= MAX_DIRECTORY_BYTES, 'backupTooLarge');
-  return { count, size, offset: tail.getUint32(at + 16, true) };
+  const offset = tail.getUint32(at + 16, true);
+  demand(offset !== SEE_ZIP64, 'backupRepacked');
+  return { count, size, offset };
 }
 
 /** Lists an archive from the directory at its end. jszip would load the whole file to do so. */
