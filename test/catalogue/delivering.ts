@@ -20,7 +20,7 @@ export const DELIVERING = [
   example(planning.planRun, ({ plan }) => plan()),
   example(planning.addStops, async (stage) => ({
     runId: await newRun(stage),
-    orderIds: [await stage.delivery(3)],
+    orderIds: [await stage.delivery()],
   })),
   example(planning.dropStop, ({ pendingStop }) => pendingStop()),
   example(planning.passStops, async (stage) => {

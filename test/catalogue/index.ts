@@ -5,6 +5,8 @@ import { MANAGING } from './managing';
 import { SELLING } from './selling';
 import { findUseCases } from './useCases';
 
+export const EXAMPLES = [...SELLING, ...DELIVERING, ...MANAGING, ...KEEPING];
+
 export interface Entry extends Example {
   name: string;
 }
@@ -12,7 +14,7 @@ export interface Entry extends Example {
 /** A valid call for each use case. The role, fault and query-plan tests and the benchmark all go through it. */
 export async function catalogue(): Promise<{ entries: Entry[]; missing: string[] }> {
   const useCases = [...(await findUseCases())];
-  const entries = [...SELLING, ...DELIVERING, ...MANAGING, ...KEEPING].map((example) => ({
+  const entries = EXAMPLES.map((example) => ({
     ...example,
     name: useCases.find(([, useCase]) => useCase === example.useCase)![0],
   }));

@@ -18,11 +18,13 @@ export const TWO_LINES = [
 const SMALL: SamplePlan = { seed: 1, days: 3, ordersPerDay: 8, customers: 24 };
 
 /** Opens a ledger, with shortcuts that set up what a call needs. They act as whoever is signed in. */
-export async function openStage(connection?: Connection) {
+export async function openStage(connection?: Connection, customers = SMALL.customers) {
   const app = await freshInstall(connection);
   const { call } = app;
   const today = () => dayOf(app.devices.now());
-  const ticket = (customerId = 1) =>
+  // Customers take turns, so that repeated calls do not heap debts on one.
+  let turn = 0;
+  const ticket = (customerId = (turn++ % customers) + 1) =>
     ({
       key: key(),
       type: 'delivery',
@@ -31,12 +33,12 @@ export async function openStage(connection?: Connection) {
       tenderedCentavos: 0,
       method: 'cash',
     }) as const;
-  const delivery = async (customerId = 1) => (await call(saveSale, ticket(customerId))).order.id;
+  const delivery = async (customerId?: number) => (await call(saveSale, ticket(customerId))).order.id;
   const plan = async () => ({
     key: key(),
     driverId: PEOPLE.driver,
     date: today(),
-    orderIds: [await delivery(1), await delivery(2)],
+    orderIds: [await delivery(), await delivery()],
   });
   /** The first of two pending stops, on a new run for the driver. */
   const pendingStop = async () => {
