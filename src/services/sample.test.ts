@@ -4,6 +4,7 @@ import { freshInstall, refusal, testStation } from '../../test/support/station';
 import { COLLECTIONS } from '../domain/records';
 import { listDebtors } from './customers';
 import { overview } from './dashboard';
+import { listMaintenance } from './maintenance';
 import { waitingOrders } from './runs/planning';
 import { openRuns } from './runs/sheets';
 import { leaveSample, openSample } from './sample';
@@ -30,6 +31,8 @@ describe('the sample station', () => {
       const supplies = await repository.read(({ records }) => records.all('supplies'));
       const low = supplies.filter((supply) => supply.onHand <= supply.reorderLevel);
       expect(low.map(({ name, onHand }) => [name, onHand > 0])).toEqual([['Seals', true]]);
+      const items = await call(listMaintenance, undefined);
+      expect(items.map(({ urgency }) => urgency)).toEqual(['soon', 'fine', 'fine', 'fine']);
       const late =
         'SELECT at FROM payments WHERE at > ?1 UNION SELECT createdAt FROM orders WHERE createdAt > ?1';
       expect(await connection.query(late, [devices.now().toISOString()])).toEqual([]);

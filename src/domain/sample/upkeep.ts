@@ -1,8 +1,10 @@
 import type { Book } from '../book';
 import { weekdayOf } from '../days';
+import { saveExpense, type ExpenseForm } from '../expenses';
 import { quantityOf } from '../lines';
+import { keepExpenseInStep } from '../linkedExpense';
+import { saveItem, saveService, updateReadings } from '../maintenance';
 import { sumOf } from '../quantity';
-import type { Expense } from '../records';
 import { moveStock } from '../stock';
 import type { Shift } from './shift';
 import type { Town } from './town';
@@ -33,6 +35,7 @@ const EQUIPMENT = [
   { name: 'UV lamp', kind: 'equipment', intervalDays: 365, dueIn: 200, pesos: 1800 },
   { name: 'Delivery tricycle', kind: 'vehicle', intervalDays: 60, dueIn: 45, pesos: 650 },
 ] as const;
+const FIRST_ODOMETER = 12_000;
 const KM_A_DAY = 24;
 
 function dailyUse(town: Town, supply: (typeof SUPPLIES)[number]): number {
@@ -51,10 +54,10 @@ export function equip(book: Book, town: Town): void {
     book.add('supplies', { name, unit, onHand: 0, reorderLevel, perUnitOfProduct });
   }
   for (const { name, kind, intervalDays } of EQUIPMENT) {
-    const odometer = kind === 'vehicle' ? 12_000 : undefined;
+    const odometer = kind === 'vehicle' ? FIRST_ODOMETER : undefined;
     const intervalKm = odometer && 1500;
     const start = { day: book.stamp.day, odometer };
-    book.add('maintenanceItems', { name, kind, intervalDays, intervalKm, odometer, start });
+    saveItem(book, { name, kind, intervalDays, intervalKm, start });
   }
 }
 
@@ -64,8 +67,8 @@ function receiptFor({ book, town }: Shift): number | undefined {
   return book.put('receipts', { id, imageUri: `sample-${id}.jpg`, capturedAt: book.stamp.at }).id;
 }
 
-function spend(shift: Shift, expense: Omit<Expense, 'id' | 'date'>): void {
-  shift.book.add('expenses', { ...expense, date: shift.book.stamp.day });
+function spend(shift: Shift, expense: Omit<ExpenseForm, 'date'>): void {
+  saveExpense(shift.book, { ...expense, key: shift.key(), date: shift.book.stamp.day });
 }
 
 function payBills(shift: Shift): void {
@@ -94,32 +97,24 @@ function restock(shift: Shift): void {
     const delta = Math.ceil((dailyUse(town, supply) * days - onHand) / 10) * 10;
     if (delta <= 0) continue;
     const move = moveStock(book, { supplyId, delta, reason: 'purchase', day: book.stamp.day });
-    const amountCentavos = delta * supply.centavos;
-    if (amountCentavos > 0)
-      spend(shift, { category: 'Supplies', note: supply.name, amountCentavos, stockMoveId: move.id });
+    const cost = {
+      date: move.day,
+      category: 'Supplies',
+      note: supply.name,
+      amountCentavos: delta * supply.centavos,
+    };
+    keepExpenseInStep(book, { stockMoveId: move.id }, cost);
   }
 }
 
 function service(shift: Shift): void {
   const { book } = shift;
-  for (const [position, { name, kind, intervalDays, dueIn, pesos }] of EQUIPMENT.entries()) {
+  for (const [position, { kind, intervalDays, dueIn, pesos }] of EQUIPMENT.entries()) {
     const itemId = position + 1;
-    const odometer = kind === 'vehicle' ? 12_000 + shift.index * KM_A_DAY : undefined;
-    if (odometer) book.update('maintenanceItems', itemId, { odometer });
+    const odometer = kind === 'vehicle' ? FIRST_ODOMETER + shift.index * KM_A_DAY : undefined;
+    if (odometer) updateReadings(book, itemId, { odometer });
     if ((shift.daysLeft + dueIn) % intervalDays !== 0) continue;
-    const log = book.add('maintenanceLogs', {
-      itemId,
-      date: book.stamp.day,
-      costCentavos: pesos * 100,
-      odometer,
-    });
-    book.update('maintenanceItems', itemId, { lastServiceAt: book.stamp.at, lastOdometer: odometer });
-    spend(shift, {
-      category: 'Maintenance',
-      note: name,
-      amountCentavos: pesos * 100,
-      maintenanceLogId: log.id,
-    });
+    saveService(book, { itemId, date: book.stamp.day, costCentavos: pesos * 100, asExpense: true, odometer });
   }
 }
 
