@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { GALLON, key, SLIM, testStation, type TestStation } from '../../../test/support/station';
 import { moveAtCounter, type CounterMove } from '../../domain/containers';
 import { editOrder } from '../orders';
+import { takePayment } from '../payments';
 import { command } from '../useCase';
 import { deliverStop, failStop, undoStop } from './driving';
 import { dropStop } from './planning';
@@ -150,6 +151,21 @@ describe('Undo after other work', () => {
     await giveTo(debt.id, neighbour, 2);
     await station.call(undoStop, stop);
     expect((await station.customer(neighbour)).balanceCentavos).toBe(5000);
+  });
+
+  it('rejoins several payments made ahead, of which the latest had gone to the rest of the order', async () => {
+    for (const method of ['cash', 'ewallet', 'cash'] as const) {
+      await station.call(takePayment, { key: key(), orderId: stop.orderId, amountCentavos: 2000, method });
+    }
+    const before = await standing(station);
+    await station.call(deliverStop, { ...stop, items: [{ productId: GALLON, qty: 1 }] });
+    const carried = 'SELECT method, amountCentavos FROM payments WHERE orderId <> ?1 ORDER BY id';
+    expect(await station.connection.query(carried, [stop.orderId])).toEqual([
+      { method: 'cash', amountCentavos: 2000 },
+      { method: 'ewallet', amountCentavos: 1500 },
+    ]);
+    await station.call(undoStop, stop);
+    expect(await standing(station)).toEqual(before);
   });
 
   it('brings back a deleted customer who then has an order to wait for', async () => {
