@@ -1,8 +1,8 @@
 import { dayOf, daysBetween } from '../../domain/days';
-import { listCopies } from '../safekeeping/copies';
+import { listCopies, type DailyCopy } from '../safekeeping/copies';
 import { damageMark } from '../safekeeping/damage';
 import { read } from '../useCase';
-import { readShelf } from './shelf';
+import { readShelf, type Shelf } from './shelf';
 
 export const BACKUP_WARNING_DAYS = 7;
 
@@ -28,7 +28,11 @@ export const backupStatus = read('manage', async ({ store, devices, today }): Pr
   };
 });
 
-export const backupsOnDevice = read('manage', async ({ devices }) => ({
+export interface BackupsOnDevice extends Shelf {
+  dailyCopies: DailyCopy[];
+}
+
+export const backupsOnDevice = read('manage', async ({ devices }): Promise<BackupsOnDevice> => ({
   ...(await readShelf(devices.files)),
   dailyCopies: await listCopies(devices.files),
 }));

@@ -41,7 +41,7 @@ export class Recovery {
     return clearDamage(this.storage.devices.files);
   }
 
-  useCopy(copy: DailyCopy): Promise<void> {
+  goBackTo(copy: DailyCopy): Promise<void> {
     const { databases } = this.storage;
     return withDatabase(databases, databaseOf(copy), async (connection) => {
       demand((await isSound(connection)) && (await storedVersion(connection)) > 0, 'copyDamaged');

@@ -122,7 +122,7 @@ describe('a ledger that will not open', () => {
 
     const { copies, backups } = await device.recovery.choices();
     expect([copies.length, backups.length]).toEqual([2, 1]);
-    await device.recovery.useCopy(copies[1]!);
+    await device.recovery.goBackTo(copies[1]!);
     expect(await device.customers()).toBe(2);
     expect(readFileSync(join(device.folder, 'set-aside/ledger-1.db')).equals(spoiled)).toBe(true);
   });
@@ -156,7 +156,7 @@ describe('a ledger that will not open', () => {
     const device = await deviceAfter(1);
     const [copy] = await listCopies(device.storage.devices.files);
     truncateSync(join(device.folder, databaseOf(copy!)), 8192);
-    await expect(device.recovery.useCopy(copy!)).rejects.toMatchObject(refusal('copyDamaged'));
+    await expect(device.recovery.goBackTo(copy!)).rejects.toMatchObject(refusal('copyDamaged'));
     expect(await device.customers()).toBe(1);
   });
 
