@@ -77,5 +77,7 @@ export const CREATE_INDEXES = [
   'CREATE INDEX expenses_date ON expenses (date);',
   sparse('expenses', 'maintenanceLogId'),
   sparse('expenses', 'stockMoveId'),
+  sparse('expenses', 'receiptId'),
+  sparse('maintenanceLogs', 'receiptId'),
   'CREATE INDEX maintenanceLogs_item ON maintenanceLogs (itemId, date);',
 ].join('\n');

@@ -55,6 +55,7 @@ export const common = {
     search: 'Search name, area or phone',
     add: 'Add “{{name}}” as a new customer',
     empty: 'No customers yet',
+    noMatch: 'Nobody matches',
     emptyHint: 'Type a name to add the first one.',
   },
   places: {

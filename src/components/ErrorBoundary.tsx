@@ -1,0 +1,26 @@
+import { Component, type ReactNode } from 'react';
+
+import { t } from '../i18n';
+import { Button } from './Button';
+import { Page } from './Page';
+import { Empty } from './States';
+
+/** A fault while drawing never touches the ledger, so drawing again is all that it offers. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <Page title={t('common.appName')}>
+        <Empty icon="alert-triangle" tone="danger" title={t('common.crashed')} hint={t('common.crashedHint')}>
+          <Button label={t('common.retry')} kind="solid" onPress={() => this.setState({ failed: false })} />
+        </Empty>
+      </Page>
+    );
+  }
+}

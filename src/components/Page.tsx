@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { themed } from '../design/theme';
+import { size, space } from '../design/tokens';
+import { useWindowSize } from '../design/windowSize';
+import { Frame } from './Frame';
+import { Stack } from './Layout';
+
+/** Scrolls its content. With the keyboard open, one tap still reaches a button. */
+export function Scroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={useStyles().scroll}>
+      {children}
+    </ScrollView>
+  );
+}
+
+interface PageProps {
+  title: string;
+  /** At most 560 px wide, as a form is. */
+  narrow?: boolean;
+  /** Does not scroll: for a List, which fills it and scrolls by itself. */
+  fixed?: boolean;
+  /** Stays at the foot, for the main action. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({ title, narrow, fixed, footer, children }: PageProps): ReactElement {
+  const styles = useStyles();
+  const { gutter } = useWindowSize();
+  const column = [styles.column, { maxWidth: (narrow ? size.form : size.page) + 2 * gutter, padding: gutter }];
+  const content = (
+    <Stack gap={fixed ? 'md' : narrow ? 'lg' : 'xl'} fill={fixed} style={column}>
+      {children}
+    </Stack>
+  );
+  return (
+    <Frame title={title}>
+      {fixed ? content : <Scroll>{content}</Scroll>}
+      {footer ? (
+        <View style={styles.footer}>
+          <Stack gap="sm" style={[column, styles.footerColumn]}>
+            {footer}
+          </Stack>
+        </View>
+      ) : null}
+    </Frame>
+  );
+}
+
+interface SplitPageProps {
+  title: string;
+  /** Filters, then a List. */
+  list: ReactNode;
+  /** Shown on a tablet only. On a phone a row leads to a screen of its own. It scrolls, unless it is `fixed`. */
+  detail: ReactNode;
+  fixed?: boolean;
+}
+
+/** A list on the left and its detail on the right. */
+export function SplitPage({ title, list, detail, fixed }: SplitPageProps): ReactElement {
+  const styles = useStyles();
+  const { wide, gutter } = useWindowSize();
+  const beside = (
+    <Stack gap="lg" fill={fixed} style={{ padding: gutter, paddingLeft: 0 }}>
+      {detail}
+    </Stack>
+  );
+  return (
+    <Frame title={title}>
+      <View style={[styles.column, styles.split]}>
+        <Stack fill style={{ padding: gutter }}>
+          {list}
+        </Stack>
+        {wide && <View style={styles.detail}>{fixed ? beside : <Scroll>{beside}</Scroll>}</View>}
+      </View>
+    </Frame>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  scroll: { flexGrow: 1, flexShrink: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  footerColumn: { paddingVertical: space.md },
+  split: { flex: 1, flexDirection: 'row', maxWidth: size.page + 2 * space.xl },
+  detail: { flex: 1, minWidth: 0 },
+}));

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { themed } from '../design/theme';
+import { space, type Tone } from '../design/tokens';
+import { Icon, IconSquare, type IconName } from './Icon';
+import { Across, Stack } from './Layout';
+import { Tap } from './Tap';
+import { Words } from './Words';
+
+interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** At the right: an amount or a badge. A button only if the row itself has no onPress. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** Its detail is the one showing beside the list. */
+  selected?: boolean;
+  /** Given, the row is a checkbox. */
+  checked?: boolean;
+  testID?: string;
+}
+
+export function Row({ title, detail, icon, tone, children, onPress, selected, checked, testID }: RowProps): ReactElement {
+  const styles = useStyles();
+  const isBox = checked !== undefined;
+  const content = (
+    <>
+      {isBox && <Icon name={checked ? 'check-square' : 'square'} tone={checked ? 'primary' : 'quiet'} size={24} />}
+      {icon && <IconSquare name={icon} tone={tone} />}
+      <Stack gap="none" fill>
+        <Words look="strong">{title}</Words>
+        {detail ? (
+          <Words look="caption" tone="quiet">
+            {detail}
+          </Words>
+        ) : null}
+      </Stack>
+      {children ? <View style={styles.end}>{children}</View> : null}
+      {onPress && !isBox && <Icon name="chevron-right" tone="quiet" size={18} />}
+    </>
+  );
+  const shared = { testID, style: [styles.row, selected && styles.selected], children: content };
+  if (!onPress) return <View {...shared} />;
+  return <Tap {...shared} label={null} role={isBox ? 'checkbox' : 'button'} aria-checked={checked} onPress={onPress} />;
+}
+
+/** A label at the left and its value at the right. */
+export function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Across spread gap="md">
+      <Words tone="quiet">{label}</Words>
+      {typeof children === 'string' ? (
+        <Words look="strong" style={styles.value}>
+          {children}
+        </Words>
+      ) : (
+        children
+      )}
+    </Across>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 64,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  selected: { backgroundColor: colors.primaryTint },
+  end: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  value: { textAlign: 'right' },
+}));

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { typeScale, type Tone } from '../design/tokens';
+import { pesos, type Figure } from '../domain/money';
+import { t } from '../i18n';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Across } from './Layout';
+import { Peso } from './Peso';
+import { Words } from './Words';
+
+interface TileProps {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+  figure: Figure;
+  /** Quiet lines under the figure. */
+  notes?: string[];
+  onPress?: () => void;
+  /** Goes on the amount alone. */
+  testID?: string;
+}
+
+/** The width of one of Inter's tabular digits, as a share of the font size. */
+const DIGIT_WIDTH = 0.63;
+
+/** A card with one big amount, which shrinks to fit rather than being cut. */
+export function Tile({ label, icon, tone = 'primary', figure, notes = [], onPress, testID }: TileProps): ReactElement {
+  const [width, setWidth] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
+  const characters = pesos(figure.centavos).length + (figure.flagged ? 2 : 0);
+  const fontSize = Math.min(typeScale.figure.fontSize, Math.floor(width / (characters * DIGIT_WIDTH * fontScale)));
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <Across>
+        <Icon name={icon} tone={tone} size={18} />
+        <Words look="label" tone="quiet">
+          {label}
+        </Words>
+      </Across>
+      <View onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
+        <Peso {...figure} look="figure" tone={figure.centavos < 0 ? 'danger' : tone} style={{ fontSize }} testID={testID} />
+      </View>
+      {[...notes, ...(figure.flagged ? [t('common.flagged')] : [])].map((note) => (
+        <Words key={note} look="caption" tone="quiet">
+          {note}
+        </Words>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, gap: 2 } });

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { themed } from '../design/theme';
+import { TONES, typeScale, type Look, type Tone } from '../design/tokens';
+
+export type Ink = Tone | 'text' | 'onSolid' | 'onBar';
+
+export interface WordsProps extends TextProps {
+  look?: Look;
+  tone?: Ink;
+  center?: boolean;
+  /** Takes the room left in a line, and wraps inside it. */
+  fill?: boolean;
+}
+
+const INKS: readonly Ink[] = [...TONES, 'text', 'onSolid', 'onBar'];
+const looks = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({ base: { flexShrink: 1 }, center: { textAlign: 'center' }, fill: { flex: 1 } });
+const useInks = themed(
+  (colors) => Object.fromEntries(INKS.map((ink) => [ink, { color: colors[ink] }])) as Record<Ink, { color: string }>,
+);
+
+/** All text goes through here, so that it has the bundled font and a colour that can be read. */
+export function Words({ look = 'body', tone = 'text', center, fill, style, ...rest }: WordsProps): ReactElement {
+  const inks = useInks();
+  return (
+    <Text {...rest} style={[styles.base, looks[look], inks[tone], center && styles.center, fill && styles.fill, style]} />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { font, size, space } from '../../design/tokens';
+import { MAX_COUNT, readCount } from '../../domain/quantity';
+import { t } from '../../i18n';
+import { IconButton } from '../Button';
+import { Across } from '../Layout';
+import { useFieldStyles } from './Field';
+
+interface StepperProps {
+  /** What is counted, for a screen reader. */
+  label: string;
+  /** As typed, so it may not be a number: read it with readCount. */
+  value: string;
+  onChange: (text: string) => void;
+  /** Takes the place of plain adding and subtracting, which stops at zero. */
+  onStep?: (step: 1 | -1) => void;
+  /** 48 px in place of 64, where hands are dry or room is short. */
+  small?: boolean;
+  wrong?: boolean;
+  testID?: string;
+}
+
+/** A count with − and +, which can also be typed. */
+export function Stepper({ label, value, onChange, onStep, small, wrong, testID }: StepperProps): ReactElement {
+  const field = useFieldStyles();
+  const count = readCount(value);
+  const step = onStep ?? ((by) => onChange(String(Math.min(MAX_COUNT, Math.max(0, (count ?? 0) + by)))));
+  const button = { kind: 'tinted', large: !small } as const;
+  return (
+    <Across gap="xs">
+      <IconButton {...button} icon="minus" label={t('common.fewer', { label })} onPress={() => step(-1)} />
+      <TextInput
+        aria-label={label}
+        inputMode="numeric"
+        selectTextOnFocus
+        value={value}
+        onChangeText={onChange}
+        testID={testID}
+        style={[field.box, field.text, styles.count, !small && styles.large, (wrong ?? count === undefined) && field.wrong]}
+      />
+      <IconButton {...button} icon="plus" label={t('common.more', { label })} onPress={() => step(1)} />
+    </Across>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { width: size.wetTarget, paddingHorizontal: space.xs, textAlign: 'center', fontFamily: font.semibold },
+  large: { minHeight: size.wetTarget, fontSize: 19 },
+});

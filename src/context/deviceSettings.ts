@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Draft } from '../domain/ticket';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+/** What belongs to this device and not to the business, so it is in no backup. */
+export interface DeviceSettings {
+  appearance: (typeof APPEARANCES)[number];
+  lastProfileId?: number;
+  draft?: Draft;
+}
+
+export const useDeviceSettings = create(
+  persist((): DeviceSettings => ({ appearance: 'system' }), {
+    name: 'device-settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);

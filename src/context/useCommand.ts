@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+
+import { errorText, t } from '../i18n';
+import type { Gate } from '../services/gate';
+import type { Credentials } from '../services/identity';
+import type { UseCase } from '../services/useCase';
+import { useGate } from './session';
+
+/** A second tap this soon after the first is the same tap. */
+const DOUBLE_TAP_MS = 500;
+
+export interface CommandState {
+  /** Pass it to the button. It lasts through the double-tap time, so a second tap lands on nothing. */
+  busy: boolean;
+  /** Why the last try saved nothing. Show it in a Notice. */
+  error: string | undefined;
+}
+
+export interface Runner<Input, Output> extends CommandState {
+  /** With credentials it acts once as that profile: the owner confirming on a driver's screen. */
+  run(input: Input, onDone?: (output: Output) => void, as?: Credentials): void;
+  clearError(): void;
+}
+
+interface Options {
+  /** For a step that is tapped several times in a row, such as "move up". */
+  repeats?: boolean;
+  /** The sentence for a fault that no rule names, where "nothing was saved" would be wrong. */
+  faultText?: string;
+}
+
+export function useGateAction<Input, Output>(
+  act: (gate: Gate, input: Input, as?: Credentials) => Promise<Output>,
+  { repeats, faultText }: Options = {},
+): Runner<Input, Output> {
+  const gate = useGate();
+  const locked = useRef(false);
+  const [state, setState] = useState<CommandState>({ busy: false, error: undefined });
+
+  async function perform(input: Input, onDone?: (output: Output) => void, as?: Credentials): Promise<void> {
+    locked.current = true;
+    setState({ busy: true, error: undefined });
+    const pause = repeats ? undefined : new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    const [outcome] = await Promise.allSettled([act(gate, input, as)]);
+    try {
+      if (outcome.status === 'rejected') return;
+      onDone?.(outcome.value);
+      await pause;
+    } finally {
+      const failed = outcome.status === 'rejected';
+      locked.current = false;
+      setState({ busy: false, error: failed ? errorText(outcome.reason, faultText ?? t('common.notSaved')) : undefined });
+    }
+  }
+
+  return {
+    ...state,
+    run: (input, onDone, as) => void (locked.current || perform(input, onDone, as)),
+    clearError: () => setState((last) => (last.error ? { ...last, error: undefined } : last)),
+  };
+}
+
+/** Runs a use case from a tap: once, with its refusal put into words. */
+export function useCommand<Input, Output>(useCase: UseCase<Input, Output>, options?: Options): Runner<Input, Output> {
+  return useGateAction((gate, input: Input, as) => gate.call(useCase, input, as), options);
+}

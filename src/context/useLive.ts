@@ -1,0 +1,79 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { createContext, useContext, useId, useMemo } from 'react';
+
+import type { Pending } from '../components/States';
+import type { Page } from '../services/paging';
+import type { Read } from '../services/useCase';
+import { useGate } from './session';
+
+/** False on a screen that is covered, which reads nothing until it is in view again. */
+export const InViewContext = createContext(true);
+
+interface Options {
+  /** Reads nothing, for an input that is not known yet. */
+  skip?: boolean;
+  /** While a new input is read, shows the last one's answer. For a search or a filter, never for an id. */
+  smooth?: boolean;
+}
+
+/** An answer that follows the ledger. A read must return null, never undefined, for "nothing". */
+export function useLive<Output>(read: Read<void, Output>): Pending<Output>;
+export function useLive<Input, Output>(read: Read<Input, Output>, input: Input, options?: Options): Pending<Output>;
+export function useLive<Input, Output>(read: Read<Input, Output>, input?: Input, options?: Options): Pending<Output> {
+  const gate = useGate();
+  const { data, error, refetch } = useQuery({
+    queryKey: [read.id, input],
+    queryFn: () => gate.call(read, input as Input),
+    enabled: !options?.skip,
+    subscribed: useContext(InViewContext),
+    placeholderData: options?.smooth ? keepPreviousData : undefined,
+  });
+  return { data, error, retry: () => void refetch() };
+}
+
+/** Reads once, afresh, for a form's starting values. A cached answer could write old values back. */
+export function useOnce<Input, Output>(read: Read<Input, Output>, input: Input): Pending<Output> {
+  const gate = useGate();
+  const { data, error, refetch } = useQuery({
+    queryKey: [read.id, input, useId()],
+    queryFn: () => gate.call(read, input),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  return { data, error, retry: () => void refetch() };
+}
+
+export type Paged<Item> = Pending<Item[]> & { more: () => void };
+
+/** A long list for List, read a page at a time. */
+export function usePaged<Input extends { after?: Cursor }, Item, Cursor>(
+  read: Read<Input, Page<Item, Cursor>>,
+  input: Input,
+): Paged<Item> {
+  const gate = useGate();
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [read.id, input, 'pages'],
+    queryFn: ({ pageParam }) => gate.call(read, { ...input, after: pageParam ?? undefined }),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.next,
+    subscribed: useContext(InViewContext),
+    placeholderData: keepPreviousData,
+  });
+  return {
+    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    error,
+    retry: () => void refetch(),
+    more: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+  };
+}
+
+/** Several reads as one, ready when they all are. */
+export function together<T extends Record<string, unknown>>(reads: { [K in keyof T]: Pending<T[K]> }): Pending<T> {
+  const entries = Object.entries<Pending<unknown>>(reads);
+  const ready = entries.every(([, read]) => read.data !== undefined);
+  return {
+    data: ready ? (Object.fromEntries(entries.map(([name, read]) => [name, read.data])) as T) : undefined,
+    error: entries.find(([, read]) => read.error)?.[1].error,
+    retry: () => entries.forEach(([, read]) => read.retry()),
+  };
+}

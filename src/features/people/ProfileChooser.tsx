@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Rows } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Words } from '../../components/Words';
+import { useFrontDoor, useProfile } from '../../context/session';
+import { useGateAction } from '../../context/useCommand';
+import { t } from '../../i18n';
+import { joined } from '../../i18n/format';
+import type { Credentials } from '../../services/identity';
+import type { ProfileCard } from '../../services/station';
+import { PinDialog } from '../shared/PinDialog';
+import { roleIcon } from '../shared/roleIcon';
+import { RecoverDialog } from './RecoverDialog';
+
+/** The active profiles. A tap signs in, after the PIN if there is one. `askFirst` opens on that profile's PIN. */
+export function ProfileChooser({ askFirst }: { askFirst?: number }): ReactElement {
+  const profiles = useFrontDoor().profiles.filter((profile) => profile.active);
+  const current = useProfile();
+  const signIn = useGateAction((gate, credentials: Credentials) => gate.signIn(credentials));
+  const [asked, setAsked] = useState(profiles.find(({ id, hasPin }) => id === askFirst && hasPin));
+  const [forgot, setForgot] = useState(false);
+
+  const choose = (profile: ProfileCard): void => (profile.hasPin ? setAsked(profile) : signIn.run({ profileId: profile.id }));
+  const close = (): void => {
+    setAsked(undefined);
+    setForgot(false);
+    signIn.clearError();
+  };
+
+  return (
+    <>
+      <Rows>
+        {profiles.map((profile) => (
+          <Row
+            key={profile.id}
+            title={profile.name}
+            detail={joined(t(`common.role.${profile.role}`), profile.hasPin && t('people.hasPin'))}
+            icon={roleIcon(profile.role)}
+            selected={profile.id === current?.id}
+            onPress={() => choose(profile)}
+            testID="profile-choice"
+          />
+        ))}
+      </Rows>
+      {!asked && <Notice text={signIn.error} />}
+      {asked && forgot && <RecoverDialog profileId={asked.id} onClose={close} />}
+      {asked && !forgot && (
+        <PinDialog name={asked.name} error={signIn.error} onPin={(pin) => signIn.run({ profileId: asked.id, pin })} onClose={close}>
+          {asked.role === 'owner' ? (
+            <Button label={t('people.forgot')} kind="plain" onPress={() => setForgot(true)} />
+          ) : (
+            <Words look="caption" tone="quiet">
+              {t('people.askOwner')}
+            </Words>
+          )}
+        </PinDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Words } from '../../components/Words';
+import { showRecoveryCode, useSession } from '../../context/session';
+import { t } from '../../i18n';
+
+export function RecoveryCodeDialog(): ReactElement | null {
+  const code = useSession((session) => session.recoveryCode);
+  if (!code) return null;
+  const close = (): void => showRecoveryCode({});
+  const done = <Button label={t('people.codeDone')} kind="solid" onPress={close} testID="recovery-done" />;
+  return (
+    <Dialog title={t('people.codeTitle')} onClose={close} footer={done}>
+      <Words look="title" tone="primary" center selectable testID="recovery-code">
+        {code}
+      </Words>
+      <Words>{t('people.codeText')}</Words>
+    </Dialog>
+  );
+}

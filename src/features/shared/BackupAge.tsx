@@ -1,0 +1,3 @@
+export function BackupAge(): null {
+  return null;
+}

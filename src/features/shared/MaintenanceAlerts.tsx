@@ -1,0 +1,3 @@
+export function MaintenanceAlerts(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RestorePanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StockAlerts(): null {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { FrameSlots } from '../components/Frame';
+import { isTab, useGo, type Place } from '../context/places';
+import { InViewContext } from '../context/useLive';
+import { ProfilePill } from '../features/people/ProfilePill';
+import { SampleBanner } from '../features/shared/SampleBanner';
+import { ROUTES } from './routes';
+
+/** Shows the route's screen, with what every top bar holds. */
+export function Scene(): ReactElement {
+  const { name, params } = useRoute();
+  const inView = useIsFocused();
+  const go = useGo();
+  const slots = useMemo(
+    () => ({ onBack: isTab(name) ? undefined : go.back, pill: <ProfilePill />, banner: <SampleBanner /> }),
+    [name, go],
+  );
+  const screen = useMemo(() => {
+    const Screen = ROUTES[name as Place].screen() as ComponentType<object>;
+    // Another record's screen starts afresh, with nothing typed for the last one.
+    return <Screen key={isTab(name) ? name : JSON.stringify(params)} {...params} />;
+  }, [name, params]);
+  return (
+    <View style={[styles.scene, !inView && styles.covered]}>
+      <InViewContext value={inView}>
+        <FrameSlots value={slots}>
+          <ErrorBoundary>{screen}</ErrorBoundary>
+        </FrameSlots>
+      </InViewContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  // A browser keeps covered tabs in the page, where the Tab key would still reach them.
+  covered: (Platform.OS === 'web' ? { visibility: 'hidden' } : {}) as ViewStyle,
+});

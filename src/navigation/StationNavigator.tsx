@@ -1,0 +1,84 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { goWith, isTab, type Place } from '../context/places';
+import { useColors, useScheme } from '../design/theme';
+import { useWindowSize } from '../design/windowSize';
+import type { Role } from '../domain/records';
+import { t } from '../i18n';
+import { linkingFor, placesFor, tabsFor } from './linking';
+import { ROUTES } from './routes';
+import { Scene } from './Scene';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const BARE = { headerShown: false, animation: 'none' } as const;
+const TITLE = { formatter: () => t('common.appName') };
+const HOME = { routes: [{ name: 'Tabs' }] };
+
+function Screens({ role }: { role: Role }): ReactElement {
+  const places = placesFor(role);
+  return (
+    <Stack.Navigator screenOptions={BARE}>
+      <Stack.Screen name="Tabs">
+        {() => (
+          <Tabs.Navigator screenOptions={BARE} tabBar={() => null} backBehavior="history">
+            {places.filter(isTab).map((tab) => (
+              <Tabs.Screen key={tab} name={tab} component={Scene} />
+            ))}
+          </Tabs.Navigator>
+        )}
+      </Stack.Screen>
+      {places.map((place) => (isTab(place) ? null : <Stack.Screen key={place} name={place} component={Scene} />))}
+    </Stack.Navigator>
+  );
+}
+
+/** `resumed` keeps the path that the app was opened on. Otherwise a profile starts at its home. */
+export function StationNavigator({ role, resumed }: { role: Role; resumed: boolean }): ReactElement {
+  const navigation = useNavigationContainerRef();
+  const { rail } = useWindowSize();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const background = useColors().page;
+  const [place, setPlace] = useState<Place>();
+  const tabBar = (
+    <TabBar
+      tabs={tabsFor(role)}
+      current={place === 'MyRuns' ? 'Deliveries' : place && (isTab(place) ? place : ROUTES[place].under)}
+      onOpen={(tab) => goWith(navigation).to(tab as 'More')}
+    />
+  );
+  const screens = useMemo(() => {
+    const follow = (): void => {
+      const name = navigation.getCurrentRoute()?.name;
+      if (name && name in ROUTES) setPlace(name as Place);
+    };
+    return (
+      <NavigationContainer
+        ref={navigation}
+        theme={{ ...base, colors: { ...base.colors, background } }}
+        linking={linkingFor(role)}
+        initialState={resumed ? undefined : HOME}
+        documentTitle={TITLE}
+        onReady={follow}
+        onStateChange={follow}
+      >
+        <Screens role={role} />
+      </NavigationContainer>
+    );
+  }, [navigation, base, background, role, resumed]);
+  return (
+    <View style={[styles.fill, rail && styles.besideRail]}>
+      {rail && tabBar}
+      <View style={styles.fill}>{screens}</View>
+      {!rail && tabBar}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, minWidth: 0 }, besideRail: { flexDirection: 'row' } });
