@@ -23,7 +23,11 @@ type Launch = { gate: Gate; profileId: number | undefined } | { error: unknown }
 
 async function launch(): Promise<Launch> {
   // The ledger opens even if the fonts or this device's settings do not.
-  const [ledger] = await Promise.allSettled([startLedger(), useDeviceSettings.persist.rehydrate(), loadFonts()]);
+  const [ledger] = await Promise.allSettled([
+    startLedger(),
+    useDeviceSettings.persist.rehydrate(),
+    loadFonts(),
+  ]);
   if (ledger.status === 'rejected') return { error: ledger.reason };
   const gate = ledger.value;
   const profileId = useDeviceSettings.getState().lastProfileId;
@@ -40,7 +44,8 @@ function Launcher(): ReactElement | null {
     else void launch().then(setLaunched);
   }, [launched]);
   if (!launched) return null;
-  if ('error' in launched) return <RecoveryContainer error={launched.error} onRecovered={() => setLaunched(undefined)} />;
+  if ('error' in launched)
+    return <RecoveryContainer error={launched.error} onRecovered={() => setLaunched(undefined)} />;
   return (
     <LedgerProvider gate={launched.gate}>
       <Entrance launchProfileId={launched.profileId} />

@@ -5,7 +5,15 @@ import { useColors } from '../design/theme';
 import { radius, space, type Tone } from '../design/tokens';
 import { Words } from './Words';
 
-export function Badge({ label, tone = 'quiet', testID }: { label: string; tone?: Tone; testID?: string }): ReactElement {
+export function Badge({
+  label,
+  tone = 'quiet',
+  testID,
+}: {
+  label: string;
+  tone?: Tone;
+  testID?: string;
+}): ReactElement {
   return (
     <View testID={testID} style={[styles.badge, { backgroundColor: useColors()[`${tone}Tint`] }]}>
       <Words look="label" tone={tone}>
@@ -16,5 +24,10 @@ export function Badge({ label, tone = 'quiet', testID }: { label: string; tone?:
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: radius.field, paddingHorizontal: space.sm + 2, paddingVertical: 2, maxWidth: '100%' },
+  badge: {
+    borderRadius: radius.field,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: 2,
+    maxWidth: '100%',
+  },
 });

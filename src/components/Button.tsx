@@ -26,7 +26,10 @@ export interface ButtonProps {
   testID?: string;
 }
 
-function usePaint({ kind = 'tinted', tone = 'primary', disabled }: ButtonProps): { ground: string; ink: Ink } {
+function usePaint({ kind = 'tinted', tone = 'primary', disabled }: ButtonProps): {
+  ground: string;
+  ink: Ink;
+} {
   const colors = useColors();
   const shown = disabled ? 'quiet' : tone;
   if (kind === 'plain') return { ground: 'transparent', ink: shown };

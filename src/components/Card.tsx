@@ -22,7 +22,11 @@ interface CardProps {
 export function Card({ accent, flush, onPress, style, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
   const card = [styles.card, flush ? styles.flush : styles.padded, accent && styles.accent, style];
-  return onPress ? <Tap {...rest} label={null} onPress={onPress} style={card} /> : <View {...rest} style={card} />;
+  return onPress ? (
+    <Tap {...rest} label={null} onPress={onPress} style={card} />
+  ) : (
+    <View {...rest} style={card} />
+  );
 }
 
 export function Divider(): ReactElement {
@@ -66,7 +70,12 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 }
 
 const useStyles = themed((colors) => ({
-  card: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderRadius: radius.card },
+  card: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
   padded: { padding: space.lg, gap: space.md },
   flush: { overflow: 'hidden' },
   accent: { borderColor: colors.accent, borderWidth: 2 },

@@ -32,7 +32,13 @@ export function Dialog({ title, onClose, fixed, footer, children }: DialogProps)
     </Stack>
   );
   return (
-    <Modal transparent statusBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardRoom>
         <View style={[styles.scrim, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}>
           <View style={[styles.sheet, fixed && styles.tall]}>
@@ -70,14 +76,31 @@ interface AskProps extends Pick<DialogProps, 'title' | 'onClose' | 'children'> {
 }
 
 /** A question, or a small form, with one action. */
-export function Ask({ title, text, action, onAction, onClose, command, children, ...button }: AskProps): ReactElement {
+export function Ask({
+  title,
+  text,
+  action,
+  onAction,
+  onClose,
+  command,
+  children,
+  ...button
+}: AskProps): ReactElement {
   const { closeLabel = t('common.cancel'), testID = 'dialog-action', ...look } = button;
   const footer = (
     <>
       <Notice text={command?.error} />
       <Across wrap>
         <Button label={closeLabel} tone="quiet" fill onPress={onClose} />
-        <Button {...look} label={action} kind="solid" fill busy={command?.busy} onPress={onAction} testID={testID} />
+        <Button
+          {...look}
+          label={action}
+          kind="solid"
+          fill
+          busy={command?.busy}
+          onPress={onAction}
+          testID={testID}
+        />
       </Across>
     </>
   );
@@ -94,8 +117,20 @@ export function Ask({ title, text, action, onAction, onClose, command, children,
 }
 
 const useStyles = themed((colors) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: colors.scrim },
-  sheet: { width: '100%', maxWidth: size.form, flexShrink: 1, borderRadius: radius.card, backgroundColor: colors.card },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: size.form,
+    flexShrink: 1,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   tall: { flex: 1, maxHeight: 680 },
   head: { padding: space.sm, paddingLeft: space.lg },
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg, paddingTop: 2 },

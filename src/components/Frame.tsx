@@ -45,6 +45,12 @@ export function Frame({ title, children }: { title: string; children: ReactNode 
 const useStyles = themed((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   ground: { backgroundColor: colors.bar },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 60, paddingVertical: space.xs },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 60,
+    paddingVertical: space.xs,
+  },
   back: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
 }));

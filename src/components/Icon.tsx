@@ -25,10 +25,17 @@ interface IconProps {
 /** Decoration: the control or text beside it carries the label. */
 export function Icon({ name, tone = 'text', size = 22 }: IconProps): ReactElement {
   const color = useColors()[tone];
-  if (name !== 'gallon' && name !== 'slim') return <Feather aria-hidden name={name} size={size} color={color} />;
+  if (name !== 'gallon' && name !== 'slim')
+    return <Feather aria-hidden name={name} size={size} color={color} />;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" fill="none">
-      <Path d={CONTAINER_SHAPES[name]} stroke={color} strokeWidth={1.7} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={CONTAINER_SHAPES[name]}
+        stroke={color}
+        strokeWidth={1.7}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }

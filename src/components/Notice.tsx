@@ -29,7 +29,11 @@ export function Notice({ text, tone = 'danger', children, testID }: NoticeProps)
   const backgroundColor = useColors()[`${tone}Tint`];
   if (!text) return null;
   return (
-    <Across testID={testID} role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
+    <Across
+      testID={testID}
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor }]}
+    >
       <Icon name={ICONS[tone]} tone={tone} size={20} />
       <Words look="label" tone={tone} fill style={styles.text}>
         {text}

@@ -30,7 +30,10 @@ interface PageProps {
 export function Page({ title, narrow, fixed, footer, children }: PageProps): ReactElement {
   const styles = useStyles();
   const { gutter } = useWindowSize();
-  const column = [styles.column, { maxWidth: (narrow ? size.form : size.page) + 2 * gutter, padding: gutter }];
+  const column = [
+    styles.column,
+    { maxWidth: (narrow ? size.form : size.page) + 2 * gutter, padding: gutter },
+  ];
   const content = (
     <Stack gap={fixed ? 'md' : narrow ? 'lg' : 'xl'} fill={fixed} style={column}>
       {children}

@@ -16,7 +16,14 @@ interface PesoProps extends Omit<WordsProps, 'children'> {
 }
 
 /** An amount. A Figure can be spread into it. */
-export function Peso({ centavos, flagged, signed, look = 'strong', style, ...rest }: PesoProps): ReactElement {
+export function Peso({
+  centavos,
+  flagged,
+  signed,
+  look = 'strong',
+  style,
+  ...rest
+}: PesoProps): ReactElement {
   const amount = (
     <Words {...rest} look={look} style={[styles.digits, style]}>
       {signed ? signedPesos(centavos) : pesos(centavos)}

@@ -19,7 +19,14 @@ interface PillProps extends Omit<Option<unknown>, 'value'> {
   onPress: () => void;
 }
 
-function Pill({ label, icon, on, onPress, testID, inGroup }: PillProps & { inGroup?: boolean }): ReactElement {
+function Pill({
+  label,
+  icon,
+  on,
+  onPress,
+  testID,
+  inGroup,
+}: PillProps & { inGroup?: boolean }): ReactElement {
   const styles = useStyles();
   const ink = on ? 'onSolid' : 'text';
   return (
@@ -64,7 +71,12 @@ export function Pills<Value>({ label, options, value, onChange }: PillsProps<Val
 }
 
 const useStyles = themed((colors) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: size.target / 2, backgroundColor: colors.quietTint },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: size.target / 2,
+    backgroundColor: colors.quietTint,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

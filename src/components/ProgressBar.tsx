@@ -16,7 +16,14 @@ export function ProgressBar({ label, done, total, failed = 0 }: ProgressBarProps
   const styles = useStyles();
   const share = (part: number): `${number}%` => `${total > 0 ? (100 * part) / total : 0}%`;
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={total} aria-valuenow={done} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={done}
+      style={styles.track}
+    >
       <View style={[styles.done, { width: share(done) }]} />
       <View style={[styles.failed, { width: share(failed) }]} />
     </View>
@@ -24,7 +31,13 @@ export function ProgressBar({ label, done, total, failed = 0 }: ProgressBarProps
 }
 
 const useStyles = themed((colors) => ({
-  track: { flexDirection: 'row', height: 10, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.border },
+  track: {
+    flexDirection: 'row',
+    height: 10,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.border,
+  },
   done: { backgroundColor: colors.primary },
   failed: { backgroundColor: colors.danger },
 }));

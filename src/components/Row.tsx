@@ -23,12 +23,24 @@ interface RowProps {
   testID?: string;
 }
 
-export function Row({ title, detail, icon, tone, children, onPress, selected, checked, testID }: RowProps): ReactElement {
+export function Row({
+  title,
+  detail,
+  icon,
+  tone,
+  children,
+  onPress,
+  selected,
+  checked,
+  testID,
+}: RowProps): ReactElement {
   const styles = useStyles();
   const isBox = checked !== undefined;
   const content = (
     <>
-      {isBox && <Icon name={checked ? 'check-square' : 'square'} tone={checked ? 'primary' : 'quiet'} size={24} />}
+      {isBox && (
+        <Icon name={checked ? 'check-square' : 'square'} tone={checked ? 'primary' : 'quiet'} size={24} />
+      )}
       {icon && <IconSquare name={icon} tone={tone} />}
       <Stack gap="none" fill>
         <Words look="strong">{title}</Words>
@@ -44,7 +56,15 @@ export function Row({ title, detail, icon, tone, children, onPress, selected, ch
   );
   const shared = { testID, style: [styles.row, selected && styles.selected], children: content };
   if (!onPress) return <View {...shared} />;
-  return <Tap {...shared} label={null} role={isBox ? 'checkbox' : 'button'} aria-checked={checked} onPress={onPress} />;
+  return (
+    <Tap
+      {...shared}
+      label={null}
+      role={isBox ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      onPress={onPress}
+    />
+  );
 }
 
 /** A label at the left and its value at the right. */

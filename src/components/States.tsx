@@ -44,7 +44,9 @@ export interface Pending<Data> {
 }
 
 export function Busy(): ReactElement {
-  return <ActivityIndicator aria-label={t('common.loading')} color={useColors().primary} style={styles.middle} />;
+  return (
+    <ActivityIndicator aria-label={t('common.loading')} color={useColors().primary} style={styles.middle} />
+  );
 }
 
 interface LoadedProps<Data> {
@@ -65,5 +67,11 @@ export function Loaded<Data>({ state, children }: LoadedProps<Data>): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  middle: { alignItems: 'center', alignSelf: 'center', maxWidth: size.form, width: '100%', padding: space.xl },
+  middle: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    maxWidth: size.form,
+    width: '100%',
+    padding: space.xl,
+  },
 });

@@ -26,11 +26,22 @@ interface TileProps {
 const DIGIT_WIDTH = 0.63;
 
 /** A card with one big amount, which shrinks to fit rather than being cut. */
-export function Tile({ label, icon, tone = 'primary', figure, notes = [], onPress, testID }: TileProps): ReactElement {
+export function Tile({
+  label,
+  icon,
+  tone = 'primary',
+  figure,
+  notes = [],
+  onPress,
+  testID,
+}: TileProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
   const { fontScale } = useWindowDimensions();
   const characters = pesos(figure.centavos).length + (figure.flagged ? 2 : 0);
-  const fontSize = Math.min(typeScale.figure.fontSize, Math.floor(width / (characters * DIGIT_WIDTH * fontScale)));
+  const fontSize = Math.min(
+    typeScale.figure.fontSize,
+    Math.floor(width / (characters * DIGIT_WIDTH * fontScale)),
+  );
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Across>
@@ -39,8 +50,16 @@ export function Tile({ label, icon, tone = 'primary', figure, notes = [], onPres
           {label}
         </Words>
       </Across>
-      <View onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
-        <Peso {...figure} look="figure" tone={figure.centavos < 0 ? 'danger' : tone} style={{ fontSize }} testID={testID} />
+      <View
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      >
+        <Peso
+          {...figure}
+          look="figure"
+          tone={figure.centavos < 0 ? 'danger' : tone}
+          style={{ fontSize }}
+          testID={testID}
+        />
       </View>
       {[...notes, ...(figure.flagged ? [t('common.flagged')] : [])].map((note) => (
         <Words key={note} look="caption" tone="quiet">

@@ -16,15 +16,30 @@ export interface WordsProps extends TextProps {
 
 const INKS: readonly Ink[] = [...TONES, 'text', 'onSolid', 'onBar'];
 const looks = StyleSheet.create(typeScale);
-const styles = StyleSheet.create({ base: { flexShrink: 1 }, center: { textAlign: 'center' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  base: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  fill: { flex: 1 },
+});
 const useInks = themed(
-  (colors) => Object.fromEntries(INKS.map((ink) => [ink, { color: colors[ink] }])) as Record<Ink, { color: string }>,
+  (colors) =>
+    Object.fromEntries(INKS.map((ink) => [ink, { color: colors[ink] }])) as Record<Ink, { color: string }>,
 );
 
 /** All text goes through here, so that it has the bundled font and a colour that can be read. */
-export function Words({ look = 'body', tone = 'text', center, fill, style, ...rest }: WordsProps): ReactElement {
+export function Words({
+  look = 'body',
+  tone = 'text',
+  center,
+  fill,
+  style,
+  ...rest
+}: WordsProps): ReactElement {
   const inks = useInks();
   return (
-    <Text {...rest} style={[styles.base, looks[look], inks[tone], center && styles.center, fill && styles.fill, style]} />
+    <Text
+      {...rest}
+      style={[styles.base, looks[look], inks[tone], center && styles.center, fill && styles.fill, style]}
+    />
   );
 }

@@ -61,14 +61,24 @@ export interface PlaceParams extends TabParams {
 export type Place = keyof PlaceParams;
 export type Tab = keyof TabParams;
 
-export const TABS: readonly Tab[] = ['Dashboard', 'QuickOrder', 'Orders', 'Deliveries', 'Customers', 'MyRuns', 'More'];
+export const TABS: readonly Tab[] = [
+  'Dashboard',
+  'QuickOrder',
+  'Orders',
+  'Deliveries',
+  'Customers',
+  'MyRuns',
+  'More',
+];
 
 export function isTab(place: string): place is Tab {
   return TABS.some((tab) => tab === place);
 }
 
 type Destination = {
-  [P in Place]: None extends PlaceParams[P] ? [place: P, params?: PlaceParams[P]] : [place: P, params: PlaceParams[P]];
+  [P in Place]: None extends PlaceParams[P]
+    ? [place: P, params?: PlaceParams[P]]
+    : [place: P, params: PlaceParams[P]];
 }[Place];
 
 export interface Go {
@@ -81,7 +91,9 @@ export interface Go {
 
 export function goWith(navigation: Pick<NavigationProp<ParamListBase>, 'dispatch' | 'goBack'>): Go {
   const to: Go['to'] = (...[place, params]) => {
-    const target = isTab(place) ? { name: 'Tabs', params: { screen: place, params } } : { name: place, params };
+    const target = isTab(place)
+      ? { name: 'Tabs', params: { screen: place, params } }
+      : { name: place, params };
     navigation.dispatch({ type: 'NAVIGATE', payload: { ...target, pop: true } });
   };
   return {

@@ -49,7 +49,10 @@ export function useGateAction<Input, Output>(
     } finally {
       const failed = outcome.status === 'rejected';
       locked.current = false;
-      setState({ busy: false, error: failed ? errorText(outcome.reason, faultText ?? t('common.notSaved')) : undefined });
+      setState({
+        busy: false,
+        error: failed ? errorText(outcome.reason, faultText ?? t('common.notSaved')) : undefined,
+      });
     }
   }
 
@@ -61,6 +64,9 @@ export function useGateAction<Input, Output>(
 }
 
 /** Runs a use case from a tap: once, with its refusal put into words. */
-export function useCommand<Input, Output>(useCase: UseCase<Input, Output>, options?: Options): Runner<Input, Output> {
+export function useCommand<Input, Output>(
+  useCase: UseCase<Input, Output>,
+  options?: Options,
+): Runner<Input, Output> {
   return useGateAction((gate, input: Input, as) => gate.call(useCase, input, as), options);
 }

@@ -18,8 +18,16 @@ interface Options {
 
 /** An answer that follows the ledger. A read must return null, never undefined, for "nothing". */
 export function useLive<Output>(read: Read<void, Output>): Pending<Output>;
-export function useLive<Input, Output>(read: Read<Input, Output>, input: Input, options?: Options): Pending<Output>;
-export function useLive<Input, Output>(read: Read<Input, Output>, input?: Input, options?: Options): Pending<Output> {
+export function useLive<Input, Output>(
+  read: Read<Input, Output>,
+  input: Input,
+  options?: Options,
+): Pending<Output>;
+export function useLive<Input, Output>(
+  read: Read<Input, Output>,
+  input?: Input,
+  options?: Options,
+): Pending<Output> {
   const gate = useGate();
   const { data, error, refetch } = useQuery({
     queryKey: [read.id, input],
@@ -68,7 +76,9 @@ export function usePaged<Input extends { after?: Cursor }, Item, Cursor>(
 }
 
 /** Several reads as one, ready when they all are. */
-export function together<T extends Record<string, unknown>>(reads: { [K in keyof T]: Pending<T[K]> }): Pending<T> {
+export function together<T extends Record<string, unknown>>(reads: {
+  [K in keyof T]: Pending<T[K]>;
+}): Pending<T> {
   const entries = Object.entries<Pending<unknown>>(reads);
   const ready = entries.every(([, read]) => read.data !== undefined);
   return {

@@ -8,7 +8,15 @@ import type { DayInputProps } from './dayInputProps';
 /** Local noon, so that no time zone moves the day. */
 const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 
-export function DayInput({ label, value, shown, onChange, latest, testID, ...look }: DayInputProps): ReactElement {
+export function DayInput({
+  label,
+  value,
+  shown,
+  onChange,
+  latest,
+  testID,
+  ...look
+}: DayInputProps): ReactElement {
   const picker = {
     mode: 'date',
     value: noonOf(value),
@@ -18,7 +26,13 @@ export function DayInput({ label, value, shown, onChange, latest, testID, ...loo
   if (Platform.OS === 'ios') {
     return (
       <View style={[look.boxStyle, styles.box]}>
-        <DateTimePicker {...picker} display="compact" themeVariant={look.scheme} accessibilityLabel={label} testID={testID} />
+        <DateTimePicker
+          {...picker}
+          display="compact"
+          themeVariant={look.scheme}
+          accessibilityLabel={label}
+          testID={testID}
+        />
       </View>
     );
   }

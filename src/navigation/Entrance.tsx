@@ -19,9 +19,17 @@ function Door({ launchProfileId }: { launchProfileId: number | undefined }): Rea
   // A commit can arrive a moment before the sign-in that goes with it. Setup stays until that sign-in.
   const [settingUp] = useState(!station);
   if (!profile || settingUp) {
-    return <View style={{ flex: 1, paddingBottom }}>{settingUp ? <SetupContainer /> : <SignInContainer />}</View>;
+    return (
+      <View style={{ flex: 1, paddingBottom }}>{settingUp ? <SetupContainer /> : <SignInContainer />}</View>
+    );
   }
-  return <StationNavigator key={profile.role} role={profile.role} resumed={turn <= 1 && profile.id === launchProfileId} />;
+  return (
+    <StationNavigator
+      key={profile.role}
+      role={profile.role}
+      resumed={turn <= 1 && profile.id === launchProfileId}
+    />
+  );
 }
 
 /** First launch, the profile list or the station itself. */

@@ -1,5 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,14 +40,16 @@ function Screens({ role }: { role: Role }): ReactElement {
           </Tabs.Navigator>
         )}
       </Stack.Screen>
-      {places.map((place) => (isTab(place) ? null : <Stack.Screen key={place} name={place} component={Scene} />))}
+      {places.map((place) =>
+        isTab(place) ? null : <Stack.Screen key={place} name={place} component={Scene} />,
+      )}
     </Stack.Navigator>
   );
 }
 
 /** `resumed` keeps the path that the app was opened on. Otherwise a profile starts at its home. */
 export function StationNavigator({ role, resumed }: { role: Role; resumed: boolean }): ReactElement {
-  const navigation = useNavigationContainerRef();
+  const navigation = useNavigationContainerRef<ParamListBase>();
   const { rail } = useWindowSize();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const background = useColors().page;

@@ -35,7 +35,10 @@ export function TabBar({ tabs, current, onOpen }: TabBarProps): ReactElement | n
   if (useKeyboardOpen() && !rail) return null;
   if (tabs.length < 2) return rail ? null : <View style={{ height: bottom }} />;
   return (
-    <View role="navigation" style={rail ? [styles.rail, { paddingTop: top + space.md }] : [styles.foot, { paddingBottom: bottom }]}>
+    <View
+      role="navigation"
+      style={rail ? [styles.rail, { paddingTop: top + space.md }] : [styles.foot, { paddingBottom: bottom }]}
+    >
       <View role="tablist" style={!rail && styles.line}>
         {tabs.map((tab) => {
           const { label, shortLabel = label, icon } = ROUTES[tab];

@@ -21,7 +21,10 @@ export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
   const pathsOf = (places: Place[]): Record<string, object> =>
     Object.fromEntries(places.map((place) => [place, { path: ROUTES[place].path, parse }]));
   const places = placesFor(role);
-  const screens = { Tabs: { screens: pathsOf(places.filter(isTab)) }, ...pathsOf(places.filter((place) => !isTab(place))) };
+  const screens: Record<string, object> = {
+    Tabs: { screens: pathsOf(places.filter(isTab)) },
+    ...pathsOf(places.filter((place) => !isTab(place))),
+  };
   return {
     prefixes: ['waterstation://'],
     config: { initialRouteName: 'Tabs', screens },

@@ -49,7 +49,9 @@ interface Route<P extends Place> {
 }
 
 /** A tab has a label and an icon. Any other screen names the tab that stays lit under it. */
-type Placing<P extends Place> = P extends Tab ? { label: string; shortLabel?: string; icon: IconName } : { under: Tab };
+type Placing<P extends Place> = P extends Tab
+  ? { label: string; shortLabel?: string; icon: IconName }
+  : { under: Tab };
 
 // prettier-ignore
 export const ROUTES: { [P in Place]: Route<P> & Placing<P> } = {

@@ -15,7 +15,13 @@ export interface FieldProps {
 }
 
 /** A control with its label above it and its error under it. */
-export function Field({ label, bare, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+export function Field({
+  label,
+  bare,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <Stack gap="xs">
       {!bare && (

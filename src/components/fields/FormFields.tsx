@@ -54,7 +54,9 @@ function useBound<Value, Form extends FieldValues, Props extends Binding<Form>>(
 }
 
 export function FormText<Form extends FieldValues>(props: Bound<Form, TextFieldProps>): ReactElement {
-  return <TextField {...useBound<string, Form, typeof props>(props, props.optional ? checks.note : checks.name)} />;
+  return (
+    <TextField {...useBound<string, Form, typeof props>(props, props.optional ? checks.note : checks.name)} />
+  );
 }
 
 export function FormPeso<Form extends FieldValues>(props: Bound<Form, TextFieldProps>): ReactElement {
@@ -83,11 +85,15 @@ export function FormPin<Form extends FieldValues>(props: Bound<Form, PinFieldPro
   return <PinField {...useBound<string, Form, typeof props>(props, whole)} />;
 }
 
-export function FormPicker<Form extends FieldValues, Value>(props: Bound<Form, PickerFieldProps<Value>>): ReactElement {
+export function FormPicker<Form extends FieldValues, Value>(
+  props: Bound<Form, PickerFieldProps<Value>>,
+): ReactElement {
   return <PickerField {...useBound<Value, Form, typeof props>(props, checks.name)} />;
 }
 
-export function FormPills<Form extends FieldValues, Value>(props: Bound<Form, PillsProps<Value>>): ReactElement {
+export function FormPills<Form extends FieldValues, Value>(
+  props: Bound<Form, PillsProps<Value>>,
+): ReactElement {
   const bound = useBound<Value, Form, typeof props>(props);
   return (
     <Field label={bound.label} error={bound.error}>

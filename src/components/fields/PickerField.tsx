@@ -15,7 +15,12 @@ export interface PickerFieldProps<Value> extends FieldProps {
 }
 
 /** One of many, in the platform's own picker. For a few, Pills take one tap less. */
-export function PickerField<Value>({ options, value, onChange, ...field }: PickerFieldProps<Value>): ReactElement {
+export function PickerField<Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: PickerFieldProps<Value>): ReactElement {
   const shared = useFieldStyles();
   const colors = useColors();
   const chosen = options.findIndex((option) => option.value === value);

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
 
 import { useColors } from '../../design/theme';
@@ -13,7 +13,12 @@ export interface PinFieldProps extends FieldProps {
 }
 
 /** Four masked digits, with the test ids `<testID>-0` to `-3`. It keeps its own text: a new `key` empties it. */
-export function PinField({ onChange, autoFocus = false, testID = 'pin', ...field }: PinFieldProps): ReactElement {
+export function PinField({
+  onChange,
+  autoFocus = false,
+  testID = 'pin',
+  ...field
+}: PinFieldProps): ReactElement {
   const shared = useFieldStyles();
   const colors = useColors();
   const cells = useRef<OtpInput>(null);
@@ -43,12 +48,13 @@ export function PinField({ onChange, autoFocus = false, testID = 'pin', ...field
         // Replaces the library's own handler, which throws on Backspace after a skipped cell.
         onKeyPress={({ nativeEvent }) => {
           const inEmptyCell = typed.current.length < PIN_LENGTH;
-          if (nativeEvent.key === 'Backspace' && inEmptyCell) cells.current?.setValue(typed.current.slice(0, -1));
+          if (nativeEvent.key === 'Backspace' && inEmptyCell)
+            cells.current?.setValue(typed.current.slice(0, -1));
         }}
         tintColor={colors.primary}
         offTintColor={colors.outline}
         containerStyle={styles.cells}
-        textInputStyle={StyleSheet.flatten([shared.box, shared.text, styles.cell])}
+        textInputStyle={StyleSheet.flatten<TextStyle>([shared.box, shared.text, CELL])}
       />
     </Field>
   );
@@ -56,5 +62,5 @@ export function PinField({ onChange, autoFocus = false, testID = 'pin', ...field
 
 const styles = StyleSheet.create({
   cells: { justifyContent: 'flex-start', gap: space.sm },
-  cell: { width: 56, height: 56, margin: 0, borderBottomWidth: 1, fontSize: 22 },
 });
+const CELL = { width: 56, height: 56, margin: 0, borderBottomWidth: 1, fontSize: 22 };

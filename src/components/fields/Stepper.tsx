@@ -23,7 +23,15 @@ interface StepperProps {
 }
 
 /** A count with − and +, which can also be typed. */
-export function Stepper({ label, value, onChange, onStep, small, wrong, testID }: StepperProps): ReactElement {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  onStep,
+  small,
+  wrong,
+  testID,
+}: StepperProps): ReactElement {
   const field = useFieldStyles();
   const count = readCount(value);
   const step = onStep ?? ((by) => onChange(String(Math.min(MAX_COUNT, Math.max(0, (count ?? 0) + by)))));
@@ -38,7 +46,13 @@ export function Stepper({ label, value, onChange, onStep, small, wrong, testID }
         value={value}
         onChangeText={onChange}
         testID={testID}
-        style={[field.box, field.text, styles.count, !small && styles.large, (wrong ?? count === undefined) && field.wrong]}
+        style={[
+          field.box,
+          field.text,
+          styles.count,
+          !small && styles.large,
+          (wrong ?? count === undefined) && field.wrong,
+        ]}
       />
       <IconButton {...button} icon="plus" label={t('common.more', { label })} onPress={() => step(1)} />
     </Across>
@@ -46,6 +60,11 @@ export function Stepper({ label, value, onChange, onStep, small, wrong, testID }
 }
 
 const styles = StyleSheet.create({
-  count: { width: size.wetTarget, paddingHorizontal: space.xs, textAlign: 'center', fontFamily: font.semibold },
+  count: {
+    width: size.wetTarget,
+    paddingHorizontal: space.xs,
+    textAlign: 'center',
+    fontFamily: font.semibold,
+  },
   large: { minHeight: size.wetTarget, fontSize: 19 },
 });

@@ -14,7 +14,16 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChan
   prefix?: ReactNode;
 }
 
-export function TextField({ label, bare, hint, error, onChange, prefix, style, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  bare,
+  hint,
+  error,
+  onChange,
+  prefix,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
   const field = useFieldStyles();
   return (
     <Field label={label} bare={bare} hint={hint} error={error}>
@@ -51,5 +60,12 @@ export function SearchField(props: TextFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   prefixed: { paddingLeft: 36 },
-  prefix: { position: 'absolute', left: space.md, top: 0, bottom: 0, justifyContent: 'center', pointerEvents: 'none' },
+  prefix: {
+    position: 'absolute',
+    left: space.md,
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

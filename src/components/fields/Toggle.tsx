@@ -17,7 +17,14 @@ export interface ToggleProps extends Pick<FieldProps, 'label' | 'hint' | 'testID
 export function Toggle({ label, hint, value, onChange, testID }: ToggleProps): ReactElement {
   const styles = useStyles();
   return (
-    <Tap label={label} role="switch" aria-checked={value} onPress={() => onChange(!value)} testID={testID} style={styles.line}>
+    <Tap
+      label={label}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      testID={testID}
+      style={styles.line}
+    >
       <Stack gap="none" fill>
         <Words>{label}</Words>
         {hint ? (

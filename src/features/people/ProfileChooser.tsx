@@ -23,7 +23,8 @@ export function ProfileChooser({ askFirst }: { askFirst?: number }): ReactElemen
   const [asked, setAsked] = useState(profiles.find(({ id, hasPin }) => id === askFirst && hasPin));
   const [forgot, setForgot] = useState(false);
 
-  const choose = (profile: ProfileCard): void => (profile.hasPin ? setAsked(profile) : signIn.run({ profileId: profile.id }));
+  const choose = (profile: ProfileCard): void =>
+    profile.hasPin ? setAsked(profile) : signIn.run({ profileId: profile.id });
   const close = (): void => {
     setAsked(undefined);
     setForgot(false);
@@ -48,7 +49,12 @@ export function ProfileChooser({ askFirst }: { askFirst?: number }): ReactElemen
       {!asked && <Notice text={signIn.error} />}
       {asked && forgot && <RecoverDialog profileId={asked.id} onClose={close} />}
       {asked && !forgot && (
-        <PinDialog name={asked.name} error={signIn.error} onPin={(pin) => signIn.run({ profileId: asked.id, pin })} onClose={close}>
+        <PinDialog
+          name={asked.name}
+          error={signIn.error}
+          onPin={(pin) => signIn.run({ profileId: asked.id, pin })}
+          onClose={close}
+        >
           {asked.role === 'owner' ? (
             <Button label={t('people.forgot')} kind="plain" onPress={() => setForgot(true)} />
           ) : (

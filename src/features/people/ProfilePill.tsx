@@ -20,7 +20,12 @@ export function ProfilePill(): ReactElement {
   const lock = <Button label={t('people.lock')} icon="lock" onPress={() => gate.signOut()} />;
   return (
     <>
-      <Tap label={t('people.switch', { name })} onPress={() => setOpen(true)} style={styles.pill} testID="profile-pill">
+      <Tap
+        label={t('people.switch', { name })}
+        onPress={() => setOpen(true)}
+        style={styles.pill}
+        testID="profile-pill"
+      >
         <Words look="label" tone="onBar" numberOfLines={2}>
           {name}
         </Words>

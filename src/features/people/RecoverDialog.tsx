@@ -8,7 +8,13 @@ import { useCommand } from '../../context/useCommand';
 import { t } from '../../i18n';
 import { recoverOwner } from '../../services/profiles';
 
-export function RecoverDialog({ profileId, onClose }: { profileId: number; onClose: () => void }): ReactElement {
+export function RecoverDialog({
+  profileId,
+  onClose,
+}: {
+  profileId: number;
+  onClose: () => void;
+}): ReactElement {
   const { control, formState, getValues } = useForm({ mode: 'all', defaultValues: { code: '', pin: '' } });
   const recover = useCommand(recoverOwner);
   return (
@@ -20,7 +26,13 @@ export function RecoverDialog({ profileId, onClose }: { profileId: number; onClo
       onAction={() => recover.run({ profileId, ...getValues() }, showRecoveryCode)}
       onClose={onClose}
     >
-      <FormText control={control} name="code" label={t('people.code')} hint={t('people.codeHint')} autoCapitalize="characters" />
+      <FormText
+        control={control}
+        name="code"
+        label={t('people.code')}
+        hint={t('people.codeHint')}
+        autoCapitalize="characters"
+      />
       <FormPin control={control} name="pin" label={t('people.newPin')} />
     </Ask>
   );

@@ -14,7 +14,9 @@ export function SetupContainer(): ReactElement {
   const sample = useCommand(openSample);
   // A ticket left over from the sample must not turn up in the real station.
   useEffect(() => void useDeviceSettings.setState({ draft: undefined }), []);
-  const save = form.handleSubmit(({ name, pin }) => setUp.run({ name, pin: pin || undefined }, showRecoveryCode));
+  const save = form.handleSubmit(({ name, pin }) =>
+    setUp.run({ name, pin: pin || undefined }, showRecoveryCode),
+  );
   return (
     <SetupScreen
       control={form.control}

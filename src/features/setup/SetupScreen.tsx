@@ -27,7 +27,14 @@ interface SetupScreenProps {
   onSample: () => void;
 }
 
-export function SetupScreen({ control, valid, busy, error, onSave, onSample }: SetupScreenProps): ReactElement {
+export function SetupScreen({
+  control,
+  valid,
+  busy,
+  error,
+  onSave,
+  onSample,
+}: SetupScreenProps): ReactElement {
   return (
     <Page title={t('common.appName')} narrow>
       <Across gap="lg">
@@ -38,11 +45,25 @@ export function SetupScreen({ control, valid, busy, error, onSave, onSample }: S
         </Stack>
       </Across>
       <Card>
-        <FormText control={control} name="name" label={t('setup.name')} autoCapitalize="words" testID="station-name" />
+        <FormText
+          control={control}
+          name="name"
+          label={t('setup.name')}
+          autoCapitalize="words"
+          testID="station-name"
+        />
         <Fact label={t('setup.currency')}>{t('setup.peso')}</Fact>
         <FormPin control={control} name="pin" label={t('setup.pin')} hint={t('setup.pinHint')} optional />
         <Notice text={error} />
-        <Button label={t('setup.save')} kind="solid" large disabled={!valid} busy={busy} onPress={onSave} testID="setup-save" />
+        <Button
+          label={t('setup.save')}
+          kind="solid"
+          large
+          disabled={!valid}
+          busy={busy}
+          onPress={onSave}
+          testID="setup-save"
+        />
       </Card>
       <Words look="label" tone="quiet">
         {t('setup.others')}

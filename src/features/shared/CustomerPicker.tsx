@@ -40,12 +40,25 @@ export function CustomerPicker({ onPick, onClose }: CustomerPickerProps): ReactE
   );
   return (
     <Dialog title={t('common.picker.title')} onClose={onClose} fixed footer={footer}>
-      <SearchField label={t('common.picker.search')} value={text} onChange={setText} autoFocus autoCapitalize="words" testID="customer-search" />
+      <SearchField
+        label={t('common.picker.search')}
+        value={text}
+        onChange={setText}
+        autoFocus
+        autoCapitalize="words"
+        testID="customer-search"
+      />
       <List
         state={found}
         keyOf={(customer) => customer.id}
         renderRow={(customer) => <CustomerRow customer={customer} onPress={() => onPick(customer)} />}
-        empty={<Empty icon="users" title={t(name ? 'common.picker.noMatch' : 'common.picker.empty')} hint={name ? undefined : t('common.picker.emptyHint')} />}
+        empty={
+          <Empty
+            icon="users"
+            title={t(name ? 'common.picker.noMatch' : 'common.picker.empty')}
+            hint={name ? undefined : t('common.picker.emptyHint')}
+          />
+        }
       />
     </Dialog>
   );

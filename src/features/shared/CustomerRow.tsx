@@ -17,7 +17,9 @@ export function CustomerRow({ customer, ...row }: CustomerRowProps): ReactElemen
   const { name, area, addressNote, phone, balanceCentavos } = customer;
   return (
     <Row {...row} title={name} detail={joined(area, addressNote) || phone} testID="customer-row">
-      {balanceCentavos > 0 && <Badge tone="accent" label={t('common.owes', { amount: pesos(balanceCentavos) })} />}
+      {balanceCentavos > 0 && (
+        <Badge tone="accent" label={t('common.owes', { amount: pesos(balanceCentavos) })} />
+      )}
     </Row>
   );
 }

@@ -16,7 +16,9 @@ export function LeaveGuard({ dirty, busy }: { dirty: boolean; busy: boolean }): 
   const [held, setHeld] = useState<NavigationAction>();
   const saving = useRef(busy);
   useEffect(() => void (saving.current = busy), [busy]);
-  usePreventRemove(dirty, ({ data }) => (saving.current ? navigation.dispatch(data.action) : setHeld(data.action)));
+  usePreventRemove(dirty, ({ data }) =>
+    saving.current ? navigation.dispatch(data.action) : setHeld(data.action),
+  );
   if (!held) return null;
   return (
     <Ask

@@ -14,10 +14,16 @@ import { isPending } from '../../domain/runState';
 import { t } from '../../i18n';
 import { containersText, dayText, joined, timeText } from '../../i18n/format';
 
-const STATUS_TONES: Record<Run['status'], Tone> = { planned: 'quiet', active: 'primary', done: 'accent', remitted: 'success' };
+const STATUS_TONES: Record<Run['status'], Tone> = {
+  planned: 'quiet',
+  active: 'primary',
+  done: 'accent',
+  remitted: 'success',
+};
 
 export function RunBadge({ run }: { run: Run }): ReactElement {
-  const label = run.handIn && run.status === 'done' ? t('dashboard.run.toConfirm') : t(`common.runStatus.${run.status}`);
+  const label =
+    run.handIn && run.status === 'done' ? t('dashboard.run.toConfirm') : t(`common.runStatus.${run.status}`);
   return <Badge label={label} tone={STATUS_TONES[run.status]} />;
 }
 
@@ -47,7 +53,12 @@ export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): React
         </Across>
         <Words look="strong">{progressText(progress)}</Words>
       </Across>
-      <ProgressBar label={t('dashboard.run.bar', { name: driverName })} done={progress.delivered} failed={progress.failed} total={progress.total} />
+      <ProgressBar
+        label={t('dashboard.run.bar', { name: driverName })}
+        done={progress.delivered}
+        failed={progress.failed}
+        total={progress.total}
+      />
       <Across spread top gap="md">
         <Words {...quiet} fill>
           {joined(
@@ -64,7 +75,10 @@ export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): React
       <Words {...quiet}>
         {run.status === 'planned'
           ? t('dashboard.run.toLoad', { load: containersText(containers.loaded) })
-          : t('dashboard.run.containers', { out: containersText(containers.delivered), back: containersText(containers.empties) })}
+          : t('dashboard.run.containers', {
+              out: containersText(containers.delivered),
+              back: containersText(containers.empties),
+            })}
       </Words>
     </Card>
   );

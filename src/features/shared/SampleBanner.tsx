@@ -20,7 +20,13 @@ export function SampleBanner(): ReactElement | null {
       <Words look="label" tone="accent" fill>
         {leave.error ?? t('setup.sampleMark')}
       </Words>
-      <Button label={t('setup.leaveSample')} kind="plain" tone="accent" onPress={() => leave.run()} testID="sample-leave" />
+      <Button
+        label={t('setup.leaveSample')}
+        kind="plain"
+        tone="accent"
+        onPress={() => leave.run()}
+        testID="sample-leave"
+      />
     </Across>
   );
 }

@@ -13,6 +13,7 @@ export const people = {
   codeHint: 'The code that you wrote down when you set the PIN.',
   newPin: 'New PIN',
   codeTitle: 'Write down your recovery code',
-  codeText: 'It is the only way back in if you forget your PIN, and it is shown only now. Keep it away from the tablet.',
+  codeText:
+    'It is the only way back in if you forget your PIN, and it is shown only now. Keep it away from the tablet.',
   codeDone: 'I wrote it down',
 } as const;
