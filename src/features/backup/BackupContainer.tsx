@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
+import { together, useLive } from '../../context/useLive';
+import { backupsOnDevice, backupStatus } from '../../services/backup/status';
+import { useLedgerRestore } from '../shared/restore/useLedgerRestore';
+import { BackupScreen } from './BackupScreen';
+import { useExport } from './useExport';
 
 export function BackupContainer(): ReactElement {
-  return <Page title="BackupContainer">{null}</Page>;
+  const state = together({ status: useLive(backupStatus), onDevice: useLive(backupsOnDevice) });
+  return <BackupScreen state={state} exporting={useExport()} restoring={useLedgerRestore()} />;
 }

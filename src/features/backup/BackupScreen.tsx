@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+
+import { Card, Rows, Section } from '../../components/Card';
+import { Columns } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { Loaded, type Pending } from '../../components/States';
+import { Words } from '../../components/Words';
+import { t } from '../../i18n';
+import type { BackupsOnDevice, BackupStatus } from '../../services/backup/status';
+import { BackupAgeRow } from '../shared/BackupAge';
+import { momentText, shelvedText } from '../shared/restore/backupText';
+import { RestoreControls } from '../shared/restore/RestoreControls';
+import type { RestoreFlow } from '../shared/restore/useRestore';
+import { ExportCard } from './ExportCard';
+import type { ExportFlow } from './useExport';
+
+interface Props {
+  state: Pending<{ status: BackupStatus; onDevice: BackupsOnDevice }>;
+  exporting: ExportFlow;
+  restoring: RestoreFlow;
+}
+
+export function BackupScreen({ state, exporting, restoring }: Props): ReactElement {
+  return (
+    <Page title={t('common.places.backup')}>
+      <Loaded state={state}>
+        {({ status, onDevice: { exported, beforeRestore, dailyCopies } }) => (
+          <Columns>
+            <Section title={t('backup.exporting.title')}>
+              <Rows>
+                <BackupAgeRow status={status} />
+              </Rows>
+              <ExportCard flow={exporting} last={exported[0]} />
+            </Section>
+            <>
+              <Section title={t('backup.restoring.title')}>
+                <Card>
+                  <Words tone="quiet">{t('backup.restoring.hint')}</Words>
+                  <RestoreControls flow={restoring} />
+                </Card>
+              </Section>
+              <Section title={t('backup.beforeRestore.title')}>
+                <Rows>
+                  {beforeRestore.length === 0 && (
+                    <Row
+                      icon="rotate-ccw"
+                      tone="quiet"
+                      title={t('backup.noneYet')}
+                      detail={t('backup.beforeRestore.empty')}
+                    />
+                  )}
+                  {beforeRestore.map((backup) => (
+                    <Row
+                      key={backup.path}
+                      icon="rotate-ccw"
+                      title={momentText(backup.exportedAt)}
+                      detail={shelvedText(backup)}
+                      onPress={() => restoring.choose(backup.path)}
+                      testID="before-restore"
+                    />
+                  ))}
+                </Rows>
+              </Section>
+              <Section title={t('backup.copies.title')}>
+                <Rows>
+                  <Row
+                    icon="copy"
+                    tone="quiet"
+                    title={
+                      dailyCopies[0]
+                        ? t('backup.copies.latest', { time: momentText(dailyCopies[0].madeAt) })
+                        : t('backup.noneYet')
+                    }
+                    detail={t('backup.copies.hint')}
+                    testID="daily-copies"
+                  />
+                </Rows>
+              </Section>
+            </>
+          </Columns>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
