@@ -11,7 +11,7 @@ import { key } from './support/station';
 import { watchedConnection, type Statement } from './support/watchedConnection';
 
 /** The tables that grow with every day of trade. */
-const HISTORY = 'orders|payments|stockMoves|containerMoves|runs|remittances';
+const HISTORY = 'orders|payments|stockMoves|containerMoves|runs|remittances|expenses';
 /** Partial indexes that hold only what is still open, or flagged. */
 const BOUNDED = /INDEX (orders_unpaid|orders_flagged|runs_unremitted)\b/;
 /** These go through the whole ledger by design, and only when the owner asks. */

@@ -4,6 +4,7 @@ import { Queries } from '../sql';
 
 /** One record that failed a check. */
 export interface Finding {
+  /** Of the record that has a screen: a payment's order, a remittance's run, a service's item. */
   id: number;
   /** What the owner knows it by: a name, an order number or a day. */
   label: string;
@@ -96,9 +97,10 @@ const CHECKS = {
   ),
   flaggedRun: list(RUN, 'runs WHERE flagged = 1 OR id IN (SELECT runId FROM remittances WHERE flagged = 1)'),
   flaggedExpense: flagged('expenses', "category || ', ' || date"),
-  flaggedService: flagged(
-    'maintenanceLogs',
-    "(SELECT name FROM maintenanceItems WHERE id = itemId) || ', ' || date",
+  flaggedService: list(
+    "name || ', ' || date",
+    `(SELECT itemId AS id, name, date FROM maintenanceLogs JOIN maintenanceItems ON maintenanceItems.id = itemId
+      WHERE flagged = 1)`,
   ),
   references: list(`"table"`, '(SELECT rowid AS id, "table" FROM pragma_foreign_key_check)'),
 };

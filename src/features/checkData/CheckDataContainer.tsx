@@ -1,7 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
+import { useGo } from '../../context/places';
+import { useCommand } from '../../context/useCommand';
+import { t } from '../../i18n';
+import { checkMyData, type Checkup } from '../../services/checkData';
+import { CheckDataScreen } from './CheckDataScreen';
 
 export function CheckDataContainer(): ReactElement {
-  return <Page title="CheckDataContainer">{null}</Page>;
+  const go = useGo();
+  const check = useCommand(checkMyData, { repeats: true, faultText: t('common.notRead') });
+  const [checkup, setCheckup] = useState<Checkup>();
+  const start = (): void => {
+    setCheckup(undefined);
+    check.run(undefined, setCheckup);
+  };
+  return (
+    <CheckDataScreen
+      checkup={checkup}
+      state={check}
+      onCheck={start}
+      onOpen={(place, id) => go.to(place, { id })}
+    />
+  );
 }

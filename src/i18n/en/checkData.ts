@@ -1,16 +1,18 @@
 const FLAGGED = 'Its amount could not be read from a backup, so it counts as ₱0.00.';
 
 export const checkData = {
+  invite: 'Does everything add up?',
   intro:
     'Adds up every order, payment, stock move and container move again, and compares the result with the figures that the app shows. It changes nothing.',
   start: 'Check my data',
   again: 'Check again',
   checking: 'Checking every record',
   sound: 'Everything adds up',
-  soundHint: 'Balances, stock, containers and remittances all agree with the records behind them.',
+  soundHint:
+    'Balances, stock, containers and remittances all agree with the records behind them. Checked at {{time}}.',
   unsound: 'Records to look at: {{number}}',
-  unsoundHint: 'Export a backup before you correct anything, and keep your earlier ones.',
-  checkedAt: 'Checked at {{time}}',
+  unsoundHint:
+    'Export a backup before you correct anything, and keep your earlier ones. Checked at {{time}}.',
   compared: 'Shows {{stored}}, adds up to {{recomputed}}',
   more: 'And {{number}} more',
   checks: {
