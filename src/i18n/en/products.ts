@@ -1,1 +1,22 @@
-export const products = {} as const;
+export const products = {
+  title: 'Products',
+  add: 'Add product',
+  new: 'New product',
+  edit: 'Edit product',
+  empty: 'No products yet',
+  emptyHint: 'A name and a price are enough, such as Gallon refill at ₱25.',
+  price: 'Price',
+  priceHint: 'Orders already taken keep their price.',
+  container: 'Container',
+  kind: 'Kind',
+  kinds: { refill: 'Refill', new: 'New container', item: 'Other item' },
+  soldNotLent: 'Sold, not lent',
+  soldNotLentHint: 'The customer keeps the container, so it is not counted as held.',
+  active: 'On sale',
+  activeHint: 'Turn this off to hide it from Quick Order.',
+  inactive: 'Not on sale',
+  deleteTitle: 'Delete {{name}}?',
+  deleteText: 'If it is on any order, it is taken off sale instead, so that your records stay whole.',
+  deleted: 'Product deleted',
+  deactivated: 'It is on past orders, so it was taken off sale',
+} as const;
