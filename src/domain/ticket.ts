@@ -1,5 +1,5 @@
-import type { Day } from './days';
-import { priceFor, totalOf } from './lines';
+import { isDay, type Day } from './days';
+import { priceFor, totalOf, type TypedItem } from './lines';
 import { MAX_CENTAVOS, readPesos, typedPesos } from './money';
 import type { Ticket } from './orders';
 import { readCount } from './quantity';
@@ -10,8 +10,7 @@ import type { RefusalName } from './refusals';
 export interface Draft {
   key: string;
   type: Order['type'];
-  /** The last one touched is `activeProductId`, which the quantity shortcuts change. */
-  items: { productId: number; qty: string }[];
+  items: TypedItem[];
   activeProductId?: number;
   customerId?: number;
   method: PaymentMethod | 'credit';
@@ -24,20 +23,10 @@ export function emptyDraft(key: string): Draft {
   return { key, type: 'walkin', items: [], method: 'cash' };
 }
 
-export function withQuantity(draft: Draft, productId: number, qty: string): Draft {
-  const known = draft.items.some((item) => item.productId === productId);
-  const items = known
-    ? draft.items.map((item) => (item.productId === productId ? { productId, qty } : item))
-    : [...draft.items, { productId, qty }];
-  return { ...draft, items, activeProductId: productId };
-}
-
-/** Adds or takes away. Going below one takes the product off the ticket. */
-export function withStep(draft: Draft, productId: number, step: number): Draft {
-  const qty = (readCount(draft.items.find((item) => item.productId === productId)?.qty ?? '') ?? 0) + step;
-  if (qty >= 1) return withQuantity(draft, productId, String(qty));
-  const items = draft.items.filter((item) => item.productId !== productId);
-  return { ...draft, items, activeProductId: items.at(-1)?.productId };
+/** The product just touched becomes the one that the quantity shortcuts change. */
+export function withItems(draft: Draft, items: TypedItem[], touchedId?: number): Draft {
+  const active = items.find((item) => item.productId === touchedId) ?? items.at(-1);
+  return { ...draft, items, activeProductId: active?.productId };
 }
 
 export function withMethod(draft: Draft, method: Draft['method']): Draft {
@@ -65,6 +54,7 @@ export function viewTicket(
   draft: Draft,
   products: readonly Product[],
   customer: Pick<Customer, 'id' | 'prices'> | undefined,
+  today: Day,
 ): TicketView {
   const lines = draft.items.flatMap(({ productId, qty }) => {
     const product = products.find(({ id, active }) => id === productId && active);
@@ -90,6 +80,7 @@ export function viewTicket(
   if (!customer && (draft.type === 'delivery' || difference < 0))
     return { ...view, problem: 'customerRequired' };
   const { key, type, day } = draft;
+  if (day !== undefined && !(isDay(day) && day <= today)) return { ...view, problem: 'invalidDay' };
   const items = lines.map(({ productId, qty }) => ({ productId, qty }));
   const method = draft.method === 'ewallet' ? 'ewallet' : 'cash';
   return {

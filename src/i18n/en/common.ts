@@ -18,6 +18,8 @@ export const common = {
   optional: '{{label}} (optional)',
   more: 'One more: {{label}}',
   fewer: 'One fewer: {{label}}',
+  quantityOf: 'Quantity of {{name}}',
+  addNamed: 'Add {{name}}',
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Card';
+import { Columns } from '../../components/Layout';
+import { Empty } from '../../components/States';
+import type { Go } from '../../context/places';
+import type { RunSheet } from '../../domain/runSheet';
+import { t } from '../../i18n';
+import { fullDayText } from '../../i18n/format';
+import type { Overview } from '../../services/dashboard';
+import { BackupAge } from '../shared/BackupAge';
+import { MaintenanceAlerts } from '../shared/MaintenanceAlerts';
+import { RunProgressCard } from '../shared/RunProgressCard';
+import { StockAlerts } from '../shared/StockAlerts';
+import { FigureTiles } from './FigureTiles';
+import { FirstSteps } from './FirstSteps';
+
+interface DashboardScreenProps {
+  figures: Overview;
+  runs: RunSheet[];
+  go: Go;
+}
+
+export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): ReactElement {
+  const plan = <Button label={t('dashboard.planRun')} kind="plain" onPress={() => go.to('Deliveries')} />;
+  return (
+    <>
+      {!figures.hasSales && <FirstSteps hasProducts={figures.hasProducts} go={go} />}
+      <Section title={fullDayText(figures.today)}>
+        <FigureTiles figures={figures} go={go} />
+      </Section>
+      <Columns>
+        <Section title={t('dashboard.runs')} action={plan}>
+          {runs.map((sheet) => (
+            <RunProgressCard
+              key={sheet.run.id}
+              sheet={sheet}
+              onPress={() => go.to(sheet.run.status === 'done' ? 'Remit' : 'Run', { id: sheet.run.id })}
+              testID="run-progress"
+            />
+          ))}
+          {runs.length === 0 && (
+            <Card flush>
+              <Empty icon="truck" title={t('dashboard.noRuns')} hint={t('dashboard.noRunsHint')} />
+            </Card>
+          )}
+        </Section>
+        <Section title={t('dashboard.attention')}>
+          <StockAlerts />
+          <MaintenanceAlerts />
+          <BackupAge />
+        </Section>
+      </Columns>
+    </>
+  );
+}
