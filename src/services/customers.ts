@@ -1,6 +1,9 @@
 import type { CustomerEntry } from '../data/queries/customers';
+import { moveAtCounter, type CounterMove } from '../domain/containers';
+import { deleteBlock, removeCustomer, type CustomerRemoval } from '../domain/customerRemoval';
 import * as rules from '../domain/customers';
 import { habitOf, type Habit } from '../domain/habits';
+import { liveCustomer } from '../domain/orders';
 import { may } from '../domain/permissions';
 import type { Customer } from '../domain/records';
 import { demand } from '../domain/refusal';
@@ -8,7 +11,7 @@ import { searchTerms } from '../domain/text';
 import { PAGE_SIZE, pageOf } from './paging';
 import { command, read } from './useCase';
 
-export type { CustomerEntry, Debtor } from '../data/queries/customers';
+export type { CustomerEntry, Debtor, MoveEntry } from '../data/queries/customers';
 
 export interface CustomerCard extends CustomerEntry {
   habit: Habit;
@@ -58,5 +61,42 @@ export const setOwnPrices = command(
   async ({ book, load }, form: { customerId: number; prices: NonNullable<Customer['prices']> }) => {
     await load({ customerIds: [form.customerId] });
     return rules.setOwnPrices(book, form.customerId, form.prices);
+  },
+);
+
+export const archiveCustomer = command(
+  'counter',
+  async ({ book, load }, { id, archived }: { id: number; archived: boolean }) => {
+    await load({ customerIds: [id] });
+    return book.update('customers', liveCustomer(book, id).id, { archived });
+  },
+);
+
+/** Why this customer cannot be deleted now, or null if they can. */
+export const customerDeleteBlock = read('counter', async ({ store }, id: number) => {
+  const entry = await store.customers.entry(id);
+  return deleteBlock(entry?.balanceCentavos ?? 0, await store.customers.ties(id)) ?? null;
+});
+
+export const deleteCustomer = command('counter', async ({ store, book, load }, removal: CustomerRemoval) => {
+  await load({ customerIds: [removal.id] });
+  book.load('routes', await store.records.all('routes'));
+  removeCustomer(book, removal, await store.customers.ties(removal.id));
+});
+
+export const customerMoves = read(
+  'counter',
+  async ({ store }, { customerId, after }: { customerId: number; after?: number }) =>
+    pageOf(await store.customers.moves(customerId, PAGE_SIZE, after), (move) => move.id),
+);
+
+/** A return, loan, loss or recount at the counter. */
+export const recordContainers = command(
+  'counter',
+  async ({ store, book, load }, move: CounterMove & { key: string }) => {
+    if ((await store.records.withKey('containerMoves', move.key)).length > 0) return;
+    await load({ customerIds: [move.customerId] });
+    liveCustomer(book, move.customerId);
+    moveAtCounter(book, move);
   },
 );

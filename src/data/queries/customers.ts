@@ -1,6 +1,7 @@
+import type { CustomerTies } from '../../domain/customerRemoval';
 import type { Day } from '../../domain/days';
 import { HABIT_ORDERS, type PastSale } from '../../domain/habits';
-import type { Customer } from '../../domain/records';
+import type { ContainerMove, Customer } from '../../domain/records';
 import { SALE, UNPAID_ORDERS } from '../schema';
 import { Queries } from '../sql';
 
@@ -25,6 +26,10 @@ export interface Debtor {
   balanceCentavos: number;
   oldestDay: Day;
   flagged: number | null;
+}
+
+export interface MoveEntry extends ContainerMove {
+  orderNumber: number | null;
 }
 
 const BALANCE = `(SELECT coalesce(sum(totalCentavos - paidCentavos), 0)
@@ -67,6 +72,30 @@ export class CustomerQueries extends Queries {
                min(day) AS oldestDay FROM ${UNPAID_ORDERS} GROUP BY customerId) AS debts
        JOIN customers ON customers.id = debts.customerId ORDER BY balanceCentavos DESC, search`,
     );
+  }
+
+  /** Why a customer holds what they hold, newest first. `after` is the last move on the page before. */
+  async moves(customerId: number, limit: number, after = Number.MAX_SAFE_INTEGER): Promise<MoveEntry[]> {
+    const rows = await this.selectWith<'containerMoves', Pick<MoveEntry, 'orderNumber'>>(
+      'containerMoves',
+      ['(SELECT number FROM orders WHERE id = containerMoves.orderId) AS orderNumber'],
+      `containerMoves INDEXED BY containerMoves_customer WHERE customerId = ?1 AND id < ?3
+       ORDER BY id DESC LIMIT CAST(?2 AS INTEGER)`,
+      [customerId, limit, after],
+    );
+    return rows.map(({ record, orderNumber }) => ({ ...record, orderNumber }));
+  }
+
+  async ties(customerId: number): Promise<CustomerTies> {
+    const [row] = await this.connection.query<Record<keyof CustomerTies, number>>(
+      `SELECT EXISTS (SELECT 1 FROM orders WHERE customerId = ?1)
+           OR EXISTS (SELECT 1 FROM containerMoves WHERE customerId = ?1) AS onRecord,
+         EXISTS (SELECT 1 FROM orders INDEXED BY orders_status
+                 WHERE status IN ('open', 'assigned', 'failed') AND type = 'delivery' AND customerId = ?1)
+           AS awaitsDelivery`,
+      [customerId],
+    );
+    return { onRecord: row?.onRecord === 1, awaitsDelivery: row?.awaitsDelivery === 1 };
   }
 
   /** For each customer, the sales that their habit is read from, newest first. */

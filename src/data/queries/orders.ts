@@ -1,3 +1,52 @@
+import type { Day } from '../../domain/days';
+import type { OrderFilter } from '../../domain/orderFilter';
+import type { Order } from '../../domain/records';
+import type { SqlValue } from '../connection';
+import { UNPAID_ORDERS } from '../schema';
 import { Queries } from '../sql';
 
-export class OrderQueries extends Queries {}
+export interface OrderEntry extends Order {
+  customerName: string | null;
+}
+
+/** The last order on the page before. */
+export interface OrderCursor {
+  day: Day;
+  id: number;
+}
+
+const CUSTOMER_NAME = '(SELECT name FROM customers WHERE id = orders.customerId) AS customerName';
+const FAILED = "status IN ('open', 'failed') AND (status = 'failed' OR failReason IS NOT NULL)";
+const END_OF_TIME: OrderCursor = { day: '9999-12-31', id: 0 };
+
+/** The index that holds the fewest orders to pass over. Only completed and cancelled ones pile up. */
+function source({ status, customerId, unpaidOnly }: OrderFilter): string {
+  if (unpaidOnly) return UNPAID_ORDERS;
+  const narrowest = status && (customerId === undefined || !['completed', 'cancelled'].includes(status));
+  const index = narrowest ? 'status' : customerId === undefined ? 'day' : 'customerId';
+  return `orders INDEXED BY orders_${index} WHERE true`;
+}
+
+export class OrderQueries extends Queries {
+  /** Newest first, by the day that each order counts on. */
+  async page(filter: OrderFilter, limit: number, after = END_OF_TIME): Promise<OrderEntry[]> {
+    const { from = '', to = after.day, status, customerId } = filter;
+    const params: SqlValue[] = [];
+    const bind = (value: SqlValue): string => `?${params.push(value)}`;
+    const conditions = [
+      source(filter),
+      `day BETWEEN ${bind(from)} AND ${bind(to < after.day ? to : after.day)}`,
+      `(day < ${bind(after.day)} OR id < ${bind(after.id)})`,
+      status && (status === 'failed' ? FAILED : `status = ${bind(status)}`),
+      customerId !== undefined && `customerId = ${bind(customerId)}`,
+    ];
+    const rows = await this.selectWith<'orders', Pick<OrderEntry, 'customerName'>>(
+      'orders',
+      [CUSTOMER_NAME],
+      `${conditions.filter(Boolean).join(' AND ')}
+       ORDER BY day DESC, id DESC LIMIT CAST(${bind(limit)} AS INTEGER)`,
+      params,
+    );
+    return rows.map(({ record, customerName }) => ({ ...record, customerName }));
+  }
+}

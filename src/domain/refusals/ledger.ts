@@ -37,7 +37,8 @@ type OrderRefusal =
   | 'openingHasNoLines'
   | 'customerFixed';
 
-type CustomerRefusal = 'customerOwes' | 'customerAwaitsDelivery' | 'nothingToRecord';
+type CustomerRefusal =
+  'customerOwes' | 'customerAwaitsDelivery' | 'customerHoldsContainers' | 'nothingToRecord';
 
 type RunRefusal =
   | 'notADriver'

@@ -40,6 +40,8 @@ export const ledger = {
 
   customerOwes: 'This customer still owes {{balanceCentavos}}. Archive them instead.',
   customerAwaitsDelivery: 'This customer has an order still to deliver. Deliver or cancel it first.',
+  customerHoldsContainers:
+    'This customer still holds containers. Record their return, or archive the customer.',
   nothingToRecord: 'These counts change nothing.',
 
   notADriver: '{{name}} is not an active driver.',
