@@ -52,6 +52,7 @@ export function CheckDataScreen({ checkup, state, onCheck, onOpen }: CheckDataSc
       <Notice text={state.error} />
       <Button
         label={t(checkup ? 'checkData.again' : 'checkData.start')}
+        kind="solid"
         onPress={onCheck}
         disabled={state.busy}
         testID="check-start"
