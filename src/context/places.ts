@@ -48,7 +48,7 @@ export interface PlaceParams extends TabParams {
   NewMaintenanceItem: None;
   MaintenanceItem: ById;
   EditMaintenanceItem: ById;
-  LogService: ById & { logId?: number };
+  LogService: ById & { serviceId?: number };
   Insights: None;
   Reports: None;
   Backup: None;

@@ -14,7 +14,7 @@ export function tabsFor(role: Role): Tab[] {
   return TABS.filter((tab) => may(role, ROUTES[tab].permission) && (tab !== 'MyRuns' || role === 'driver'));
 }
 
-const parse = { id: Number, logId: Number, customerId: Number, routeId: Number };
+const parse = { id: Number, serviceId: Number, customerId: Number, routeId: Number };
 
 /** Holds only the role's own screens, so a typed path gets no further than a tap would. Any other leads home. */
 export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
@@ -26,7 +26,7 @@ export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
     ...pathsOf(places.filter((place) => !isTab(place))),
   };
   return {
-    prefixes: ['waterstation://'],
+    prefixes: ['waterstation://', 'waterstation-dev://'],
     config: { initialRouteName: 'Tabs', screens },
     getStateFromPath: (path, config) => getStateFromPath(path, config) ?? { routes: [{ name: 'Tabs' }] },
   };

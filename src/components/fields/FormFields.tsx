@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { isPin } from '../../domain/pins';
@@ -82,7 +82,11 @@ export function FormDate<Form extends FieldValues>(props: Bound<Form, DateFieldP
 
 export function FormPin<Form extends FieldValues>(props: Bound<Form, PinFieldProps>): ReactElement {
   const whole: Check = (typed) => (isPin(typed) ? undefined : refusalText('invalidPin'));
-  return <PinField {...useBound<string, Form, typeof props>(props, whole)} />;
+  const bound = useBound<string, Form, typeof props>(props, whole);
+  const { onChange } = bound;
+  // The cells keep their own text, so the form must not hold digits that are no longer shown.
+  useEffect(() => () => onChange(''), [onChange]);
+  return <PinField {...bound} />;
 }
 
 export function FormPicker<Form extends FieldValues, Value>(

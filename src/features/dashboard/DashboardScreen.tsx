@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/Card';
+import { Card, Rows, Section } from '../../components/Card';
 import { Columns } from '../../components/Layout';
 import { Empty } from '../../components/States';
 import type { Go } from '../../context/places';
@@ -49,7 +49,9 @@ export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): Re
         <Section title={t('dashboard.attention')}>
           <StockAlerts />
           <MaintenanceAlerts />
-          <BackupAge />
+          <Rows>
+            <BackupAge />
+          </Rows>
         </Section>
       </Columns>
     </>

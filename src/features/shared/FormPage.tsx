@@ -41,6 +41,9 @@ interface FormPageProps<Form extends FieldValues> {
   saveLabel?: string;
   /** Goes on Save. */
   testID?: string;
+  /** For what the form's fields do not hold, such as a photo. */
+  dirty?: boolean;
+  disabled?: boolean;
   /** Another button beside Save. */
   beside?: ReactNode;
   children: ReactNode;
@@ -59,7 +62,7 @@ export function FormPage<Form extends FieldValues>(props: FormPageProps<Form>): 
           label={saveLabel}
           kind="solid"
           fill
-          disabled={!isValid}
+          disabled={!isValid || props.disabled}
           busy={command.busy}
           onPress={() => void form.handleSubmit((values) => props.onSave(values))()}
           testID={props.testID}
@@ -70,7 +73,7 @@ export function FormPage<Form extends FieldValues>(props: FormPageProps<Form>): 
   return (
     <Page title={props.title} narrow footer={footer}>
       {props.children}
-      <LeaveGuard dirty={isDirty} busy={command.busy} />
+      <LeaveGuard dirty={isDirty || props.dirty === true} busy={command.busy} />
     </Page>
   );
 }

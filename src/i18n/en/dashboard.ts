@@ -29,7 +29,7 @@ export const dashboard = {
     moved: 'Last stop {{time}}',
     cash: 'Cash',
     toLoad: 'To load: {{load}}',
-    containers: 'Out: {{out}} · Returned: {{back}}',
+    containers: 'Out: {{out}}\nReturned: {{back}}',
   },
   hub: {
     business: 'Business',

@@ -1,1 +1,32 @@
-export const settings = {} as const;
+export const settings = {
+  station: 'Station',
+  reorder: 'Reorder level for new supplies',
+  reorderHint: 'Each supply can then have its own.',
+  people: 'Owner and staff',
+  drivers: 'Drivers',
+  addStaff: 'Add staff',
+  addDriver: 'Add driver',
+  noDrivers: 'No drivers yet. Add one to plan a run.',
+  noPin: 'No PIN',
+  inactive: 'Inactive',
+  ownerOpen: 'An owner has no PIN, so anyone at the tablet can switch to that profile.',
+  categories: 'Expense categories',
+  category: 'Category',
+  removeCategory: 'Remove {{name}}',
+  appearance: 'Appearance',
+  look: { system: 'Device', light: 'Light', dark: 'Dark' },
+  profile: {
+    add: 'New profile',
+    edit: 'Edit profile',
+    role: 'Role',
+    can: {
+      owner: 'Can do everything.',
+      staff: 'Can use Quick Order, Orders, Customers and Deliveries.',
+      driver: 'Can work their own runs and enter their own remittance.',
+    },
+    askPin: 'Ask for a PIN',
+    keepPin: 'Leave blank to keep the current PIN.',
+    active: 'Active',
+    activeHint: 'An inactive profile cannot sign in, and stays on its old records.',
+  },
+} as const;

@@ -9,6 +9,6 @@ export const setup = {
   save: 'Open my station',
   others: 'Not starting from scratch?',
   sample: 'Look around a sample station',
-  sampleMark: 'Sample station. Nothing here is kept.',
+  sampleMark: 'Sample station, not kept',
   leaveSample: 'Leave sample',
 } as const;
