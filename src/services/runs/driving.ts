@@ -1,4 +1,5 @@
 import type { Day } from '../../domain/days';
+import * as roadStops from '../../domain/roadStops';
 import * as rules from '../../domain/stops';
 import { command } from '../useCase';
 import { loadOwnRun } from './access';
@@ -32,4 +33,9 @@ export const addRoadStop = command('drive', async (context, stop: rules.RoadStop
   await loadOwnRun(context, stop.runId, stop.customerId);
   const [saved] = await context.store.records.withKey('orders', stop.key);
   return saved ?? rules.addRoadStop(context.book, stop);
+});
+
+export const removeRoadStop = command('drive', async (context, stop: rules.StopAddress) => {
+  await loadOwnRun(context, stop.runId);
+  roadStops.removeRoadStop(context.book, stop);
 });

@@ -1,5 +1,5 @@
 import * as rules from '../../domain/remittance';
-import { command } from '../useCase';
+import { command, read } from '../useCase';
 import { loadOwnRun } from './access';
 
 export const enterRemittance = command('drive', async (context, entry: rules.HandIn) => {
@@ -11,3 +11,9 @@ export const confirmRemittance = command('manage', async ({ book, load }, entry:
   await load({ runIds: [entry.runId] });
   return rules.remit(book, entry);
 });
+
+/** What money spent on the road can be put down to. */
+export const roadCategories = read(
+  'drive',
+  async ({ store }) => (await store.records.station())?.expenseCategories ?? [],
+);
