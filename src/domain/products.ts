@@ -31,3 +31,15 @@ export function saveProduct(book: Book, form: ProductForm): Product {
   };
   return form.id === undefined ? book.add('products', fields) : book.update('products', form.id, fields);
 }
+
+/** A product that any record refers to is taken off sale instead. Says which of the two happened. */
+export function removeProduct(book: Book, id: number, used: boolean): 'deleted' | 'deactivated' {
+  book.update('products', id, { active: false });
+  if (used) return 'deactivated';
+  for (const supply of book.where('supplies')) {
+    const perUnitOfProduct = supply.perUnitOfProduct.filter((use) => use.productId !== id);
+    book.put('supplies', { ...supply, perUnitOfProduct });
+  }
+  book.remove('products', id);
+  return 'deleted';
+}

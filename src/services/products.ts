@@ -7,3 +7,8 @@ export const saveProduct = command('manage', async ({ book, load }, form: rules.
   await load();
   return rules.saveProduct(book, form);
 });
+
+export const removeProduct = command('manage', async ({ book, load, store }, id: number) => {
+  await load();
+  return rules.removeProduct(book, id, await store.inventory.isProductUsed(id));
+});

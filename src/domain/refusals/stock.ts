@@ -1,1 +1,1 @@
-export type StockRefusal = never;
+export type StockRefusal = 'zeroStock' | 'notAPurchase' | 'rangeBackwards' | 'reportTooLong';
