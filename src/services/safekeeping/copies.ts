@@ -1,4 +1,5 @@
 import type { Connection } from '../../data/connection';
+import { storedVersion } from '../../data/migrations';
 import type { Repository } from '../../data/repository';
 import { isSound } from '../../data/soundness';
 import { dayOf } from '../../domain/days';
@@ -46,6 +47,11 @@ export async function withDatabase<T>(
   }
 }
 
+/** An empty database passes SQLite's check too. */
+export async function holdsLedger(connection: Connection): Promise<boolean> {
+  return (await isSound(connection)) && (await storedVersion(connection)) > 0;
+}
+
 async function dropOldCopies({ databases, devices }: Storage): Promise<void> {
   for (const copy of (await listCopies(devices.files)).slice(KEPT)) {
     await devices.files.remove(markOf(copy));
@@ -73,7 +79,7 @@ export async function keepDailyCopy(
   await demandRoom(devices.files, await repository.read((store) => store.bundle.databaseBytes()));
   const made = await repository
     .read(() => databases.copy(ledger, name))
-    .then(() => withDatabase(databases, name, isSound))
+    .then(() => withDatabase(databases, name, holdsLedger))
     .catch(() => false);
   if (made) {
     await writeWhole(devices.files, markOf(copy), new Uint8Array());

@@ -4,6 +4,7 @@ import { openRepository, type Repository } from '../../data/repository';
 import { isSound } from '../../data/soundness';
 import { demand, refuse, Refusal } from '../../domain/refusal';
 import { settleImages } from '../backup/images';
+import { demandRoom } from '../backup/room';
 import { listCopies } from './copies';
 import { damageMark } from './damage';
 import { LEDGER, type Storage } from './databases';
@@ -38,7 +39,10 @@ export async function openLedger({ databases, devices }: Storage): Promise<OpenL
     // A full disk fails here too, and that ledger needs space, not replacing.
     const damaged = !(error instanceof Refusal) && !(await isSound(connection));
     await connection.close();
-    if (damaged) refuse('databaseDamaged');
+    if (damaged) {
+      await demandRoom(files, 0);
+      refuse('databaseDamaged');
+    }
     throw error;
   }
 }

@@ -1,6 +1,5 @@
 import { storedVersion } from '../../data/migrations';
 import { openRepository } from '../../data/repository';
-import { isSound } from '../../data/soundness';
 import { SCHEMA_VERSION } from '../../domain/records';
 import { demand } from '../../domain/refusal';
 import { inspect, type CheckedBundle } from '../backup/inspect';
@@ -8,7 +7,7 @@ import { paceOf, type Watch } from '../backup/pace';
 import { readShelf, type ShelvedBackup } from '../backup/shelf';
 import { swapIn } from '../backup/swap';
 import type { FileSource } from '../devices';
-import { databaseOf, listCopies, withDatabase, type DailyCopy } from './copies';
+import { databaseOf, holdsLedger, listCopies, withDatabase, type DailyCopy } from './copies';
 import { clearDamage, damageMark, markDamage } from './damage';
 import { LEDGER, type Storage } from './databases';
 
@@ -44,7 +43,7 @@ export class Recovery {
   goBackTo(copy: DailyCopy): Promise<void> {
     const { databases } = this.storage;
     return withDatabase(databases, databaseOf(copy), async (connection) => {
-      demand((await isSound(connection)) && (await storedVersion(connection)) > 0, 'copyDamaged');
+      demand(await holdsLedger(connection), 'copyDamaged');
       await this.replaceLedger(() => databases.copy(connection, LEDGER));
     });
   }

@@ -160,6 +160,13 @@ describe('a ledger that will not open', () => {
     expect(await device.customers()).toBe(1);
   });
 
+  it('is not called damaged while the device is full, as SQLite may then fail to read it', async () => {
+    const device = await deviceAfter(1);
+    truncateSync(device.path, 8192);
+    device.storage.devices.files.freeBytes = async () => 0;
+    await expect(device.launch()).rejects.toMatchObject(refusal('noSpace'));
+  });
+
   it('is not called damaged when the fault lies elsewhere', async () => {
     const { storage } = await deviceAfter(1);
     const connection = await storage.databases.open(LEDGER);

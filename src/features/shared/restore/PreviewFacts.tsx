@@ -7,7 +7,7 @@ import { Fact } from '../../../components/Row';
 import { Words } from '../../../components/Words';
 import { sumOf } from '../../../domain/quantity';
 import { t } from '../../../i18n';
-import { numberText } from '../../../i18n/format';
+import { joined, numberText } from '../../../i18n/format';
 import type { RestorePreview } from '../../../services/backup/restoring';
 import { momentText } from './backupText';
 
@@ -21,7 +21,7 @@ function Losses({ stationName, sameStation, lost }: NonNullable<RestorePreview['
   );
   const newer =
     total > 0
-      ? t('backup.preview.losesNewer', { number: numberText(total), kinds: details.join(', ') })
+      ? t('backup.preview.losesNewer', { number: numberText(total), kinds: joined(...details) })
       : t('backup.preview.losesNothing');
   return (
     <>

@@ -1,0 +1,190 @@
+import type { Page } from '@playwright/test';
+import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { sampleHistory } from '../src/domain/sample/history';
+import { saveCustomer } from '../src/services/customers';
+import { saveProfile } from '../src/services/profiles';
+import { QUIET_MS } from '../src/services/safekeeping/schedule';
+import { addReceipt, exported, unpack } from '../test/support/bundles';
+import { freshInstall, OWNER } from '../test/support/station';
+import { expect, test } from './support/test';
+
+const NEW_CUSTOMER = 'Zenaida Peña';
+
+/** A backup of an invented station, with a customer who owes nothing and one receipt photo. */
+async function stationBackup({ seed = 1, days = 3, pin = undefined as string | undefined } = {}) {
+  const app = await freshInstall();
+  const plan = { seed, days, ordersPerDay: 60, customers: 20 };
+  await app.repository.write(async ({ records }) => {
+    for (const day of sampleHistory(plan, app.devices.now(), await records.counters()))
+      await records.apply(day);
+  });
+  await app.signIn(OWNER);
+  await app.call(saveCustomer, { name: NEW_CUSTOMER });
+  await app.call(saveProfile, { id: OWNER, name: 'Owner', role: 'owner', pin });
+  await addReceipt(app, 'receipt.jpg', randomBytes(50_000));
+  return exported(app.gate);
+}
+
+async function pick(page: Page, bytes: Uint8Array, name = 'station.akback') {
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByTestId('restore-pick').click();
+  await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+}
+
+async function startFrom(page: Page, backup: Uint8Array) {
+  await page.goto('/');
+  await pick(page, backup);
+  await page.getByTestId('restore-confirm').click();
+  await expect(page).toHaveURL('/dashboard');
+}
+
+async function exportFile(page: Page): Promise<Uint8Array> {
+  await page.goto('/backup');
+  const downloading = page.waitForEvent('download');
+  await page.getByTestId('backup-export').click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toMatch(/\.akback$/);
+  return readFileSync(await download.path());
+}
+
+async function contentsOf(bytes: Uint8Array) {
+  const { data, images } = await unpack(bytes);
+  return {
+    data,
+    images: Object.entries(images).map(([name, image]) => [name, Buffer.from(image).toString('hex')]),
+  };
+}
+
+test('a deleted customer comes back with a restore, and the counts match the preview', async ({ page }) => {
+  await startFrom(page, await stationBackup());
+  const file = await exportFile(page);
+  await expect(page.getByTestId('backup-age')).toContainText('made today');
+  const { data } = await unpack(file);
+
+  await page.goto(`/customers/${data.customers!.find(({ name }) => name === NEW_CUSTOMER)!.id}`);
+  await page.getByTestId('customer-delete').click();
+  await page.getByTestId('dialog-action').click();
+  await expect(page.getByTestId('dialog-action')).toBeHidden();
+  const named = async () =>
+    (await unpack(await exportFile(page))).data.customers!.filter(
+      ({ name, deleted }) => name === NEW_CUSTOMER && !deleted,
+    );
+  expect(await named()).toHaveLength(0);
+
+  await pick(page, file, 'renamed by a chat app.bin');
+  for (const kind of ['customers', 'orders', 'payments', 'runs', 'receipts']) {
+    await expect(page.getByTestId(`restore-count-${kind}`)).toHaveText(String(data[kind]!.length));
+  }
+  await page.getByTestId('restore-confirm').click();
+  await expect(page).toHaveURL('/dashboard');
+  expect(await contentsOf(await exportFile(page))).toEqual(await contentsOf(file));
+  await expect(page.getByTestId('before-restore')).toHaveCount(1);
+});
+
+test('a text file or half a backup shows an error and changes nothing', async ({ page }) => {
+  const backup = await stationBackup();
+  await startFrom(page, backup);
+  await page.goto('/backup');
+  await pick(page, Buffer.from('Bili ng bigas'), 'notes.txt');
+  await expect(page.getByTestId('restore-error')).toContainText('not a Water Station Ledger backup');
+  await pick(page, backup.subarray(0, backup.length >> 1));
+  await expect(page.getByTestId('restore-error')).toContainText('its end is missing');
+  await expect(page.getByTestId('restore-confirm')).toBeHidden();
+  expect(await contentsOf(await exportFile(page))).toEqual(await contentsOf(backup));
+});
+
+test('a restore on a fresh install can set a new owner PIN', async ({ page }) => {
+  await page.goto('/');
+  await pick(page, await stationBackup({ pin: '1111' }));
+  await page.getByTestId('restore-set-pin').click();
+  await expect(page.getByTestId('restore-confirm')).toBeDisabled();
+  await page.getByTestId('restore-pin-0').focus();
+  await page.keyboard.type('2468', { delay: 50 });
+  await page.getByTestId('restore-confirm').click();
+  await expect(page.getByText(/^[A-Z2-9]{4}-[A-Z2-9]{4}-[A-Z2-9]{4}$/)).toBeVisible();
+});
+
+test('a tab killed during a restore leaves the old ledger or the new one, whole', async ({
+  context,
+  page,
+}) => {
+  test.slow();
+  const backups = [await stationBackup({ days: 90 }), await stationBackup({ seed: 2, days: 90 })];
+  await startFrom(page, backups[0]!);
+  let [tab, held] = [page, 0];
+  for (const moment of [/Backing up/, /Restoring the records[1-4]\d%/, /Restoring the records[5-9]\d%/]) {
+    await tab.goto('/backup');
+    await pick(tab, backups[1 - held]!);
+    const devtools = await context.newCDPSession(tab);
+    await tab.getByTestId('restore-confirm').click();
+    // A fast machine may be on the Dashboard before it has drawn that moment.
+    await tab.waitForFunction((source) => {
+      const progress = document.querySelector('[data-testid="backup-progress"]')?.textContent ?? '';
+      return new RegExp(source).test(progress) || location.pathname === '/dashboard';
+    }, moment.source);
+    void devtools.send('Page.crash').catch(() => undefined);
+    await tab.waitForEvent('crash');
+    await tab.close();
+
+    tab = await context.newPage();
+    const found = await contentsOf(await exportFile(tab));
+    const wanted = await Promise.all(backups.map(contentsOf));
+    held = wanted.findIndex((each) => JSON.stringify(each) === JSON.stringify(found));
+    expect(held).not.toBe(-1);
+  }
+});
+
+test('a second tab is told that the ledger is open elsewhere, and takes over once the first closes', async ({
+  context,
+  page,
+}) => {
+  await page.goto('/');
+  await expect(page.getByTestId('station-name')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('The ledger is open in another tab')).toBeVisible();
+  await page.close();
+  await second.getByTestId('recovery-retry').click();
+  await expect(second.getByTestId('station-name')).toBeVisible();
+});
+
+test('a damaged ledger is set aside, and a daily copy takes its place', async ({ page }) => {
+  const backup = await stationBackup();
+  const stored = (folder: string) =>
+    page.evaluate(async (name) => {
+      const directory = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle(name, { create: true });
+      const sizes: number[] = [];
+      for await (const file of directory.values()) sizes.push((await file.getFile()).size);
+      return sizes;
+    }, folder);
+  await page.clock.install();
+  await startFrom(page, backup);
+  await page.clock.fastForward(QUIET_MS);
+  await expect.poll(() => stored('copies')).toHaveLength(1);
+
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
+  await expect(() =>
+    page.evaluate(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for await (const file of pool.values()) {
+        if (!(await (await file.getFile()).slice(0, 11).text()).startsWith('/ledger.db\0')) continue;
+        const stream = await file.createWritable({ keepExistingData: true });
+        await stream.write({ type: 'write', position: 4096, data: 'not a database any more' });
+        await stream.close();
+      }
+    }),
+  ).toPass();
+
+  await page.goto('/dashboard');
+  await expect(page.getByText('The ledger is damaged')).toBeVisible();
+  await page.getByTestId('recovery-copy').click();
+  await page.getByTestId('dialog-action').click();
+  await expect(page.getByTestId('profile-pill')).toBeVisible();
+  expect(await contentsOf(await exportFile(page))).toEqual(await contentsOf(backup));
+  expect((await stored('set-aside'))[0]).toBeGreaterThan(100_000);
+});
