@@ -105,7 +105,7 @@ describe('a restore', () => {
       await first.repository.close();
 
       let held = 0;
-      for (let kill = 0; kill < Number(process.env.RESTORE_KILLS ?? 20); kill++) {
+      for (let kill = 0; kill < 100; kill++) {
         const order = [paths[1 - held]!, paths[held]!];
         const child = spawn(process.execPath, ['--import', 'tsx', 'test/restoreChild.ts', folder, ...order]);
         const closed = once(child, 'close');

@@ -6,8 +6,8 @@ import { TABLES } from '../tables';
 import { RelinkingQueries } from './relinking';
 
 /** Rows a statement, for a table with short rows and for one with long ones. */
-const PAGE = 1000;
-const SHORT_PAGE = 100;
+const PAGE = 400;
+const SHORT_PAGE = 40;
 
 function jsonOf(name: string, { kind }: Field): string {
   if (kind === 'group' || kind === 'list') return `"${name}"`;

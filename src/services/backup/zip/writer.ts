@@ -2,7 +2,7 @@ import { demand } from '../../../domain/refusal';
 import type { FileSink } from '../../devices';
 import { LIMITS } from '../format';
 import { joinBytes, type Take } from './bytes';
-import { loadJsZip, sourceMaker } from './workers';
+import { openArchive, type Worker } from './workers';
 
 export interface NewEntry {
   name: string;
@@ -11,21 +11,14 @@ export interface NewEntry {
   fill(write: Take): Promise<void>;
 }
 
-/** Nearly as small as the default level, in about half the time. */
-const DEFLATE_LEVEL = 3;
-
 /** Writes an archive with no more than one piece of one entry in memory. */
 export async function writeZip(sink: FileSink, entries: readonly NewEntry[], date: Date): Promise<void> {
   demand(entries.length <= LIMITS.entries, 'ledgerTooLarge');
-  const Zip = await loadJsZip();
-  const newSource = sourceMaker(Zip);
-  const zip = new Zip();
-  const queued = entries.map((entry) => {
-    const source = newSource();
-    const compression = entry.compress ? 'DEFLATE' : 'STORE';
-    zip.file(entry.name, source as unknown as Uint8Array, { compression, date, createFolders: false });
-    return { entry, source };
-  });
+  const archive = await openArchive(date);
+  // Entries are queued one ahead, as jszip holds several kilobytes for each that waits.
+  const queue = (entry: NewEntry | undefined): Worker | undefined =>
+    entry && archive.add(entry.name, entry.compress);
+  let next = queue(entries[0]);
 
   const ready: Uint8Array[] = [];
   let written = 0;
@@ -38,12 +31,7 @@ export async function writeZip(sink: FileSink, entries: readonly NewEntry[], dat
 
   // Once the first header is out, whatever is pushed in comes out at once.
   await new Promise<void>((started, failed) => {
-    zip
-      .generateInternalStream({
-        type: 'uint8array',
-        streamFiles: true,
-        compressionOptions: { level: DEFLATE_LEVEL },
-      })
+    archive.stream
       .on('data', (bytes) => {
         ready.push(bytes);
         started();
@@ -51,7 +39,9 @@ export async function writeZip(sink: FileSink, entries: readonly NewEntry[], dat
       .on('error', failed)
       .resume();
   });
-  for (const { entry, source } of queued) {
+  for (const [at, entry] of entries.entries()) {
+    const source = next as Worker;
+    next = queue(entries[at + 1]);
     await entry.fill(async (data) => {
       // An empty piece would reset jszip's checksum.
       if (data.length > 0) source.push({ data, meta: {} });
