@@ -80,7 +80,6 @@ export interface StockOutlook {
   justOver: boolean;
   /** With 7 to 27 days of history, the days left at the pace of those days, if that is a week or less. */
   daysAtPace?: number;
-  atReorderLevel: boolean;
   warning: boolean;
 }
 
@@ -104,7 +103,6 @@ export function stockOutlook(
     daysLeft,
     justOver: daysLeft === WARNING_DAYS && !runsOut(WINDOW_DAYS),
     daysAtPace,
-    atReorderLevel,
     warning: !archived && (atReorderLevel || runsOut(WINDOW_DAYS) || daysAtPace !== undefined),
   };
 }

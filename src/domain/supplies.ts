@@ -46,18 +46,25 @@ export function saveSupply(book: Book, form: SupplyForm): Supply {
   return book.get('supplies', id);
 }
 
+/** "counted" sets the stock to a quantity, and "lost" takes a quantity off it. */
+export const ADJUSTMENT_KINDS = ['counted', 'lost'] as const;
+
 export interface Adjustment {
   key: string;
   supplyId: number;
-  /** "counted" sets the stock to the quantity, and "lost" takes the quantity off it. */
-  kind: 'counted' | 'lost';
+  kind: (typeof ADJUSTMENT_KINDS)[number];
   quantity: number;
   note?: string;
 }
 
+export function checkAdjustment(kind: Adjustment['kind'], quantity: number): number {
+  return kind === 'counted' ? checkMeasure(quantity) : checkPositiveMeasure(quantity);
+}
+
 export function adjustStock(book: Book, { key, supplyId, kind, quantity, note }: Adjustment): StockMove {
   const { onHand } = book.get('supplies', supplyId);
-  const delta = kind === 'counted' ? checkMeasure(quantity) - onHand : -checkPositiveMeasure(quantity);
+  const checked = checkAdjustment(kind, quantity);
+  const delta = kind === 'counted' ? checked - onHand : -checked;
   const day = book.stamp.day;
   return moveStock(book, { key, supplyId, delta, reason: 'adjust', day, note: optionalText(note) });
 }

@@ -1,37 +1,51 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
-import { Loaded } from '../../components/States';
+import { Button } from '../../components/Button';
+import { Ask } from '../../components/Dialog';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/places';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
 import { t } from '../../i18n';
-import { listProducts, saveProduct } from '../../services/products';
+import { listProducts, removeProduct, saveProduct } from '../../services/products';
 import { ProductFormScreen } from './ProductFormScreen';
+import { Waiting } from './Waiting';
 
 export function ProductFormContainer({ id }: { id?: number }): ReactElement {
   const go = useGo();
   const products = useOnce(listProducts, undefined);
   const save = useCommand(saveProduct);
-  if (!products.data) {
-    return (
-      <Page title={t('products.title')}>
-        <Loaded state={products}>{() => null}</Loaded>
-      </Page>
-    );
-  }
+  const remove = useCommand(removeProduct);
+  const [asking, setAsking] = useState(false);
+  const product = products.data?.find((each) => each.id === id);
+  if (!products.data || product?.id !== id) return <Waiting title={t('products.title')} state={products} />;
+
+  const leave = (news: string): void => {
+    announce(news);
+    go.back();
+  };
   return (
-    <ProductFormScreen
-      product={products.data.find((product) => product.id === id)}
-      products={products.data}
-      command={save}
-      onSave={(form) =>
-        save.run(form, () => {
-          announce(t('common.saved'));
-          go.back();
-        })
-      }
-    />
+    <>
+      <ProductFormScreen
+        product={product}
+        products={products.data}
+        command={{ busy: save.busy || remove.busy, error: save.error }}
+        onSave={(form) => save.run(form, () => leave(t('common.saved')))}
+        beside={
+          product && <Button label={t('common.delete')} tone="danger" onPress={() => setAsking(true)} />
+        }
+      />
+      {asking && product && (
+        <Ask
+          title={t('products.deleteTitle', { name: product.name })}
+          text={t('products.deleteText')}
+          action={t('common.delete')}
+          tone="danger"
+          command={remove}
+          onAction={() => remove.run(product.id, (outcome) => leave(t(`products.${outcome}`)))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,7 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
+import { Loaded } from '../../components/States';
+import { useGo } from '../../context/places';
+import { together, useLive } from '../../context/useLive';
+import { t } from '../../i18n';
+import { listProducts } from '../../services/products';
+import { listSupplies } from '../../services/supplies';
+import { ProductsScreen } from './ProductsScreen';
 
 export function ProductsContainer(): ReactElement {
-  return <Page title="ProductsContainer">{null}</Page>;
+  const go = useGo();
+  const lists = together({ products: useLive(listProducts), supplies: useLive(listSupplies) });
+  return (
+    <Page title={t('common.places.products')}>
+      <Loaded state={lists}>{(data) => <ProductsScreen {...data} go={go} />}</Loaded>
+    </Page>
+  );
 }

@@ -6,7 +6,7 @@ export const reports = {
   thisMonth: 'This month',
   lastMonth: 'Last month',
   thisYear: 'This year',
-  size: 'Orders in these dates: {{orders}}. One report holds up to {{most}}.',
+  size: 'These dates have {{orders}}.',
   limit: 'One report holds up to {{most}} orders.',
   export: 'Export spreadsheet',
   reading: 'Reading orders: {{done}} of {{total}}',

@@ -1,0 +1,43 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { BarChart } from 'react-native-chart-kit/v2';
+
+import { useColors } from '../design/theme';
+import { font } from '../design/tokens';
+import type { DayValue } from '../domain/forecast';
+
+export interface DayBarsProps {
+  label: string;
+  days: readonly DayValue[];
+  valueText: (value: number) => string;
+  width: number;
+  height: number;
+}
+
+/** Reached only through DayChart, which keeps the chart library out of the launch script. */
+export default function DayBars({ label, days, valueText, width, height }: DayBarsProps): ReactElement {
+  const colors = useColors();
+  return (
+    <BarChart
+      data={days.map(({ day, value }) => ({ day: dayjs(day).format('MMM D'), value }))}
+      xKey="day"
+      yKey="value"
+      yDomain={{ min: 0, max: 'dataMax', nice: true }}
+      formatYLabel={valueText}
+      width={width}
+      height={height}
+      barRadius={2}
+      accessibilityLabel={label}
+      theme={{
+        background: colors.card,
+        plotBackground: colors.card,
+        grid: colors.border,
+        axis: colors.outline,
+        text: colors.text,
+        mutedText: colors.quiet,
+        series: [colors.primary],
+        typography: { fontFamily: font.regular, axisLabelSize: 12 },
+      }}
+    />
+  );
+}
