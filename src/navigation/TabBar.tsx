@@ -41,7 +41,7 @@ export function TabBar({ tabs, current, onOpen }: TabBarProps): ReactElement | n
     >
       <View role="tablist" style={!rail && styles.line}>
         {tabs.map((tab) => {
-          const { label, shortLabel = label, icon } = ROUTES[tab];
+          const { label, icon } = ROUTES[tab];
           const tone = tab === current ? 'primary' : 'quiet';
           return (
             <Tap
@@ -57,7 +57,7 @@ export function TabBar({ tabs, current, onOpen }: TabBarProps): ReactElement | n
                 <Icon name={icon} tone={tone} />
               </View>
               <Words look={wide ? 'label' : 'tab'} tone={tone} center maxFontSizeMultiplier={wide ? 1.2 : 1}>
-                {wide ? label : shortLabel}
+                {label}
               </Words>
             </Tap>
           );

@@ -49,14 +49,12 @@ interface Route<P extends Place> {
 }
 
 /** A tab has a label and an icon. Any other screen names the tab that stays lit under it. */
-type Placing<P extends Place> = P extends Tab
-  ? { label: string; shortLabel?: string; icon: IconName }
-  : { under: Tab };
+type Placing<P extends Place> = P extends Tab ? { label: string; icon: IconName } : { under: Tab };
 
 // prettier-ignore
 export const ROUTES: { [P in Place]: Route<P> & Placing<P> } = {
   Dashboard: { path: 'dashboard', permission: 'manage', screen: () => DashboardContainer, icon: 'home', label: t('common.places.dashboard') },
-  QuickOrder: { path: 'quick-order', permission: 'counter', screen: () => QuickOrderContainer, icon: 'shopping-cart', label: t('common.places.quickOrder'), shortLabel: t('common.places.quickOrderShort') },
+  QuickOrder: { path: 'quick-order', permission: 'counter', screen: () => QuickOrderContainer, icon: 'shopping-cart', label: t('common.places.quickOrder') },
   Orders: { path: 'orders', permission: 'counter', screen: () => OrdersContainer, icon: 'file-text', label: t('common.places.orders') },
   Deliveries: { path: 'deliveries', permission: 'counter', screen: () => DeliveriesContainer, icon: 'truck', label: t('common.places.deliveries') },
   Customers: { path: 'customers', permission: 'counter', screen: () => CustomersContainer, icon: 'users', label: t('common.places.customers') },

@@ -11,7 +11,6 @@ import { themed } from '../../design/theme';
 import { radius, space } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';
 import { priceFor, setQuantity, stepQuantity } from '../../domain/lines';
-import { pesos } from '../../domain/money';
 import { withItems } from '../../domain/ticket';
 import { t } from '../../i18n';
 import type { TicketProps } from './ticketProps';
@@ -30,11 +29,10 @@ export function ProductTiles({ products, draft, customer, onChange }: TicketProp
           const { id, name } = product;
           const centavos = priceFor(product, customer);
           const qty = draft.items.find((item) => item.productId === id)?.qty;
-          const words = { name, price: pesos(centavos) };
           return (
             <Tap
               key={id}
-              label={qty ? t('quickOrder.tileOnTicket', { ...words, qty }) : t('quickOrder.tile', words)}
+              label={null}
               onPress={() => onChange((open) => withItems(open, stepQuantity(open.items, id, 1), id))}
               testID="product-tile"
               style={[styles.tile, wide && styles.tall, qty !== undefined && styles.onTicket]}

@@ -63,7 +63,6 @@ export const common = {
   places: {
     dashboard: 'Dashboard',
     quickOrder: 'Quick Order',
-    quickOrderShort: 'Sell',
     orders: 'Orders',
     deliveries: 'Deliveries',
     customers: 'Customers',

@@ -1,8 +1,6 @@
 export const quickOrder = {
   noProducts: 'Nothing to sell yet',
   askOwner: 'Ask the owner to add a product.',
-  tile: '{{name}}, {{price}}',
-  tileOnTicket: '{{name}}, {{price}}, {{qty}} on the ticket',
   shortcut: 'Set the quantity to {{qty}}',
   empty: 'Tap a product to start a ticket.',
   pickCustomer: 'Walk-in · Pick a customer',
