@@ -74,7 +74,7 @@ describe('daily copies', () => {
     expect(stored.filter((name) => name.startsWith('copy-'))).toHaveLength(2);
   });
 
-  it('wait for a lull in the selling', async () => {
+  it('wait for a lull, which a long write is not', async () => {
     const device = await deviceAfter(1);
     const app = await device.launch();
     const copy = vi.spyOn(device.storage.databases, 'copy');
@@ -84,6 +84,7 @@ describe('daily copies', () => {
     scheduleDailyCopies(device.storage, app);
     await vi.advanceTimersByTimeAsync(QUIET_MS - 1);
     await app.gate.call(saveCustomer, { name: 'Busy' });
+    await app.repository.write(() => vi.advanceTimersByTimeAsync(2 * QUIET_MS));
     await vi.advanceTimersByTimeAsync(QUIET_MS - 1);
     expect(copy).not.toHaveBeenCalled();
     await vi.advanceTimersByTimeAsync(1);

@@ -12,6 +12,10 @@ export function scheduleDailyCopies(storage: Storage, { repository, connection }
   let timer: ReturnType<typeof setTimeout> | undefined;
   let resting = false;
   const copy = async (): Promise<void> => {
+    // A long restore looks like a lull. Its commit sets a new timer, and the screen after it must not wait.
+    const fired = timer;
+    await repository.read(async () => undefined);
+    if (resting || timer !== fired) return;
     resting = true;
     try {
       await keepDailyCopy(storage, repository, connection);
@@ -22,7 +26,7 @@ export function scheduleDailyCopies(storage: Storage, { repository, connection }
   };
   const awaitLull = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(() => void (resting || copy()), QUIET_MS);
+    timer = setTimeout(() => void copy(), QUIET_MS);
   };
   repository.onCommit(awaitLull);
   awaitLull();
