@@ -6,6 +6,8 @@ import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-nati
 
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { KeyboardRoom } from './src/components/KeyboardRoom';
+import { Page } from './src/components/Page';
+import { Busy } from './src/components/States';
 import { Toasts } from './src/components/Toasts';
 import { useDeviceSettings } from './src/context/deviceSettings';
 import { followGate, LedgerProvider } from './src/context/LedgerProvider';
@@ -13,6 +15,7 @@ import { loadFonts } from './src/design/fonts';
 import { SchemeContext } from './src/design/theme';
 import { PALETTES } from './src/design/tokens';
 import { RecoveryContainer } from './src/features/recovery/RecoveryContainer';
+import { t } from './src/i18n';
 import { Entrance } from './src/navigation/Entrance';
 import type { Gate } from './src/services/gate';
 import { startLedger } from './src/startup';
@@ -37,13 +40,18 @@ async function launch(): Promise<Launch> {
   return { gate, profileId };
 }
 
-function Launcher(): ReactElement | null {
+function Launcher(): ReactElement {
   const [launched, setLaunched] = useState<Launch>();
   useEffect(() => {
     if (launched) hide();
     else void launch().then(setLaunched);
   }, [launched]);
-  if (!launched) return null;
+  if (!launched)
+    return (
+      <Page title={t('common.appName')}>
+        <Busy />
+      </Page>
+    );
   if ('error' in launched)
     return <RecoveryContainer error={launched.error} onRecovered={() => setLaunched(undefined)} />;
   return (

@@ -42,14 +42,15 @@ export async function openRepository(connection: Connection): Promise<Repository
   let keysOn = true;
 
   // Keys go back on before the next write, not after the commit, where a failure would report a done write as lost.
-  async function commit<T>(withKeys: boolean, work: (store: Store) => Promise<T>): Promise<T> {
-    const result = await queue.run(async () => {
+  function commit<T>(withKeys: boolean, work: (store: Store) => Promise<T>): Promise<T> {
+    return queue.run(async () => {
       if (withKeys !== keysOn) await connection.execute(`PRAGMA foreign_keys = ${withKeys}`);
       keysOn = withKeys;
-      return inTransaction(connection, () => work(store));
+      const result = await inTransaction(connection, () => work(store));
+      // Still in this turn, so that no later job runs on what a listener is about to drop.
+      for (const listener of listeners) listener();
+      return result;
     });
-    for (const listener of listeners) listener();
-    return result;
   }
 
   return {

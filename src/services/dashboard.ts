@@ -13,12 +13,12 @@ export interface Overview extends DashboardFigures {
 
 export const overview = read('manage', async ({ store, today }): Promise<Overview> => {
   const figures = await store.figures.dashboard(today, monthOf(today));
-  const counters = await store.records.counters();
+  const hasSales = figures.salesToday.centavos > 0 || (await store.figures.firstSaleDay()) !== undefined;
   return {
     ...figures,
     today,
     netProfit: figureLess(figures.monthCollected, figures.monthExpenses),
-    hasProducts: counters.products > 0,
-    hasSales: (await store.figures.firstSaleDay()) !== undefined,
+    hasProducts: hasSales || (await store.records.all('products')).length > 0,
+    hasSales,
   };
 });

@@ -13,12 +13,16 @@ import type { UseCase } from './useCase';
 /** Every read and write passes here. It knows who is signed in, checks their role and opens the transaction. */
 export class Gate {
   private signedInId: number | undefined;
+  /** Saves each read a statement. Any commit drops it, so a profile just demoted gets no further. */
+  private known: Profile | undefined;
   private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly repository: Repository,
     readonly devices: Devices,
-  ) {}
+  ) {
+    repository.onCommit(() => (this.known = undefined));
+  }
 
   get profileId(): number | undefined {
     return this.signedInId;
@@ -67,7 +71,7 @@ export class Gate {
     const now = devices.now();
     const shared = { devices, today: dayOf(now) };
     const admit = (store: Store): Promise<Profile | undefined> =>
-      admitted(store, profileId, useCase.permission);
+      this.admit(store, profileId, useCase.permission);
     switch (useCase.kind) {
       case 'read':
         return repository.read(async (store) =>
@@ -88,22 +92,23 @@ export class Gate {
     }
   }
 
+  private async admit(
+    store: Store,
+    id: number | undefined,
+    permission: Permission,
+  ): Promise<Profile | undefined> {
+    const profile =
+      this.known && this.known.id === id ? this.known : await store.records.find('profiles', id);
+    this.known = profile;
+    const actor = profile?.active ? profile : undefined;
+    demand(may(actor?.role, permission), 'notAllowed');
+    return actor;
+  }
+
   private become(profileId: number | undefined): void {
     this.signedInId = profileId;
     for (const listener of this.listeners) listener();
   }
-}
-
-/** The profile is read afresh each time, so one that was just deactivated or demoted gets no further. */
-async function admitted(
-  store: Store,
-  id: number | undefined,
-  permission: Permission,
-): Promise<Profile | undefined> {
-  const profile = await store.records.find('profiles', id);
-  const actor = profile?.active ? profile : undefined;
-  demand(may(actor?.role, permission), 'notAllowed');
-  return actor;
 }
 
 async function loadAround(store: Store, book: Book, scope: Scope): Promise<void> {

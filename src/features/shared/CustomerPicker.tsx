@@ -17,16 +17,18 @@ import { CustomerRow } from './CustomerRow';
 interface CustomerPickerProps {
   onPick: (customer: Customer) => void;
   onClose: () => void;
+  /** For a filter, where adding someone would make no sense. */
+  existingOnly?: boolean;
 }
 
 /** A search over the customers, which can also add one by name. The caller closes it. */
-export function CustomerPicker({ onPick, onClose }: CustomerPickerProps): ReactElement {
+export function CustomerPicker({ onPick, onClose, existingOnly }: CustomerPickerProps): ReactElement {
   const [text, setText] = useState('');
   const [key] = useSaveKey();
   const found = usePaged(searchCustomers, { text });
   const add = useCommand(saveCustomer);
   const name = text.trim();
-  const footer = name !== '' && (
+  const footer = !existingOnly && name !== '' && (
     <>
       <Notice text={add.error} />
       <Button

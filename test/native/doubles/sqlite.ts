@@ -16,6 +16,7 @@ export async function openDatabaseAsync(name: string, options?: { useNewConnecti
   opened.push(database);
   const connection = connectionTo(database);
 
+  const unfinalized = new Set();
   let busy = false;
   async function alone<Result>(statement: () => Promise<Result>) {
     if (busy) throw new Error('Two statements overlap on one connection');
@@ -24,9 +25,23 @@ export async function openDatabaseAsync(name: string, options?: { useNewConnecti
   }
   return {
     database,
-    getAllAsync: (sql: string, params: SqlValue[]) => alone(() => connection.query(sql, params)),
+    async prepareAsync(sql: string) {
+      const statement = {
+        async executeAsync(params: SqlValue[]) {
+          if (!unfinalized.has(statement)) throw new Error('Access to closed resource');
+          const rows = await alone(() => connection.query(sql, params));
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => void unfinalized.delete(statement),
+      };
+      unfinalized.add(statement);
+      return statement;
+    },
     execAsync: (sql: string) => alone(() => connection.execute(sql)),
-    closeAsync: () => alone(() => connection.close()),
+    async closeAsync() {
+      if (unfinalized.size > 0) throw new Error('Unable to close due to unfinalized statements');
+      await alone(() => connection.close());
+    },
   };
 }
 
