@@ -17,10 +17,15 @@ const EXPECTED: [Caller[], string][] = [
   [['owner', 'staff', 'driver', 'otherDriver', 'nobody'], 'frontDoor recoverOwner leaveSample'],
   [['owner', 'staff', 'driver', 'otherDriver'], 'searchCustomers customerCard listProducts openRuns'],
   [['owner', 'staff', 'driver'], 'runDetail reorderStops endRunEarly'],
-  [['owner', 'driver'], 'deliverStop failStop undoStop deliverRest addRoadStop enterRemittance'],
+  [
+    ['owner', 'driver'],
+    'deliverStop failStop undoStop deliverRest addRoadStop removeRoadStop enterRemittance driverRuns',
+  ],
+  [['owner', 'driver', 'otherDriver'], 'roadCategories'],
   [
     ['owner', 'staff'],
     `saveSale isTicketSaved editOrder cancelOrder takePayment listDebtors saveCustomer
+     listOrders orderDetail customerMoves customerDeleteBlock archiveCustomer deleteCustomer recordContainers
      waitingOrders planRun addStops dropStop passStops editRun deleteRun`,
   ],
   // Only whoever saved an order may undo it, and the owner saved the example's.
@@ -31,6 +36,8 @@ const EXPECTED: [Caller[], string][] = [
      listExpenses monthSpending saveExpense deleteExpense receiptImage releaseReceipt
      listMaintenance listServices saveMaintenanceItem archiveMaintenanceItem deleteMaintenanceItem
      updateReadings saveService deleteService
+     removeProduct listSupplies supplyChoices stockLog saveSupply adjustStock savePurchase deletePurchase
+     salesOutlook usageTrend reportSize exportReport driverTotals readSettings saveSettings
      checkMyData backupStatus backupsOnDevice exportBackup previewRestore restoreBackup`,
   ],
   // These are for first launch. Once there is a station, nobody may.

@@ -1,3 +1,5 @@
+import { monthOf } from '../../src/domain/days';
+import * as driverRecord from '../../src/services/runs/driverRecord';
 import * as driving from '../../src/services/runs/driving';
 import * as planning from '../../src/services/runs/planning';
 import * as remitting from '../../src/services/runs/remitting';
@@ -7,6 +9,12 @@ import { example, noInput } from './example';
 import { PEOPLE, TWO_LINES, type Stage } from './stage';
 
 const newRun = async ({ pendingStop }: Stage) => (await pendingStop()).runId;
+const roadStop = async (stage: Stage) => ({
+  key: key(),
+  runId: await newRun(stage),
+  customerId: 3,
+  items: TWO_LINES,
+});
 const handIn = async ({ doneRun }: Stage) => ({
   runId: await doneRun(),
   cashCentavos: 15000,
@@ -46,12 +54,14 @@ export const DELIVERING = [
   }),
   example(driving.deliverRest, async (stage) => ({ runId: await newRun(stage) })),
   example(driving.endRunEarly, async (stage) => ({ runId: await newRun(stage), reason: 'Flat tyre' })),
-  example(driving.addRoadStop, async (stage) => ({
-    key: key(),
-    runId: await newRun(stage),
-    customerId: 3,
-    items: TWO_LINES,
-  })),
+  example(driving.addRoadStop, roadStop),
   example(remitting.enterRemittance, handIn),
   example(remitting.confirmRemittance, handIn),
+  example(remitting.roadCategories, noInput),
+  example(driving.removeRoadStop, async (stage) => {
+    const stop = await roadStop(stage);
+    return { runId: stop.runId, orderId: (await stage.call(driving.addRoadStop, stop)).id };
+  }),
+  example(driverRecord.driverTotals, ({ today }) => monthOf(today())),
+  example(driverRecord.driverRuns, ({ today }) => ({ ...monthOf(today()), driverId: PEOPLE.driver })),
 ];

@@ -3,9 +3,10 @@ import type { Example } from './example';
 import { KEEPING } from './keeping';
 import { MANAGING } from './managing';
 import { SELLING } from './selling';
+import { STOCKING } from './stocking';
 import { findUseCases } from './useCases';
 
-export const EXAMPLES = [...SELLING, ...DELIVERING, ...MANAGING, ...KEEPING];
+export const EXAMPLES = [...SELLING, ...DELIVERING, ...STOCKING, ...MANAGING, ...KEEPING];
 
 export interface Entry extends Example {
   name: string;

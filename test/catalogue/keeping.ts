@@ -4,6 +4,7 @@ import { backupsOnDevice, backupStatus } from '../../src/services/backup/status'
 import { checkMyData } from '../../src/services/checkData';
 import * as profiles from '../../src/services/profiles';
 import * as sample from '../../src/services/sample';
+import * as settings from '../../src/services/settings';
 import * as station from '../../src/services/station';
 import { key } from '../support/station';
 import { example, noInput } from './example';
@@ -42,4 +43,6 @@ export const KEEPING = [
     async (stage) => ({ bundle: (await stage.call(previewRestore, await backupFile(stage))).bundle }),
     'replaces',
   ),
+  example(settings.readSettings, noInput),
+  example(settings.saveSettings, () => ({ defaultReorderLevel: 5 })),
 ];

@@ -1,7 +1,6 @@
 import * as dashboard from '../../src/services/dashboard';
 import * as expenses from '../../src/services/expenses';
 import * as maintenance from '../../src/services/maintenance';
-import * as products from '../../src/services/products';
 import * as receipts from '../../src/services/receipts';
 import { key } from '../support/station';
 import { example, noInput } from './example';
@@ -28,11 +27,6 @@ const service = ({ today }: Stage) => ({
 
 export const MANAGING = [
   example(dashboard.overview, noInput),
-  example(products.listProducts, noInput),
-  example(
-    products.saveProduct,
-    () => ({ name: key(), containerType: 'slim', kind: 'refill', priceCentavos: 3500 }) as const,
-  ),
   example(expenses.listExpenses, ({ today }) => ({ month: today() })),
   example(expenses.monthSpending, ({ today }) => today()),
   example(expenses.saveExpense, expense),

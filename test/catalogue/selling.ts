@@ -35,4 +35,14 @@ export const SELLING = [
     openingContainers: { gallon: 2, slim: 1 },
   })),
   example(customers.setOwnPrices, () => ({ customerId: 5, prices: [{ productId: 1, priceCentavos: 2100 }] })),
+  example(orders.listOrders, () => ({})),
+  example(orders.orderDetail, ({ latest }) => latest('orders')),
+  example(customers.customerMoves, () => ({ customerId: 1 })),
+  example(customers.customerDeleteBlock, () => 1),
+  example(customers.archiveCustomer, async ({ customer }) => ({ id: await customer(), archived: true })),
+  example(customers.deleteCustomer, async ({ customer }) => ({ id: await customer() })),
+  example(
+    customers.recordContainers,
+    () => ({ key: key(), customerId: 1, reason: 'loan', counts: { gallon: 1, slim: 1 } }) as const,
+  ),
 ];

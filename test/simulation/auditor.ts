@@ -244,4 +244,45 @@ export class Auditor extends Books {
   deleteService(id: number) {
     this.spending.delete(`service ${id}`);
   }
+
+  removeRoadStop({ orderId }: Stop) {
+    this.cancelOrder(orderId);
+  }
+
+  recordContainers({ customerId, reason, counts }: { customerId: number; reason: string; counts: Pair }) {
+    if (reason === 'recount') this.people.get(customerId)!.held = { ...counts };
+    else if (reason === 'loan') this.shift(customerId, counts, none());
+    else this.shift(customerId, none(), counts);
+  }
+
+  deleteCustomer({ id }: Made) {
+    if (this.debtsOf(id).length > 0) throw new Error(`Customer ${id} was deleted while owing.`);
+    this.people.set(id, { held: none(), prices: new Map() });
+  }
+
+  saveSupply(form: { perUnitOfProduct: Wanted[]; openingStock?: number }, { id }: Made) {
+    const thousandths = this.supplies.get(id)?.thousandths ?? (form.openingStock ?? 0) * 1000;
+    this.supplies.set(id, { thousandths, recipe: form.perUnitOfProduct });
+  }
+
+  adjustStock({ supplyId, kind, quantity }: { supplyId: number; kind: string; quantity: number }) {
+    const supply = this.supplies.get(supplyId)!;
+    supply.thousandths = kind === 'counted' ? quantity * 1000 : supply.thousandths - quantity * 1000;
+  }
+
+  savePurchase(
+    form: { id?: number; supplyId: number; quantity: number; day: string; expenseCentavos?: number },
+    { id }: Made,
+  ) {
+    if (form.id !== undefined) this.deletePurchase(id);
+    this.purchases.set(id, form);
+    this.supplies.get(form.supplyId)!.thousandths += form.quantity * 1000;
+    this.spending.set(`purchase ${id}`, { day: form.day, amount: form.expenseCentavos ?? 0 });
+  }
+
+  deletePurchase(id: number) {
+    const { supplyId, quantity } = this.purchases.get(id)!;
+    this.supplies.get(supplyId)!.thousandths -= quantity * 1000;
+    this.spending.delete(`purchase ${id}`);
+  }
 }

@@ -63,6 +63,7 @@ export class Books {
   goods = new Map<number, Goods>();
   people = new Map<number, { held: Pair; prices: Map<number, number> }>();
   supplies = new Map<number, { thousandths: number; recipe: Wanted[] }>();
+  purchases = new Map<number, { supplyId: number; quantity: number }>();
   bills: Bill[] = [];
   /** In the order written. Void money is taken out. */
   money: Money[] = [];

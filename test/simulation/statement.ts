@@ -25,7 +25,9 @@ export function expectedRows(books: Books) {
       paid.get(bill) ?? 0,
       statusOf(books, bill),
     ]),
-    customers: [...books.people].map(([id, { held }]) => [id, held.gallon, held.slim]),
+    customers: [...books.people]
+      .map(([id, { held }]) => [id, held.gallon, held.slim])
+      .filter(([, gallon, slim]) => gallon || slim),
     supplies: [...books.supplies].map(([id, { thousandths }]) => [id, thousandths]),
     runs: [...books.trips].map(([id, run]) => {
       const pending = run.doors.filter((door) => door.outcome === 'pending').length;
@@ -54,7 +56,8 @@ export async function storedRows(query: Query) {
     (await query(`${sql} ORDER BY 1`)).map((row) => Object.values(row as object));
   return {
     orders: await rows('SELECT id, customerId, totalCentavos, paidCentavos, status FROM orders'),
-    customers: await rows("SELECT id, containersHeld ->> 'gallon', containersHeld ->> 'slim' FROM customers"),
+    customers: await rows(`SELECT id, containersHeld ->> 'gallon' AS gallon, containersHeld ->> 'slim' AS slim
+      FROM customers WHERE deleted IS NOT 1 AND (gallon OR slim)`),
     supplies: await rows('SELECT id, round(onHand * 1000) FROM supplies'),
     runs: await rows(`SELECT runs.id, status, json_array_length(stops),
       (SELECT total(value ->> 'collectedCentavos') FROM json_each(stops)), expectedCentavos, diffCentavos

@@ -13,9 +13,17 @@ export const GOODS = [
   { name: 'Faucet', containerType: 'other', kind: 'item', priceCentavos: 4550 },
 ];
 
+export const SUPPLIES = [1, 18.9].map((qty, index) => ({
+  name: `Supply ${index}`,
+  unit: 'units',
+  reorderLevel: 0,
+  openingStock: 100,
+  perUnitOfProduct: [1, 2, 5].map((productId) => ({ productId, qty })),
+}));
+
 /** Who would usually do it, and the use case's input. Undefined when there is nothing to do it to. */
 export type Move = [by: number, input: unknown] | undefined;
-type Row = { id: number; driverId: number; date: string; stops: string; orderId: number };
+type Row = { id: number; driverId: number; date: string; stops: string; orderId: number; supplyId: number };
 
 /** Each kind of work with its weight. It picks what to act on from the tables, as a person would from a screen. */
 export function workload(dice: Dice, connection: Connection, today: () => string) {
@@ -59,11 +67,12 @@ export function workload(dice: Dice, connection: Connection, today: () => string
       by ?? run.driverId,
       { runId: run.id, runDate: run.date, cashCentavos: amount(), spentCentavos: maybe(0.3, 5000) ?? 0 },
     ]);
+  const purchases = "stockMoves WHERE reason = 'purchase'";
   const ownExpenses = 'expenses WHERE coalesce(maintenanceLogId, stockMoveId, remittanceId) IS NULL';
 
   const work: Record<string, [weight: number, move: () => Move | Promise<Move>]> = {
     saveCustomer: [
-      1,
+      2,
       () => [
         STAFF,
         {
@@ -206,6 +215,57 @@ export function workload(dice: Dice, connection: Connection, today: () => string
         return [OWNER, { ...service, id: maybe(0.4, await one('maintenanceLogs'))?.id }];
       },
     ],
+    removeRoadStop: [2, () => atStop(true, {})],
+    recordContainers: [
+      3,
+      async () => [
+        STAFF,
+        {
+          key: key(),
+          customerId: await customer(),
+          reason: dice.pick(['return', 'loan', 'loss', 'recount']),
+          counts: counts(),
+        },
+      ],
+    ],
+    deleteCustomer: [
+      1,
+      () => on('customers WHERE deleted IS NOT 1', ({ id }) => [STAFF, { id, writeOff: dice.chance(0.8) }]),
+    ],
+    saveSupply: [
+      1,
+      () => [OWNER, { ...SUPPLIES[0], id: 1, openingStock: undefined, perUnitOfProduct: items() }],
+    ],
+    adjustStock: [
+      1,
+      () => [
+        OWNER,
+        {
+          key: key(),
+          supplyId: dice.between(1, 2),
+          kind: dice.pick(['counted', 'lost']),
+          quantity: dice.between(0, 200),
+        },
+      ],
+    ],
+    savePurchase: [
+      2,
+      async () => {
+        const { id, supplyId = dice.between(1, 2) } = maybe(0.4, await one(purchases)) ?? {};
+        return [
+          OWNER,
+          {
+            id,
+            supplyId,
+            key: key(),
+            quantity: dice.between(1, 500),
+            day: pastDay(),
+            expenseCentavos: maybe(0.7, amount()),
+          },
+        ];
+      },
+    ],
+    deletePurchase: [1, () => on(purchases, ({ id }) => [OWNER, id])],
     deleteService: [1, () => on('maintenanceLogs', ({ id }) => [OWNER, id])],
   };
   const lots = Object.entries(work).flatMap(([name, [weight]]) => Array<string>(weight).fill(name));

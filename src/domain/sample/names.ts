@@ -14,11 +14,11 @@ const STREETS = words('Rizal, Mabini, Bonifacio, Sampaguita, Narra, Acacia, Luna
 const LANDMARKS = words(`green gate, beside the chapel, across the covered court, second floor, ring twice,
   behind the school, leave with the guard, mind the dog, near the tricycle terminal`);
 
-export const STATION_NAME = 'Bukal Water Station';
+export const STATION_NAME = 'Linaw Refilling Station';
 export const COUNTER_HAND = 'Joy';
 export const ROUNDS = [
-  { driver: 'Jun', route: 'Town centre', areas: ['Poblacion', 'San Roque'] },
-  { driver: 'Marlon', route: 'Riverside', areas: ['Santo Niño', 'Bagong Silang'] },
+  { driver: 'Jun', route: 'Town centre', areas: ['Centro', 'Palengke'] },
+  { driver: 'Marlon', route: 'Riverside', areas: ['Tabing Ilog', 'Doña Aurora'] },
   { driver: 'Rey', route: 'Uphill', areas: ['San Isidro', 'Villa Esperanza'] },
 ];
 export const FAIL_REASONS = ['Closed', 'Nobody home', 'Road flooded'];

@@ -2,10 +2,9 @@ import type { Book } from '../book';
 import { weekdayOf } from '../days';
 import { saveExpense, type ExpenseForm } from '../expenses';
 import { quantityOf } from '../lines';
-import { keepExpenseInStep } from '../linkedExpense';
 import { saveItem, saveService, updateReadings } from '../maintenance';
 import { sumOf } from '../quantity';
-import { moveStock } from '../stock';
+import { savePurchase, saveSupply } from '../supplies';
 import type { Shift } from './shift';
 import type { Town } from './town';
 
@@ -51,7 +50,7 @@ export function equip(book: Book, town: Town): void {
       .filter(({ qty }) => qty > 0);
     const { name, unit } = supply;
     const reorderLevel = Math.ceil(dailyUse(town, supply) / 2) * 10;
-    book.add('supplies', { name, unit, onHand: 0, reorderLevel, perUnitOfProduct });
+    saveSupply(book, { name, unit, reorderLevel, perUnitOfProduct });
   }
   for (const { name, kind, intervalDays } of EQUIPMENT) {
     const odometer = kind === 'vehicle' ? FIRST_ODOMETER : undefined;
@@ -94,16 +93,14 @@ function restock(shift: Shift): void {
   for (const [position, supply] of SUPPLIES.entries()) {
     const { id: supplyId, onHand } = book.get('supplies', position + 1);
     const days = supply.runsLow ? Math.min(21, shift.daysLeft + 5) : 21;
-    const delta = Math.ceil((dailyUse(town, supply) * days - onHand) / 10) * 10;
-    if (delta <= 0) continue;
-    const move = moveStock(book, { supplyId, delta, reason: 'purchase', day: book.stamp.day });
-    const cost = {
-      date: move.day,
-      category: 'Supplies',
-      note: supply.name,
-      amountCentavos: delta * supply.centavos,
-    };
-    keepExpenseInStep(book, { stockMoveId: move.id }, cost);
+    const quantity = Math.ceil((dailyUse(town, supply) * days - onHand) / 10) * 10;
+    if (quantity <= 0) continue;
+    savePurchase(book, {
+      supplyId,
+      quantity,
+      day: book.stamp.day,
+      expenseCentavos: quantity * supply.centavos,
+    });
   }
 }
 
