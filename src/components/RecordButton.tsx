@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { themed } from '../design/theme';
+import { radius, size, space } from '../design/tokens';
+import type { ButtonProps } from './Button';
+import { Tap } from './Tap';
+import { Words } from './Words';
+
+interface RecordButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'testID'> {
+  /** What the tap will record. */
+  detail: string;
+}
+
+/** A 64 px main action that saves at once, and so spells out what it saves. */
+export function RecordButton({ label, detail, busy, ...tap }: RecordButtonProps): ReactElement {
+  return (
+    <Tap {...tap} label={null} disabled={busy} style={useStyles().button}>
+      <Words look="heading" tone="onSolid" center>
+        {label}
+      </Words>
+      <Words tone="onSolid" center>
+        {detail}
+      </Words>
+    </Tap>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  button: {
+    minHeight: size.wetTarget,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.primary,
+  },
+}));
