@@ -15,6 +15,8 @@ export type { CustomerEntry, Debtor, MoveEntry } from '../data/queries/customers
 
 export interface CustomerCard extends CustomerEntry {
   habit: Habit;
+  /** An amount on one of their orders could not be read. */
+  balanceFlagged: boolean;
 }
 
 /** Drivers search too, for a sale on the road. */
@@ -39,7 +41,11 @@ export const customerCard = read('signedIn', async ({ store }, id: number): Prom
   const entry = await store.customers.entry(id);
   if (!entry || entry.deleted) return null;
   const sales = await store.customers.latestSales([id]);
-  return { ...entry, habit: habitOf(sales.get(id) ?? []) };
+  return {
+    ...entry,
+    habit: habitOf(sales.get(id) ?? []),
+    balanceFlagged: await store.customers.hasFlaggedOrder(id),
+  };
 });
 
 export const listDebtors = read('counter', ({ store }) => store.customers.debtors());

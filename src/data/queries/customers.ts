@@ -35,6 +35,9 @@ export interface MoveEntry extends ContainerMove {
 const BALANCE = `(SELECT coalesce(sum(totalCentavos - paidCentavos), 0)
   FROM ${UNPAID_ORDERS} AND customerId = customers.id) AS balanceCentavos`;
 
+const FLAGGED = `(SELECT max(flagged) FROM orders INDEXED BY orders_flagged
+  WHERE flagged IS NOT NULL AND customerId = customers.id) AS flagged`;
+
 export class CustomerQueries extends Queries {
   private async entries(from: string, params: (string | number | null)[]): Promise<CustomerEntry[]> {
     const rows = await this.selectWith<'customers', { balanceCentavos: number }>(
@@ -48,6 +51,10 @@ export class CustomerQueries extends Queries {
 
   async entry(id: number): Promise<CustomerEntry | undefined> {
     return (await this.entries('customers WHERE id = ?1', [id]))[0];
+  }
+
+  async hasFlaggedOrder(id: number): Promise<boolean> {
+    return (await this.figure(`SELECT ${FLAGGED} FROM customers WHERE id = ?1`, [id])).flagged;
   }
 
   /** By name. */
@@ -66,8 +73,7 @@ export class CustomerQueries extends Queries {
   debtors(): Promise<Debtor[]> {
     return this.connection.query<Debtor>(
       `SELECT debts.*, name, phone,
-         (SELECT max(flagged) FROM orders INDEXED BY orders_flagged
-          WHERE flagged IS NOT NULL AND customerId = customers.id) AS flagged
+         ${FLAGGED}
        FROM (SELECT customerId, count(*) AS orders, sum(totalCentavos - paidCentavos) AS balanceCentavos,
                min(day) AS oldestDay FROM ${UNPAID_ORDERS} GROUP BY customerId) AS debts
        JOIN customers ON customers.id = debts.customerId ORDER BY balanceCentavos DESC, search`,

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
+import { useGo } from '../../context/places';
+import { t } from '../../i18n';
+import { CustomerPanel } from './CustomerPanel';
 
-export function CustomerContainer(): ReactElement {
-  return <Page title="CustomerContainer">{null}</Page>;
+export function CustomerContainer({ id }: { id: number }): ReactElement {
+  const go = useGo();
+  return (
+    <Page title={t('customers.title')} narrow>
+      <CustomerPanel id={id} onDeleted={() => go.to('Customers')} />
+    </Page>
+  );
 }

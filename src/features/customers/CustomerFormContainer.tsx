@@ -1,7 +1,59 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
+import { Empty, Loaded } from '../../components/States';
+import { announce } from '../../components/Toasts';
+import { useGo } from '../../context/places';
+import { useSaveKey } from '../../context/session';
+import { useCommand } from '../../context/useCommand';
+import { useOnce } from '../../context/useLive';
+import type { CustomerForm } from '../../domain/customers';
+import { t } from '../../i18n';
+import { customerCard, saveCustomer } from '../../services/customers';
+import { CustomerFormScreen } from './CustomerFormScreen';
 
-export function CustomerFormContainer(): ReactElement {
-  return <Page title="CustomerFormContainer">{null}</Page>;
+function NewCustomer(): ReactElement {
+  const go = useGo();
+  const [key, renewKey] = useSaveKey();
+  const command = useCommand(saveCustomer);
+  // A paper list goes street by street, so the next form starts with the same area.
+  const [area, setArea] = useState<string>();
+  const add = (form: CustomerForm, another: boolean): void =>
+    command.run({ ...form, key }, (saved) => {
+      announce(t('customers.form.added', { name: saved.name }));
+      if (!another) return go.instead('Customer', { id: saved.id });
+      setArea(saved.area);
+      renewKey();
+    });
+  return (
+    <CustomerFormScreen
+      key={key}
+      start={{ area }}
+      command={command}
+      onSave={(form) => add(form, false)}
+      onSaveAndAdd={(form) => add(form, true)}
+    />
+  );
+}
+
+function EditCustomer({ id }: { id: number }): ReactElement {
+  const go = useGo();
+  const [key] = useSaveKey();
+  const command = useCommand(saveCustomer);
+  const found = useOnce(customerCard, id);
+  const save = (form: CustomerForm): void =>
+    command.run({ ...form, id, key }, () => {
+      announce(t('common.saved'));
+      go.back();
+    });
+  if (found.data) return <CustomerFormScreen start={found.data} command={command} onSave={save} />;
+  return (
+    <Page title={t('customers.form.editTitle')} narrow>
+      <Loaded state={found}>{() => <Empty icon="user-x" title={t('customers.missing')} />}</Loaded>
+    </Page>
+  );
+}
+
+export function CustomerFormContainer({ id }: { id?: number }): ReactElement {
+  return id === undefined ? <NewCustomer /> : <EditCustomer id={id} />;
 }

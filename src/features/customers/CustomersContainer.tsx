@@ -1,7 +1,30 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
+import { useGo } from '../../context/places';
+import { usePaged } from '../../context/useLive';
+import { searchCustomers } from '../../services/customers';
+import { useSelection } from '../shared/useSelection';
+import { CustomerPanel } from './CustomerPanel';
+import { CustomersScreen, type Search } from './CustomersScreen';
 
 export function CustomersContainer(): ReactElement {
-  return <Page title="CustomersContainer">{null}</Page>;
+  const go = useGo();
+  const [search, setSearch] = useState<Search>({ text: '', archived: false });
+  const customers = usePaged(searchCustomers, search);
+  const selection = useSelection('Customer', customers.data?.[0]?.id);
+  const { id, reset } = selection;
+  return (
+    <CustomersScreen
+      search={search}
+      onSearch={(next) => {
+        setSearch(next);
+        reset();
+      }}
+      customers={customers}
+      selection={selection}
+      onAdd={() => go.to('NewCustomer')}
+      onReceivables={() => go.to('Receivables')}
+      detail={id !== undefined && <CustomerPanel key={id} id={id} onDeleted={reset} />}
+    />
+  );
 }

@@ -1,7 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
+import { useLive } from '../../context/useLive';
+import { listDebtors } from '../../services/customers';
+import { useSelection } from '../shared/useSelection';
+import { CustomerPanel } from './CustomerPanel';
+import { ReceivablesScreen } from './ReceivablesScreen';
 
 export function ReceivablesContainer(): ReactElement {
-  return <Page title="ReceivablesContainer">{null}</Page>;
+  const debtors = useLive(listDebtors);
+  const selection = useSelection('Customer', debtors.data?.[0]?.customerId);
+  const { id, reset } = selection;
+  return (
+    <ReceivablesScreen
+      debtors={debtors}
+      selection={selection}
+      detail={id !== undefined && <CustomerPanel key={id} id={id} onDeleted={reset} />}
+    />
+  );
 }

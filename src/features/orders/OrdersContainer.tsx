@@ -1,7 +1,41 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
+import { useGo, type TabParams } from '../../context/places';
+import { together, useLive, usePaged } from '../../context/useLive';
+import type { OrderFilter } from '../../domain/orderFilter';
+import { listOrders } from '../../services/orders';
+import { listProducts } from '../../services/products';
+import { useSelection } from '../shared/useSelection';
+import { OrderPanel } from './OrderPanel';
+import { OrdersScreen } from './OrdersScreen';
 
-export function OrdersContainer(): ReactElement {
-  return <Page title="OrdersContainer">{null}</Page>;
+type Params = NonNullable<TabParams['Orders']>;
+
+const filterFor = ({ day, customerId }: Params): OrderFilter => ({ from: day, to: day, customerId });
+
+export function OrdersContainer(params: Params): ReactElement {
+  const go = useGo();
+  const [chosen, setChosen] = useState({ params, filter: filterFor(params) });
+  const { filter } = chosen;
+  const orders = usePaged(listOrders, { ...filter, after: undefined });
+  const products = useLive(listProducts);
+  const selection = useSelection('Order', orders.data?.[0]?.id);
+  const narrow = (next: OrderFilter): void => {
+    setChosen({ params, filter: next });
+    selection.reset();
+  };
+  // A tab stays mounted, so each arrival from a tile or a customer has to replace the filter.
+  if (chosen.params !== params) narrow(filterFor(params));
+  const both = together({ orders, products });
+  return (
+    <OrdersScreen
+      filter={filter}
+      onFilter={narrow}
+      orders={{ ...both, data: both.data?.orders, more: orders.more }}
+      products={products.data ?? []}
+      selection={selection}
+      onSell={() => go.to('QuickOrder')}
+      detail={selection.id !== undefined && <OrderPanel key={selection.id} id={selection.id} />}
+    />
+  );
 }

@@ -1,0 +1,119 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Across } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Empty, Loaded } from '../../components/States';
+import { announce } from '../../components/Toasts';
+import { useGo } from '../../context/places';
+import { useCommand } from '../../context/useCommand';
+import { together, useLive } from '../../context/useLive';
+import type { Product } from '../../domain/records';
+import { t } from '../../i18n';
+import { archiveCustomer, customerCard, type CustomerCard } from '../../services/customers';
+import { listProducts } from '../../services/products';
+import { PaymentDialog } from '../shared/PaymentDialog';
+import { CustomerSummary, HabitFacts } from './CustomerSummary';
+import { DeleteCustomerDialog } from './DeleteCustomerDialog';
+import { HeldContainers } from './HeldContainers';
+import { OwnPrices } from './OwnPrices';
+import { RecentOrders } from './RecentOrders';
+
+interface FoundProps {
+  customer: CustomerCard;
+  products: Product[];
+  onDeleted: () => void;
+}
+
+function FoundCustomer({ customer, products, onDeleted }: FoundProps): ReactElement {
+  const { id, name, archived } = customer;
+  const go = useGo();
+  const archiving = useCommand(archiveCustomer);
+  const [asking, setAsking] = useState<'payment' | 'delete'>();
+  const close = (): void => setAsking(undefined);
+  const setArchived = (next: boolean): void =>
+    archiving.run({ id, archived: next }, () => {
+      announce(t(next ? 'customers.archive.done' : 'customers.archive.undone', { name }));
+      close();
+    });
+  return (
+    <>
+      {archived && (
+        <Notice tone="quiet" text={t('customers.archive.notice')}>
+          <Button
+            label={t('customers.archive.bringBack')}
+            kind="plain"
+            busy={archiving.busy}
+            onPress={() => setArchived(false)}
+            testID="customer-restore"
+          />
+        </Notice>
+      )}
+      <CustomerSummary
+        customer={customer}
+        onEdit={() => go.to('EditCustomer', { id })}
+        onPay={() => setAsking('payment')}
+        onOrder={() => go.to('QuickOrder', { customerId: id })}
+      />
+      <HabitFacts habit={customer.habit} />
+      <HeldContainers customer={customer} />
+      <RecentOrders customerId={id} products={products} />
+      <OwnPrices customer={customer} products={products} />
+      <Notice text={archiving.error} />
+      <Across wrap>
+        {!archived && (
+          <Button
+            label={t('customers.archive.action')}
+            icon="archive"
+            tone="quiet"
+            fill
+            busy={archiving.busy}
+            onPress={() => setArchived(true)}
+            testID="customer-archive"
+          />
+        )}
+        <Button
+          label={t('common.delete')}
+          icon="trash-2"
+          tone="danger"
+          fill
+          onPress={() => setAsking('delete')}
+          testID="customer-delete"
+        />
+      </Across>
+
+      {asking === 'payment' && (
+        <PaymentDialog
+          title={t('customers.paymentFrom', { name })}
+          towards={{ customerId: id }}
+          owedCentavos={customer.balanceCentavos}
+          onClose={close}
+        />
+      )}
+      {asking === 'delete' && (
+        <DeleteCustomerDialog
+          customer={customer}
+          archiving={archiving}
+          onArchive={() => setArchived(true)}
+          onDeleted={onDeleted}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+/** A customer with all that can be done for them, beside a list or on a screen of its own. */
+export function CustomerPanel({ id, onDeleted }: { id: number; onDeleted: () => void }): ReactElement {
+  return (
+    <Loaded state={together({ customer: useLive(customerCard, id), products: useLive(listProducts) })}>
+      {({ customer, products }) =>
+        customer ? (
+          <FoundCustomer customer={customer} products={products} onDeleted={onDeleted} />
+        ) : (
+          <Empty icon="user-x" title={t('customers.missing')} />
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, IconButton } from '../../components/Button';
+import { Card, Divider, Section } from '../../components/Card';
+import { Across, Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Peso } from '../../components/Peso';
+import { Fact } from '../../components/Row';
+import { Words } from '../../components/Words';
+import type { Habit } from '../../domain/habits';
+import { t } from '../../i18n';
+import { dayText, joined, numberText } from '../../i18n/format';
+import { callPhone } from '../../native/phoneCall';
+import type { CustomerCard } from '../../services/customers';
+
+interface CustomerSummaryProps {
+  customer: CustomerCard;
+  onEdit: () => void;
+  onPay: () => void;
+  onOrder: () => void;
+}
+
+/** Who they are and what they owe. */
+export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSummaryProps): ReactElement {
+  const { name, phone, balanceCentavos } = customer;
+  const [noDialler, setNoDialler] = useState(false);
+  const place = joined(customer.area, customer.addressNote);
+  const owes = balanceCentavos > 0;
+  return (
+    <Card>
+      <Across top>
+        <Stack gap="none" fill>
+          <Words look="title" role="heading" aria-level={2}>
+            {name}
+          </Words>
+          {place || !phone ? <Words tone="quiet">{place || t('customers.noContact')}</Words> : null}
+          {phone ? <Words selectable>{phone}</Words> : null}
+        </Stack>
+        {phone ? (
+          <IconButton
+            icon="phone"
+            kind="tinted"
+            label={t('customers.call', { name })}
+            onPress={() => void callPhone(phone).then((called) => setNoDialler(!called))}
+          />
+        ) : null}
+        <IconButton
+          icon="edit-2"
+          kind="tinted"
+          label={t('customers.form.editTitle')}
+          onPress={onEdit}
+          testID="customer-edit"
+        />
+      </Across>
+      <Notice tone="accent" text={noDialler && phone ? t('customers.noDialler', { phone }) : undefined} />
+      <Divider />
+      <Fact label={t('customers.balance')}>
+        <Peso
+          centavos={balanceCentavos}
+          flagged={customer.balanceFlagged}
+          look="figure"
+          tone={owes ? 'accent' : 'text'}
+          testID="customer-balance"
+        />
+      </Fact>
+      <Across wrap>
+        {owes && (
+          <Button
+            label={t('customers.takePayment')}
+            kind="solid"
+            fill
+            onPress={onPay}
+            testID="customer-pay"
+          />
+        )}
+        <Button label={t('customers.newOrder')} fill onPress={onOrder} testID="customer-order" />
+      </Across>
+    </Card>
+  );
+}
+
+export function HabitFacts({ habit }: { habit: Habit }): ReactElement {
+  const { usualSize, gapDays, lastDay, nextDay } = habit;
+  const tooLittle = t('customers.habit.tooLittle');
+  return (
+    <Section title={t('customers.habit.title')}>
+      <Card testID="customer-habit">
+        <Fact label={t('customers.habit.size')}>
+          {usualSize === undefined ? tooLittle : numberText(usualSize)}
+        </Fact>
+        <Fact label={t('customers.habit.gap')}>
+          {gapDays === undefined ? tooLittle : numberText(Number(gapDays.toFixed(1)))}
+        </Fact>
+        {lastDay && <Fact label={t('customers.habit.last')}>{dayText(lastDay)}</Fact>}
+        {nextDay && <Fact label={t('customers.habit.next')}>{dayText(nextDay)}</Fact>}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Ask, Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { Loaded } from '../../components/States';
+import { announce } from '../../components/Toasts';
+import { useDeviceSettings } from '../../context/deviceSettings';
+import { useCommand, type CommandState } from '../../context/useCommand';
+import { useOnce } from '../../context/useLive';
+import { holdsContainers } from '../../domain/customerRemoval';
+import { refusalText, t } from '../../i18n';
+import { containersText } from '../../i18n/format';
+import { customerDeleteBlock, deleteCustomer, type CustomerEntry } from '../../services/customers';
+
+interface DeleteCustomerDialogProps {
+  customer: CustomerEntry;
+  archiving: CommandState;
+  onArchive: () => void;
+  onDeleted: () => void;
+  onClose: () => void;
+}
+
+/** The next customer added may be given the same id, and must not inherit the open ticket. */
+function takeOffTicket(customerId: number): void {
+  const { draft } = useDeviceSettings.getState();
+  if (draft?.customerId === customerId)
+    useDeviceSettings.setState({ draft: { ...draft, customerId: undefined } });
+}
+
+/** Says what stands in the way or would be lost, and offers to archive in either case. */
+export function DeleteCustomerDialog({
+  customer,
+  archiving,
+  onArchive,
+  onDeleted,
+  onClose,
+}: DeleteCustomerDialogProps): ReactElement | null {
+  const { id, name, balanceCentavos } = customer;
+  const block = useOnce(customerDeleteBlock, id);
+  const command = useCommand(deleteCustomer);
+  const holds = holdsContainers(customer);
+  const remove = (): void =>
+    command.run({ id, writeOff: holds }, () => {
+      takeOffTicket(id);
+      announce(t('customers.remove.done', { name }));
+      onDeleted();
+    });
+  const archiveInstead = !customer.archived && (
+    <>
+      <Notice text={archiving.error} />
+      <Button
+        label={t('customers.archive.instead')}
+        icon="archive"
+        busy={archiving.busy}
+        onPress={onArchive}
+        testID="archive-instead"
+      />
+    </>
+  );
+  if (block.data === undefined && !block.error) return null;
+  if (block.data !== null) {
+    return (
+      <Dialog title={t('customers.remove.blockedTitle', { name })} onClose={onClose} footer={archiveInstead}>
+        <Loaded state={block}>
+          {(reason) => reason && <Notice tone="accent" text={refusalText(reason, { balanceCentavos })} />}
+        </Loaded>
+      </Dialog>
+    );
+  }
+  return (
+    <Ask
+      title={t('customers.remove.title', { name })}
+      text={t('customers.remove.text')}
+      action={t(holds ? 'customers.remove.anyway' : 'common.delete')}
+      tone="danger"
+      command={command}
+      onAction={remove}
+      onClose={onClose}
+    >
+      {holds && (
+        <>
+          <Notice
+            tone="accent"
+            text={t('customers.remove.holds', { containers: containersText(customer.containersHeld) })}
+          />
+          {archiveInstead}
+        </>
+      )}
+    </Ask>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Across } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Empty, Loaded } from '../../components/States';
+import { useGo } from '../../context/places';
+import { useMay } from '../../context/session';
+import { useLive } from '../../context/useLive';
+import { balanceOf } from '../../domain/orderState';
+import { t } from '../../i18n';
+import { orderDetail, type OrderDetail, type PaymentEntry } from '../../services/orders';
+import { PaymentDialog } from '../shared/PaymentDialog';
+import { CancelOrderDialog } from './CancelOrderDialog';
+import { OrderLinks, OrderSummary } from './OrderSummary';
+import { PaymentList } from './PaymentList';
+import { VoidPaymentDialog } from './VoidPaymentDialog';
+
+function FoundOrder({ detail }: { detail: OrderDetail }): ReactElement {
+  const { order, payments, locked } = detail;
+  const go = useGo();
+  const mayVoid = useMay('manage');
+  const [asking, setAsking] = useState<'payment' | 'cancel' | PaymentEntry>();
+  const close = (): void => setAsking(undefined);
+  const balance = balanceOf(order);
+  return (
+    <>
+      <OrderSummary detail={detail}>
+        {order.status !== 'cancelled' && (
+          <>
+            {balance > 0 && (
+              <Button
+                label={t('orders.payment.add')}
+                kind="solid"
+                icon="plus"
+                onPress={() => setAsking('payment')}
+                testID="order-pay"
+              />
+            )}
+            <Across wrap>
+              {!order.opening && !locked && (
+                <Button
+                  label={t('common.edit')}
+                  icon="edit-2"
+                  fill
+                  onPress={() => go.to('EditOrder', { id: order.id })}
+                  testID="order-edit"
+                />
+              )}
+              <Button
+                label={t('orders.cancel.action')}
+                tone="danger"
+                fill
+                onPress={() => setAsking('cancel')}
+                testID="order-cancel"
+              />
+            </Across>
+            <Notice tone="quiet" text={locked ? t('orders.locked') : undefined} />
+          </>
+        )}
+      </OrderSummary>
+      <OrderLinks
+        detail={detail}
+        onCustomer={(id) => go.to('Customer', { id })}
+        onRun={(id) => go.to('Run', { id })}
+      />
+      <PaymentList payments={payments} onVoid={mayVoid ? setAsking : undefined} />
+
+      {asking === 'payment' && (
+        <PaymentDialog
+          title={t('orders.payment.add')}
+          towards={{ orderId: order.id }}
+          owedCentavos={balance}
+          onClose={close}
+        />
+      )}
+      {asking === 'cancel' && <CancelOrderDialog order={order} onClose={close} />}
+      {typeof asking === 'object' && <VoidPaymentDialog order={order} payment={asking} onClose={close} />}
+    </>
+  );
+}
+
+/** An order with all that can be done to it, beside the list or on a screen of its own. */
+export function OrderPanel({ id }: { id: number }): ReactElement {
+  return (
+    <Loaded state={useLive(orderDetail, id)}>
+      {(detail) =>
+        detail ? <FoundOrder detail={detail} /> : <Empty icon="file-text" title={t('orders.missing')} />
+      }
+    </Loaded>
+  );
+}

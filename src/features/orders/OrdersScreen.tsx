@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { List } from '../../components/List';
+import { SplitPage } from '../../components/Page';
+import { Empty } from '../../components/States';
+import type { Paged } from '../../context/useLive';
+import { isNarrowed, type OrderFilter } from '../../domain/orderFilter';
+import type { Product } from '../../domain/records';
+import { t } from '../../i18n';
+import type { OrderEntry } from '../../services/orders';
+import { OrderRow } from '../shared/OrderRow';
+import type { Selection } from '../shared/useSelection';
+import { OrderFilters } from './OrderFilters';
+
+interface OrdersScreenProps {
+  filter: OrderFilter;
+  onFilter: (filter: OrderFilter) => void;
+  orders: Paged<OrderEntry>;
+  products: readonly Product[];
+  selection: Selection;
+  onSell: () => void;
+  detail: ReactNode;
+}
+
+export function OrdersScreen({
+  filter,
+  onFilter,
+  orders,
+  products,
+  selection,
+  onSell,
+  detail,
+}: OrdersScreenProps): ReactElement {
+  const empty = isNarrowed(filter) ? (
+    <Empty icon="search" title={t('orders.noMatch')}>
+      <Button label={t('orders.clearFilters')} onPress={() => onFilter({})} />
+    </Empty>
+  ) : (
+    <Empty icon="file-text" title={t('orders.empty')} hint={t('orders.emptyHint')}>
+      <Button label={t('common.places.quickOrder')} icon="shopping-cart" kind="solid" onPress={onSell} />
+    </Empty>
+  );
+  const list = (
+    <>
+      <OrderFilters filter={filter} onChange={onFilter} />
+      <List
+        // Another filter starts at the top.
+        key={JSON.stringify(filter)}
+        state={orders}
+        keyOf={(order) => order.id}
+        renderRow={(order) => (
+          <OrderRow
+            order={order}
+            products={products}
+            selected={order.id === selection.id}
+            onPress={() => selection.open(order.id)}
+          />
+        )}
+        empty={empty}
+      />
+    </>
+  );
+  return <SplitPage title={t('common.places.orders')} list={list} detail={detail} />;
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+
+import { useGo } from '../../context/places';
+import { useWindowSize } from '../../design/windowSize';
+
+export interface Selection {
+  /** The record to show beside the list. There is none on a phone. */
+  id: number | undefined;
+  open: (id: number) => void;
+  /** Goes back to showing the first row. */
+  reset: () => void;
+}
+
+/** For a SplitPage: a row opens beside its list on a tablet, and on its own screen on a phone. */
+export function useSelection(place: 'Order' | 'Customer', firstId: number | undefined): Selection {
+  const { wide } = useWindowSize();
+  const go = useGo();
+  const [picked, setPicked] = useState<number>();
+  return {
+    id: wide ? (picked ?? firstId) : undefined,
+    open: (id) => (wide ? setPicked(id) : go.to(place, { id })),
+    reset: () => setPicked(undefined),
+  };
+}
