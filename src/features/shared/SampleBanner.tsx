@@ -24,6 +24,7 @@ export function SampleBanner(): ReactElement | null {
         label={t('setup.leaveSample')}
         kind="plain"
         tone="accent"
+        busy={leave.busy}
         onPress={() => leave.run()}
         testID="sample-leave"
       />
