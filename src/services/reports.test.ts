@@ -90,8 +90,8 @@ describe('a report', () => {
       A4: { t: 's', v: '=1+1' },
       B4: { t: 's', v: '09170000001' },
       C4: { t: 'n', v: 1 },
-      D4: { t: 'n', v: 1250, w: '₱1,250.00' },
-      E4: { t: 'n', w: '2025-03-02' },
+      D4: { t: 'n', v: 1250, w: '₱1,250.00 ' },
+      E4: { t: 'n', w: '2025-03-02 ' },
     });
     const zip = await JSZip.loadAsync(bytes);
     expect(await zip.file('xl/worksheets/sheet5.xml')!.async('string')).not.toContain('<f>');

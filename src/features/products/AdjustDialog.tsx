@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Ask } from '../../components/Dialog';
@@ -19,11 +19,13 @@ const KINDS = ADJUSTMENT_KINDS.map((value) => ({ value, label: t(`inventory.adju
 export function AdjustDialog({ supply, onClose }: { supply: Supply; onClose: () => void }): ReactElement {
   const [key] = useSaveKey();
   const adjust = useCommand(adjustStock);
-  const { control, formState, getValues, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit, trigger } = useForm({
     mode: 'all',
     defaultValues: { kind: 'counted' as Adjustment['kind'], quantity: '', note: '' },
   });
   const kind = useWatch({ control, name: 'kind' });
+  // Zero is a good count and a bad loss, so what was typed is judged again.
+  useEffect(() => void (getValues('quantity') && trigger('quantity')), [kind, getValues, trigger]);
   const save = handleSubmit((values) =>
     adjust.run({ ...values, key, supplyId: supply.id, quantity: readMeasure(values.quantity) ?? NaN }, () => {
       announce(t('common.saved'));

@@ -14,6 +14,7 @@ import { Row } from '../../components/Row';
 import type { Pending } from '../../components/States';
 import { Words } from '../../components/Words';
 import type { CommandState } from '../../context/useCommand';
+import { useWindowSize } from '../../design/windowSize';
 import type { Day, DayRange } from '../../domain/days';
 import { checkRange, MAX_REPORT_ORDERS, usualRanges } from '../../domain/reportRange';
 import { errorText, t } from '../../i18n';
@@ -65,6 +66,7 @@ export function ReportsScreen({
   onRange,
   onExport,
 }: ReportsScreenProps): ReactElement {
+  const { wide } = useWindowSize();
   const usual = usualRanges(today);
   const fromError = checks.day(range.from);
   const toError = (fromError ? checks.day : byRule((to) => checkRange({ ...range, to })))(range.to);
@@ -93,7 +95,7 @@ export function ReportsScreen({
         value={usual.find(({ from, to }) => from === range.from && to === range.to)?.name}
         onChange={(name) => onRange(usual.find((each) => each.name === name) ?? range)}
       />
-      <Grid columns={2}>
+      <Grid columns={wide ? 2 : 1}>
         <DateField
           label={t('common.from')}
           value={range.from}

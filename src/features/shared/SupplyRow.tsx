@@ -4,7 +4,7 @@ import { Row } from '../../components/Row';
 import { Words } from '../../components/Words';
 import type { Supply } from '../../domain/records';
 import { t } from '../../i18n';
-import { joined, numberText } from '../../i18n/format';
+import { numberText } from '../../i18n/format';
 import type { SupplyCard } from '../../services/supplies';
 
 /** "1,250 pcs". */
@@ -34,7 +34,7 @@ export function SupplyRow({ supply, onPress }: { supply: SupplyCard; onPress: ()
   return (
     <Row
       title={supply.name}
-      detail={joined(forecastText(supply), !supply.archived && reorder)}
+      detail={supply.archived ? forecastText(supply) : `${forecastText(supply)}\n${reorder}`}
       icon={warning ? 'alert-triangle' : 'box'}
       tone={warning ? 'accent' : supply.archived ? 'quiet' : 'primary'}
       onPress={onPress}

@@ -23,6 +23,8 @@ const MAX_WIDTH = 70;
 const PADDING = 4;
 /** Spreadsheets count days from here. */
 const EPOCH = '1899-12-30';
+/** xlsx writes no cell styles, so number formats do the spacing. This one leaves a letter's width blank. */
+const GAP = '_W';
 
 export function text(value: string | null | undefined): Cell | undefined {
   if (!value) return undefined;
@@ -32,16 +34,23 @@ export function text(value: string | null | undefined): Cell | undefined {
 }
 
 export function whole(value: number): Cell {
-  return { t: 'n', v: value, width: String(value).length };
+  return { t: 'n', v: value, z: `0${GAP}`, width: String(value).length };
 }
 
 export function money(centavos: number): Cell {
-  return { t: 'n', v: centavos / 100, z: '"₱"#,##0.00', width: pesos(centavos).length };
+  return { t: 'n', v: centavos / 100, z: `"₱"#,##0.00${GAP}`, width: pesos(centavos).length };
 }
 
 /** A day number, not a Date, which xlsx would shift by the time zone. */
 export function date(day: Day): Cell {
-  return { t: 'n', v: daysBetween(EPOCH, day), z: 'yyyy\\-mm\\-dd', width: day.length };
+  return { t: 'n', v: daysBetween(EPOCH, day), z: `yyyy\\-mm\\-dd${GAP}`, width: day.length };
+}
+
+/** A title stands at the right of its column when the figures under it do. */
+function titleRow(titles: readonly string[], [first]: readonly CellRow[]): CellRow {
+  return titles
+    .map(text)
+    .map((cell, column) => (cell && first?.[column]?.t === 'n' ? { ...cell, z: `* @${GAP}` } : cell));
 }
 
 function columnWidths(rows: readonly CellRow[]): WorkSheet['!cols'] {
@@ -56,7 +65,7 @@ export async function writeWorkbook(tabs: readonly Tab[]): Promise<Uint8Array> {
   const book = utils.book_new();
   for (const { name, intro, titles, rows } of tabs) {
     const above: CellRow[] = intro ? [[text(intro)], []] : [];
-    const table = titles ? [titles.map(text), ...rows] : rows;
+    const table = titles ? [titleRow(titles, rows), ...rows] : rows;
     const sheet = utils.aoa_to_sheet(above.concat(table), { dense: true } as object);
     sheet['!cols'] = columnWidths(table);
     if (titles) {
