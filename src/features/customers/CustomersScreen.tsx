@@ -56,7 +56,7 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
             label={t('common.picker.search')}
             value={search.text}
             onChange={(text) => onSearch({ ...search, text })}
-            testID="customers-search"
+            testID="customer-search"
           />
         </Stack>
         <Button

@@ -72,7 +72,7 @@ export function OrderFilters({ filter, onChange }: OrderFiltersProps): ReactElem
 
       {asking === 'date' && <DateFilterDialog range={filter} onPick={change} onClose={close} />}
       {asking === 'customer' && (
-        <CustomerPicker onPick={({ id }) => change({ customerId: id })} onClose={close} />
+        <CustomerPicker existingOnly onPick={({ id }) => change({ customerId: id })} onClose={close} />
       )}
       {asking === 'status' && (
         <Dialog title={t('orders.filter.status')} onClose={close}>
