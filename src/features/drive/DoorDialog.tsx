@@ -20,7 +20,7 @@ import type { StopSheet } from '../../domain/runSheet';
 import { refusalText, t } from '../../i18n';
 import { stopName, takingsText } from '../../i18n/stopText';
 import { ContainerCounts } from '../shared/ContainerCounts';
-import { ItemsEditor } from '../shared/ItemsEditor';
+import { ItemLines, ItemsEditor } from '../shared/ItemsEditor';
 
 interface DoorDialogProps {
   stop: StopSheet;
@@ -59,6 +59,9 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
     products,
     draft,
   );
+  // The other products stay folded away, so that the money and the empties are in view without scrolling.
+  const [adding, setAdding] = useState(false);
+  const Items = adding || nothingTaken ? ItemsEditor : ItemLines;
   const visit = isVisit(stop.order);
   const label = t(visit ? 'drive.door.record' : 'drive.card.delivered');
   const methods = [...PAYMENT_METHODS, ...(visit ? [] : (['credit'] as const))];
@@ -88,7 +91,16 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
     <Dialog title={stopName(stop)} onClose={onClose} footer={footer}>
       {!visit && (
         <Stack>
-          <ItemsEditor items={draft.items} products={products} onChange={(items) => edit({ items })} />
+          <Items items={draft.items} products={products} onChange={(items) => edit({ items })} />
+          {Items === ItemLines && (
+            <Button
+              label={t('drive.door.addProduct')}
+              icon="plus"
+              kind="plain"
+              onPress={() => setAdding(true)}
+              testID="door-add"
+            />
+          )}
           <Notice text={nothingTaken ? refusalText('nothingDelivered') : undefined} />
           {!nothingTaken && carriedCentavos > 0 && (
             <Notice tone="primary" text={t('drive.door.carried', { amount: pesos(carriedCentavos) })} />

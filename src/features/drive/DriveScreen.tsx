@@ -18,7 +18,8 @@ import type { Product } from '../../domain/records';
 import type { RunSheet, StopSheet } from '../../domain/runSheet';
 import { isPending } from '../../domain/runState';
 import { t } from '../../i18n';
-import { containersText, dayText } from '../../i18n/format';
+import { containersText, dayText, joined } from '../../i18n/format';
+import { outcomeText, stopName } from '../../i18n/stopText';
 import { progressText } from '../shared/RunProgressCard';
 import { StopCard } from './StopCard';
 import { StopRow } from './StopRow';
@@ -81,8 +82,31 @@ function Finished({ sheet, driving, onRemit }: DriveScreenProps): ReactElement {
   );
 }
 
+/** Shows that the tap was recorded, and keeps its Undo near the thumb. */
+function LastStop({ sheet, driving }: DriveScreenProps): ReactElement | null {
+  const { lastMovedAt } = sheet.progress;
+  const stop = sheet.stops.filter(({ at }) => at !== undefined && at === lastMovedAt).at(-1);
+  if (!stop) return null;
+  const tone = stop.outcome === 'failed' ? 'quiet' : 'success';
+  return (
+    <Notice
+      tone={tone}
+      text={joined(t('drive.undo.last', { name: stopName(stop) }), outcomeText(stop))}
+      testID="last-stop"
+    >
+      <Button
+        label={t('common.undo')}
+        kind="plain"
+        busy={driving.command.busy}
+        onPress={() => driving.open(stop)}
+        testID="last-undo"
+      />
+    </Notice>
+  );
+}
+
 function RunActions({ driving }: { driving: Driving }): ReactElement {
-  const button = { fill: true, tone: 'quiet', busy: driving.command.busy } as const;
+  const button = { fill: true, busy: driving.command.busy } as const;
   const ask = (kind: 'pickForSale' | 'pickForVisit' | 'rest' | 'end') => () => driving.ask({ kind });
   return (
     <Stack gap="sm">
@@ -104,8 +128,21 @@ function RunActions({ driving }: { driving: Driving }): ReactElement {
       </Across>
       {driving.current && (
         <Across wrap>
-          <Button {...button} label={t('drive.rest.open')} onPress={ask('rest')} testID="drive-rest" />
-          <Button {...button} label={t('drive.end.open')} onPress={ask('end')} testID="drive-end" />
+          <Button
+            {...button}
+            kind="plain"
+            label={t('drive.rest.open')}
+            onPress={ask('rest')}
+            testID="drive-rest"
+          />
+          <Button
+            {...button}
+            kind="plain"
+            tone="danger"
+            label={t('drive.end.open')}
+            onPress={ask('end')}
+            testID="drive-end"
+          />
         </Across>
       )}
     </Stack>
@@ -149,6 +186,7 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
       ) : (
         run.status !== 'planned' && <Finished {...props} />
       )}
+      {!locked && <LastStop {...props} />}
       {!locked && <RunActions driving={driving} />}
     </>
   );

@@ -26,12 +26,17 @@ interface MyRunsScreenProps {
 function OpenRun({
   sheet,
   first,
+  confirms,
   onDrive,
   onRemit,
-}: { sheet: RunSheet; first: boolean } & Pick<MyRunsScreenProps, 'onDrive' | 'onRemit'>): ReactElement {
+}: { sheet: RunSheet; first: boolean; confirms: boolean } & Pick<
+  MyRunsScreenProps,
+  'onDrive' | 'onRemit'
+>): ReactElement {
   const { id, status, handIn } = sheet.run;
   const open = (): void => (status === 'done' ? onRemit(id) : onDrive(id));
-  const step = status === 'done' ? (handIn ? 'confirm' : 'remit') : status === 'active' ? 'resume' : 'start';
+  const handedIn = confirms ? 'confirm' : 'waiting';
+  const step = status === 'done' ? (handIn ? handedIn : 'remit') : status === 'active' ? 'resume' : 'start';
   return (
     <Stack gap="sm">
       <RunProgressCard sheet={sheet} onPress={() => onDrive(id)} testID="my-run" />
@@ -58,7 +63,7 @@ export function MyRunsScreen({ picker, open, remitted, ...moves }: MyRunsScreenP
     );
   }
   // A run that waits for the owner asks nothing more of its driver.
-  const next = open.data?.find(({ run }) => !(run.status === 'done' && run.handIn));
+  const next = open.data?.find(({ run }) => picker || !(run.status === 'done' && run.handIn));
   return (
     <Page title={title}>
       {picker && (
@@ -84,7 +89,13 @@ export function MyRunsScreen({ picker, open, remitted, ...moves }: MyRunsScreenP
               ) : (
                 <Stack gap="xl">
                   {sheets.map((sheet) => (
-                    <OpenRun key={sheet.run.id} sheet={sheet} first={sheet === next} {...moves} />
+                    <OpenRun
+                      key={sheet.run.id}
+                      sheet={sheet}
+                      first={sheet === next}
+                      confirms={picker !== undefined}
+                      {...moves}
+                    />
                   ))}
                 </Stack>
               )

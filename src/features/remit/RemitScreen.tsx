@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { FormPeso, FormPicker, FormText } from '../../components/fields/FormFields';
 import { Across, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { Words } from '../../components/Words';
 import type { CommandState } from '../../context/useCommand';
 import { useWindowSize } from '../../design/windowSize';
 import { readContainers } from '../../domain/containers';
@@ -13,7 +14,7 @@ import { countedBack, handInForm, isUnsaved, readHandIn, type HandInForm } from 
 import { differenceOf, type HandIn } from '../../domain/remittance';
 import type { RunSheet } from '../../domain/runSheet';
 import { t } from '../../i18n';
-import { timeText } from '../../i18n/format';
+import { containersText, timeText } from '../../i18n/format';
 import { ContainerCounts } from '../shared/ContainerCounts';
 import { LeaveGuard } from '../shared/FormPage';
 import { Difference } from './CashFacts';
@@ -83,6 +84,12 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
         </Across>
       ) : (
         <>
+          {/* The counts are below the fold on a phone, and must not be saved unseen. */}
+          {broughtBack && (
+            <Words look="caption" tone="quiet">
+              {t('remit.containers.backLine', { containers: containersText(broughtBack) })}
+            </Words>
+          )}
           {difference}
           {action}
         </>

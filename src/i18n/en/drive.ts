@@ -21,7 +21,8 @@ export const drive = {
     start: 'Start the run',
     resume: 'Go to the next stop',
     remit: 'Remit',
-    confirm: 'Have the owner confirm',
+    waiting: 'Have the owner confirm',
+    confirm: 'Check and confirm',
   },
   card: {
     next: 'Next stop · {{seq}} of {{total}}',
@@ -34,8 +35,8 @@ export const drive = {
     callNamed: 'Call {{name}}',
     noDialler: 'This device cannot call. The number is {{phone}}.',
     delivered: 'Delivered',
-    change: 'Change',
-    changeSpoken: 'Change the quantity, payment or empties',
+    change: 'Adjust',
+    changeSpoken: 'Adjust the quantity, payment or empties',
     visit: 'Enter money or empties',
     failed: 'Failed',
     remove: 'Remove',
@@ -52,6 +53,7 @@ export const drive = {
   door: {
     due: 'To collect for this order',
     carried: '{{amount}} was paid ahead for the rest, which becomes a new order.',
+    addProduct: 'Another product',
     payment: 'Payment',
     paysOld: 'Also pays the old {{amount}}',
     returned: 'Empties returned',
@@ -89,6 +91,7 @@ export const drive = {
     add: 'Add as the next stop',
   },
   undo: {
+    last: 'Last: {{name}}',
     named: 'Undo the stop at {{name}}',
     title: 'Undo the stop at {{name}}?',
     text: 'This takes back what was recorded, and the stop is to do again.',

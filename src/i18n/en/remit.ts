@@ -29,6 +29,7 @@ export const remit = {
   containers: {
     title: 'Containers',
     broughtBack: 'Full containers brought back',
+    backLine: 'Full containers brought back: {{containers}}',
     loaded: 'Loaded',
     delivered: 'Delivered',
     back: 'Full, brought back',
@@ -46,8 +47,8 @@ export const remit = {
     stops: 'Stops',
     stopCount: '{{count}} delivered',
     failedCount: '{{count}} failed',
-    delivered: 'Containers delivered',
-    expected: 'Cash expected',
+    delivered: 'Delivered',
+    expected: 'Due on remitted runs',
     shortages: 'Shortages',
     overages: 'Overages',
     missing: '{{containers}} missing',
