@@ -17,7 +17,7 @@ test('50 caps at 10 a day for 28 days show 5 days left, with a warning', async (
   await expect(byId(page, 'supply-row')).toContainText('Low stock');
 
   await page.goto('/insights');
-  await expect(byId(page, 'supply-row')).toContainText(/Caps5 days left.*50 pcsLow stock/);
+  await expect(byId(page, 'supply-row')).toContainText(/Caps5 days left.*50 pcsLow stock/s);
   await expect(byId(page, 'month-revenue')).toHaveText('₱3,750.00');
   await expect(byId(page, 'projected-revenue')).toHaveText('₱7,750.00');
   await expect(byText(page, /^Based on last 28 days$/)).toBeVisible();

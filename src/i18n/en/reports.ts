@@ -1,4 +1,5 @@
 import { common } from './common';
+import { orders } from './orders';
 
 export const reports = {
   intro: 'A spreadsheet for Excel or Google Sheets, with five tabs.',
@@ -56,15 +57,7 @@ export const reportWords = {
     receivables: ['Customer', 'Phone', 'Unpaid orders', 'Balance', 'Oldest date'],
   },
   type: common.orderType,
-  status: {
-    open: 'Unassigned',
-    unpaid: 'Unpaid',
-    assigned: 'Assigned',
-    delivered: 'Delivered',
-    failed: 'Failed',
-    cancelled: 'Cancelled',
-    completed: 'Completed',
-  },
+  status: orders.status,
   opening: common.opening,
   flagged: common.flagged,
   everyoneWhoOwes: 'Every customer who owes now, however old the debt, whatever the dates of this report.',

@@ -4,9 +4,10 @@ import type { PeriodFigures } from '../../data/queries/figures';
 import type { LedgerOrder, ProductSales } from '../../data/queries/reports';
 import type { Day, DayRange } from '../../domain/days';
 import { figureLess, type Figure } from '../../domain/money';
-import { balanceOf, isWaiting } from '../../domain/orderState';
+import { standingOf } from '../../domain/orderFilter';
+import { balanceOf } from '../../domain/orderState';
 import { sumOf } from '../../domain/quantity';
-import type { Expense, Order } from '../../domain/records';
+import type { Expense } from '../../domain/records';
 import type { ReportWords } from './words';
 import { date, money, text, whole, type Cell, type CellRow, type Tab } from './workbook';
 
@@ -28,11 +29,6 @@ function flag(record: { flagged?: boolean | number | null }, words: ReportWords)
   return record.flagged ? text(words.flagged) : undefined;
 }
 
-function shownStatus(order: Order): keyof ReportWords['status'] {
-  if (isWaiting(order) && order.failReason) return 'failed';
-  return order.status === 'open' && order.type === 'walkin' ? 'unpaid' : order.status;
-}
-
 export function orderRow(
   { record: order, customerName }: LedgerOrder,
   productNames: ReadonlyMap<number, string>,
@@ -45,7 +41,7 @@ export function orderRow(
     date(order.day),
     text(customerName ?? words.type.walkin),
     order.opening ? undefined : text(words.type[order.type]),
-    text(words.status[shownStatus(order)]),
+    text(words.status[standingOf(order)]),
     text(order.opening ? words.opening : items.join(', ')),
     money(order.totalCentavos),
     money(isSale ? order.totalCentavos : 0),

@@ -1,3 +1,4 @@
+import type { Standing } from '../../domain/orderFilter';
 import type { Order } from '../../domain/records';
 
 type Named<Key extends string> = Readonly<Record<Key, string>>;
@@ -21,7 +22,7 @@ export interface ReportWords {
   meaning: Named<'sales' | 'collected' | 'netProfit' | 'unpaid'>;
   titles: Readonly<Record<'products' | 'orders' | 'expenses' | 'receivables', readonly string[]>>;
   type: Named<Order['type']>;
-  status: Named<Order['status'] | 'unpaid'>;
+  status: Named<Standing>;
   opening: string;
   flagged: string;
   everyoneWhoOwes: string;
