@@ -109,6 +109,15 @@ function reconcile(run: Run, stops: readonly StopSheet[]): RunContainers {
   };
 }
 
+/** What drivers are carrying: runs that have started, until their driver hands in. */
+export function onTheRoad(sheets: readonly RunSheet[]): { full: Containers; empty: Containers } {
+  const out = sheets.filter(({ run }) => (run.status === 'active' || run.status === 'done') && !run.handIn);
+  return {
+    full: sumContainers(out.map(({ containers }) => containers.onBoard)),
+    empty: sumContainers(out.map(({ containers }) => containers.empties)),
+  };
+}
+
 export function runSheet(run: Run, driverName: string, records: RunRecords): RunSheet {
   const stops = run.stops.map((stop) => stopSheet(run, stop, records)).sort((a, b) => a.seq - b.seq);
   return {
