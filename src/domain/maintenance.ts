@@ -22,6 +22,7 @@ const SERVICE_CATEGORY = 'Maintenance';
 
 export const MAX_INTERVALS = { intervalDays: 3650, intervalKm: 1_000_000, intervalLitres: 100_000_000 };
 export type IntervalName = keyof typeof MAX_INTERVALS;
+export const INTERVAL_NAMES = Object.keys(MAX_INTERVALS) as IntervalName[];
 
 export interface ItemForm extends Pick<MaintenanceItem, 'name' | 'kind' | IntervalName> {
   /** Left out for a new item. */

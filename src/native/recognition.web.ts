@@ -21,6 +21,8 @@ async function startWorker(): Promise<Worker> {
 export async function recogniseText(uri: string): Promise<TextLine[]> {
   const worker = await startWorker();
   try {
+    // Tesseract's remarks would show as errors in the console. The path is in its in-memory file system.
+    await worker.setParameters({ debug_file: '/dev/null' });
     const { data } = await worker.recognize(uri, { rotateAuto: true }, { blocks: true });
     return (data.blocks ?? [])
       .flatMap((block) => block.paragraphs)

@@ -3,6 +3,7 @@ import { monthOf, type Day } from '../domain/days';
 import * as rules from '../domain/expenses';
 import type { Figure } from '../domain/money';
 import { sumOf } from '../domain/quantity';
+import { demand } from '../domain/refusal';
 import { loadService } from './maintenance';
 import { PAGE_SIZE, pageOf } from './paging';
 import { withReceipt, type ReceiptChoice } from './receipts';
@@ -45,4 +46,12 @@ export const saveExpense = command('manage', async (context, form: rules.Expense
 export const deleteExpense = command('manage', async (context, id: number) => {
   await loadExpense(context, id);
   rules.deleteExpense(context.book, id);
+});
+
+/** What the expense form starts from. An old expense keeps its category even if that was since removed. */
+export const expenseToEdit = read('manage', async ({ store }, id: number | undefined) => {
+  const expense = await store.records.find('expenses', id);
+  demand(id === undefined || expense, 'notFound');
+  const listed = (await store.records.station())?.expenseCategories ?? [];
+  return { expense, categories: [...new Set(expense ? [...listed, expense.category] : listed)] };
 });

@@ -1,6 +1,7 @@
 import type { DatedCursor } from '../data/queries/expenses';
 import * as rules from '../domain/maintenance';
 import { standingsOf, type Readings } from '../domain/maintenanceDue';
+import { demand } from '../domain/refusal';
 import { PAGE_SIZE, pageOf } from './paging';
 import { withReceipt, type ReceiptChoice } from './receipts';
 import { command, read, type CommandContext } from './useCase';
@@ -64,3 +65,23 @@ export const deleteService = command('manage', async (context, id: number) => {
   await loadService(context, id);
   rules.deleteService(context.book, id);
 });
+
+export const itemToEdit = read('manage', async ({ store }, id: number | undefined) => {
+  const items = await store.records.all('maintenanceItems');
+  const item = items.find((other) => other.id === id);
+  demand(id === undefined || item, 'notFound');
+  return { item, items, hasServices: !!item && (await store.maintenance.services(item.id, 1)).length > 0 };
+});
+
+/** What the service form starts from: an item for a new service, or the id of one to edit. */
+export const serviceToEdit = read(
+  'manage',
+  async ({ store }, { itemId, id }: { itemId?: number; id?: number }) => {
+    const log = await store.records.find('maintenanceLogs', id);
+    const item = await store.records.find('maintenanceItems', log?.itemId ?? itemId);
+    demand(item && (id === undefined || log), 'notFound');
+    const asExpense =
+      !log?.costCentavos || (await store.expenses.linkedTo({ maintenanceLogId: log.id })).length > 0;
+    return { item, log, asExpense };
+  },
+);

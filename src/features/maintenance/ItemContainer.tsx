@@ -1,7 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
+import { Empty, Loaded } from '../../components/States';
+import { useLive } from '../../context/useLive';
+import { refusalText, t } from '../../i18n';
+import { listMaintenance } from '../../services/maintenance';
+import { ItemPanel } from './ItemPanel';
 
-export function ItemContainer(): ReactElement {
-  return <Page title="ItemContainer">{null}</Page>;
+export function ItemContainer({ id }: { id: number }): ReactElement {
+  return (
+    <Page title={t('common.places.maintenance')} narrow fixed>
+      <Loaded state={useLive(listMaintenance)}>
+        {(standings) => {
+          const standing = standings.find(({ item }) => item.id === id);
+          return standing ? (
+            <ItemPanel standing={standing} />
+          ) : (
+            <Empty icon="tool" title={refusalText('notFound')} />
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
 }

@@ -1,7 +1,100 @@
 import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { Page } from '../../components/Page';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { announce } from '../../components/Toasts';
+import { useGo } from '../../context/places';
+import { useToday } from '../../context/session';
+import { useCommand } from '../../context/useCommand';
+import { useOnce } from '../../context/useLive';
+import { INTERVAL_NAMES } from '../../domain/maintenance';
+import { countsFromDay, METER_NAMES, METERS } from '../../domain/maintenanceDue';
+import type { MaintenanceItem } from '../../domain/records';
+import { t } from '../../i18n';
+import {
+  archiveMaintenanceItem,
+  deleteMaintenanceItem,
+  itemToEdit,
+  saveMaintenanceItem,
+} from '../../services/maintenance';
+import { LoadedPage } from '../shared/LoadedPage';
+import { RecordPage } from '../shared/RecordPage';
+import { ItemFields, readInterval, type ItemValues } from './ItemFields';
+import { readReadings, typedReadings } from './ReadingFields';
 
-export function ItemFormContainer(): ReactElement {
-  return <Page title="ItemFormContainer">{null}</Page>;
+interface EditorProps {
+  title: string;
+  item: MaintenanceItem | undefined;
+  items: MaintenanceItem[];
+  hasServices: boolean;
+}
+
+function ItemEditor({ title, item, items, hasServices }: EditorProps): ReactElement {
+  const [go, today] = [useGo(), useToday()];
+  const saving = useCommand(saveMaintenanceItem);
+  const archiving = useCommand(archiveMaintenanceItem);
+  const deleting = useCommand(deleteMaintenanceItem);
+  const form = useForm<ItemValues>({
+    mode: 'all',
+    defaultValues: {
+      name: item?.name ?? '',
+      kind: item?.kind ?? 'filter',
+      startDay: item?.start?.day ?? (item && countsFromDay(item)) ?? today,
+      ...Object.fromEntries(INTERVAL_NAMES.map((name) => [name, String(item?.[name] ?? '')])),
+      ...typedReadings((meter) => item?.start?.[meter] ?? 0),
+    },
+  });
+  const typed = useWatch({ control: form.control });
+  const startMeters = METER_NAMES.filter(
+    (meter) => typed[METERS[meter].interval]?.trim() && item?.[METERS[meter].atLastService] === undefined,
+  );
+  const finish = (): void => {
+    announce(t('common.saved'));
+    go.back();
+  };
+  const save = (values: ItemValues): void => {
+    const intervals = Object.fromEntries(INTERVAL_NAMES.map((name) => [name, readInterval(values[name])]));
+    const start = { ...item?.start, day: values.startDay, ...readReadings(values, startMeters) };
+    saving.run({ id: item?.id, name: values.name, kind: values.kind, ...intervals, start }, finish);
+  };
+  const deletion = item && {
+    title: t('maintenance.deleteItemTitle', { name: item.name }),
+    text: t('maintenance.deleteItemHint'),
+    command: deleting,
+    onAction: () => deleting.run(item.id, () => go.to('Maintenance')),
+  };
+  return (
+    <RecordPage
+      title={title}
+      form={form}
+      disabled={!INTERVAL_NAMES.some((name) => typed[name]?.trim())}
+
+      command={archiving.busy ? archiving : saving}
+      onSave={save}
+      deletion={hasServices ? undefined : deletion}
+      testID="item-save"
+    >
+      <ItemFields control={form.control} item={item} items={items} startMeters={startMeters} today={today} />
+      {item && (
+        <Button
+          label={t(item.archived ? 'maintenance.bringBack' : 'maintenance.archive')}
+          icon="archive"
+          tone="quiet"
+          busy={archiving.busy}
+          onPress={() => archiving.run({ id: item.id, archived: !item.archived }, finish)}
+        />
+      )}
+      <Notice text={archiving.error} />
+    </RecordPage>
+  );
+}
+
+export function ItemFormContainer({ id }: { id?: number }): ReactElement {
+  const title = t(id === undefined ? 'maintenance.add' : 'maintenance.edit');
+  return (
+    <LoadedPage title={title} state={useOnce(itemToEdit, id)}>
+      {(start) => <ItemEditor title={title} {...start} />}
+    </LoadedPage>
+  );
 }

@@ -1,7 +1,113 @@
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 
-import { Page } from '../../components/Page';
+import { FormDate, FormPeso, FormText, FormToggle } from '../../components/fields/FormFields';
+import { announce } from '../../components/Toasts';
+import { Words } from '../../components/Words';
+import { useGo } from '../../context/places';
+import { useSaveKey, useToday } from '../../context/session';
+import { useCommand } from '../../context/useCommand';
+import { useOnce } from '../../context/useLive';
+import { leastServiceReading } from '../../domain/maintenance';
+import { currentReading, metersOf } from '../../domain/maintenanceDue';
+import { readPesos, typedPesos } from '../../domain/money';
+import type { MaintenanceItem, MaintenanceLog } from '../../domain/records';
+import { t } from '../../i18n';
+import { deleteService, saveService, serviceToEdit } from '../../services/maintenance';
+import { LoadedPage } from '../shared/LoadedPage';
+import { ReceiptField } from '../shared/receipt/ReceiptField';
+import { useFormReceipt } from '../shared/receipt/useFormReceipt';
+import { RecordPage } from '../shared/RecordPage';
+import { ReadingFields, readReadings, typedReadings, type TypedReadings } from './ReadingFields';
 
-export function ServiceFormContainer(): ReactElement {
-  return <Page title="ServiceFormContainer">{null}</Page>;
+interface ServiceValues extends TypedReadings {
+  amount: string;
+  date: string;
+  note: string;
+  asExpense: boolean;
+}
+
+interface EditorProps {
+  title: string;
+  item: MaintenanceItem;
+  log: MaintenanceLog | undefined;
+  asExpense: boolean;
+}
+
+function ServiceEditor({ title, item, log, asExpense }: EditorProps): ReactElement {
+  const [go, today, [key]] = [useGo(), useToday(), useSaveKey()];
+  const [saving, deleting] = [useCommand(saveService), useCommand(deleteService)];
+  const meters = metersOf(item);
+  const form = useForm<ServiceValues>({
+    mode: 'all',
+    defaultValues: {
+      amount: log ? typedPesos(log.costCentavos) : '',
+      date: log?.date ?? today,
+      note: log?.note ?? '',
+      asExpense,
+      ...typedReadings((meter) => (log ? log[meter] : currentReading(item, meter))),
+    },
+  });
+  const formName = `service-${item.id}-${log?.id ?? 'new'}`;
+  const receipt = useFormReceipt(form, { formName, storedId: log?.receiptId, isNew: !log });
+  const finish = (text: string): void => {
+    receipt.release();
+    announce(text);
+    go.back();
+  };
+  const save = (values: ServiceValues): void => {
+    const costCentavos = values.amount.trim() ? (readPesos(values.amount) ?? NaN) : 0;
+    const service = { id: log?.id, key, itemId: item.id, date: values.date, note: values.note, costCentavos };
+    saving.run(
+      { ...service, asExpense: values.asExpense, ...readReadings(values, meters), ...receipt.choice },
+      () => finish(t('maintenance.serviceSaved')),
+    );
+  };
+  const deletion = log && {
+    title: t('maintenance.deleteServiceTitle'),
+    text: t('maintenance.deleteServiceHint'),
+    command: deleting,
+    onAction: () => deleting.run(log.id, () => finish(t('maintenance.serviceDeleted'))),
+  };
+  const { control } = form;
+  return (
+    <RecordPage
+      title={title}
+      form={form}
+      disabled={receipt.preparing}
+      dirty={receipt.changed}
+      command={saving}
+      onSave={save}
+      deletion={deletion}
+      testID="service-save"
+    >
+      <Words look="heading">{item.name}</Words>
+      <FormDate control={control} name="date" label={t('common.date')} latest={today} />
+      <ReadingFields
+        control={control}
+        meters={meters}
+        leastOf={(meter) => leastServiceReading(item, meter, { id: log?.id, date: form.getValues('date') })}
+      />
+      <FormPeso
+        control={control}
+        name="amount"
+        label={t('maintenance.cost')}
+        optional
+        testID="service-cost"
+      />
+      <FormToggle control={control} name="asExpense" label={t('maintenance.asExpense')} />
+      <ReceiptField receipt={receipt} />
+      <FormText control={control} name="note" label={t('common.note')} optional />
+    </RecordPage>
+  );
+}
+
+/** `id` is the item's. With `serviceId`, it edits that service. */
+export function ServiceFormContainer({ id, serviceId }: { id: number; serviceId?: number }): ReactElement {
+  const title = t(serviceId === undefined ? 'maintenance.logService' : 'maintenance.editService');
+  return (
+    <LoadedPage title={title} state={useOnce(serviceToEdit, { itemId: id, id: serviceId })}>
+      {(start) => <ServiceEditor title={title} {...start} />}
+    </LoadedPage>
+  );
 }

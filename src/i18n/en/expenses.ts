@@ -1,1 +1,18 @@
-export const expenses = {} as const;
+export const expenses = {
+  add: 'Add expense',
+  edit: 'Edit expense',
+  earlier: 'Earlier month',
+  later: 'Later month',
+  spent: 'Total spent',
+  category: 'Category',
+  hasReceipt: 'Receipt',
+  empty: 'No expenses in {{month}}',
+  emptyHint: 'Add electricity, fuel and salaries to see your true net profit.',
+  saved: 'Expense saved',
+  savedIn: 'Expense saved in {{month}}',
+  deleted: 'Expense deleted',
+  deleteTitle: 'Delete this expense?',
+  deleteHint: '{{amount}} goes back into net profit. This cannot be undone.',
+  fromService: 'This is the cost of a service. Changing it here changes the service too.',
+  fromPurchase: 'This is the cost of a stock purchase. A new date moves the purchase too.',
+} as const;

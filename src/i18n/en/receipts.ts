@@ -1,1 +1,25 @@
-export const receipts = {} as const;
+export const receipts = {
+  receipt: 'Receipt',
+  hint: 'Scan it, and the amount and date are filled in for you to check.',
+  camera: 'Take photo',
+  gallery: 'Choose photo',
+  shutter: 'Capture',
+  view: 'View receipt',
+  viewHint: 'Tap the photo to see it in full.',
+  remove: 'Remove',
+  missing: 'This receipt’s photo is not on this device.',
+  useAmount: 'Use {{amount}}',
+  useDate: 'Use {{date}}',
+  openSettings: 'Open settings',
+  settingsHint: 'Allow the camera in your browser’s or device’s settings, then try again.',
+  status: {
+    preparing: 'Preparing the photo…',
+    reading: 'Reading the receipt…',
+    read: 'Read from the receipt: {{found}}. Check before you save.',
+    unread: 'No amount could be read. The photo is kept, so type the amount yourself.',
+    notAnImage: 'That file could not be opened as a photo. Choose another.',
+    denied:
+      'The camera is needed to photograph a receipt, and it is not allowed. You can choose a photo instead, or save without one.',
+    noCamera: 'The camera did not work. Choose a photo instead, or save without one.',
+  },
+} as const;

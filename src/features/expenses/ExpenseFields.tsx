@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+
+import { Card } from '../../components/Card';
+import { checks } from '../../components/fields/checks';
+import { FormDate, FormPeso, FormPicker, FormText } from '../../components/fields/FormFields';
+import { Notice } from '../../components/Notice';
+import { Fact } from '../../components/Row';
+import type { Day } from '../../domain/days';
+import { isLocked } from '../../domain/expenses';
+import { pesos } from '../../domain/money';
+import type { Expense } from '../../domain/records';
+import { refusalText, t } from '../../i18n';
+import { fullDayText } from '../../i18n/format';
+
+export interface ExpenseValues {
+  amount: string;
+  date: Day;
+  category: string;
+  note: string;
+}
+
+function originText(expense: Expense): string | undefined {
+  if (isLocked(expense)) return refusalText('expenseOnRun');
+  if (expense.maintenanceLogId !== undefined) return t('expenses.fromService');
+  return expense.stockMoveId === undefined ? undefined : t('expenses.fromPurchase');
+}
+
+interface Props {
+  control: Control<ExpenseValues>;
+  expense: Expense | undefined;
+  categories: string[];
+  today: Day;
+}
+
+export function ExpenseFields({ control, expense, categories, today }: Props): ReactElement {
+  const options = categories.map((category) => ({ value: category, label: category }));
+  return (
+    <>
+      {expense && <Notice tone="quiet" text={originText(expense)} />}
+      {expense && isLocked(expense) && !expense.flagged ? (
+        <Card>
+          <Fact label={t('common.amount')}>{pesos(expense.amountCentavos)}</Fact>
+          <Fact label={t('common.date')}>{fullDayText(expense.date)}</Fact>
+        </Card>
+      ) : (
+        <>
+          <FormPeso
+            control={control}
+            name="amount"
+            label={t('common.amount')}
+            check={checks.positiveAmount}
+            testID="expense-amount"
+          />
+          <FormDate
+            control={control}
+            name="date"
+            label={t('common.date')}
+            latest={today}
+            testID="expense-date"
+          />
+        </>
+      )}
+      <FormPicker
+        control={control}
+        name="category"
+        label={t('expenses.category')}
+        options={options}
+        testID="expense-category"
+      />
+      <FormText control={control} name="note" label={t('common.note')} optional testID="expense-note" />
+    </>
+  );
+}

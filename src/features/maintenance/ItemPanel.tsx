@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+
+import { Divider } from '../../components/Card';
+import { useGo } from '../../context/places';
+import { usePaged } from '../../context/useLive';
+import type { ItemStanding } from '../../domain/maintenanceDue';
+import { listServices } from '../../services/maintenance';
+import { ItemSummary } from './ItemSummary';
+import { ReadingDialog } from './ReadingDialog';
+import { ServiceList } from './ServiceList';
+
+/** One item and its services: beside the list on a tablet, and a screen of its own on a phone. */
+export function ItemPanel({ standing }: { standing: ItemStanding }): ReactElement {
+  const { id } = standing.item;
+  const go = useGo();
+  const [updating, setUpdating] = useState(false);
+  const header = (
+    <>
+      <ItemSummary
+        standing={standing}
+        onLog={() => go.to('LogService', { id })}
+        onUpdateReading={() => setUpdating(true)}
+        onEdit={() => go.to('EditMaintenanceItem', { id })}
+      />
+      <Divider />
+    </>
+  );
+  return (
+    <>
+      <ServiceList
+        services={usePaged(listServices, { itemId: id })}
+        header={header}
+        onOpen={(serviceId) => go.to('LogService', { id, serviceId })}
+      />
+      {updating && <ReadingDialog item={standing.item} onClose={() => setUpdating(false)} />}
+    </>
+  );
+}
