@@ -36,6 +36,12 @@ const WORK = {
     },
     acknowledged: (page: Page) => expect(byId(page, 'order-undo')).toBeVisible(),
   },
+  stops: {
+    path: '/runs/1/drive',
+    ready: async (page: Page) => byId(page, 'stop-delivered'),
+    acknowledged: (page: Page, count: number) =>
+      expect(byId(page, 'drive-cash')).toHaveText(`₱${count * 25}.00`),
+  },
 };
 
 for (const [name, work] of Object.entries(WORK)) {
@@ -67,7 +73,7 @@ for (const [name, work] of Object.entries(WORK)) {
     for (const delay of DELAYS_MS) {
       await page.goto(work.path);
       await (await work.ready(page)).click();
-      await work.acknowledged(page);
+      await work.acknowledged(page, saved + 1);
       await page.waitForTimeout(600);
       await (await work.ready(page)).click();
       await new Promise((resolve) => setTimeout(resolve, delay));

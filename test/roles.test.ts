@@ -26,6 +26,7 @@ const EXPECTED: [Caller[], string][] = [
     ['owner', 'staff'],
     `saveSale isTicketSaved editOrder cancelOrder takePayment listDebtors saveCustomer
      listOrders orderDetail customerMoves customerDeleteBlock archiveCustomer deleteCustomer recordContainers
+     recentRuns planningBoard confirmPlan listRoutes todaysRoutes routeChoices saveRoute deleteRoute containerStanding
      waitingOrders planRun addStops dropStop passStops editRun deleteRun`,
   ],
   // Only whoever saved an order may undo it, and the owner saved the example's.
@@ -109,4 +110,12 @@ describe('an owner who has just stepped down', () => {
       await expect(stage.call(overview, undefined)).rejects.toMatchObject(refusal('notAllowed'));
     },
   );
+
+  it('gets no further with work that was already queued behind the change', async () => {
+    const stage = await smallStage();
+    await stage.call(saveProfile, { name: 'Partner', role: 'owner' });
+    const steppingDown = stage.call(saveProfile, { id: PEOPLE.owner, name: 'Owner', role: 'staff' });
+    await expect(stage.call(overview, undefined)).rejects.toMatchObject(refusal('notAllowed'));
+    await steppingDown;
+  });
 });

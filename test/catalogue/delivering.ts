@@ -1,4 +1,6 @@
 import { monthOf } from '../../src/domain/days';
+import { containerStanding } from '../../src/services/containerStanding';
+import * as routes from '../../src/services/routes';
 import * as driverRecord from '../../src/services/runs/driverRecord';
 import * as driving from '../../src/services/runs/driving';
 import * as planning from '../../src/services/runs/planning';
@@ -15,6 +17,7 @@ const roadStop = async (stage: Stage) => ({
   customerId: 3,
   items: TWO_LINES,
 });
+const route = () => ({ name: key(), weekdays: [1, 4], driverId: PEOPLE.driver, customerIds: [3, 1, 2] });
 const handIn = async ({ doneRun }: Stage) => ({
   runId: await doneRun(),
   cashCentavos: 15000,
@@ -64,4 +67,20 @@ export const DELIVERING = [
   }),
   example(driverRecord.driverTotals, ({ today }) => monthOf(today())),
   example(driverRecord.driverRuns, ({ today }) => ({ ...monthOf(today()), driverId: PEOPLE.driver })),
+  example(planning.recentRuns, noInput),
+  example(planning.planningBoard, ({ today }) => ({ routeId: 1, date: today() })),
+  example(planning.confirmPlan, async ({ customer, delivery, today }) => ({
+    key: key(),
+    driverId: PEOPLE.driver,
+    date: today(),
+    routeId: 1,
+    keepForRoute: true,
+    stops: [{ orderId: await delivery() }, { customerId: await customer(), items: TWO_LINES }],
+  })),
+  example(routes.listRoutes, noInput),
+  example(routes.todaysRoutes, noInput),
+  example(routes.routeChoices, () => 1),
+  example(routes.saveRoute, route),
+  example(routes.deleteRoute, async ({ call }) => (await call(routes.saveRoute, route())).id),
+  example(containerStanding, noInput),
 ];

@@ -104,6 +104,17 @@ export class Auditor extends Books {
     this.addStops({ runId: id, orderIds });
   }
 
+  confirmPlan(
+    { stops }: { stops: { orderId?: number; customerId?: number; items?: Wanted[] }[] },
+    run: Made,
+  ) {
+    const orderIds = stops.map(
+      ({ orderId, customerId, items = [] }) =>
+        orderId ?? this.open({ customerId, lines: this.price(items, customerId), place: 'waiting' }).id,
+    );
+    this.planRun({ orderIds }, run);
+  }
+
   addStops({ runId, orderIds }: { runId: number; orderIds: number[] }) {
     const run = this.trips.get(runId)!;
     for (const bill of orderIds.map(this.bill)) {

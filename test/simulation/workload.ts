@@ -144,6 +144,16 @@ export function workload(dice: Dice, connection: Connection, today: () => string
         { key: key(), driverId: dice.pick(DRIVERS), date: today(), orderIds: await waiting() },
       ],
     ],
+    confirmPlan: [
+      2,
+      async () => {
+        const stops = [
+          ...(await waiting()).map((orderId) => ({ orderId })),
+          { customerId: await customer(), items: items() },
+        ];
+        return [STAFF, { key: key(), driverId: dice.pick(DRIVERS), date: today(), stops }];
+      },
+    ],
     addStops: [2, () => onRun(async (run) => [STAFF, { runId: run.id, orderIds: await waiting() }])],
     dropStop: [2, () => atStop(true, {}, STAFF)],
     passStops: [

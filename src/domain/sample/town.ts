@@ -6,6 +6,7 @@ import { saveProduct, type ProductForm } from '../products';
 import { foundStation, saveProfile } from '../profiles';
 import { sumOf } from '../quantity';
 import type { Order, PaymentMethod } from '../records';
+import { saveRoute } from '../routes';
 import { inTurn, type Dice } from './dice';
 import { addressNote, COUNTER_HAND, customerName, phoneNumber, ROUNDS, STATION_NAME } from './names';
 
@@ -116,7 +117,7 @@ export function foundTown(book: Book, plan: SamplePlan, dice: Dice): Town {
     const onRoute = round.areas.flatMap((area) =>
       regulars.filter(({ id, type }) => type === 'delivery' && book.get('customers', id).area === area),
     );
-    const route = book.add('routes', {
+    const route = saveRoute(book, {
       name: round.route,
       weekdays: [0, 1, 2, 3, 4, 5, 6],
       driverId,
