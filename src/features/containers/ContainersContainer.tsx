@@ -1,7 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
+import { Loaded } from '../../components/States';
+import { useGo } from '../../context/places';
+import { useLive } from '../../context/useLive';
+import { t } from '../../i18n';
+import { containerStanding } from '../../services/containerStanding';
+import { ContainersScreen } from './ContainersScreen';
 
 export function ContainersContainer(): ReactElement {
-  return <Page title="ContainersContainer">{null}</Page>;
+  const go = useGo();
+  return (
+    <Page title={t('common.places.containers')}>
+      <Loaded state={useLive(containerStanding)}>
+        {(standing) => <ContainersScreen {...standing} onCustomer={(id) => go.to('Customer', { id })} />}
+      </Loaded>
+    </Page>
+  );
 }

@@ -1,7 +1,42 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
+import { Loaded } from '../../components/States';
+import { useGo } from '../../context/places';
+import { useMay, useToday } from '../../context/session';
+import { together, useLive } from '../../context/useLive';
+import { t } from '../../i18n';
+import { listProducts } from '../../services/products';
+import { todaysRoutes } from '../../services/routes';
+import { recentRuns, waitingOrders } from '../../services/runs/planning';
+import { openRuns } from '../../services/runs/sheets';
+import { DeliveriesScreen } from './DeliveriesScreen';
+import { NoDriver } from './NoDriver';
 
 export function DeliveriesContainer(): ReactElement {
-  return <Page title="DeliveriesContainer">{null}</Page>;
+  const go = useGo();
+  const viewer = { today: useToday(), mayDrive: useMay('drive'), mayManage: useMay('manage') };
+  const state = together({
+    runs: useLive(openRuns),
+    waiting: useLive(waitingOrders),
+    routes: useLive(todaysRoutes),
+    recent: useLive(recentRuns),
+    products: useLive(listProducts),
+  });
+  const plan = (
+    <Button
+      label={t('deliveries.planByHand')}
+      icon="plus"
+      kind="solid"
+      onPress={() => go.to('PlanRun')}
+      testID="run-plan"
+    />
+  );
+  return (
+    <Page title={t('common.places.deliveries')} footer={plan}>
+      <NoDriver />
+      <Loaded state={state}>{(data) => <DeliveriesScreen {...data} {...viewer} go={go} />}</Loaded>
+    </Page>
+  );
 }

@@ -1,7 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
+import { useGo } from '../../context/places';
+import { useLive } from '../../context/useLive';
+import { listRoutes } from '../../services/routes';
+import { useDrivers } from '../shared/useDrivers';
+import { RoutesScreen } from './RoutesScreen';
 
 export function RoutesContainer(): ReactElement {
-  return <Page title="RoutesContainer">{null}</Page>;
+  const go = useGo();
+  return (
+    <RoutesScreen
+      routes={useLive(listRoutes)}
+      drivers={useDrivers().options}
+      onAdd={() => go.to('NewRoute')}
+      onEdit={(id) => go.to('EditRoute', { id })}
+      onPlan={(routeId) => go.to('PlanRun', { routeId })}
+    />
+  );
 }

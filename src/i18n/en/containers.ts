@@ -1,1 +1,13 @@
-export const containers = {} as const;
+export const containers = {
+  withCustomers: 'with customers',
+  fullOnRoad: 'Full, on the road',
+  emptyOnRoad: 'Empties on the road',
+  most: 'Who holds the most',
+  nobody: 'Nobody holds a container',
+  nobodyHint: 'Deliveries add to a customer’s count. Record what they already hold on their page.',
+  idle: 'No order in {{days}} days',
+  noIdle: 'Nobody to chase',
+  noIdleHint: 'Customers who keep containers for {{days}} days without ordering are listed here.',
+  lastOrder: 'Last order: {{day}}',
+  neverOrdered: 'No order yet',
+} as const;

@@ -1,0 +1,28 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { useWindowSize } from '../design/windowSize';
+import { Stack } from './Layout';
+import { Pills } from './Pills';
+
+interface Pane {
+  label: string;
+  content: ReactNode;
+}
+
+/** Two parts that each scroll by themselves: side by side on a tablet, and one at a time on a phone. */
+export function TwoPanes({ label, panes }: { label: string; panes: [Pane, Pane] }): ReactElement {
+  const { wide } = useWindowSize();
+  const [shown, setShown] = useState(0);
+  const options = panes.map((pane, value) => ({ value, label: pane.label, testID: `pane-${value}` }));
+  return (
+    <Stack fill gap={wide ? 'xl' : 'md'} style={wide && { flexDirection: 'row' }}>
+      {!wide && <Pills label={label} options={options} value={shown} onChange={setShown} />}
+      {panes.map(({ content }, index) => (
+        // Hidden, not removed, so that its fields keep their text and their checks.
+        <Stack key={index} fill style={!wide && index !== shown && { display: 'none' }}>
+          {content}
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
