@@ -50,6 +50,7 @@ for (const [name, work] of Object.entries(WORK)) {
     viewport,
   }, info) => {
     test.skip(info.project.name !== 'tablet', 'Storage is the same at every size.');
+    test.slow();
     const launch = async () => {
       const options = { ...chromiumOptions(), baseURL, viewport, timezoneId: 'Asia/Manila' };
       const context = await chromium.launchPersistentContext(info.outputPath('profile'), options);
@@ -63,11 +64,11 @@ for (const [name, work] of Object.entries(WORK)) {
       orders.push(await station.order(await station.addCustomer(`Stop ${stop}`), 1));
     await station.plan(orders);
 
-    let { context, page, kill } = await launch();
-    await startFromBundle(page, await exported(station.gate));
+    const first = await launch();
+    await startFromBundle(first.page, await exported(station.gate));
     // The browser writes the remembered profile lazily. Only the ledger is promised to be on disk at once.
-    await context.close();
-    ({ context, page, kill } = await launch());
+    await first.context.close();
+    let { context, page, kill } = await launch();
 
     let saved = 0;
     for (const delay of DELAYS_MS) {

@@ -36,7 +36,7 @@ const EXPECTED: [Caller[], string][] = [
     `overview voidPayment setOwnPrices confirmRemittance saveProduct saveProfile
      listExpenses monthSpending saveExpense deleteExpense receiptImage releaseReceipt
      listMaintenance listServices saveMaintenanceItem archiveMaintenanceItem deleteMaintenanceItem
-     updateReadings saveService deleteService
+     updateReadings saveService deleteService expenseToEdit itemToEdit serviceToEdit
      removeProduct listSupplies supplyChoices stockLog saveSupply adjustStock savePurchase deletePurchase
      salesOutlook usageTrend reportSize exportReport driverTotals readSettings saveSettings
      checkMyData backupStatus backupsOnDevice exportBackup previewRestore restoreBackup`,

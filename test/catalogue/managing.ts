@@ -51,4 +51,7 @@ export const MANAGING = [
     maintenance.deleteService,
     async (stage) => (await stage.call(maintenance.saveService, service(stage))).id,
   ),
+  example(expenses.expenseToEdit, async (stage) => (await savedExpense(stage)).id),
+  example(maintenance.itemToEdit, () => 1),
+  example(maintenance.serviceToEdit, () => ({ id: 1 })),
 ];
