@@ -8,8 +8,8 @@ import { CustomerPanel } from './CustomerPanel';
 export function CustomerContainer({ id }: { id: number }): ReactElement {
   const go = useGo();
   return (
-    <Page title={t('customers.title')} narrow>
-      <CustomerPanel id={id} onDeleted={() => go.to('Customers')} />
+    <Page title={t('customers.title')}>
+      <CustomerPanel id={id} roomy onDeleted={() => go.to('Customers')} />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Across } from '../../components/Layout';
+import { Across, Columns } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Empty, Loaded } from '../../components/States';
 import { announce } from '../../components/Toasts';
@@ -19,23 +19,37 @@ import { HeldContainers } from './HeldContainers';
 import { OwnPrices } from './OwnPrices';
 import { RecentOrders } from './RecentOrders';
 
-interface FoundProps {
-  customer: CustomerCard;
-  products: Product[];
+interface PanelProps {
+  /** Has the whole page, so a tablet shows two columns. */
+  roomy?: boolean;
+  /** Called as the user starts on something that may move the customer in a list. */
+  onAct?: () => void;
   onDeleted: () => void;
 }
 
-function FoundCustomer({ customer, products, onDeleted }: FoundProps): ReactElement {
+interface FoundProps extends PanelProps {
+  customer: CustomerCard;
+  products: Product[];
+}
+
+function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundProps): ReactElement {
   const { id, name, archived } = customer;
   const go = useGo();
   const archiving = useCommand(archiveCustomer);
   const [asking, setAsking] = useState<'payment' | 'delete'>();
   const close = (): void => setAsking(undefined);
-  const setArchived = (next: boolean): void =>
+  const setArchived = (next: boolean): void => {
+    onAct?.();
     archiving.run({ id, archived: next }, () => {
       announce(t(next ? 'customers.archive.done' : 'customers.archive.undone', { name }));
       close();
     });
+  };
+  const pay = (): void => {
+    onAct?.();
+    setAsking('payment');
+  };
+  const Halves = roomy ? Columns : Fragment;
   return (
     <>
       {archived && (
@@ -49,38 +63,44 @@ function FoundCustomer({ customer, products, onDeleted }: FoundProps): ReactElem
           />
         </Notice>
       )}
-      <CustomerSummary
-        customer={customer}
-        onEdit={() => go.to('EditCustomer', { id })}
-        onPay={() => setAsking('payment')}
-        onOrder={() => go.to('QuickOrder', { customerId: id })}
-      />
-      <HabitFacts habit={customer.habit} />
-      <HeldContainers customer={customer} />
-      <RecentOrders customerId={id} products={products} />
-      <OwnPrices customer={customer} products={products} />
-      <Notice text={archiving.error} />
-      <Across wrap>
-        {!archived && (
-          <Button
-            label={t('customers.archive.action')}
-            icon="archive"
-            tone="quiet"
-            fill
-            busy={archiving.busy}
-            onPress={() => setArchived(true)}
-            testID="customer-archive"
+      <Halves>
+        <>
+          <CustomerSummary
+            customer={customer}
+            onEdit={() => go.to('EditCustomer', { id })}
+            onPay={pay}
+            onOrder={() => go.to('QuickOrder', { customerId: id })}
           />
-        )}
-        <Button
-          label={t('common.delete')}
-          icon="trash-2"
-          tone="danger"
-          fill
-          onPress={() => setAsking('delete')}
-          testID="customer-delete"
-        />
-      </Across>
+          <HabitFacts habit={customer.habit} />
+          <HeldContainers customer={customer} />
+        </>
+        <>
+          <RecentOrders customerId={id} products={products} />
+          <OwnPrices customer={customer} products={products} />
+          <Notice text={archiving.error} />
+          <Across wrap>
+            {!archived && (
+              <Button
+                label={t('customers.archive.action')}
+                icon="archive"
+                tone="quiet"
+                fill
+                busy={archiving.busy}
+                onPress={() => setArchived(true)}
+                testID="customer-archive"
+              />
+            )}
+            <Button
+              label={t('common.delete')}
+              icon="trash-2"
+              tone="danger"
+              fill
+              onPress={() => setAsking('delete')}
+              testID="customer-delete"
+            />
+          </Across>
+        </>
+      </Halves>
 
       {asking === 'payment' && (
         <PaymentDialog
@@ -104,12 +124,12 @@ function FoundCustomer({ customer, products, onDeleted }: FoundProps): ReactElem
 }
 
 /** A customer with all that can be done for them, beside a list or on a screen of its own. */
-export function CustomerPanel({ id, onDeleted }: { id: number; onDeleted: () => void }): ReactElement {
+export function CustomerPanel({ id, ...panel }: PanelProps & { id: number }): ReactElement {
   return (
     <Loaded state={together({ customer: useLive(customerCard, id), products: useLive(listProducts) })}>
       {({ customer, products }) =>
         customer ? (
-          <FoundCustomer customer={customer} products={products} onDeleted={onDeleted} />
+          <FoundCustomer {...panel} customer={customer} products={products} />
         ) : (
           <Empty icon="user-x" title={t('customers.missing')} />
         )

@@ -24,7 +24,7 @@ export function CustomersContainer(): ReactElement {
       selection={selection}
       onAdd={() => go.to('NewCustomer')}
       onReceivables={() => go.to('Receivables')}
-      detail={id !== undefined && <CustomerPanel key={id} id={id} onDeleted={reset} />}
+      detail={id !== undefined && <CustomerPanel key={id} id={id} onAct={selection.hold} onDeleted={reset} />}
     />
   );
 }

@@ -24,22 +24,27 @@ function MoveRow({ move }: { move: MoveEntry }): ReactElement {
   const { type, reason, given, taken, change, orderNumber } = move;
   const atDoor = reason === 'stop';
   const extra = atDoor || reason === 'return' ? extraEmpties(move) : 0;
-  const number = `${change > 0 ? '+' : ''}${numberText(change)}`;
+  const counted = (count: number, sign = ''): string =>
+    t(`common.containerCount.${type}`, { number: `${sign}${numberText(count)}` });
   return (
     <Row
       title={t(`customers.containers.reason.${reason}`)}
       detail={joined(
         dayText(move.day),
         orderNumber !== null && t('orders.number', { number: orderNumber }),
-        atDoor && given > 0 && t('customers.containers.given', { number: numberText(given) }),
-        (atDoor || extra > 0) && taken > 0 && t('customers.containers.taken', { number: numberText(taken) }),
+        atDoor && given > 0 && t('customers.containers.given', { containers: counted(given) }),
+        (atDoor || extra > 0) && taken > 0 && t('customers.containers.taken', { containers: counted(taken) }),
         move.note,
       )}
       testID="move-row"
     >
-      <Words look="strong" tone={change === 0 ? 'quiet' : 'text'}>
-        {t(`common.containerCount.${type}`, { number })}
-      </Words>
+      {change === 0 ? (
+        <Words look="caption" tone="quiet">
+          {t('customers.containers.unchanged')}
+        </Words>
+      ) : (
+        <Words look="strong">{counted(change, change > 0 ? '+' : '')}</Words>
+      )}
       {extra > 0 && <Badge tone="accent" label={t('customers.containers.extra', { count: extra })} />}
     </Row>
   );

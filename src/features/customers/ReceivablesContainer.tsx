@@ -14,7 +14,7 @@ export function ReceivablesContainer(): ReactElement {
     <ReceivablesScreen
       debtors={debtors}
       selection={selection}
-      detail={id !== undefined && <CustomerPanel key={id} id={id} onDeleted={reset} />}
+      detail={id !== undefined && <CustomerPanel key={id} id={id} onAct={selection.hold} onDeleted={reset} />}
     />
   );
 }

@@ -16,11 +16,24 @@ import { OrderLinks, OrderSummary } from './OrderSummary';
 import { PaymentList } from './PaymentList';
 import { VoidPaymentDialog } from './VoidPaymentDialog';
 
-function FoundOrder({ detail }: { detail: OrderDetail }): ReactElement {
+type Question = 'payment' | 'cancel' | PaymentEntry;
+
+interface PanelProps {
+  /** Called as the user starts to change the order. */
+  onAct?: () => void;
+}
+
+function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): ReactElement {
   const { order, payments, locked } = detail;
   const go = useGo();
   const mayVoid = useMay('manage');
-  const [asking, setAsking] = useState<'payment' | 'cancel' | PaymentEntry>();
+  const [asking, setAsking] = useState<Question>();
+  const ask = (question: Question): void => {
+    onAct?.();
+    setAsking(question);
+  };
+  // Remitted money cannot be voided, so its order can never be cancelled.
+  const final = payments.some((payment) => payment.remitted && !payment.voided);
   const close = (): void => setAsking(undefined);
   const balance = balanceOf(order);
   return (
@@ -33,28 +46,32 @@ function FoundOrder({ detail }: { detail: OrderDetail }): ReactElement {
                 label={t('orders.payment.add')}
                 kind="solid"
                 icon="plus"
-                onPress={() => setAsking('payment')}
+                onPress={() => ask('payment')}
                 testID="order-pay"
               />
             )}
-            <Across wrap>
-              {!order.opening && !locked && (
-                <Button
-                  label={t('common.edit')}
-                  icon="edit-2"
-                  fill
-                  onPress={() => go.to('EditOrder', { id: order.id })}
-                  testID="order-edit"
-                />
-              )}
-              <Button
-                label={t('orders.cancel.action')}
-                tone="danger"
-                fill
-                onPress={() => setAsking('cancel')}
-                testID="order-cancel"
-              />
-            </Across>
+            {!(final && locked) && (
+              <Across wrap>
+                {!order.opening && !locked && (
+                  <Button
+                    label={t('common.edit')}
+                    icon="edit-2"
+                    fill
+                    onPress={() => go.to('EditOrder', { id: order.id })}
+                    testID="order-edit"
+                  />
+                )}
+                {!final && (
+                  <Button
+                    label={t('orders.cancel.action')}
+                    tone="danger"
+                    fill
+                    onPress={() => ask('cancel')}
+                    testID="order-cancel"
+                  />
+                )}
+              </Across>
+            )}
             <Notice tone="quiet" text={locked ? t('orders.locked') : undefined} />
           </>
         )}
@@ -64,7 +81,7 @@ function FoundOrder({ detail }: { detail: OrderDetail }): ReactElement {
         onCustomer={(id) => go.to('Customer', { id })}
         onRun={(id) => go.to('Run', { id })}
       />
-      <PaymentList payments={payments} onVoid={mayVoid ? setAsking : undefined} />
+      <PaymentList payments={payments} onVoid={mayVoid ? ask : undefined} />
 
       {asking === 'payment' && (
         <PaymentDialog
@@ -81,11 +98,15 @@ function FoundOrder({ detail }: { detail: OrderDetail }): ReactElement {
 }
 
 /** An order with all that can be done to it, beside the list or on a screen of its own. */
-export function OrderPanel({ id }: { id: number }): ReactElement {
+export function OrderPanel({ id, onAct }: PanelProps & { id: number }): ReactElement {
   return (
     <Loaded state={useLive(orderDetail, id)}>
       {(detail) =>
-        detail ? <FoundOrder detail={detail} /> : <Empty icon="file-text" title={t('orders.missing')} />
+        detail ? (
+          <FoundOrder detail={detail} onAct={onAct} />
+        ) : (
+          <Empty icon="file-text" title={t('orders.missing')} />
+        )
       }
     </Loaded>
   );

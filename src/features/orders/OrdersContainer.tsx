@@ -35,7 +35,11 @@ export function OrdersContainer(params: Params): ReactElement {
       products={products.data ?? []}
       selection={selection}
       onSell={() => go.to('QuickOrder')}
-      detail={selection.id !== undefined && <OrderPanel key={selection.id} id={selection.id} />}
+      detail={
+        selection.id !== undefined && (
+          <OrderPanel key={selection.id} id={selection.id} onAct={selection.hold} />
+        )
+      }
     />
   );
 }

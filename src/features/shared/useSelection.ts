@@ -7,6 +7,8 @@ export interface Selection {
   /** The record to show beside the list. There is none on a phone. */
   id: number | undefined;
   open: (id: number) => void;
+  /** Keeps the record on show there, even if what is done to it moves it in the list or off it. */
+  hold: () => void;
   /** Goes back to showing the first row. */
   reset: () => void;
 }
@@ -19,6 +21,7 @@ export function useSelection(place: 'Order' | 'Customer', firstId: number | unde
   return {
     id: wide ? (picked ?? firstId) : undefined,
     open: (id) => (wide ? setPicked(id) : go.to(place, { id })),
+    hold: () => setPicked(picked ?? firstId),
     reset: () => setPicked(undefined),
   };
 }

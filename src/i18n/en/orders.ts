@@ -10,7 +10,7 @@ export const orders = {
     date: 'Date',
     status: 'Status',
     customer: 'Customer',
-    unpaidOnly: 'Unpaid only',
+    unpaidOnly: 'Unpaid',
     anyDate: 'Any date',
     anyStatus: 'Any status',
     range: '{{from}} to {{to}}',
