@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 
 import { Card } from '../../components/Card';
 import { checks } from '../../components/fields/checks';
@@ -35,6 +35,7 @@ interface Props {
 
 export function ExpenseFields({ control, expense, categories, today }: Props): ReactElement {
   const options = categories.map((category) => ({ value: category, label: category }));
+  const chosen = useWatch({ control, name: 'category' });
   return (
     <>
       {expense && <Notice tone="quiet" text={originText(expense)} />}
@@ -66,6 +67,7 @@ export function ExpenseFields({ control, expense, categories, today }: Props): R
         name="category"
         label={t('expenses.category')}
         options={options}
+        hint={chosen ? undefined : t('expenses.categoryHint')}
         testID="expense-category"
       />
       <FormText control={control} name="note" label={t('common.note')} optional testID="expense-note" />

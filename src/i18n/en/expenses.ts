@@ -5,6 +5,7 @@ export const expenses = {
   later: 'Later month',
   spent: 'Total spent',
   category: 'Category',
+  categoryHint: 'Choose one to save.',
   hasReceipt: 'Receipt',
   empty: 'No expenses in {{month}}',
   emptyHint: 'Add electricity, fuel and salaries to see your true net profit.',
