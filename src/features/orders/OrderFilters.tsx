@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
 import { Across } from '../../components/Layout';
@@ -62,9 +62,10 @@ export function OrderFilters({ filter, onChange }: OrderFiltersProps): ReactElem
         testID="filter-unpaid"
       />
       {isNarrowed(filter) && (
-        <IconButton
-          icon="x"
-          label={t('orders.clearFilters')}
+        <Button
+          kind="plain"
+          label={t('common.clear')}
+          spoken={t('orders.clearFilters')}
           onPress={() => onChange({})}
           testID="filter-clear"
         />

@@ -33,7 +33,7 @@ function PaymentRow({
       )}
       testID="payment-row"
     >
-      <Across>
+      <Across gap="md">
         <Peso
           centavos={amountCentavos}
           flagged={payment.flagged}
@@ -44,8 +44,7 @@ function PaymentRow({
           <Button
             label={t('orders.void.action')}
             spoken={t('orders.void.spoken', { amount: pesos(amountCentavos) })}
-            kind="plain"
-            tone="danger"
+            tone="quiet"
             onPress={() => onVoid(payment)}
             testID="payment-void"
           />
