@@ -1,13 +1,32 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { createContext, useContext, useId, useMemo } from 'react';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type Query,
+} from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useId, useMemo } from 'react';
 
 import type { Pending } from '../components/States';
 import type { Page } from '../services/paging';
 import type { Read } from '../services/useCase';
 import { useGate } from './session';
 
-/** False on a screen that is covered, which reads nothing until it is in view again. */
-export const InViewContext = createContext(true);
+/**
+ * Says whether this screen is in view. One that is covered reads nothing. It is a function, not a value,
+ * so that a change of tab does not draw both screens again.
+ */
+export const InViewContext = createContext((): boolean => true);
+
+/** When a screen comes into view, reads what was committed while it was covered. */
+export function useCatchUp(inView: boolean): void {
+  const client = useQueryClient();
+  useEffect(() => {
+    if (!inView) return;
+    const behind = ({ state }: Query): boolean => state.isInvalidated || state.data === undefined;
+    void client.refetchQueries({ type: 'active', predicate: behind }, { cancelRefetch: false });
+  }, [client, inView]);
+}
 
 interface Options {
   /** Reads nothing, for an input that is not known yet. */
@@ -29,11 +48,11 @@ export function useLive<Input, Output>(
   options?: Options,
 ): Pending<Output> {
   const gate = useGate();
+  const inView = useContext(InViewContext);
   const { data, error, refetch } = useQuery({
     queryKey: [read.id, input],
     queryFn: () => gate.call(read, input as Input),
-    enabled: !options?.skip,
-    subscribed: useContext(InViewContext),
+    enabled: options?.skip ? false : inView,
     placeholderData: options?.smooth ? keepPreviousData : undefined,
   });
   return { data, error, retry: () => void refetch() };
@@ -64,7 +83,7 @@ export function usePaged<Input extends { after?: Cursor }, Item, Cursor>(
     queryFn: ({ pageParam }) => gate.call(read, { ...input, after: pageParam ?? undefined }),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
-    subscribed: useContext(InViewContext),
+    enabled: useContext(InViewContext),
     placeholderData: keepPreviousData,
   });
   return {

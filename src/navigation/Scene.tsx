@@ -1,11 +1,11 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { FrameSlots } from '../components/Frame';
 import { isTab, useGo, type Place } from '../context/places';
-import { InViewContext } from '../context/useLive';
+import { InViewContext, useCatchUp } from '../context/useLive';
 import { ProfilePill } from '../features/people/ProfilePill';
 import { SampleBanner } from '../features/shared/SampleBanner';
 import { ROUTES } from './routes';
@@ -14,7 +14,9 @@ import { ROUTES } from './routes';
 export function Scene(): ReactElement {
   const { name, params } = useRoute();
   const inView = useIsFocused();
+  const { isFocused } = useNavigation();
   const go = useGo();
+  useCatchUp(inView);
   const slots = useMemo(
     () => ({ onBack: isTab(name) ? undefined : go.back, pill: <ProfilePill />, banner: <SampleBanner /> }),
     [name, go],
@@ -26,7 +28,7 @@ export function Scene(): ReactElement {
   }, [name, params]);
   return (
     <View style={[styles.scene, !inView && styles.covered]}>
-      <InViewContext value={inView}>
+      <InViewContext value={isFocused}>
         <FrameSlots value={slots}>
           <ErrorBoundary>{screen}</ErrorBoundary>
         </FrameSlots>
