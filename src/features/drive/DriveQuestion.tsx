@@ -12,8 +12,8 @@ import { t } from '../../i18n';
 import { containersText } from '../../i18n/format';
 import { outcomeText, stopName } from '../../i18n/stopText';
 import { CustomerPicker } from '../shared/CustomerPicker';
+import { EndDialog, FailDialog } from '../shared/FailDialogs';
 import { DoorDialog } from './DoorDialog';
-import { EndDialog, FailDialog } from './FailDialogs';
 import { RoadSaleDialog } from './RoadSaleDialog';
 import type { Driving } from './useDriving';
 

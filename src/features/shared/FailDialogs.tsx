@@ -9,7 +9,7 @@ import type { CommandState } from '../../context/useCommand';
 import { NO_CONTAINERS, readContainers, typedContainers } from '../../domain/containers';
 import type { Containers } from '../../domain/records';
 import { t } from '../../i18n';
-import { ContainerCounts } from '../shared/ContainerCounts';
+import { ContainerCounts } from './ContainerCounts';
 
 const STOP_REASONS = ['closed', 'out', 'refused', 'lost'] as const;
 const RUN_REASONS = ['vehicle', 'stock', 'weather'] as const;
