@@ -1,4 +1,4 @@
-import { monthOf } from '../../src/domain/days';
+import { windowEnding } from '../../src/domain/days';
 import { containerStanding } from '../../src/services/containerStanding';
 import * as routes from '../../src/services/routes';
 import * as driverRecord from '../../src/services/runs/driverRecord';
@@ -65,8 +65,8 @@ export const DELIVERING = [
     const stop = await roadStop(stage);
     return { runId: stop.runId, orderId: (await stage.call(driving.addRoadStop, stop)).id };
   }),
-  example(driverRecord.driverTotals, ({ today }) => monthOf(today())),
-  example(driverRecord.driverRuns, ({ today }) => ({ ...monthOf(today()), driverId: PEOPLE.driver })),
+  example(driverRecord.driverTotals, ({ today }) => windowEnding(today())),
+  example(driverRecord.driverRuns, ({ today }) => ({ ...windowEnding(today()), driverId: PEOPLE.driver })),
   example(planning.recentRuns, noInput),
   example(planning.planningBoard, ({ today }) => ({ routeId: 1, date: today() })),
   example(planning.confirmPlan, async ({ customer, delivery, today }) => ({

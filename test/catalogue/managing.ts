@@ -53,5 +53,7 @@ export const MANAGING = [
   ),
   example(expenses.expenseToEdit, async (stage) => (await savedExpense(stage)).id),
   example(maintenance.itemToEdit, () => 1),
-  example(maintenance.serviceToEdit, () => ({ id: 1 })),
+  example(maintenance.serviceToEdit, async (stage) => ({
+    id: (await stage.call(maintenance.saveService, service(stage))).id,
+  })),
 ];

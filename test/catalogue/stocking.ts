@@ -1,4 +1,4 @@
-import { monthOf } from '../../src/domain/days';
+import { windowEnding } from '../../src/domain/days';
 import { reportWords } from '../../src/i18n/en/reports';
 import * as insights from '../../src/services/insights';
 import * as products from '../../src/services/products';
@@ -39,6 +39,6 @@ export const STOCKING = [
   ),
   example(insights.salesOutlook, noInput),
   example(insights.usageTrend, () => 1),
-  example(reports.reportSize, ({ today }) => monthOf(today())),
-  example(reports.exportReport, ({ today }) => ({ range: monthOf(today()), words: reportWords })),
+  example(reports.reportSize, ({ today }) => windowEnding(today())),
+  example(reports.exportReport, ({ today }) => ({ range: windowEnding(today()), words: reportWords })),
 ];
