@@ -34,6 +34,7 @@ interface RemitScreenProps {
 
 function RunNotice({ sheet, onOpenStops }: RemitScreenProps): ReactElement | null {
   const { run, progress } = sheet;
+  if (progress.total === 0) return <Notice tone="accent" text={t('drive.noStops')} />;
   if (run.status !== 'done') {
     return (
       <Notice tone="accent" text={t('remit.pending', { count: progress.pending })}>
