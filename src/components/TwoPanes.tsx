@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowSize } from '../design/windowSize';
 import { Stack } from './Layout';
 import { Pills } from './Pills';
+import { Words } from './Words';
 
 interface Pane {
   label: string;
@@ -17,10 +18,15 @@ export function TwoPanes({ label, panes }: { label: string; panes: [Pane, Pane] 
   return (
     <Stack fill gap={wide ? 'xl' : 'md'} style={wide && { flexDirection: 'row' }}>
       {!wide && <Pills label={label} options={options} value={shown} onChange={setShown} />}
-      {panes.map(({ content }, index) => (
+      {panes.map((pane, index) => (
         // Hidden, not removed, so that its fields keep their text and their checks.
         <Stack key={index} fill style={!wide && index !== shown && { display: 'none' }}>
-          {content}
+          {wide && (
+            <Words look="heading" role="heading" aria-level={2} style={{ flexShrink: 0 }}>
+              {pane.label}
+            </Words>
+          )}
+          {pane.content}
         </Stack>
       ))}
     </Stack>

@@ -11,6 +11,7 @@ import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Stack } from '../Layout';
 import { Words } from '../Words';
+import { landingPlace } from './landingPlace';
 import type { OrderedItem } from './props';
 import type { Drag } from './useDrag';
 
@@ -26,7 +27,7 @@ interface DragRowProps extends OrderedItem {
 
 export const DragRow = memo(function DragRow(props: DragRowProps): ReactElement {
   const { id, title, detail, index, last, drag, move, measure, lift, drop } = props;
-  const { from, to, heights, pull, travel, scrolled, scrolledAtLift } = drag;
+  const { from, to, heights, touchedAt, pull, travel, scrolled, scrolledAtLift } = drag;
   const styles = useStyles();
   const { card, primaryTint } = useColors();
 
@@ -35,6 +36,10 @@ export const DragRow = memo(function DragRow(props: DragRowProps): ReactElement 
       Gesture.Pan()
         // Starts before the list's own scrolling would.
         .minDistance(1)
+        // Measured from the touch: the gesture's own translation leaves out a quick first move.
+        .onBegin((event) => {
+          if (from.value < 0) touchedAt.value = event.absoluteY;
+        })
         .onStart(() => {
           if (from.value >= 0) return;
           pull.value = 0;
@@ -43,12 +48,15 @@ export const DragRow = memo(function DragRow(props: DragRowProps): ReactElement 
           scheduleOnRN(lift);
         })
         .onUpdate((event) => {
-          if (from.value === index) pull.value = event.translationY;
+          if (from.value === index) pull.value = event.absoluteY - touchedAt.value;
         })
-        .onEnd((_event, finished) => {
-          if (from.value === index) scheduleOnRN(drop, index, finished && to.value >= 0 ? to.value : index);
+        .onEnd((event, finished) => {
+          if (from.value !== index) return;
+          // Worked out afresh, because `to` can be a frame behind.
+          const distance = event.absoluteY - touchedAt.value + scrolled.value - scrolledAtLift.value;
+          scheduleOnRN(drop, index, finished ? landingPlace(heights.value, index, distance) : index);
         }),
-    [index, from, to, pull, scrolled, scrolledAtLift, lift, drop],
+    [index, from, heights, touchedAt, pull, scrolled, scrolledAtLift, lift, drop],
   );
 
   const placing = useAnimatedStyle(() => {

@@ -24,7 +24,8 @@ export interface Drag {
   /** The place of the row that is held, or −1. */
   from: SharedValue<number>;
   heights: SharedValue<number[]>;
-  /** How far the finger has moved on the screen. */
+  /** Where on the screen the finger came down, and how far it has moved since. */
+  touchedAt: SharedValue<number>;
   pull: SharedValue<number>;
   scrolled: SharedValue<number>;
   scrolledAtLift: SharedValue<number>;
@@ -48,6 +49,12 @@ function heightBefore(heights: number[], place: number): number {
   return sum;
 }
 
+function withinList(heights: number[], from: number, distance: number): number {
+  'worklet';
+  const below = heightBefore(heights, heights.length) - heightBefore(heights, from + 1);
+  return Math.max(-heightBefore(heights, from), Math.min(below, distance));
+}
+
 /** The state of a drag, kept on the UI thread, and the scrolling at the edges. */
 export function useDrag(): Dragging {
   const scroller = useAnimatedRef<Animated.ScrollView>();
@@ -57,13 +64,11 @@ export function useDrag(): Dragging {
   const pull = useSharedValue(0);
   const scrolled = useSharedValue(0);
   const scrolledAtLift = useSharedValue(0);
+  const touchedAt = useSharedValue(0);
 
-  const travel = useDerivedValue(() => {
-    const above = heightBefore(heights.value, from.value);
-    const below =
-      heightBefore(heights.value, heights.value.length) - heightBefore(heights.value, from.value + 1);
-    return Math.max(-above, Math.min(below, pull.value + scrolled.value - scrolledAtLift.value));
-  });
+  const travel = useDerivedValue(() =>
+    withinList(heights.value, from.value, pull.value + scrolled.value - scrolledAtLift.value),
+  );
   const to = useDerivedValue(() =>
     from.value < 0 ? -1 : landingPlace(heights.value, from.value, travel.value),
   );
@@ -83,8 +88,8 @@ export function useDrag(): Dragging {
   }, false);
 
   const drag = useMemo(
-    () => ({ from, heights, pull, scrolled, scrolledAtLift, travel, to }),
-    [from, heights, pull, scrolled, scrolledAtLift, travel, to],
+    () => ({ from, heights, touchedAt, pull, scrolled, scrolledAtLift, travel, to }),
+    [from, heights, touchedAt, pull, scrolled, scrolledAtLift, travel, to],
   );
   return { drag, scroller, viewport, onScroll, watchEdges: setActive };
 }

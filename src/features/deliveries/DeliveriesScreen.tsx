@@ -10,7 +10,6 @@ import type { Go } from '../../context/places';
 import { useWindowSize } from '../../design/windowSize';
 import type { Day } from '../../domain/days';
 import { signedPesos } from '../../domain/money';
-import { balanceOf } from '../../domain/orderState';
 import { waitingCandidate } from '../../domain/planDraft';
 import type { Product } from '../../domain/records';
 import { progressOf, type RunSheet } from '../../domain/runSheet';
@@ -22,6 +21,7 @@ import type { RemittedRun, WaitingOrder } from '../../services/runs/planning';
 import { FirstRows } from '../shared/FirstRows';
 import { differenceTone } from '../shared/PastRunRow';
 import { progressText, RunProgressCard } from '../shared/RunProgressCard';
+import { ToCollect } from './ToCollect';
 import { candidateName } from './wording';
 
 interface Props {
@@ -98,11 +98,7 @@ function Unassigned({ waiting, products, today, go }: Props): ReactElement {
       onPress={() => go.to('Order', { id: order.id })}
       testID="unassigned-order"
     >
-      {order.totalCentavos > 0 && balanceOf(order) === 0 ? (
-        <Badge label={t('deliveries.paid')} tone="success" />
-      ) : (
-        <Peso centavos={balanceOf(order)} flagged={order.flagged} />
-      )}
+      <ToCollect order={order} />
       {order.failReason ? (
         <Badge label={t('deliveries.failed', { reason: order.failReason })} tone="danger" />
       ) : null}

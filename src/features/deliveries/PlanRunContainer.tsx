@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { Page } from '../../components/Page';
-import { Loaded } from '../../components/States';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/places';
 import { useSaveKey, useToday } from '../../context/session';
@@ -12,6 +10,7 @@ import { draftStops, plannedStop, UNTOUCHED, withDraftItems } from '../../domain
 import { t } from '../../i18n';
 import { confirmPlan, planningBoard, type PlanningBoard } from '../../services/runs/planning';
 import { LeaveGuard } from '../shared/FormPage';
+import { LoadedPage } from '../shared/LoadedPage';
 import { useDrivers } from '../shared/useDrivers';
 import { PlanRunScreen, type PlanChoices } from './PlanRunScreen';
 
@@ -53,13 +52,9 @@ export function PlanRunContainer({ routeId }: { routeId?: number }): ReactElemen
 
   return (
     <>
-      {board.data ? (
-        screen(board.data)
-      ) : (
-        <Page title={t('deliveries.plan.title')}>
-          <Loaded state={board}>{screen}</Loaded>
-        </Page>
-      )}
+      <LoadedPage title={t('deliveries.plan.title')} state={board}>
+        {screen}
+      </LoadedPage>
       <LeaveGuard dirty={choices.draft !== UNTOUCHED} busy={confirm.busy} />
     </>
   );

@@ -28,6 +28,7 @@ import type { PlanningBoard } from '../../services/runs/planning';
 import { areaGroups, Checklist, type CheckGroup } from '../shared/Checklist';
 import { NoDriver } from './NoDriver';
 import { SparesDialog, SuggestionDialog } from './PlanDialogs';
+import { ToCollect } from './ToCollect';
 import { candidateDetail, candidateName } from './wording';
 
 export interface PlanChoices {
@@ -96,7 +97,7 @@ function Choosing({ route, candidates, stops, products, drivers, choices, onChan
       <Across wrap>
         <Button
           label={t('deliveries.sparesButton', { spares: containersText(choices.spares ?? NO_CONTAINERS) })}
-          tone="quiet"
+          icon="gallon"
           fill
           onPress={() => setOpen('spares')}
           testID="plan-spares"
@@ -122,7 +123,11 @@ function Choosing({ route, candidates, stops, products, drivers, choices, onChan
         describe={(candidate) => ({
           title: candidateName(candidate),
           detail: candidateDetail(candidate, products),
-          end: <Peso centavos={toCollect(candidate)} flagged={candidate.order?.flagged} look="label" />,
+          end: candidate.order ? (
+            <ToCollect order={candidate.order} />
+          ) : (
+            <Peso centavos={toCollect(candidate)} />
+          ),
           button: !candidate.order && (
             <IconButton
               icon="edit-2"

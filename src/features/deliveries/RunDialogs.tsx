@@ -5,7 +5,6 @@ import { Ask } from '../../components/Dialog';
 import { checks } from '../../components/fields/checks';
 import { DateField } from '../../components/fields/DateField';
 import { Field } from '../../components/fields/Field';
-import { TextField } from '../../components/fields/TextField';
 import { Pills } from '../../components/Pills';
 import { announce } from '../../components/Toasts';
 import { Words } from '../../components/Words';
@@ -22,6 +21,7 @@ import { stopName } from '../../i18n/stopText';
 import { endRunEarly } from '../../services/runs/driving';
 import { deleteRun, dropStop, editRun } from '../../services/runs/planning';
 import { ContainerCounts } from '../shared/ContainerCounts';
+import { EndDialog } from '../shared/FailDialogs';
 import { useDrivers } from '../shared/useDrivers';
 
 export interface RunDialogProps {
@@ -112,30 +112,12 @@ export function StopDialog({
 
 export function EndEarlyDialog({ sheet, onClose }: RunDialogProps): ReactElement {
   const end = useCommand(endRunEarly);
-  const [reason, setReason] = useState<string>();
-  const options = (['vehicle', 'stock', 'weather'] as const)
-    .map((name) => t(`drive.end.reasons.${name}`))
-    .map((label) => ({ label, value: label }));
-  const error = checks.name(reason ?? '');
   return (
-    <Ask
-      title={t('deliveries.run.endEarly')}
-      text={t('deliveries.run.endText')}
-      action={t('drive.end.save')}
-      tone="danger"
+    <EndDialog
+      pending={sheet.progress.pending}
       command={end}
-      disabled={!!error}
-      onAction={() => end.run({ runId: sheet.run.id, reason: reason ?? '' }, onClose)}
+      onSave={(reason) => end.run({ runId: sheet.run.id, reason }, onClose)}
       onClose={onClose}
-    >
-      <Pills label={t('drive.fail.reason')} options={options} value={reason} onChange={setReason} />
-      <TextField
-        label={t('drive.fail.reason')}
-        value={reason ?? ''}
-        onChange={setReason}
-        error={reason === undefined ? undefined : error}
-        testID="end-reason"
-      />
-    </Ask>
+    />
   );
 }

@@ -5,10 +5,10 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Card, Rows, Section } from '../../components/Card';
 import { Across, Columns, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
 import { Empty } from '../../components/States';
 import type { Go } from '../../context/places';
+import { useWindowSize } from '../../design/windowSize';
 import type { Product } from '../../domain/records';
 import type { RunSheet, StopSheet } from '../../domain/runSheet';
 import { isPending } from '../../domain/runState';
@@ -17,6 +17,7 @@ import { joined, orderText } from '../../i18n/format';
 import { outcomeText, stopName } from '../../i18n/stopText';
 import { RunProgressCard } from '../shared/RunProgressCard';
 import { LoadSheet } from './LoadSheet';
+import { ToCollect } from './ToCollect';
 
 type Change = 'add' | 'reorder' | 'pass' | 'edit' | 'endEarly' | 'delete';
 /** A change to the run, or one of its pending stops. */
@@ -84,7 +85,7 @@ function Stops({ sheet: { stops }, products, go, onTask }: Props): ReactElement 
           testID="run-stop"
         >
           {stop.outcome === 'pending' ? (
-            <Peso centavos={stop.toCollectCentavos} flagged={stop.order.flagged} />
+            <ToCollect order={stop.order} />
           ) : (
             <Badge
               label={t(`deliveries.run.${stop.outcome}`)}
@@ -99,17 +100,27 @@ function Stops({ sheet: { stops }, products, go, onTask }: Props): ReactElement 
 
 export function RunScreen(props: Props): ReactElement {
   const { sheet, shareError, onTask } = props;
+  const { wide } = useWindowSize();
   const { pending } = sheet.progress;
   const [planned, unlocked] = [sheet.run.status === 'planned', sheet.run.status !== 'remitted'];
   const change = (task: Change, look: Partial<ButtonProps>): ReactElement => (
     <Button
       label={t(`deliveries.run.${task}`)}
-      tone="quiet"
       fill
       {...look}
       onPress={() => onTask(task)}
       testID={`run-${task}`}
     />
+  );
+  const settings = unlocked && (
+    <Across wrap>
+      {change('edit', {
+        icon: 'edit-2',
+        label: t(planned ? 'deliveries.run.edit' : 'deliveries.run.editStarted'),
+      })}
+      {planned && change('delete', { icon: 'trash-2', tone: 'danger' })}
+      {pending > 0 && !planned && change('endEarly', { icon: 'x-octagon', tone: 'danger' })}
+    </Across>
   );
   return (
     <Columns>
@@ -120,16 +131,7 @@ export function RunScreen(props: Props): ReactElement {
           <Notice text={shareError} />
         </Stack>
         <LoadSheet sheet={sheet} />
-        {unlocked && (
-          <Across wrap>
-            {change('edit', {
-              icon: 'edit-2',
-              label: t(planned ? 'deliveries.run.edit' : 'deliveries.run.editStarted'),
-            })}
-            {planned && change('delete', { icon: 'trash-2', tone: 'danger' })}
-            {pending > 0 && !planned && change('endEarly', { icon: 'x-octagon', tone: 'danger' })}
-          </Across>
-        )}
+        {wide && settings}
       </>
       <Section title={t('deliveries.run.stops')}>
         {unlocked && (
@@ -140,6 +142,7 @@ export function RunScreen(props: Props): ReactElement {
           </Across>
         )}
         <Stops {...props} />
+        {!wide && settings}
       </Section>
     </Columns>
   );

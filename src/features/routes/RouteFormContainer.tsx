@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Ask } from '../../components/Dialog';
-import { Page } from '../../components/Page';
-import { Loaded } from '../../components/States';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/places';
 import { useCommand } from '../../context/useCommand';
@@ -11,6 +9,7 @@ import { useOnce } from '../../context/useLive';
 import { t } from '../../i18n';
 import { deleteRoute, routeChoices, saveRoute, type RouteChoices } from '../../services/routes';
 import { LeaveGuard } from '../shared/FormPage';
+import { LoadedPage } from '../shared/LoadedPage';
 import { useDrivers } from '../shared/useDrivers';
 import { NO_DRIVER, RouteFormScreen, type RouteValues } from './RouteFormScreen';
 
@@ -66,10 +65,9 @@ function RouteEditor({ route, customers, title }: RouteChoices & { title: string
 export function RouteFormContainer({ id }: { id?: number }): ReactElement {
   const choices = useOnce(routeChoices, id);
   const title = t(id === undefined ? 'routes.add' : 'routes.edit');
-  if (choices.data) return <RouteEditor {...choices.data} title={title} />;
   return (
-    <Page title={title}>
-      <Loaded state={choices}>{() => null}</Loaded>
-    </Page>
+    <LoadedPage title={title} state={choices}>
+      {(data) => <RouteEditor {...data} title={title} />}
+    </LoadedPage>
   );
 }

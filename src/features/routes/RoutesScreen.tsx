@@ -50,7 +50,7 @@ export function RoutesScreen({ routes, drivers, onAdd, onEdit, onPlan }: RoutesS
           label={t('common.edit')}
           spoken={t('routes.editNamed', { name })}
           icon="edit-2"
-          tone="quiet"
+          kind="plain"
           fill
           onPress={() => onEdit(id)}
         />

@@ -24,7 +24,7 @@ export const deliveries = {
   spares: 'Spare full containers',
   sparesButton: 'Spares: {{spares}}',
   sparesIncluded: 'Spares in that load: {{spares}}',
-  keepOrder: 'Keep this order for the route',
+  keepOrder: 'Keep this driving order for the route',
   pick: {
     noArea: 'No area',
     ticked: '{{ticked}} of {{total}} ticked',
@@ -36,7 +36,7 @@ export const deliveries = {
   order: {
     title: 'Driving order',
     tab: 'Driving order ({{number}})',
-    choose: 'Choose',
+    choose: 'Details and stops',
     panes: 'Part to show',
     up: 'Move {{name}} up',
     down: 'Move {{name}} down',
@@ -101,7 +101,6 @@ export const deliveries = {
     dropText: 'Taking it off sends the order back to Unassigned.',
     dropVisit: 'Taking it off cancels this visit.',
     endEarly: 'End early',
-    endText: 'The stops that are left are marked as failed, and their orders go back to Unassigned.',
     delete: 'Delete run',
     deleteTitle: 'Delete this run?',
     deleteText: 'Its orders go back to Unassigned.',
