@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useColors } from '../design/theme';
 import { size, space, type Tone } from '../design/tokens';
-import { errorText, t } from '../i18n';
+import { errorText, refusalText, t } from '../i18n';
 import { Button } from './Button';
 import { IconSquare, type IconName } from './Icon';
 import { Stack } from './Layout';
@@ -34,6 +34,10 @@ export function Empty({ icon, title, hint, tone, children }: EmptyProps): ReactE
       {children}
     </Stack>
   );
+}
+
+export function NotFound(): ReactElement {
+  return <Empty icon="search" title={refusalText('notFound')} />;
 }
 
 /** A read that is under way, has failed or has its answer. */

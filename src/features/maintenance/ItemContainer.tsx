@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
-import { Empty, Loaded } from '../../components/States';
+import { Loaded, NotFound } from '../../components/States';
 import { useLive } from '../../context/useLive';
-import { refusalText, t } from '../../i18n';
+import { t } from '../../i18n';
 import { listMaintenance } from '../../services/maintenance';
 import { ItemPanel } from './ItemPanel';
 
@@ -13,11 +13,7 @@ export function ItemContainer({ id }: { id: number }): ReactElement {
       <Loaded state={useLive(listMaintenance)}>
         {(standings) => {
           const standing = standings.find(({ item }) => item.id === id);
-          return standing ? (
-            <ItemPanel standing={standing} />
-          ) : (
-            <Empty icon="tool" title={refusalText('notFound')} />
-          );
+          return standing ? <ItemPanel standing={standing} /> : <NotFound />;
         }}
       </Loaded>
     </Page>

@@ -9,7 +9,7 @@ import { useOnce } from '../../context/useLive';
 import { t } from '../../i18n';
 import { listProducts, removeProduct, saveProduct } from '../../services/products';
 import { ProductFormScreen } from './ProductFormScreen';
-import { Waiting } from './Waiting';
+import { AbsentPage } from '../shared/LoadedPage';
 
 export function ProductFormContainer({ id }: { id?: number }): ReactElement {
   const go = useGo();
@@ -18,7 +18,8 @@ export function ProductFormContainer({ id }: { id?: number }): ReactElement {
   const remove = useCommand(removeProduct);
   const [asking, setAsking] = useState(false);
   const product = products.data?.find((each) => each.id === id);
-  if (!products.data || product?.id !== id) return <Waiting title={t('products.title')} state={products} />;
+  if (!products.data || product?.id !== id)
+    return <AbsentPage title={t('products.title')} state={products} />;
 
   const leave = (news: string): void => {
     announce(news);

@@ -8,7 +8,7 @@ import { listSupplies, stockLog, type LoggedMove } from '../../services/supplies
 import { AdjustDialog } from './AdjustDialog';
 import { PurchaseDialog } from './PurchaseDialog';
 import { SupplyScreen } from './SupplyScreen';
-import { Waiting } from './Waiting';
+import { AbsentPage } from '../shared/LoadedPage';
 
 type Open = { dialog: 'adjust' } | { dialog: 'purchase'; purchase?: LoggedMove };
 
@@ -18,7 +18,7 @@ export function SupplyContainer({ id }: { id: number }): ReactElement {
   const log = usePaged(stockLog, { supplyId: id });
   const [open, setOpen] = useState<Open>();
   const supply = lists.data?.supplies.find((each) => each.id === id);
-  if (!lists.data || !supply) return <Waiting title={t('inventory.supply')} state={lists} />;
+  if (!lists.data || !supply) return <AbsentPage title={t('inventory.supply')} state={lists} />;
 
   const close = (): void => setOpen(undefined);
   return (

@@ -7,14 +7,14 @@ import { useOnce } from '../../context/useLive';
 import { t } from '../../i18n';
 import { saveSupply, supplyChoices } from '../../services/supplies';
 import { SupplyFormScreen } from './SupplyFormScreen';
-import { Waiting } from './Waiting';
+import { AbsentPage } from '../shared/LoadedPage';
 
 export function SupplyFormContainer({ id }: { id?: number }): ReactElement {
   const go = useGo();
   const choices = useOnce(supplyChoices, undefined);
   const save = useCommand(saveSupply);
   const supply = choices.data?.supplies.find((each) => each.id === id);
-  if (!choices.data || supply?.id !== id) return <Waiting title={t('inventory.supply')} state={choices} />;
+  if (!choices.data || supply?.id !== id) return <AbsentPage title={t('inventory.supply')} state={choices} />;
   return (
     <SupplyFormScreen
       {...choices.data}

@@ -4,13 +4,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FormPills, FormPin, FormText, FormToggle } from '../../components/fields/FormFields';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Empty } from '../../components/States';
+import { NotFound } from '../../components/States';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/places';
 import { showRecoveryCode, useFrontDoor } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { ROLES, type Role } from '../../domain/records';
-import { refusalText, t } from '../../i18n';
+import { t } from '../../i18n';
 import { saveProfile } from '../../services/profiles';
 import type { ProfileCard } from '../../services/station';
 import { FormPage } from '../shared/FormPage';
@@ -91,7 +91,7 @@ export function ProfileFormContainer({ id, role }: { id?: number; role?: Role })
   if (id !== undefined && !profile) {
     return (
       <Page title={t('settings.profile.edit')}>
-        <Empty icon="user-x" title={refusalText('notFound')} />
+        <NotFound />
       </Page>
     );
   }

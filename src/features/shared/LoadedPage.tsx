@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
-import { Loaded, type Pending } from '../../components/States';
+import { Loaded, NotFound, type Pending } from '../../components/States';
 
 interface Props<Data> {
   title: string;
   state: Pending<Data>;
-  children: (data: Data) => ReactElement;
 }
 
-/** Keeps the top bar and the way back while a whole screen waits for its record. */
-export function LoadedPage<Data>({ title, state, children }: Props<Data>): ReactElement {
-  if (state.data !== undefined) return children(state.data);
+/** Keeps the top bar and the way back while a screen's record is being read, cannot be, or does not exist. */
+export function AbsentPage({ title, state }: Props<unknown>): ReactElement {
   return (
     <Page title={title}>
-      <Loaded state={state}>{() => null}</Loaded>
+      <Loaded state={state}>{() => <NotFound />}</Loaded>
     </Page>
   );
+}
+
+export function LoadedPage<Data>({
+  children,
+  ...page
+}: Props<Data> & { children: (data: Data) => ReactElement }): ReactElement {
+  return page.state.data === undefined ? <AbsentPage {...page} /> : children(page.state.data);
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { useGo } from '../../context/places';
 import { useWindowSize } from '../../design/windowSize';
@@ -18,10 +18,12 @@ export function useSelection(place: 'Order' | 'Customer', firstId: number | unde
   const { wide } = useWindowSize();
   const go = useGo();
   const [picked, setPicked] = useState<number>();
+  // The list is drawn first, so that a keystroke in its search never waits for the detail.
+  const shownId = useDeferredValue(firstId);
   return {
-    id: wide ? (picked ?? firstId) : undefined,
+    id: wide ? (picked ?? shownId) : undefined,
     open: (id) => (wide ? setPicked(id) : go.to(place, { id })),
-    hold: () => setPicked(picked ?? firstId),
+    hold: () => setPicked(picked ?? shownId),
     reset: () => setPicked(undefined),
   };
 }
