@@ -68,7 +68,7 @@ export function useDriving({ run, stops }: RunSheet): Driving {
     if (latest.current.busy) return;
     latest.current.clearError();
     if (isPending(stop)) choose(stop.orderId);
-    else setQuestion({ kind: 'undo', orderId: stop.orderId });
+    else latest.current.run(async () => setQuestion({ kind: 'undo', orderId: stop.orderId }));
   }, []);
 
   const pending = stops.filter(isPending);
@@ -82,7 +82,9 @@ export function useDriving({ run, stops }: RunSheet): Driving {
     open,
     ask: (next) => {
       command.clearError();
-      setQuestion(next);
+      // These open ready to save, and their button may come up under the finger.
+      if (next?.kind === 'door' || next?.kind === 'rest') command.run(async () => setQuestion(next));
+      else setQuestion(next);
     },
     deliver: (orderId, entry) =>
       perform((gate) => gate.call(driving.deliverStop, { ...entry, runId, orderId, day: earlierDay })),
