@@ -63,7 +63,7 @@ function BaseButton({ iconOnly, ...props }: ButtonProps & { iconOnly?: boolean }
       testID={props.testID}
       style={[
         styles.button,
-        { minHeight: side, minWidth: side, backgroundColor: ground },
+        { minHeight: side, minWidth: iconOnly ? side : size.target, backgroundColor: ground },
         !iconOnly && styles.padded,
         props.fill && styles.fill,
         disabled && styles.disabled,

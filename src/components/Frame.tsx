@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Words } from './Words';
 
+/** On a phone, a title of more characters is set smaller, so that it needs neither cutting nor a tall bar. */
+const LONG_TITLE = 32;
+
 /** What navigation puts in every top bar. */
 export const FrameSlots = createContext<{ onBack?: () => void; pill?: ReactNode; banner?: ReactNode }>({});
 
@@ -17,7 +20,7 @@ export const FrameSlots = createContext<{ onBack?: () => void; pill?: ReactNode;
 export function Frame({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { onBack, pill, banner } = useContext(FrameSlots);
-  const { gutter } = useWindowSize();
+  const { gutter, wide } = useWindowSize();
   const paddingTop = useSafeAreaInsets().top;
   return (
     <View style={styles.page}>
@@ -28,7 +31,12 @@ export function Frame({ title, children }: { title: string; children: ReactNode 
               <Icon name="arrow-left" tone="onBar" size={24} />
             </Tap>
           )}
-          <Words look="heading" tone="onBar" role="heading" fill>
+          <Words
+            look={!wide && title.length > LONG_TITLE ? 'label' : 'heading'}
+            tone="onBar"
+            role="heading"
+            fill
+          >
             {title}
           </Words>
           {pill}

@@ -42,15 +42,17 @@ export function Row({
         <Icon name={checked ? 'check-square' : 'square'} tone={checked ? 'primary' : 'quiet'} size={24} />
       )}
       {icon && <IconSquare name={icon} tone={tone} />}
-      <Stack gap="none" fill>
-        <Words look="strong">{title}</Words>
-        {detail ? (
-          <Words look="caption" tone="quiet">
-            {detail}
-          </Words>
-        ) : null}
-      </Stack>
-      {children ? <View style={styles.end}>{children}</View> : null}
+      <View style={styles.middle}>
+        <Stack gap="none" style={styles.words}>
+          <Words look="strong">{title}</Words>
+          {detail ? (
+            <Words look="caption" tone="quiet">
+              {detail}
+            </Words>
+          ) : null}
+        </Stack>
+        {children ? <View style={styles.end}>{children}</View> : null}
+      </View>
       {onPress && !isBox && <Icon name="chevron-right" tone="quiet" size={18} />}
     </>
   );
@@ -94,6 +96,16 @@ const useStyles = themed((colors) => ({
     paddingVertical: space.sm,
   },
   selected: { backgroundColor: colors.primaryTint },
-  end: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  // A wide amount drops under the words rather than squeezing them.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  end: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
   value: { textAlign: 'right' },
 }));

@@ -17,7 +17,7 @@ export interface BackupFile {
   missingImages: number;
 }
 
-/** Such as "bukal-water-station-2027-01-15-090000.akback", which any card or chat app accepts. */
+/** Such as "agos-water-station-2027-01-15-090000.akback", which any card or chat app accepts. */
 function fileName(stationName: string, exportedAt: string): string {
   const words = fold(stationName).match(/[a-z0-9]+/g) ?? ['ledger'];
   return `${words.join('-').slice(0, 40)}-${dayjs(exportedAt).format('YYYY-MM-DD-HHmmss')}.akback`;

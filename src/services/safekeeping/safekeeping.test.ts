@@ -28,7 +28,7 @@ async function deviceAfter(days: number) {
     const gate = new Gate(ledger.repository, storage.devices);
     if (await ledger.repository.read((store) => store.records.station()))
       await gate.signIn({ profileId: OWNER });
-    else await gate.call(setUpStation, { name: 'Bukal' });
+    else await gate.call(setUpStation, { name: 'Agos' });
     const copy = () => keepDailyCopy(storage, ledger.repository, ledger.connection);
     return { ...ledger, gate, copy, close: ledger.repository.close };
   };
