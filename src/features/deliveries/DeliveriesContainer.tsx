@@ -20,10 +20,11 @@ export function DeliveriesContainer(): ReactElement {
   const state = together({
     runs: useLive(openRuns),
     waiting: useLive(waitingOrders),
-    routes: useLive(todaysRoutes),
     recent: useLive(recentRuns),
     products: useLive(listProducts),
   });
+  // Read last and not waited for: it works out the habit of every customer on today's routes.
+  const routes = useLive(todaysRoutes);
   const plan = (
     <Button
       label={t('deliveries.planByHand')}
@@ -36,7 +37,9 @@ export function DeliveriesContainer(): ReactElement {
   return (
     <Page title={t('common.places.deliveries')} footer={plan}>
       <NoDriver />
-      <Loaded state={state}>{(data) => <DeliveriesScreen {...data} {...viewer} go={go} />}</Loaded>
+      <Loaded state={routes.error ? { ...state, error: routes.error, retry: routes.retry } : state}>
+        {(data) => <DeliveriesScreen {...data} routes={routes.data ?? []} {...viewer} go={go} />}
+      </Loaded>
     </Page>
   );
 }

@@ -130,8 +130,8 @@ export function StopCard({ products, ...props }: StopCardProps): ReactElement {
     <Card accent testID="stop-card">
       <Whereabouts {...props} />
       <Divider />
-      <Across spread top gap="md">
-        <Stack gap="none" fill>
+      <Across top wrap gap="md" style={{ justifyContent: 'flex-end' }}>
+        <Stack gap="none" style={{ flexGrow: 1, flexBasis: 130 }}>
           <Words look="heading">{orderText(order, products)}</Words>
           {order.paidCentavos > 0 && (
             <Words look="label" tone="success">

@@ -8,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Words } from '../../components/Words';
 import { useToday } from '../../context/session';
 import type { Tone } from '../../design/tokens';
+import { dayOf } from '../../domain/days';
 import type { Run } from '../../domain/records';
 import type { RunProgress, RunSheet } from '../../domain/runSheet';
 import { isPending } from '../../domain/runState';
@@ -62,7 +63,9 @@ export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): React
       <Across spread top gap="md">
         <Words {...quiet} fill>
           {joined(
-            run.date !== today && dayText(run.date, today),
+            run.date !== today &&
+              (!progress.lastMovedAt || dayOf(new Date(progress.lastMovedAt)) !== run.date) &&
+              dayText(run.date, today),
             next && t('dashboard.run.next', { name: next.name }),
             progress.lastMovedAt && t('dashboard.run.moved', { time: timeText(progress.lastMovedAt) }),
           )}
