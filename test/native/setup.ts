@@ -8,7 +8,11 @@ Reflect.deleteProperty(Array.prototype, 'toSorted');
 
 // jest-expo does not cover the native halves of these libraries.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  // Reanimated's own mock leaves this out.
+  useFrameCallback: () => ({ setActive: jest.fn() }),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

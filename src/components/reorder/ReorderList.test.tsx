@@ -4,12 +4,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import './DragList';
 import { ReorderList } from './ReorderList';
 
-// Reanimated's own mock leaves out useFrameCallback.
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useFrameCallback: () => ({ setActive: jest.fn() }),
-}));
-
 const STOPS = ['Ana', 'Ben', 'Cora'].map((title) => ({ id: title, title }));
 
 it('moves a stop by its arrows, but not past either end', async () => {
