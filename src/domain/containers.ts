@@ -7,6 +7,7 @@ import {
   type ContainerMove,
   type Containers,
   type ContainerType,
+  type Customer,
   type Product,
 } from './records';
 import { demand } from './refusal';
@@ -52,6 +53,20 @@ export function containersIn(items: readonly Item[], products: readonly Product[
 /** The usual swap: an empty for each full one, as far as the customer has them. */
 export function usualReturn(delivered: Containers, held: Containers): Containers {
   return byType((type) => Math.min(delivered[type], held[type]));
+}
+
+/** The usual swap at several stops marked at once. Full ones left at a customer's first stop are not empties at their second. */
+export function usualReturns(stops: readonly { full: Containers; customer?: Customer }[]): Containers[] {
+  const left = new Map<number | undefined, Containers>();
+  return stops.map(({ full, customer }) => {
+    const held = left.get(customer?.id) ?? customer?.containersHeld ?? NO_CONTAINERS;
+    const returned = usualReturn(full, held);
+    left.set(
+      customer?.id,
+      byType((type) => held[type] - returned[type]),
+    );
+    return returned;
+  });
 }
 
 /** Empties that came back beyond what the customer was known to hold. */

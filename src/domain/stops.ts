@@ -7,6 +7,7 @@ import {
   reverseContainers,
   sumContainers,
   usualReturn,
+  usualReturns,
 } from './containers';
 import { keepDebtor } from './corrections';
 import { checkPastDay, type Day } from './days';
@@ -125,7 +126,14 @@ export function failStop(book: Book, failure: Failure): void {
 
 /** For a driver back with a paper list, once the exceptions are entered. */
 export function deliverRest(book: Book, runId: number, day?: Day): void {
-  for (const orderId of pendingIds(unlockedRun(book, runId))) deliverStop(book, { runId, orderId, day });
+  const orderIds = pendingIds(unlockedRun(book, runId));
+  const returns = usualReturns(
+    orderIds.map((id) => ({
+      full: containersFor(book, [id]),
+      customer: book.find('customers', book.get('orders', id).customerId),
+    })),
+  );
+  orderIds.forEach((orderId, index) => deliverStop(book, { runId, orderId, day, returned: returns[index] }));
 }
 
 export function endRunEarly(book: Book, runId: number, reason: string): void {

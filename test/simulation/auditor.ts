@@ -205,7 +205,13 @@ export class Auditor extends Books {
   }
 
   deliverRest({ runId }: { runId: number }) {
-    for (const stop of this.pending(runId)) this.deliverStop(stop);
+    const empties = new Map([...this.people].map(([id, { held }]) => [id, { ...held }]));
+    for (const stop of this.pending(runId)) {
+      const { lines, customerId } = this.doorOf(stop).bill;
+      const [given, left, returned] = [this.lent(lines), empties.get(customerId!)!, none()];
+      for (const type of ['gallon', 'slim']) left[type] -= returned[type] = Math.min(given[type], left[type]);
+      this.deliverStop({ ...stop, returned });
+    }
   }
 
   endRunEarly({ runId }: { runId: number }) {

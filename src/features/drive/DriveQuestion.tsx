@@ -4,7 +4,7 @@ import { Ask } from '../../components/Dialog';
 import { Peso } from '../../components/Peso';
 import { Fact } from '../../components/Row';
 import { Words } from '../../components/Words';
-import { sumContainers } from '../../domain/containers';
+import { sumContainers, usualReturns } from '../../domain/containers';
 import type { Product } from '../../domain/records';
 import type { RunSheet } from '../../domain/runSheet';
 import { isPending } from '../../domain/runState';
@@ -72,9 +72,7 @@ export function DriveQuestion({ sheet, products, driving }: DriveQuestionProps):
           <Fact label={t('drive.rest.full')}>
             {containersText(sumContainers(pending.map((stop) => stop.full)))}
           </Fact>
-          <Fact label={t('drive.rest.empties')}>
-            {containersText(sumContainers(pending.map((stop) => stop.usualReturn)))}
-          </Fact>
+          <Fact label={t('drive.rest.empties')}>{containersText(sumContainers(usualReturns(pending)))}</Fact>
         </Ask>
       );
   }

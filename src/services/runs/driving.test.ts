@@ -133,6 +133,16 @@ describe('containers at a stop', () => {
     expect(await held()).toBe(5);
   });
 
+  it('counts no empties beyond those held when one customer has two of the rest as planned', async () => {
+    customerId = await station.addCustomer('Holder', { openingContainers: gallons(1) });
+    const runId = await station.plan([
+      await station.order(customerId, 3),
+      await station.order(customerId, 2),
+    ]);
+    await station.call(deliverRest, { runId });
+    expect([await held(), (await sheet(runId)).containers.empties]).toEqual([5, gallons(1)]);
+  });
+
   it('leaves walk-ins out of the count', async () => {
     await station.sell(3, { customerId });
     expect(await held()).toBe(0);
