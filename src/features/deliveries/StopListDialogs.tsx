@@ -166,13 +166,11 @@ export function ReorderDialog({ sheet: { run, stops }, products, onClose }: RunD
   const hasRoute = useLive(listRoutes).data?.some(({ id }) => id === run.routeId);
   const [keepForRoute, setKeepForRoute] = useState(false);
   const [items, setItems] = useState(() =>
-    stops
-      .filter(isPending)
-      .map((stop) => ({
-        id: stop.orderId,
-        title: stopName(stop),
-        detail: joined(orderText(stop.order, products), stop.customer?.area),
-      })),
+    stops.filter(isPending).map((stop) => ({
+      id: stop.orderId,
+      title: stopName(stop),
+      detail: joined(orderText(stop.order, products), stop.customer?.area),
+    })),
   );
   return (
     <ListDialog
