@@ -19,47 +19,49 @@ export interface CommandState {
 export interface Runner<Input, Output> extends CommandState {
   /** With credentials it acts once as that profile: the owner confirming on a driver's screen. */
   run(input: Input, onDone?: (output: Output) => void, as?: Credentials): void;
+  isRunning(): boolean;
   clearError(): void;
 }
 
 interface Options {
-  /** For a step that is tapped several times in a row, such as "move up". */
-  repeats?: boolean;
+  /** For a quick save whose key makes a second tap harmless. It is never `busy`, which spares two redraws. */
+  instant?: boolean;
   /** The sentence for a fault that no rule names, where "nothing was saved" would be wrong. */
   faultText?: string;
 }
 
 export function useGateAction<Input, Output>(
   act: (gate: Gate, input: Input, as?: Credentials) => Promise<Output>,
-  { repeats, faultText }: Options = {},
+  { instant, faultText }: Options = {},
 ): Runner<Input, Output> {
   const gate = useGate();
   const locked = useRef(false);
-  const [state, setState] = useState<CommandState>({ busy: false, error: undefined });
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
 
   async function perform(input: Input, onDone?: (output: Output) => void, as?: Credentials): Promise<void> {
     locked.current = true;
-    setState({ busy: true, error: undefined });
-    const pause = repeats ? undefined : new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    setBusy(!instant);
+    setError(undefined);
+    const pause = instant ? undefined : new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     const [outcome] = await Promise.allSettled([act(gate, input, as)]);
     try {
-      if (outcome.status === 'rejected') return;
+      if (outcome.status === 'rejected')
+        return setError(errorText(outcome.reason, faultText ?? t('common.notSaved')));
       onDone?.(outcome.value);
       await pause;
     } finally {
-      const failed = outcome.status === 'rejected';
       locked.current = false;
-      setState({
-        busy: false,
-        error: failed ? errorText(outcome.reason, faultText ?? t('common.notSaved')) : undefined,
-      });
+      setBusy(false);
     }
   }
 
   return {
-    ...state,
+    busy,
+    error,
     run: (input, onDone, as) => void (locked.current || perform(input, onDone, as)),
-    clearError: () => setState((last) => (last.error ? { ...last, error: undefined } : last)),
+    isRunning: () => locked.current,
+    clearError: () => setError(undefined),
   };
 }
 

@@ -8,7 +8,7 @@ import { CheckDataScreen } from './CheckDataScreen';
 
 export function CheckDataContainer(): ReactElement {
   const go = useGo();
-  const check = useCommand(checkMyData, { repeats: true, faultText: t('common.notRead') });
+  const check = useCommand(checkMyData, { faultText: t('common.notRead') });
   const [checkup, setCheckup] = useState<Checkup>();
   const start = (): void => {
     setCheckup(undefined);

@@ -43,8 +43,7 @@ export function QuickOrderContainer({ customerId }: { customerId?: number }): Re
   const [lastSale, setLastSale] = useState<Sale>();
   const products = useLive(listProducts);
   const card = useLive(customerCard, draft.customerId ?? 0, { skip: draft.customerId === undefined });
-  // The ticket's key, not a pause, is what makes a double tap harmless here.
-  const save = useCommand(saveSale, { repeats: true });
+  const save = useCommand(saveSale, { instant: true });
   const undo = useCommand(undoSale);
 
   // Another screen can start a ticket for a customer.
@@ -88,9 +87,11 @@ export function QuickOrderContainer({ customerId }: { customerId?: number }): Re
         customer={customer}
         today={today}
         lastSale={view.lines.length === 0 ? lastSale : undefined}
-        busy={save.busy || undo.busy}
+        busy={undo.busy}
         error={save.error ?? undo.error}
         onChange={(change) => {
+          // A change now would keep the lines being saved on the next ticket, and sell them twice.
+          if (save.isRunning()) return;
           save.clearError();
           undo.clearError();
           changeDraft(change);
