@@ -8,6 +8,7 @@ import { saveProfile } from '../src/services/profiles';
 import { QUIET_MS } from '../src/services/safekeeping/schedule';
 import { addReceipt, exported, unpack } from '../test/support/bundles';
 import { freshInstall, OWNER } from '../test/support/station';
+import { pickBackup, startFromBundle } from './support/bundle';
 import { expect, test } from './support/test';
 
 const NEW_CUSTOMER = 'Zenaida Peña';
@@ -25,19 +26,6 @@ async function stationBackup({ seed = 1, days = 3, pin = undefined as string | u
   await app.call(saveProfile, { id: OWNER, name: 'Owner', role: 'owner', pin });
   await addReceipt(app, 'receipt.jpg', randomBytes(50_000));
   return exported(app.gate);
-}
-
-async function pick(page: Page, bytes: Uint8Array, name = 'station.akback') {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByTestId('restore-pick').click();
-  await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
-}
-
-async function startFrom(page: Page, backup: Uint8Array) {
-  await page.goto('/');
-  await pick(page, backup);
-  await page.getByTestId('restore-confirm').click();
-  await expect(page).toHaveURL('/dashboard');
 }
 
 async function exportFile(page: Page): Promise<Uint8Array> {
@@ -58,7 +46,7 @@ async function contentsOf(bytes: Uint8Array) {
 }
 
 test('a deleted customer comes back with a restore, and the counts match the preview', async ({ page }) => {
-  await startFrom(page, await stationBackup());
+  await startFromBundle(page, await stationBackup());
   const file = await exportFile(page);
   await expect(page.getByTestId('backup-age')).toContainText('made today');
   const { data } = await unpack(file);
@@ -73,7 +61,7 @@ test('a deleted customer comes back with a restore, and the counts match the pre
     );
   expect(await named()).toHaveLength(0);
 
-  await pick(page, file, 'renamed by a chat app.bin');
+  await pickBackup(page, file, 'renamed by a chat app.bin');
   for (const kind of ['customers', 'orders', 'payments', 'runs', 'receipts']) {
     await expect(page.getByTestId(`restore-count-${kind}`)).toHaveText(String(data[kind]!.length));
   }
@@ -85,11 +73,11 @@ test('a deleted customer comes back with a restore, and the counts match the pre
 
 test('a text file or half a backup shows an error and changes nothing', async ({ page }) => {
   const backup = await stationBackup();
-  await startFrom(page, backup);
+  await startFromBundle(page, backup);
   await page.goto('/backup');
-  await pick(page, Buffer.from('Bili ng bigas'), 'notes.txt');
+  await pickBackup(page, Buffer.from('Bili ng bigas'), 'notes.txt');
   await expect(page.getByTestId('restore-error')).toContainText('not a Water Station Ledger backup');
-  await pick(page, backup.subarray(0, backup.length >> 1));
+  await pickBackup(page, backup.subarray(0, backup.length >> 1));
   await expect(page.getByTestId('restore-error')).toContainText('its end is missing');
   await expect(page.getByTestId('restore-confirm')).toBeHidden();
   expect(await contentsOf(await exportFile(page))).toEqual(await contentsOf(backup));
@@ -97,7 +85,7 @@ test('a text file or half a backup shows an error and changes nothing', async ({
 
 test('a restore on a fresh install can set a new owner PIN', async ({ page }) => {
   await page.goto('/');
-  await pick(page, await stationBackup({ pin: '1111' }));
+  await pickBackup(page, await stationBackup({ pin: '1111' }));
   await page.getByTestId('restore-set-pin').click();
   await expect(page.getByTestId('restore-confirm')).toBeDisabled();
   await page.getByTestId('restore-pin-0').focus();
@@ -112,11 +100,11 @@ test('a tab killed during a restore leaves the old ledger or the new one, whole'
 }) => {
   test.slow();
   const backups = [await stationBackup({ days: 90 }), await stationBackup({ seed: 2, days: 90 })];
-  await startFrom(page, backups[0]!);
+  await startFromBundle(page, backups[0]!);
   let [tab, held] = [page, 0];
   for (const moment of [/Backing up/, /Restoring the records[1-4]\d%/, /Restoring the records[5-9]\d%/]) {
     await tab.goto('/backup');
-    await pick(tab, backups[1 - held]!);
+    await pickBackup(tab, backups[1 - held]!);
     const devtools = await context.newCDPSession(tab);
     await tab.getByTestId('restore-confirm').click();
     // A fast machine may be on the Dashboard before it has drawn that moment.
@@ -162,7 +150,7 @@ test('a damaged ledger is set aside, and a daily copy takes its place', async ({
       return sizes;
     }, folder);
   await page.clock.install();
-  await startFrom(page, backup);
+  await startFromBundle(page, backup);
   await page.clock.fastForward(QUIET_MS);
   await expect.poll(() => stored('copies')).toHaveLength(1);
 
