@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { sampleHistory } from '../src/domain/sample/history';
-import { saveCustomer } from '../src/services/customers';
-import { saveProfile } from '../src/services/profiles';
-import { QUIET_MS } from '../src/services/safekeeping/schedule';
+import { sampleHistory } from '../src/domain/station/sample/history';
+import { QUIET_MS } from '../src/services/backup/ledgerFile/schedule';
+import { saveCustomer } from '../src/services/customers/customers';
+import { saveProfile } from '../src/services/people/profiles';
 import { addReceipt, exported, unpack } from '../test/support/bundles';
 import { freshInstall, OWNER } from '../test/support/station';
 import { pickBackup, startFromBundle } from './support/bundle';

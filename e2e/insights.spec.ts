@@ -1,7 +1,7 @@
-import { key, CAPS, testStation } from '../test/support/station';
-import { exported } from '../test/support/bundles';
 import { addDays } from '../src/domain/days';
-import { adjustStock } from '../src/services/supplies';
+import { adjustStock } from '../src/services/inventory/supplies';
+import { exported } from '../test/support/bundles';
+import { CAPS, key, testStation } from '../test/support/station';
 import { addProduct, button, byId, byText, field, setUpStation, takeOrder } from './support/app';
 import { startFromBundle } from './support/bundle';
 import { expect, test } from './support/test';

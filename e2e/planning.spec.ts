@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addDays, dayOf } from '../src/domain/days';
-import { saveRoute } from '../src/services/routes';
+import { saveRoute } from '../src/services/runs/routes';
 import { exported } from '../test/support/bundles';
 import { DRIVER, testStation } from '../test/support/station';
 import { addProduct, button, byId, byText, openTab, setUpStation, takeOrder } from './support/app';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
-import { readReceipt } from '../src/domain/receipt';
+import { readReceipt } from '../src/domain/expenses/receipt';
 
 const side = z
   .number()

@@ -2,9 +2,9 @@ import { demand } from './domain/refusal';
 import { claimLedger } from './native/claim';
 import { databases } from './native/database';
 import { devices } from './native/devices';
+import { openLedger } from './services/backup/ledgerFile/opening';
+import { scheduleDailyCopies } from './services/backup/ledgerFile/schedule';
 import { Gate } from './services/gate';
-import { openLedger } from './services/safekeeping/opening';
-import { scheduleDailyCopies } from './services/safekeeping/schedule';
 
 /** Opens the ledger, or refuses by name when it is newer, damaged or open in another tab. */
 export async function startLedger(): Promise<Gate> {

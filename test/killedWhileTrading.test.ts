@@ -4,8 +4,8 @@ import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 
-import { Dice } from '../src/domain/sample/dice';
-import { checkMyData } from '../src/services/checkData';
+import { Dice } from '../src/domain/station/sample/dice';
+import { checkMyData } from '../src/services/station/checkData';
 import { nodeConnection } from './support/nodeConnection';
 import { scratchFolder } from './support/scratchFolder';
 import { freshInstall, OWNER, testStation } from './support/station';

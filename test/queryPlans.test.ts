@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import type { Connection } from '../src/data/connection';
-import { saveProduct } from '../src/services/products';
+import { saveProduct } from '../src/services/inventory/products';
+import { saveSale } from '../src/services/orders/sales';
 import { deliverStop } from '../src/services/runs/driving';
 import { planRun } from '../src/services/runs/planning';
-import { saveSale } from '../src/services/sales';
 import { catalogue } from './catalogue';
 import { smallStage } from './catalogue/stage';
 import { key } from './support/station';

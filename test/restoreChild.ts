@@ -1,6 +1,6 @@
+import { openLedger } from '../src/services/backup/ledgerFile/opening';
 import { previewRestore, restoreBackup } from '../src/services/backup/restoring';
 import { Gate } from '../src/services/gate';
-import { openLedger } from '../src/services/safekeeping/opening';
 import { nodeStorage } from './support/nodeDatabases';
 import { diskSource } from './support/nodeFiles';
 

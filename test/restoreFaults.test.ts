@@ -7,11 +7,11 @@ import { describe, expect, it } from 'vitest';
 
 import type { Connection } from '../src/data/connection';
 import { settleImages } from '../src/services/backup/images';
+import { openLedger } from '../src/services/backup/ledgerFile/opening';
 import { previewRestore, restoreBackup } from '../src/services/backup/restoring';
-import { readShelf } from '../src/services/backup/shelf';
+import { readShelf } from '../src/services/backup/storedBackups';
 import type { FileStore } from '../src/services/devices';
 import { Gate } from '../src/services/gate';
-import { openLedger } from '../src/services/safekeeping/opening';
 import { addReceipt, altered, contents, contentsOf, exported, restore } from './support/bundles';
 import { busyStation, photo } from './support/busyStation';
 import { nodeStorage } from './support/nodeDatabases';

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { saveCustomer } from '../src/services/customers';
-import { overview } from '../src/services/dashboard';
-import { saveProfile } from '../src/services/profiles';
+import { saveCustomer } from '../src/services/customers/customers';
+import { overview } from '../src/services/insights/dashboard';
+import { saveProfile } from '../src/services/people/profiles';
 import { openRuns } from '../src/services/runs/sheets';
 import { catalogue } from './catalogue';
 import { PEOPLE, smallStage } from './catalogue/stage';

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import type { Connection } from '../src/data/connection';
-import { checkMyData } from '../src/services/checkData';
-import { saveSale } from '../src/services/sales';
+import { saveSale } from '../src/services/orders/sales';
+import { checkMyData } from '../src/services/station/checkData';
 import { catalogue } from './catalogue';
 import { stageFor } from './catalogue/example';
 import { smallStage } from './catalogue/stage';

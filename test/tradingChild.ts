@@ -1,9 +1,9 @@
 import { writeSync } from 'node:fs';
 
 import { Refusal } from '../src/domain/refusal';
+import { saveSale } from '../src/services/orders/sales';
 import { deliverStop } from '../src/services/runs/driving';
 import { planRun } from '../src/services/runs/planning';
-import { saveSale } from '../src/services/sales';
 import { nodeConnection } from './support/nodeConnection';
 import { DRIVER, freshInstall, GALLON, OWNER } from './support/station';
 

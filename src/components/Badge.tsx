@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../design/theme';
 import { radius, space, type Tone } from '../design/tokens';
-import { Words } from './Words';
+import { Words } from './Text';
 
 export function Badge({
   label,

@@ -5,7 +5,7 @@ import { useColors } from '../design/theme';
 import { radius, size, space, type Tone } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
-import { Words, type Ink } from './Words';
+import { Words, type Ink } from './Text';
 
 export interface ButtonProps {
   label: string;

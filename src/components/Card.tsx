@@ -5,7 +5,7 @@ import { themed } from '../design/theme';
 import { radius, space } from '../design/tokens';
 import { Across, Stack } from './Layout';
 import { Tap } from './Tap';
-import { Words } from './Words';
+import { Words } from './Text';
 
 interface CardProps {
   /** Marks the next action. One to a screen. */

@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-chart-kit/v2';
 
 import { useColors } from '../design/theme';
 import { font } from '../design/tokens';
-import type { DayValue } from '../domain/forecast';
+import type { DayValue } from '../domain/insights/forecast';
 
 export interface DayBarsProps {
   label: string;

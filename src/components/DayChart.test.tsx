@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { everyDay } from '../domain/forecast';
+import { everyDay } from '../domain/insights/forecast';
 import { DayChart } from './DayChart';
 
 it('draws its bars natively on an axis from zero, however high the lowest day is', async () => {

@@ -10,7 +10,7 @@ import { KeyboardRoom } from './KeyboardRoom';
 import { Across, Stack } from './Layout';
 import { Notice } from './Notice';
 import { Scroll } from './Page';
-import { Words } from './Words';
+import { Words } from './Text';
 
 interface DialogProps {
   title: string;

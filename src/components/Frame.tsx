@@ -8,7 +8,7 @@ import { useWindowSize } from '../design/windowSize';
 import { t } from '../i18n';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
-import { Words } from './Words';
+import { Words } from './Text';
 
 /** On a phone, a title of more characters is set smaller, so that it needs neither cutting nor a tall bar. */
 const LONG_TITLE = 32;

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useColors } from '../design/theme';
 import { radius, type Tone } from '../design/tokens';
-import type { Ink } from './Words';
+import type { Ink } from './Text';
 
 /** Drawn on Feather's 24-unit grid: the round jug with its neck and ribs, and the slim with its handle and tap. */
 const CONTAINER_SHAPES = {

@@ -5,7 +5,7 @@ import { useColors } from '../design/theme';
 import { radius, space, type Tone } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Across } from './Layout';
-import { Words } from './Words';
+import { Words } from './Text';
 
 const ICONS: Record<Tone, IconName> = {
   quiet: 'info',

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../design/tokens';
-import { pesos, signedPesos } from '../domain/money';
+import { pesos, signedPesos } from '../domain/pesos';
 import { t } from '../i18n';
 import { Icon } from './Icon';
-import { Words, type WordsProps } from './Words';
+import { Words, type WordsProps } from './Text';
 
 interface PesoProps extends Omit<WordsProps, 'children'> {
   centavos: number;

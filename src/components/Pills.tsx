@@ -5,7 +5,7 @@ import { themed } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
-import { Words } from './Words';
+import { Words } from './Text';
 
 export interface Option<Value> {
   value: Value;

@@ -4,7 +4,7 @@ import { themed } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
 import type { ButtonProps } from './Button';
 import { Tap } from './Tap';
-import { Words } from './Words';
+import { Words } from './Text';
 
 interface RecordButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'testID'> {
   /** What the tap will record. */

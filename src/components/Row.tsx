@@ -6,7 +6,7 @@ import { space, type Tone } from '../design/tokens';
 import { Icon, IconSquare, type IconName } from './Icon';
 import { Across, Stack } from './Layout';
 import { Tap } from './Tap';
-import { Words } from './Words';
+import { Words } from './Text';
 
 interface RowProps {
   title: string;

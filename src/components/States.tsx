@@ -7,7 +7,7 @@ import { errorText, refusalText, t } from '../i18n';
 import { Button } from './Button';
 import { IconSquare, type IconName } from './Icon';
 import { Stack } from './Layout';
-import { Words } from './Words';
+import { Words } from './Text';
 
 interface EmptyProps {
   icon: IconName;

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { typeScale, type Tone } from '../design/tokens';
-import { pesos, type Figure } from '../domain/money';
+import { pesos, type Figure } from '../domain/pesos';
 import { t } from '../i18n';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Across } from './Layout';
 import { Peso } from './Peso';
-import { Words } from './Words';
+import { Words } from './Text';
 
 interface TileProps {
   label: string;

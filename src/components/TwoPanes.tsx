@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowSize } from '../design/windowSize';
 import { Stack } from './Layout';
 import { Pills } from './Pills';
-import { Words } from './Words';
+import { Words } from './Text';
 
 interface Pane {
   label: string;

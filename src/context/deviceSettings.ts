@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Draft } from '../domain/ticket';
+import type { Draft } from '../forms/orders/ticketDraft';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 

@@ -2,10 +2,10 @@ import { createContext, useContext, useState } from 'react';
 import { create } from 'zustand';
 
 import { dayOf, type Day } from '../domain/days';
-import { may, type Permission } from '../domain/permissions';
+import { may, type Permission } from '../domain/people/permissions';
 import { randomHex } from '../services/devices';
 import type { Gate } from '../services/gate';
-import type { FrontDoor, ProfileCard } from '../services/station';
+import type { FrontDoor, ProfileCard } from '../services/station/station';
 
 interface Session {
   /** Counts sign-ins and sign-outs. Each one starts with empty screens and an empty cache. */

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { errorText, t } from '../i18n';
 import type { Gate } from '../services/gate';
-import type { Credentials } from '../services/identity';
+import type { Credentials } from '../services/people/identity';
 import type { UseCase } from '../services/useCase';
 import { useGate } from './session';
 

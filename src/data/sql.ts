@@ -1,4 +1,4 @@
-import type { Figure } from '../domain/money';
+import type { Figure } from '../domain/pesos';
 import type { Collection, Records } from '../domain/records';
 import type { Connection, SqlValue } from './connection';
 import { TABLES, toRecord } from './tables';

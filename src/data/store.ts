@@ -1,19 +1,19 @@
 import type { Connection } from './connection';
 import { AuditQueries } from './queries/audit';
-import { BundleQueries } from './queries/bundle';
+import { BundleQueries } from './queries/backup';
 import { ContainerQueries } from './queries/containers';
 import { CustomerQueries } from './queries/customers';
-import { DriverQueries } from './queries/drivers';
 import { ExpenseQueries } from './queries/expenses';
 import { FigureQueries } from './queries/figures';
 import { InventoryQueries } from './queries/inventory';
 import { MaintenanceQueries } from './queries/maintenance';
 import { OrderQueries } from './queries/orders';
 import { RecordQueries } from './queries/records';
+import { SurroundingQueries } from './queries/related';
 import { ReportQueries } from './queries/reports';
-import { RouteQueries } from './queries/routes';
 import { RunQueries } from './queries/runs';
-import { SurroundingQueries } from './queries/surroundings';
+import { DriverQueries } from './queries/runs/drivers';
+import { RouteQueries } from './queries/runs/routes';
 
 const AREAS = {
   audit: AuditQueries,

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { dayOf, daysBetween, type Day } from '../domain/days';
-import type { Item } from '../domain/lines';
+import type { Item } from '../domain/orders/lines';
 import { CONTAINER_TYPES, type Containers, type Order, type Product } from '../domain/records';
 import { t } from '.';
 

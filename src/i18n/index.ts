@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 
-import { pesos } from '../domain/money';
+import { pesos } from '../domain/pesos';
 import { Refusal, type RefusalDetails } from '../domain/refusal';
 import type { RefusalName } from '../domain/refusals';
 import { en } from './en';

@@ -1,6 +1,6 @@
-import { pesos } from '../domain/money';
+import { pesos } from '../domain/pesos';
 import { CONTAINER_TYPES, type Containers } from '../domain/records';
-import type { StopSheet } from '../domain/runSheet';
+import type { StopSheet } from '../domain/runs/runSheet';
 import { t } from '.';
 import { containersText, joined } from './format';
 

@@ -6,7 +6,7 @@ import {
 } from 'expo-sqlite';
 
 import type { Connection, SqlValue } from '../data/connection';
-import type { Databases } from '../services/safekeeping/databases';
+import type { Databases } from '../services/backup/ledgerFile/databases';
 import { removeDatabase, setDatabaseAside } from './databaseFiles';
 
 interface ExpoConnection extends Connection {

@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Dimensions, View } from 'react-native';
 
-import { readReceipt } from '../domain/receipt';
+import { readReceipt } from '../domain/expenses/receipt';
 import { askForCamera, Viewfinder, type Shutter } from './camera';
 import { photoPickedEarlier, pickPhoto } from './gallery';
 import { ImageViewer } from './imageViewer';

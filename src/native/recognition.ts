@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import type { TextLine } from '../domain/receipt';
+import type { TextLine } from '../domain/expenses/receipt';
 
 async function scan(uri: string): Promise<TextLine[]> {
   // ML Kit's wrapper must be given a local file that exists. It would download any other address.

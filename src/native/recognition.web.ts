@@ -1,6 +1,6 @@
 import type { Worker } from 'tesseract.js';
 
-import type { TextLine } from '../domain/receipt';
+import type { TextLine } from '../domain/expenses/receipt';
 
 // tesseract.js fetches from a CDN unless all three are set. scripts/buildWeb.ts copies the files.
 const OWN_FILES = {

@@ -4,11 +4,11 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { FrameSlots } from '../components/Frame';
-import { isTab, useGo, type Place } from '../context/places';
+import { isTab, useGo, type Place } from '../context/navigation';
 import { InViewContext, useCatchUp } from '../context/useLive';
 import { ProfilePill } from '../features/people/ProfilePill';
-import { SampleBanner } from '../features/shared/SampleBanner';
-import { ROUTES } from './routes';
+import { SampleBanner } from '../features/station/SampleBanner';
+import { ROUTES } from './screens';
 
 /** Shows the route's screen, with what every top bar holds. */
 export function Scene(): ReactElement {

@@ -10,14 +10,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { goWith, isTab, type Place } from '../context/places';
+import { goWith, isTab, type Place } from '../context/navigation';
 import { useColors, useScheme } from '../design/theme';
 import { useWindowSize } from '../design/windowSize';
 import type { Role } from '../domain/records';
 import { t } from '../i18n';
 import { linkingFor, placesFor, tabsFor } from './linking';
-import { ROUTES } from './routes';
 import { Scene } from './Scene';
+import { ROUTES } from './screens';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
-import { Words } from '../components/Words';
-import type { Tab } from '../context/places';
+import { Words } from '../components/Text';
+import type { Tab } from '../context/navigation';
 import { themed } from '../design/theme';
 import { radius, space } from '../design/tokens';
 import { useWindowSize } from '../design/windowSize';
-import { ROUTES } from './routes';
+import { ROUTES } from './screens';
 
 function useKeyboardOpen(): boolean {
   const [open, setOpen] = useState(false);

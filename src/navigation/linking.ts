@@ -1,9 +1,9 @@
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 
-import { isTab, TABS, type Place, type Tab } from '../context/places';
-import { may } from '../domain/permissions';
+import { isTab, TABS, type Place, type Tab } from '../context/navigation';
+import { may } from '../domain/people/permissions';
 import type { Role } from '../domain/records';
-import { PLACES, ROUTES } from './routes';
+import { PLACES, ROUTES } from './screens';
 
 export function placesFor(role: Role): Place[] {
   return PLACES.filter((place) => may(role, ROUTES[place].permission));

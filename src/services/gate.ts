@@ -1,13 +1,13 @@
-import { NEARBY, type Scope } from '../data/queries/surroundings';
+import { NEARBY, type Scope } from '../data/queries/related';
 import type { Repository } from '../data/repository';
 import type { Store } from '../data/store';
 import { Book } from '../domain/book';
 import { dayOf } from '../domain/days';
-import { may, type Permission } from '../domain/permissions';
+import { may, type Permission } from '../domain/people/permissions';
 import type { Profile } from '../domain/records';
 import { demand } from '../domain/refusal';
 import type { Devices } from './devices';
-import { proveIdentity, type Credentials } from './identity';
+import { proveIdentity, type Credentials } from './people/identity';
 import type { UseCase } from './useCase';
 
 /** Every read and write passes here. It knows who is signed in, checks their role and opens the transaction. */

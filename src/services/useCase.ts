@@ -1,9 +1,9 @@
-import type { Scope } from '../data/queries/surroundings';
+import type { Scope } from '../data/queries/related';
 import type { Repository } from '../data/repository';
 import type { Store } from '../data/store';
 import type { Book } from '../domain/book';
 import type { Day } from '../domain/days';
-import type { Permission } from '../domain/permissions';
+import type { Permission } from '../domain/people/permissions';
 import type { Profile } from '../domain/records';
 import type { Devices } from './devices';
 

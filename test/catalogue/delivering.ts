@@ -1,10 +1,10 @@
 import { windowEnding } from '../../src/domain/days';
-import { containerStanding } from '../../src/services/containerStanding';
-import * as routes from '../../src/services/routes';
+import { containerStanding } from '../../src/services/containers/containers';
 import * as driverRecord from '../../src/services/runs/driverRecord';
 import * as driving from '../../src/services/runs/driving';
 import * as planning from '../../src/services/runs/planning';
 import * as remitting from '../../src/services/runs/remitting';
+import * as routes from '../../src/services/runs/routes';
 import * as sheets from '../../src/services/runs/sheets';
 import { key } from '../support/station';
 import { example, noInput } from './example';

@@ -1,11 +1,11 @@
 import { exportBackup } from '../../src/services/backup/exporting';
 import { previewRestore, restoreBackup } from '../../src/services/backup/restoring';
 import { backupsOnDevice, backupStatus } from '../../src/services/backup/status';
-import { checkMyData } from '../../src/services/checkData';
-import * as profiles from '../../src/services/profiles';
-import * as sample from '../../src/services/sample';
-import * as settings from '../../src/services/settings';
-import * as station from '../../src/services/station';
+import * as profiles from '../../src/services/people/profiles';
+import { checkMyData } from '../../src/services/station/checkData';
+import * as sample from '../../src/services/station/sample';
+import * as settings from '../../src/services/station/settings';
+import * as station from '../../src/services/station/station';
 import { key } from '../support/station';
 import { example, noInput } from './example';
 import type { Stage } from './stage';

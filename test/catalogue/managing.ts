@@ -1,7 +1,7 @@
-import * as dashboard from '../../src/services/dashboard';
-import * as expenses from '../../src/services/expenses';
-import * as maintenance from '../../src/services/maintenance';
-import * as receipts from '../../src/services/receipts';
+import * as expenses from '../../src/services/expenses/expenses';
+import * as receipts from '../../src/services/expenses/receipts';
+import * as dashboard from '../../src/services/insights/dashboard';
+import * as maintenance from '../../src/services/maintenance/maintenance';
 import { key } from '../support/station';
 import { example, noInput } from './example';
 import type { Stage } from './stage';

@@ -1,7 +1,7 @@
-import * as customers from '../../src/services/customers';
-import * as orders from '../../src/services/orders';
-import * as payments from '../../src/services/payments';
-import * as sales from '../../src/services/sales';
+import * as customers from '../../src/services/customers/customers';
+import * as payments from '../../src/services/money/payments';
+import * as orders from '../../src/services/orders/orders';
+import * as sales from '../../src/services/orders/sales';
 import { key } from '../support/station';
 import { example, noInput } from './example';
 import type { Stage } from './stage';

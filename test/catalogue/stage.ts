@@ -1,11 +1,11 @@
 import type { Connection } from '../../src/data/connection';
-import type { SamplePlan } from '../../src/domain/sample/history';
 import { dayOf } from '../../src/domain/days';
-import { saveCustomer } from '../../src/services/customers';
+import type { SamplePlan } from '../../src/domain/station/sample/history';
+import { saveCustomer } from '../../src/services/customers/customers';
+import { saveSale } from '../../src/services/orders/sales';
 import { deliverStop } from '../../src/services/runs/driving';
 import { planRun } from '../../src/services/runs/planning';
-import { saveSale } from '../../src/services/sales';
-import { writeSample } from '../../src/services/sample';
+import { writeSample } from '../../src/services/station/sample';
 import { freshInstall, key } from '../support/station';
 
 /** The sample station's profiles. */

@@ -1,9 +1,9 @@
 import { windowEnding } from '../../src/domain/days';
 import { reportWords } from '../../src/i18n/en/reports';
-import * as insights from '../../src/services/insights';
-import * as products from '../../src/services/products';
-import * as reports from '../../src/services/reports';
-import * as supplies from '../../src/services/supplies';
+import * as insights from '../../src/services/insights/insights';
+import * as products from '../../src/services/inventory/products';
+import * as supplies from '../../src/services/inventory/supplies';
+import * as reports from '../../src/services/reports/reports';
 import { key } from '../support/station';
 import { example, noInput } from './example';
 import type { Stage } from './stage';

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { dayOf } from '../../src/domain/days';
 import { Refusal } from '../../src/domain/refusal';
-import { Dice } from '../../src/domain/sample/dice';
+import { Dice } from '../../src/domain/station/sample/dice';
 import { exportBackup } from '../../src/services/backup/exporting';
 import { previewRestore, restoreBackup } from '../../src/services/backup/restoring';
-import { checkMyData } from '../../src/services/checkData';
-import { overview } from '../../src/services/dashboard';
+import { overview } from '../../src/services/insights/dashboard';
+import { checkMyData } from '../../src/services/station/checkData';
 import { findUseCases } from '../catalogue/useCases';
 import { freshInstall } from '../support/station';
 import { Auditor } from './auditor';

@@ -1,7 +1,7 @@
 import type { Connection } from '../../src/data/connection';
 import { addDays } from '../../src/domain/days';
 import type { Stop } from '../../src/domain/records';
-import type { Dice } from '../../src/domain/sample/dice';
+import type { Dice } from '../../src/domain/station/sample/dice';
 
 export const [OWNER, STAFF, DRIVERS] = [1, 2, [3, 4]] as const;
 export const GOODS = [

@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import { join } from 'node:path';
 
 import type { Connection } from '../../src/data/connection';
-import type { Storage } from '../../src/services/safekeeping/databases';
+import type { Storage } from '../../src/services/backup/ledgerFile/databases';
 import { connectionTo } from './nodeConnection';
 import { nodeDevices } from './nodeDevices';
 import { diskFiles } from './nodeFiles';

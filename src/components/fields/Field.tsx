@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { themed } from '../../design/theme';
 import { radius, size, space, typeScale } from '../../design/tokens';
 import { Stack } from '../Layout';
-import { Words } from '../Words';
+import { Words } from '../Text';
 
 export interface FieldProps {
   label: string;

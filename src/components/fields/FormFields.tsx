@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
-import { isPin } from '../../domain/pins';
+import { isPin } from '../../domain/people/pins';
 import { refusalText, t } from '../../i18n';
 import { Pills, type PillsProps } from '../Pills';
 import { checks, orBlank, type Check } from './checks';

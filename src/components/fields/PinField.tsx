@@ -4,7 +4,7 @@ import OtpInput from 'react-native-otp-textinput';
 
 import { useColors } from '../../design/theme';
 import { space } from '../../design/tokens';
-import { PIN_LENGTH } from '../../domain/pins';
+import { PIN_LENGTH } from '../../domain/people/pins';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
 export interface PinFieldProps extends FieldProps {

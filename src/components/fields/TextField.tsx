@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../../design/theme';
 import { space } from '../../design/tokens';
 import { Icon } from '../Icon';
-import { Words } from '../Words';
+import { Words } from '../Text';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {

@@ -5,7 +5,7 @@ import { themed } from '../../design/theme';
 import { radius, size, space } from '../../design/tokens';
 import { Stack } from '../Layout';
 import { Tap } from '../Tap';
-import { Words } from '../Words';
+import { Words } from '../Text';
 import type { FieldProps } from './Field';
 
 export interface ToggleProps extends Pick<FieldProps, 'label' | 'hint' | 'testID'> {

@@ -1,5 +1,5 @@
 import { checkDay, checkPastDay, type Day } from '../../domain/days';
-import { checkAmount, checkPositiveAmount, readPesos } from '../../domain/money';
+import { checkAmount, checkPositiveAmount, readPesos } from '../../domain/pesos';
 import { checkCount, checkMeasure, checkQuantity, readCount, readMeasure } from '../../domain/quantity';
 import { optionalText, requiredText } from '../../domain/text';
 import { errorText, t } from '../../i18n';

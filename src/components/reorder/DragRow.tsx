@@ -10,7 +10,7 @@ import { t } from '../../i18n';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Stack } from '../Layout';
-import { Words } from '../Words';
+import { Words } from '../Text';
 import { landingPlace } from './landingPlace';
 import type { OrderedItem } from './props';
 import type { Drag } from './useDrag';

@@ -1,6 +1,6 @@
-import type { CustomerTies } from '../../domain/customerRemoval';
+import type { CustomerTies } from '../../domain/customers/customerRemoval';
+import { HABIT_ORDERS, type PastSale } from '../../domain/customers/habits';
 import type { Day } from '../../domain/days';
-import { HABIT_ORDERS, type PastSale } from '../../domain/habits';
 import type { ContainerMove, Customer } from '../../domain/records';
 import { SALE, UNPAID_ORDERS } from '../schema';
 import { Queries } from '../sql';

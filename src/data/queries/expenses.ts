@@ -1,6 +1,6 @@
 import type { Day, DayRange } from '../../domain/days';
-import type { ExpenseSource } from '../../domain/linkedExpense';
-import type { Figure } from '../../domain/money';
+import type { ExpenseSource } from '../../domain/expenses/linkedExpense';
+import type { Figure } from '../../domain/pesos';
 import type { Expense } from '../../domain/records';
 import { Queries, toFigure, type FigureRow } from '../sql';
 

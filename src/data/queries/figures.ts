@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '../../domain/days';
-import type { Figure } from '../../domain/money';
+import type { Figure } from '../../domain/pesos';
 import { SALE, UNPAID_ORDERS } from '../schema';
 import { Queries, toFigure, type FigureRow } from '../sql';
 

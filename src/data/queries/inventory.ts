@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '../../domain/days';
-import type { DayValue } from '../../domain/forecast';
+import type { DayValue } from '../../domain/insights/forecast';
 import type { StockMove, Supply } from '../../domain/records';
 import { Queries } from '../sql';
 import type { DatedCursor } from './expenses';

@@ -1,5 +1,5 @@
 import type { Day } from '../../domain/days';
-import type { OrderFilter } from '../../domain/orderFilter';
+import type { OrderFilter } from '../../domain/orders/orderFilter';
 import type { Order } from '../../domain/records';
 import type { SqlValue } from '../connection';
 import { UNPAID_ORDERS } from '../schema';

@@ -1,5 +1,5 @@
 import type { DayRange } from '../../domain/days';
-import type { DaySales } from '../../domain/forecast';
+import type { DaySales } from '../../domain/insights/forecast';
 import type { Expense, Order } from '../../domain/records';
 import { SALE } from '../schema';
 import { Queries, toFigure, type FigureRow } from '../sql';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { together, useLive } from '../../context/useLive';
 import { backupsOnDevice, backupStatus } from '../../services/backup/status';
-import { useLedgerRestore } from '../shared/restore/useLedgerRestore';
 import { BackupScreen } from './BackupScreen';
+import { useLedgerRestore } from './restore/useLedgerRestore';
 import { useExport } from './useExport';
 
 export function BackupContainer(): ReactElement {

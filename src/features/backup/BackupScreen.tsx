@@ -5,14 +5,14 @@ import { Columns } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Loaded, type Pending } from '../../components/States';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import { t } from '../../i18n';
 import type { BackupsOnDevice, BackupStatus } from '../../services/backup/status';
-import { BackupAgeRow } from '../shared/BackupAge';
-import { momentText, shelvedText } from '../shared/restore/backupText';
-import { RestoreControls } from '../shared/restore/RestoreControls';
-import type { RestoreFlow } from '../shared/restore/useRestore';
+import { BackupAgeRow } from './BackupAge';
 import { ExportCard } from './ExportCard';
+import { momentText, shelvedText } from './restore/backupText';
+import { RestoreControls } from './restore/RestoreControls';
+import type { RestoreFlow } from './restore/useRestore';
 import type { ExportFlow } from './useExport';
 
 interface Props {

@@ -5,11 +5,11 @@ import { Card, Divider } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
 import { Across, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import { t } from '../../i18n';
-import type { ShelvedBackup } from '../../services/backup/shelf';
-import { momentText, shelvedText } from '../shared/restore/backupText';
-import { WorkProgress } from '../shared/restore/WorkProgress';
+import type { ShelvedBackup } from '../../services/backup/storedBackups';
+import { momentText, shelvedText } from './restore/backupText';
+import { WorkProgress } from './restore/WorkProgress';
 import type { ExportFlow } from './useExport';
 
 function LastFile({ flow, file }: { flow: ExportFlow; file: ShelvedBackup }): ReactElement {

@@ -7,7 +7,7 @@ import { CAN_SAVE_TO_FOLDER, saveToFolder } from '../../native/saveToFolder';
 import { shareFile } from '../../native/share';
 import { exportBackup } from '../../services/backup/exporting';
 import { BUNDLE_TYPE } from '../../services/backup/format';
-import { useLongWork, type LongWork } from '../shared/restore/useLongWork';
+import { useLongWork, type LongWork } from './restore/useLongWork';
 
 export interface ExportFlow extends Omit<LongWork, 'run'> {
   /** What the last action achieved. */

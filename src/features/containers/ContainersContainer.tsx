@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useLive } from '../../context/useLive';
 import { t } from '../../i18n';
-import { containerStanding } from '../../services/containerStanding';
+import { containerStanding } from '../../services/containers/containers';
 import { ContainersScreen } from './ContainersScreen';
 
 export function ContainersContainer(): ReactElement {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Card, Divider, Section } from '../../components/Card';
+import { FirstRows } from '../../components/FirstRows';
 import { IconSquare } from '../../components/Icon';
 import { Across, Columns, Stack } from '../../components/Layout';
 import { Fact, Row } from '../../components/Row';
 import { Empty } from '../../components/States';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import { CONTAINER_TYPES } from '../../domain/records';
 import { t } from '../../i18n';
 import { containersText, dayText, joined, numberText } from '../../i18n/format';
-import { IDLE_DAYS, type ContainerStanding, type Holder } from '../../services/containerStanding';
-import { FirstRows } from '../shared/FirstRows';
+import { IDLE_DAYS, type ContainerStanding, type Holder } from '../../services/containers/containers';
 
 interface ContainersScreenProps extends ContainerStanding {
   onCustomer: (id: number) => void;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { t } from '../../i18n';
 import { CustomerPanel } from './CustomerPanel';
 

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { Page } from '../../components/Page';
 import { Empty, Loaded } from '../../components/States';
 import { announce } from '../../components/Toasts';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useSaveKey } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
-import type { CustomerForm } from '../../domain/customers';
+import type { CustomerForm } from '../../domain/customers/customers';
 import { t } from '../../i18n';
-import { customerCard, saveCustomer } from '../../services/customers';
+import { customerCard, saveCustomer } from '../../services/customers/customers';
 import { CustomerFormScreen } from './CustomerFormScreen';
 
 function NewCustomer(): ReactElement {

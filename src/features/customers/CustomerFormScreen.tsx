@@ -5,19 +5,14 @@ import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { checks } from '../../components/fields/checks';
 import { FormPeso, FormText } from '../../components/fields/FormFields';
+import { FormPage } from '../../components/FormPage';
 import type { CommandState } from '../../context/useCommand';
-import {
-  NO_CONTAINERS,
-  readContainers,
-  typedContainers,
-  type TypedContainers,
-} from '../../domain/containers';
-import type { CustomerForm } from '../../domain/customers';
-import { readPesos } from '../../domain/money';
+import { NO_CONTAINERS, readContainers, typedContainers, type TypedContainers } from '../../domain/containers/containers';
+import type { CustomerForm } from '../../domain/customers/customers';
+import { readPesos } from '../../domain/pesos';
 import type { Customer } from '../../domain/records';
 import { t } from '../../i18n';
-import { ContainerCounts } from '../shared/ContainerCounts';
-import { FormPage } from '../shared/FormPage';
+import { ContainerCounts } from '../containers/ContainerCounts';
 
 interface Values {
   name: string;

@@ -6,12 +6,12 @@ import { Across, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Peso } from '../../components/Peso';
 import { Fact } from '../../components/Row';
-import { Words } from '../../components/Words';
-import type { Habit } from '../../domain/habits';
+import { Words } from '../../components/Text';
+import type { Habit } from '../../domain/customers/habits';
 import { t } from '../../i18n';
 import { dayText, joined, numberText } from '../../i18n/format';
 import { callPhone } from '../../native/phoneCall';
-import type { CustomerCard } from '../../services/customers';
+import type { CustomerCard } from '../../services/customers/customers';
 
 interface CustomerSummaryProps {
   customer: CustomerCard;

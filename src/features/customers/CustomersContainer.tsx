@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { usePaged } from '../../context/useLive';
-import { searchCustomers } from '../../services/customers';
-import { useSelection } from '../shared/useSelection';
+import { useSelection } from '../../context/useSelection';
+import { searchCustomers } from '../../services/customers/customers';
 import { CustomerPanel } from './CustomerPanel';
 import { CustomersScreen, type Search } from './CustomersScreen';
 

@@ -8,10 +8,10 @@ import { SplitPage } from '../../components/Page';
 import { Chip } from '../../components/Pills';
 import { Empty } from '../../components/States';
 import type { Paged } from '../../context/useLive';
+import type { Selection } from '../../context/useSelection';
 import { t } from '../../i18n';
-import type { CustomerEntry } from '../../services/customers';
-import { CustomerRow } from '../shared/CustomerRow';
-import type { Selection } from '../shared/useSelection';
+import type { CustomerEntry } from '../../services/customers/customers';
+import { CustomerRow } from './CustomerRow';
 
 export interface Search {
   text: string;

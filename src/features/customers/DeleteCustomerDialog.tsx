@@ -8,10 +8,10 @@ import { announce } from '../../components/Toasts';
 import { useDeviceSettings } from '../../context/deviceSettings';
 import { useCommand, type CommandState } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
-import { holdsContainers } from '../../domain/customerRemoval';
+import { holdsContainers } from '../../domain/customers/customerRemoval';
 import { refusalText, t } from '../../i18n';
 import { containersText } from '../../i18n/format';
-import { customerDeleteBlock, deleteCustomer, type CustomerEntry } from '../../services/customers';
+import { customerDeleteBlock, deleteCustomer, type CustomerEntry } from '../../services/customers/customers';
 
 interface DeleteCustomerDialogProps {
   customer: CustomerEntry;

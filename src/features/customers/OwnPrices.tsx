@@ -7,15 +7,15 @@ import { Ask } from '../../components/Dialog';
 import { FormPeso } from '../../components/fields/FormFields';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
+import { Words } from '../../components/Text';
 import { announce } from '../../components/Toasts';
-import { Words } from '../../components/Words';
 import { useMay } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
-import { priceFor } from '../../domain/lines';
-import { pesos, readPesos, typedPesos } from '../../domain/money';
+import { priceFor } from '../../domain/orders/lines';
+import { pesos, readPesos, typedPesos } from '../../domain/pesos';
 import type { Customer, Product } from '../../domain/records';
 import { t } from '../../i18n';
-import { setOwnPrices } from '../../services/customers';
+import { setOwnPrices } from '../../services/customers/customers';
 
 interface OwnPricesProps {
   customer: Customer;

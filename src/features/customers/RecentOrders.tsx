@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Rows, Section } from '../../components/Card';
 import { Loaded } from '../../components/States';
-import { Words } from '../../components/Words';
-import { useGo } from '../../context/places';
+import { Words } from '../../components/Text';
+import { useGo } from '../../context/navigation';
 import { useLive } from '../../context/useLive';
 import type { Product } from '../../domain/records';
 import { t } from '../../i18n';
-import { listOrders } from '../../services/orders';
-import { OrderRow } from '../shared/OrderRow';
+import { listOrders } from '../../services/orders/orders';
+import { OrderRow } from '../orders/OrderRow';
 
 const SHOWN = 5;
 

@@ -7,8 +7,8 @@ import { FormDate, FormPeso, FormPicker, FormText } from '../../components/field
 import { Notice } from '../../components/Notice';
 import { Fact } from '../../components/Row';
 import type { Day } from '../../domain/days';
-import { isLocked } from '../../domain/expenses';
-import { pesos } from '../../domain/money';
+import { isLocked } from '../../domain/expenses/expenses';
+import { pesos } from '../../domain/pesos';
 import type { Expense } from '../../domain/records';
 import { refusalText, t } from '../../i18n';
 import { fullDayText } from '../../i18n/format';

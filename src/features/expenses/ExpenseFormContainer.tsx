@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { LoadedPage } from '../../components/LoadedPage';
+import { RecordPage } from '../../components/RecordPage';
 import { announce } from '../../components/Toasts';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useSaveKey, useToday } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
 import { monthOf } from '../../domain/days';
-import { isLocked } from '../../domain/expenses';
-import { pesos, readPesos, typedPesos } from '../../domain/money';
+import { isLocked } from '../../domain/expenses/expenses';
+import { pesos, readPesos, typedPesos } from '../../domain/pesos';
 import type { Expense } from '../../domain/records';
 import { t } from '../../i18n';
 import { monthText } from '../../i18n/format';
-import { deleteExpense, expenseToEdit, saveExpense } from '../../services/expenses';
-import { LoadedPage } from '../shared/LoadedPage';
-import { ReceiptField } from '../shared/receipt/ReceiptField';
-import { useFormReceipt } from '../shared/receipt/useFormReceipt';
-import { RecordPage } from '../shared/RecordPage';
+import { deleteExpense, expenseToEdit, saveExpense } from '../../services/expenses/expenses';
 import { ExpenseFields, type ExpenseValues } from './ExpenseFields';
+import { ReceiptField } from './receipt/ReceiptField';
+import { useFormReceipt } from './receipt/useFormReceipt';
 
 interface EditorProps {
   title: string;

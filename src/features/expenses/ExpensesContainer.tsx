@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useToday } from '../../context/session';
 import { useLive, usePaged } from '../../context/useLive';
 import type { Day } from '../../domain/days';
-import { listExpenses, monthSpending } from '../../services/expenses';
+import { listExpenses, monthSpending } from '../../services/expenses/expenses';
 import { ExpensesScreen } from './ExpensesScreen';
 
 export function ExpensesContainer(): ReactElement {

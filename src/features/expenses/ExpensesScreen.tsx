@@ -9,7 +9,7 @@ import { SplitPage } from '../../components/Page';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
 import { Empty, Loaded, type Pending } from '../../components/States';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import type { Paged } from '../../context/useLive';
 import { space } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';

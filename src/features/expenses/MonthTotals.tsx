@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { Stack } from '../../components/Layout';
 import { Peso } from '../../components/Peso';
 import { Fact } from '../../components/Row';
-import { Stack } from '../../components/Layout';
-import { Words } from '../../components/Words';
-import type { Figure } from '../../domain/money';
+import { Words } from '../../components/Text';
+import type { Figure } from '../../domain/pesos';
 import { t } from '../../i18n';
-import type { CategoryTotal } from '../../services/expenses';
+import type { CategoryTotal } from '../../services/expenses/expenses';
 
 export interface Spending {
   total: Figure;

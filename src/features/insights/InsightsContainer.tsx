@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useToday } from '../../context/session';
 import { together, useLive } from '../../context/useLive';
 import { t } from '../../i18n';
-import { salesOutlook, usageTrend } from '../../services/insights';
-import { listSupplies } from '../../services/supplies';
+import { salesOutlook, usageTrend } from '../../services/insights/insights';
+import { listSupplies } from '../../services/inventory/supplies';
 import { InsightsScreen } from './InsightsScreen';
 import { UsageTrend } from './UsageTrend';
 

@@ -6,17 +6,17 @@ import { DayChart } from '../../components/DayChart';
 import { Icon } from '../../components/Icon';
 import { Across, Columns } from '../../components/Layout';
 import { Empty } from '../../components/States';
+import { Words } from '../../components/Text';
 import { Tile } from '../../components/Tile';
-import { Words } from '../../components/Words';
-import type { Go } from '../../context/places';
+import type { Go } from '../../context/navigation';
 import { WINDOW_DAYS, type Day } from '../../domain/days';
-import { MIN_HISTORY_DAYS, type DayValue } from '../../domain/forecast';
-import { pesos } from '../../domain/money';
+import { MIN_HISTORY_DAYS, type DayValue } from '../../domain/insights/forecast';
+import { pesos } from '../../domain/pesos';
 import { t } from '../../i18n';
 import { dayText, monthText } from '../../i18n/format';
-import type { SalesOutlook } from '../../services/insights';
-import type { SupplyCard } from '../../services/supplies';
-import { SupplyList } from '../shared/SupplyList';
+import type { SalesOutlook } from '../../services/insights/insights';
+import type { SupplyCard } from '../../services/inventory/supplies';
+import { SupplyList } from '../inventory/SupplyList';
 
 interface InsightsScreenProps {
   today: Day;

@@ -4,13 +4,13 @@ import { Card, Section } from '../../components/Card';
 import { DayChart } from '../../components/DayChart';
 import { Pills } from '../../components/Pills';
 import { Empty, Loaded, type Pending } from '../../components/States';
-import { Words } from '../../components/Words';
-import { lastTwoWeeks, type DayValue } from '../../domain/forecast';
+import { Words } from '../../components/Text';
+import { lastTwoWeeks, type DayValue } from '../../domain/insights/forecast';
 import { roundMeasure } from '../../domain/quantity';
 import type { Supply } from '../../domain/records';
 import { t } from '../../i18n';
 import { numberText } from '../../i18n/format';
-import { quantityText } from '../shared/SupplyRow';
+import { quantityText } from '../inventory/SupplyRow';
 
 interface UsageTrendProps {
   supplies: readonly Supply[];

@@ -4,7 +4,7 @@ import { Page } from '../../components/Page';
 import { Loaded, NotFound } from '../../components/States';
 import { useLive } from '../../context/useLive';
 import { t } from '../../i18n';
-import { listMaintenance } from '../../services/maintenance';
+import { listMaintenance } from '../../services/maintenance/maintenance';
 import { ItemPanel } from './ItemPanel';
 
 export function ItemContainer({ id }: { id: number }): ReactElement {

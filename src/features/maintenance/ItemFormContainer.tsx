@@ -2,24 +2,19 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
+import { LoadedPage } from '../../components/LoadedPage';
 import { Notice } from '../../components/Notice';
+import { RecordPage } from '../../components/RecordPage';
 import { announce } from '../../components/Toasts';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useToday } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
-import { INTERVAL_NAMES } from '../../domain/maintenance';
-import { countsFromDay, METER_NAMES, METERS } from '../../domain/maintenanceDue';
+import { INTERVAL_NAMES } from '../../domain/maintenance/maintenance';
+import { countsFromDay, METER_NAMES, METERS } from '../../domain/maintenance/maintenanceDue';
 import type { MaintenanceItem } from '../../domain/records';
 import { t } from '../../i18n';
-import {
-  archiveMaintenanceItem,
-  deleteMaintenanceItem,
-  itemToEdit,
-  saveMaintenanceItem,
-} from '../../services/maintenance';
-import { LoadedPage } from '../shared/LoadedPage';
-import { RecordPage } from '../shared/RecordPage';
+import { archiveMaintenanceItem, deleteMaintenanceItem, itemToEdit, saveMaintenanceItem } from '../../services/maintenance/maintenance';
 import { ItemFields, readInterval, type ItemValues } from './ItemFields';
 import { readReadings, typedReadings } from './ReadingFields';
 

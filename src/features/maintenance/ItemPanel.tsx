@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { Divider } from '../../components/Card';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { usePaged } from '../../context/useLive';
-import type { ItemStanding } from '../../domain/maintenanceDue';
-import { listServices } from '../../services/maintenance';
+import type { ItemStanding } from '../../domain/maintenance/maintenanceDue';
+import { listServices } from '../../services/maintenance/maintenance';
 import { ItemSummary } from './ItemSummary';
 import { ReadingDialog } from './ReadingDialog';
 import { ServiceList } from './ServiceList';

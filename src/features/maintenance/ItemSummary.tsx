@@ -5,23 +5,15 @@ import { Button } from '../../components/Button';
 import { Across, Stack } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Fact } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import { space } from '../../design/tokens';
 import { addDays } from '../../domain/days';
-import {
-  countsFromDay,
-  countsFromReading,
-  currentReading,
-  lastServiceDay,
-  metersOf,
-  type ItemStanding,
-  type Wear,
-} from '../../domain/maintenanceDue';
+import { countsFromDay, countsFromReading, currentReading, lastServiceDay, metersOf, type ItemStanding, type Wear } from '../../domain/maintenance/maintenanceDue';
 import type { MaintenanceItem } from '../../domain/records';
 import { t } from '../../i18n';
 import { dayText, joined, numberText } from '../../i18n/format';
-import { UrgencyBadge } from '../shared/MaintenanceRow';
-import { measureText, wearText } from '../shared/maintenanceText';
+import { UrgencyBadge } from './MaintenanceRow';
+import { measureText, wearText } from './maintenanceText';
 
 function dueAtText(item: MaintenanceItem, { measure, interval }: Wear): string {
   if (measure !== 'days') return measureText(measure, countsFromReading(item, measure) + interval);

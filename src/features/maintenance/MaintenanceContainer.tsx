@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useLive } from '../../context/useLive';
 import { useWindowSize } from '../../design/windowSize';
-import { listMaintenance } from '../../services/maintenance';
+import { listMaintenance } from '../../services/maintenance/maintenance';
 import { ItemPanel } from './ItemPanel';
 import { MaintenanceScreen } from './MaintenanceScreen';
 

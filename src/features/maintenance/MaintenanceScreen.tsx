@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { SplitPage } from '../../components/Page';
 import { Empty, type Pending } from '../../components/States';
-import type { ItemStanding } from '../../domain/maintenanceDue';
+import type { ItemStanding } from '../../domain/maintenance/maintenanceDue';
 import { t } from '../../i18n';
-import { MaintenanceRow } from '../shared/MaintenanceRow';
+import { MaintenanceRow } from './MaintenanceRow';
 
 interface Props {
   standings: Pending<ItemStanding[]>;

@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 
 import { Ask } from '../../components/Dialog';
 import { useCommand } from '../../context/useCommand';
-import { countsFromReading, currentReading, metersOf } from '../../domain/maintenanceDue';
+import { countsFromReading, currentReading, metersOf } from '../../domain/maintenance/maintenanceDue';
 import type { MaintenanceItem } from '../../domain/records';
 import { t } from '../../i18n';
-import { updateReadings } from '../../services/maintenance';
+import { updateReadings } from '../../services/maintenance/maintenance';
 import { ReadingFields, readReadings, typedReadings } from './ReadingFields';
 
 export function ReadingDialog({

@@ -3,8 +3,8 @@ import type { Control, FieldPath } from 'react-hook-form';
 
 import { byRule } from '../../components/fields/checks';
 import { FormNumber } from '../../components/fields/FormFields';
-import { checkReading, readWhole } from '../../domain/maintenance';
-import { METER_NAMES, type Meter, type Readings } from '../../domain/maintenanceDue';
+import { checkReading, readWhole } from '../../domain/maintenance/maintenance';
+import { METER_NAMES, type Meter, type Readings } from '../../domain/maintenance/maintenanceDue';
 import { t } from '../../i18n';
 
 export type TypedReadings = Record<Meter, string>;

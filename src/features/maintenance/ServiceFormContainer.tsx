@@ -2,22 +2,22 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormDate, FormPeso, FormText, FormToggle } from '../../components/fields/FormFields';
+import { LoadedPage } from '../../components/LoadedPage';
+import { RecordPage } from '../../components/RecordPage';
+import { Words } from '../../components/Text';
 import { announce } from '../../components/Toasts';
-import { Words } from '../../components/Words';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useSaveKey, useToday } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
-import { leastServiceReading } from '../../domain/maintenance';
-import { currentReading, metersOf } from '../../domain/maintenanceDue';
-import { readPesos, typedPesos } from '../../domain/money';
+import { leastServiceReading } from '../../domain/maintenance/maintenance';
+import { currentReading, metersOf } from '../../domain/maintenance/maintenanceDue';
+import { readPesos, typedPesos } from '../../domain/pesos';
 import type { MaintenanceItem, MaintenanceLog } from '../../domain/records';
 import { t } from '../../i18n';
-import { deleteService, saveService, serviceToEdit } from '../../services/maintenance';
-import { LoadedPage } from '../shared/LoadedPage';
-import { ReceiptField } from '../shared/receipt/ReceiptField';
-import { useFormReceipt } from '../shared/receipt/useFormReceipt';
-import { RecordPage } from '../shared/RecordPage';
+import { deleteService, saveService, serviceToEdit } from '../../services/maintenance/maintenance';
+import { ReceiptField } from '../expenses/receipt/ReceiptField';
+import { useFormReceipt } from '../expenses/receipt/useFormReceipt';
 import { ReadingFields, readReadings, typedReadings, type TypedReadings } from './ReadingFields';
 
 interface ServiceValues extends TypedReadings {

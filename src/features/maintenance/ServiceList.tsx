@@ -5,11 +5,11 @@ import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
 import { Empty } from '../../components/States';
 import type { Paged } from '../../context/useLive';
-import { METER_NAMES } from '../../domain/maintenanceDue';
+import { METER_NAMES } from '../../domain/maintenance/maintenanceDue';
 import type { MaintenanceLog } from '../../domain/records';
 import { t } from '../../i18n';
 import { dayText, joined } from '../../i18n/format';
-import { measureText } from '../shared/maintenanceText';
+import { measureText } from './maintenanceText';
 
 function detailOf(log: MaintenanceLog): string {
   const readings = METER_NAMES.map((meter) => log[meter] !== undefined && measureText(meter, log[meter]));

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Ask } from '../../components/Dialog';
 import { announce } from '../../components/Toasts';
 import { useCommand } from '../../context/useCommand';
-import { isHandedOver } from '../../domain/orderState';
+import { isHandedOver } from '../../domain/orders/orderState';
 import type { Order } from '../../domain/records';
 import { refusalText, t } from '../../i18n';
-import { cancelOrder } from '../../services/orders';
+import { cancelOrder } from '../../services/orders/orders';
 
 function consequences(order: Order): string {
   return [

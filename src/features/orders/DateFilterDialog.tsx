@@ -7,7 +7,7 @@ import { Across } from '../../components/Layout';
 import { Chip } from '../../components/Pills';
 import { useToday } from '../../context/session';
 import type { DayRange } from '../../domain/days';
-import { quickRanges } from '../../domain/orderFilter';
+import { quickRanges } from '../../domain/orders/orderFilter';
 import { t } from '../../i18n';
 
 interface DateFilterDialogProps {

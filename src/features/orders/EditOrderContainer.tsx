@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Page } from '../../components/Page';
 import { Empty, Loaded } from '../../components/States';
 import { announce } from '../../components/Toasts';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useToday } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
-import type { OrderEdit } from '../../domain/corrections';
+import type { OrderEdit } from '../../domain/orders/corrections';
 import { t } from '../../i18n';
-import { editOrder, orderDetail } from '../../services/orders';
+import { editOrder, orderDetail } from '../../services/orders/orders';
 import { EditOrderScreen } from './EditOrderScreen';
 
 export function EditOrderContainer({ id }: { id: number }): ReactElement {

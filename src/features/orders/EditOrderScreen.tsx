@@ -5,20 +5,20 @@ import { Card, Divider, Rows } from '../../components/Card';
 import { byRule } from '../../components/fields/checks';
 import { Field } from '../../components/fields/Field';
 import { FormDate } from '../../components/fields/FormFields';
+import { FormPage } from '../../components/FormPage';
 import { Peso } from '../../components/Peso';
 import { Fact, Row } from '../../components/Row';
 import type { CommandState } from '../../context/useCommand';
-import type { OrderEdit } from '../../domain/corrections';
 import type { Day } from '../../domain/days';
-import { readItems, typedItems, type TypedItem } from '../../domain/lines';
-import { editedTotal } from '../../domain/orderEdit';
-import { isHandedOver } from '../../domain/orderState';
+import type { OrderEdit } from '../../domain/orders/corrections';
+import { readItems, typedItems, type TypedItem } from '../../domain/orders/lines';
+import { editedTotal } from '../../domain/orders/orderEdit';
+import { isHandedOver } from '../../domain/orders/orderState';
 import type { Customer } from '../../domain/records';
 import { t } from '../../i18n';
-import type { OrderDetail } from '../../services/orders';
-import { CustomerPicker } from '../shared/CustomerPicker';
-import { FormPage } from '../shared/FormPage';
-import { ItemsEditor } from '../shared/ItemsEditor';
+import type { OrderDetail } from '../../services/orders/orders';
+import { CustomerPicker } from '../customers/CustomerPicker';
+import { ItemsEditor } from './ItemsEditor';
 
 interface Values {
   items: TypedItem[];

@@ -7,12 +7,12 @@ import { Across } from '../../components/Layout';
 import { Chip } from '../../components/Pills';
 import { Row } from '../../components/Row';
 import { useLive } from '../../context/useLive';
-import { isNarrowed, type OrderFilter } from '../../domain/orderFilter';
+import { isNarrowed, type OrderFilter } from '../../domain/orders/orderFilter';
 import { ORDER_STATUSES } from '../../domain/records';
 import { t } from '../../i18n';
 import { dayText } from '../../i18n/format';
-import { customerCard } from '../../services/customers';
-import { CustomerPicker } from '../shared/CustomerPicker';
+import { customerCard } from '../../services/customers/customers';
+import { CustomerPicker } from '../customers/CustomerPicker';
 import { DateFilterDialog } from './DateFilterDialog';
 
 function rangeText({ from, to }: OrderFilter): string {

@@ -4,17 +4,17 @@ import { Button } from '../../components/Button';
 import { Across } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Empty, Loaded } from '../../components/States';
-import { useGo } from '../../context/places';
+import { useGo } from '../../context/navigation';
 import { useMay } from '../../context/session';
 import { useLive } from '../../context/useLive';
-import { balanceOf } from '../../domain/orderState';
+import { balanceOf } from '../../domain/orders/orderState';
 import { t } from '../../i18n';
-import { orderDetail, type OrderDetail, type PaymentEntry } from '../../services/orders';
-import { PaymentDialog } from '../shared/PaymentDialog';
+import { orderDetail, type OrderDetail, type PaymentEntry } from '../../services/orders/orders';
+import { PaymentDialog } from '../money/PaymentDialog';
+import { PaymentList } from '../money/PaymentList';
+import { VoidPaymentDialog } from '../money/VoidPaymentDialog';
 import { CancelOrderDialog } from './CancelOrderDialog';
 import { OrderLinks, OrderSummary } from './OrderSummary';
-import { PaymentList } from './PaymentList';
-import { VoidPaymentDialog } from './VoidPaymentDialog';
 
 type Question = 'payment' | 'cancel' | PaymentEntry;
 

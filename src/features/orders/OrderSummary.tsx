@@ -5,14 +5,14 @@ import { Across, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Peso } from '../../components/Peso';
 import { Fact, Row } from '../../components/Row';
-import { Words } from '../../components/Words';
-import { totalOf } from '../../domain/lines';
-import { pesos } from '../../domain/money';
-import { balanceOf, isWaiting } from '../../domain/orderState';
+import { Words } from '../../components/Text';
+import { totalOf } from '../../domain/orders/lines';
+import { balanceOf, isWaiting } from '../../domain/orders/orderState';
+import { pesos } from '../../domain/pesos';
 import { t } from '../../i18n';
 import { dayText, fullDayText, itemsText, joined, orderText, timeText } from '../../i18n/format';
-import type { OrderDetail } from '../../services/orders';
-import { OrderBadge } from '../shared/OrderRow';
+import type { OrderDetail } from '../../services/orders/orders';
+import { OrderBadge } from './OrderRow';
 
 /** The order as a bill. Its children are the actions at its foot. */
 export function OrderSummary({

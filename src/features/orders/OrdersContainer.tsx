@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { useGo, type TabParams } from '../../context/places';
+import { useGo, type TabParams } from '../../context/navigation';
 import { together, useLive, usePaged } from '../../context/useLive';
-import type { OrderFilter } from '../../domain/orderFilter';
-import { listOrders } from '../../services/orders';
-import { listProducts } from '../../services/products';
-import { useSelection } from '../shared/useSelection';
+import { useSelection } from '../../context/useSelection';
+import type { OrderFilter } from '../../domain/orders/orderFilter';
+import { listProducts } from '../../services/inventory/products';
+import { listOrders } from '../../services/orders/orders';
 import { OrderPanel } from './OrderPanel';
 import { OrdersScreen } from './OrdersScreen';
 

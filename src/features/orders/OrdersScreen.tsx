@@ -5,13 +5,13 @@ import { List } from '../../components/List';
 import { SplitPage } from '../../components/Page';
 import { Empty } from '../../components/States';
 import type { Paged } from '../../context/useLive';
-import { isNarrowed, type OrderFilter } from '../../domain/orderFilter';
+import type { Selection } from '../../context/useSelection';
+import { isNarrowed, type OrderFilter } from '../../domain/orders/orderFilter';
 import type { Product } from '../../domain/records';
 import { t } from '../../i18n';
-import type { OrderEntry } from '../../services/orders';
-import { OrderRow } from '../shared/OrderRow';
-import type { Selection } from '../shared/useSelection';
+import type { OrderEntry } from '../../services/orders/orders';
 import { OrderFilters } from './OrderFilters';
+import { OrderRow } from './OrderRow';
 
 interface OrdersScreenProps {
   filter: OrderFilter;

@@ -4,16 +4,16 @@ import { Button } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import { useFrontDoor, useProfile } from '../../context/session';
 import { useGateAction } from '../../context/useCommand';
 import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
-import type { Credentials } from '../../services/identity';
-import type { ProfileCard } from '../../services/station';
-import { PinDialog } from '../shared/PinDialog';
-import { roleIcon } from '../shared/roleIcon';
+import type { Credentials } from '../../services/people/identity';
+import type { ProfileCard } from '../../services/station/station';
+import { PinDialog } from './PinDialog';
 import { RecoverDialog } from './RecoverDialog';
+import { roleIcon } from './roleIcon';
 
 /** The active profiles. A tap signs in, after the PIN if there is one. `askFirst` opens on that profile's PIN. */
 export function ProfileChooser({ askFirst }: { askFirst?: number }): ReactElement {

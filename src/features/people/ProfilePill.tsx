@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Icon } from '../../components/Icon';
 import { Tap } from '../../components/Tap';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import { useGate, useProfile } from '../../context/session';
 import { themed } from '../../design/theme';
 import { radius, size, space } from '../../design/tokens';

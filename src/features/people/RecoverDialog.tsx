@@ -6,7 +6,7 @@ import { FormPin, FormText } from '../../components/fields/FormFields';
 import { showRecoveryCode } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { t } from '../../i18n';
-import { recoverOwner } from '../../services/profiles';
+import { recoverOwner } from '../../services/people/profiles';
 
 export function RecoverDialog({
   profileId,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import { showRecoveryCode, useSession } from '../../context/session';
 import { t } from '../../i18n';
 

@@ -6,7 +6,7 @@ import { Page } from '../../components/Page';
 import { useDeviceSettings } from '../../context/deviceSettings';
 import { useFrontDoor } from '../../context/session';
 import { t } from '../../i18n';
-import { SampleBanner } from '../shared/SampleBanner';
+import { SampleBanner } from '../station/SampleBanner';
 import { ProfileChooser } from './ProfileChooser';
 
 const SLOTS = { banner: <SampleBanner /> };

@@ -8,7 +8,7 @@ import { monthOf, type DayRange } from '../../domain/days';
 import { t } from '../../i18n';
 import { reportWords } from '../../i18n/en/reports';
 import { shareFile } from '../../native/share';
-import { exportReport, REPORT_TYPE, reportSize, type ReportProgress } from '../../services/reports';
+import { exportReport, REPORT_TYPE, reportSize, type ReportProgress } from '../../services/reports/reports';
 import { ReportsScreen } from './ReportsScreen';
 
 export function ReportsContainer(): ReactElement {

@@ -12,15 +12,15 @@ import { Pills } from '../../components/Pills';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import type { Pending } from '../../components/States';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/Text';
 import type { CommandState } from '../../context/useCommand';
 import { useWindowSize } from '../../design/windowSize';
 import type { Day, DayRange } from '../../domain/days';
-import { checkRange, MAX_REPORT_ORDERS, usualRanges } from '../../domain/reportRange';
+import { checkRange, MAX_REPORT_ORDERS, usualRanges } from '../../domain/reports/reportRange';
 import { errorText, t } from '../../i18n';
 import { reportWords } from '../../i18n/en/reports';
 import { numberText } from '../../i18n/format';
-import type { ReportProgress } from '../../services/reports';
+import type { ReportProgress } from '../../services/reports/reports';
 
 interface ReportsScreenProps {
   today: Day;

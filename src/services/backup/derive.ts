@@ -1,6 +1,6 @@
-import type { IdRange } from '../../data/queries/relinking';
+import type { IdRange } from '../../data/queries/backup/relinking';
 import type { Store } from '../../data/store';
-import { containersIn, NO_CONTAINERS } from '../../domain/containers';
+import { containersIn, NO_CONTAINERS } from '../../domain/containers/containers';
 import type { Product } from '../../domain/records';
 import { movesLeadingTo, type Swap } from './containerHistory';
 import type { Manifest } from './format';

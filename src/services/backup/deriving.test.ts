@@ -1,18 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  altered,
-  contents,
-  exported,
-  restore,
-  type Loose,
-  type Unpacked,
-} from '../../../test/support/bundles';
+import { altered, contents, exported, restore, type Loose, type Unpacked } from '../../../test/support/bundles';
 import { busyStation } from '../../../test/support/busyStation';
 import { freshInstall } from '../../../test/support/station';
-import { STATION_DEFAULTS } from '../../domain/profiles';
+import { STATION_DEFAULTS } from '../../domain/people/profiles';
 import type { Customer } from '../../domain/records';
-import { overview } from '../dashboard';
+import { overview } from '../insights/dashboard';
 import { undoStop } from '../runs/driving';
 import { movesLeadingTo } from './containerHistory';
 

@@ -2,12 +2,12 @@ import dayjs from 'dayjs';
 
 import { fold } from '../../domain/text';
 import { emptyFolder, sizeOf } from '../files';
-import { noticingDamage } from '../safekeeping/damage';
 import { task } from '../useCase';
+import { backupQueue } from './backupQueue';
 import { settleImages } from './images';
-import { backupQueue } from './oneAtATime';
+import { noticingDamage } from './ledgerFile/damage';
 import { paceOf, type Watch } from './pace';
-import { EXPORTS_FOLDER } from './shelf';
+import { EXPORTS_FOLDER } from './storedBackups';
 import { planBundle, writeBundle } from './writeBundle';
 
 export interface BackupFile {

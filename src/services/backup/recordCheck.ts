@@ -1,7 +1,7 @@
 import { dayOf } from '../../domain/days';
 import type { Field, Fields } from '../../domain/fields';
-import { MAX_CENTAVOS } from '../../domain/money';
-import { STATION_DEFAULTS } from '../../domain/profiles';
+import { STATION_DEFAULTS } from '../../domain/people/profiles';
+import { MAX_CENTAVOS } from '../../domain/pesos';
 import { RECORDS, type Collection, type Records } from '../../domain/records';
 import { refuse } from '../../domain/refusal';
 import { isInstant, isKnownDay, isObject, type Raw } from './values';

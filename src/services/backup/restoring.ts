@@ -1,13 +1,13 @@
-import type { Missed } from '../../data/queries/bundle';
+import type { Missed } from '../../data/queries/backup';
+import { may } from '../../domain/people/permissions';
 import type { Station } from '../../domain/records';
-import { may } from '../../domain/permissions';
 import { demand } from '../../domain/refusal';
 import type { FileSource } from '../devices';
-import { withPin } from '../identity';
-import { noticingDamage } from '../safekeeping/damage';
+import { withPin } from '../people/identity';
 import { task, type TaskContext } from '../useCase';
+import { backupQueue } from './backupQueue';
 import { inspect, type CheckedBundle } from './inspect';
-import { backupQueue } from './oneAtATime';
+import { noticingDamage } from './ledgerFile/damage';
 import { paceOf, type Watch } from './pace';
 import { swapIn } from './swap';
 

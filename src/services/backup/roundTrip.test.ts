@@ -1,22 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
-import {
-  addReceipt,
-  altered,
-  contents,
-  entriesOf,
-  exported,
-  restore,
-  unpack,
-  zipOf,
-} from '../../../test/support/bundles';
+import { addReceipt, altered, contents, entriesOf, exported, restore, unpack, zipOf } from '../../../test/support/bundles';
 import { busyStation, photo } from '../../../test/support/busyStation';
 import { bytesSource } from '../../../test/support/nodeFiles';
 import { freshInstall, OWNER, refusal, STAFF, testStation } from '../../../test/support/station';
 import { readWhole, receiptPath } from '../files';
-import { saveProfile } from '../profiles';
-import { openSample } from '../sample';
+import { saveProfile } from '../people/profiles';
+import { openSample } from '../station/sample';
 import { exportBackup } from './exporting';
 import type { Progress } from './pace';
 import { previewRestore, restoreBackup } from './restoring';

@@ -1,8 +1,8 @@
 import { dayOf, daysBetween } from '../../domain/days';
-import { listCopies, type DailyCopy } from '../safekeeping/copies';
-import { damageMark } from '../safekeeping/damage';
 import { read } from '../useCase';
-import { readShelf, type Shelf } from './shelf';
+import { listCopies, type DailyCopy } from './ledgerFile/dailyCopies';
+import { damageMark } from './ledgerFile/damage';
+import { readShelf, type Shelf } from './storedBackups';
 
 export const BACKUP_WARNING_DAYS = 7;
 

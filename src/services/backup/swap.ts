@@ -3,12 +3,12 @@ import type { Store } from '../../data/store';
 import { SCHEMA_VERSION, type Collection, type Profile } from '../../domain/records';
 import type { Devices } from '../devices';
 import { derive } from './derive';
+import { blameFullDisk, demandRoom } from './freeSpace';
 import { imageBytes, newImages, settleImages, stageImages } from './images';
 import { recordsShare, type CheckedBundle } from './inspect';
 import { between, paceOf, type Pace, type Watch } from './pace';
 import { readRecords } from './readRecords';
-import { blameFullDisk, demandRoom } from './room';
-import { nextBeforeRestorePath, pruneBeforeRestore } from './shelf';
+import { nextBeforeRestorePath, pruneBeforeRestore } from './storedBackups';
 import { planBundle, writeBundle } from './writeBundle';
 
 /** Rows and indexes take about this much for each byte of data.json. */

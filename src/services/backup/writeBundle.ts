@@ -1,13 +1,13 @@
 import type { Store } from '../../data/store';
 import { sumOf } from '../../domain/quantity';
 import { COLLECTIONS, SCHEMA_VERSION, type Station } from '../../domain/records';
-import { demand, refuse, Refusal } from '../../domain/refusal';
+import { demand, Refusal, refuse } from '../../domain/refusal';
 import type { Devices, FileStore } from '../devices';
 import { closing, receiptPath, RECEIPTS_FOLDER, sizeOf, withFile } from '../files';
 import { APP_NAME, DATA_ENTRY, MANIFEST_ENTRY, type Manifest } from './format';
+import { blameFullDisk, demandRoom } from './freeSpace';
 import { inspect } from './inspect';
 import { counting, type Pace } from './pace';
-import { blameFullDisk, demandRoom } from './room';
 import type { Take } from './zip/bytes';
 import { readPieces } from './zip/reader';
 import { writeZip, type NewEntry } from './zip/writer';

@@ -1,4 +1,4 @@
-import { maySeeRun } from '../../domain/permissions';
+import { maySeeRun } from '../../domain/people/permissions';
 import { demand } from '../../domain/refusal';
 import type { CommandContext } from '../useCase';
 

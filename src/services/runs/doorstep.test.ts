@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { GALLON, SLIM, testStation } from '../../../test/support/station';
-import { asPlanned, viewDoor, type DoorDraft } from '../../domain/doorstep';
-import { listProducts } from '../products';
+import { asPlanned, viewDoor, type DoorDraft } from '../../forms/runs/doorDraft';
+import { listProducts } from '../inventory/products';
 import { deliverStop } from './driving';
 import { runDetail } from './sheets';
 

@@ -1,12 +1,12 @@
 import type { DatedCursor } from '../../data/queries/expenses';
 import { checkDay, type DayRange } from '../../domain/days';
-import { maySeeRun } from '../../domain/permissions';
+import { maySeeRun } from '../../domain/people/permissions';
 import { demand } from '../../domain/refusal';
 import { PAGE_SIZE, pageOf, type Page } from '../paging';
 import { read } from '../useCase';
 import { sheetsOf, type RunDetail } from './sheets';
 
-export type { DriverTotals } from '../../data/queries/drivers';
+export type { DriverTotals } from '../../data/queries/runs/drivers';
 
 const checkDays = ({ from, to }: DayRange): DayRange => ({ from: checkDay(from), to: checkDay(to) });
 

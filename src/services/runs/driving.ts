@@ -1,6 +1,6 @@
 import type { Day } from '../../domain/days';
-import * as roadStops from '../../domain/roadStops';
-import * as rules from '../../domain/stops';
+import * as roadStops from '../../domain/runs/roadStops';
+import * as rules from '../../domain/runs/stops';
 import { command } from '../useCase';
 import { loadOwnRun } from './access';
 

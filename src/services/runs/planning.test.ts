@@ -1,41 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import {
-  DRIVER,
-  GALLON,
-  key,
-  OTHER_DRIVER,
-  refusal,
-  STAFF,
-  testStation,
-  type TestStation,
-} from '../../../test/support/station';
-import {
-  draftLoad,
-  draftStops,
-  plannedStop,
-  tick,
-  UNTOUCHED,
-  withDraftItems,
-  type ConfirmedPlan,
-} from '../../domain/planDraft';
-import { setOwnPrices } from '../customers';
-import { cancelOrder } from '../orders';
-import { deleteRoute, listRoutes, saveRoute, todaysRoutes } from '../routes';
+import { DRIVER, GALLON, key, OTHER_DRIVER, refusal, STAFF, testStation, type TestStation } from '../../../test/support/station';
+import { draftLoad, draftStops, plannedStop, tick, UNTOUCHED, withDraftItems, type ConfirmedPlan } from '../../domain/runs/planCandidates';
+import { setOwnPrices } from '../customers/customers';
+import { cancelOrder } from '../orders/orders';
 import { deliverRest, deliverStop, failStop } from './driving';
-import {
-  addStops,
-  confirmPlan,
-  deleteRun,
-  dropStop,
-  editRun,
-  passStops,
-  planningBoard,
-  recentRuns,
-  reorderStops,
-  waitingOrders,
-} from './planning';
+import { addStops, confirmPlan, deleteRun, dropStop, editRun, passStops, planningBoard, recentRuns, reorderStops, waitingOrders } from './planning';
 import { confirmRemittance } from './remitting';
+import { deleteRoute, listRoutes, saveRoute, todaysRoutes } from './routes';
 import { openRuns, runDetail } from './sheets';
 
 /** A Friday. */

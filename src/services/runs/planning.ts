@@ -1,13 +1,13 @@
 import type { Store } from '../../data/store';
+import { habitOf } from '../../domain/customers/habits';
 import { addDays, type Day } from '../../domain/days';
-import { habitOf } from '../../domain/habits';
-import { inSequence } from '../../domain/ordering';
-import { may } from '../../domain/permissions';
-import * as drafts from '../../domain/planDraft';
+import { may } from '../../domain/people/permissions';
 import type { Customer, Order, Product, Route } from '../../domain/records';
 import { demand } from '../../domain/refusal';
-import { keepRunOrder } from '../../domain/routes';
-import * as rules from '../../domain/runPlan';
+import * as drafts from '../../domain/runs/planCandidates';
+import { keepRunOrder } from '../../domain/runs/routes';
+import * as rules from '../../domain/runs/runPlan';
+import { inSequence } from '../../domain/sorting';
 import { command, read } from '../useCase';
 import { loadOwnRun } from './access';
 

@@ -1,18 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import {
-  DRIVER,
-  GALLON,
-  key,
-  OTHER_DRIVER,
-  OWNER,
-  refusal,
-  STAFF,
-  testStation,
-  type TestStation,
-} from '../../../test/support/station';
+import { DRIVER, GALLON, key, OTHER_DRIVER, OWNER, refusal, STAFF, testStation, type TestStation } from '../../../test/support/station';
 import { PAGE_SIZE } from '../paging';
-import { saveProfile } from '../profiles';
+import { saveProfile } from '../people/profiles';
 import { driverRuns, driverTotals } from './driverRecord';
 import { addRoadStop, deliverRest, deliverStop, failStop, removeRoadStop, undoStop } from './driving';
 import { addStops, dropStop, editRun, planRun, waitingOrders } from './planning';

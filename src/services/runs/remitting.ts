@@ -1,4 +1,4 @@
-import * as rules from '../../domain/remittance';
+import * as rules from '../../domain/runs/remittance';
 import { command, read } from '../useCase';
 import { loadOwnRun } from './access';
 

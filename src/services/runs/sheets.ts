@@ -1,8 +1,8 @@
 import type { Store } from '../../data/store';
-import { maySeeRun } from '../../domain/permissions';
+import { maySeeRun } from '../../domain/people/permissions';
 import type { Remittance, Run } from '../../domain/records';
 import { demand } from '../../domain/refusal';
-import { runSheet, type RunSheet } from '../../domain/runSheet';
+import { runSheet, type RunSheet } from '../../domain/runs/runSheet';
 import { read } from '../useCase';
 
 export async function sheetsOf(store: Store, runs: readonly Run[]): Promise<RunSheet[]> {

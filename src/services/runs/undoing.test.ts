@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { GALLON, key, SLIM, testStation, type TestStation } from '../../../test/support/station';
-import { moveAtCounter, type CounterMove } from '../../domain/containers';
-import { editOrder } from '../orders';
-import { takePayment } from '../payments';
+import { moveAtCounter, type CounterMove } from '../../domain/containers/containers';
+import { takePayment } from '../money/payments';
+import { editOrder } from '../orders/orders';
 import { command } from '../useCase';
 import { deliverStop, failStop, undoStop } from './driving';
 import { dropStop } from './planning';

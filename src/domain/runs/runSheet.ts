@@ -1,0 +1,132 @@
+import { byType, containersIn, NO_CONTAINERS, sumContainers, usualReturn } from '../containers/containers';
+import { balanceOf, oldDebts } from '../orders/orderState';
+import { sumOf } from '../quantity';
+import type { Containers, Customer, Order, Payment, Product, Run, Stop } from '../records';
+import { demand } from '../refusal';
+import { expectedCash, isPending } from './runState';
+
+/** A stop with everything that a driver needs at the door. */
+export interface StopSheet extends Stop {
+  order: Order;
+  customer?: Customer;
+  /** The full containers for this stop: as delivered once marked, as ordered until then. */
+  full: Containers;
+  /** What one tap on Delivered would record. */
+  toCollectCentavos: number;
+  usualReturn: Containers;
+  oldBalanceCentavos: number;
+  ewalletCentavos: number;
+}
+
+export interface RunProgress {
+  total: number;
+  delivered: number;
+  failed: number;
+  pending: number;
+  cashCentavos: number;
+  lastMovedAt?: string;
+}
+
+/** Where a run's containers are, by type. */
+export interface RunContainers {
+  loaded: Containers;
+  delivered: Containers;
+  empties: Containers;
+  /** Full ones that should still be on the vehicle. */
+  onBoard: Containers;
+  /** Known once the full ones are counted back in. Negative if more came back than expected. */
+  missing?: Containers;
+}
+
+export interface RunSheet {
+  run: Run;
+  driverName: string;
+  stops: StopSheet[];
+  progress: RunProgress;
+  containers: RunContainers;
+  toCollectCentavos: number;
+  ewalletCentavos: number;
+}
+
+/** The records behind one or more runs. `orders` also holds their customers' unpaid orders. */
+export interface RunRecords {
+  orders: readonly Order[];
+  customers: readonly Customer[];
+  products: readonly Product[];
+  payments: readonly Payment[];
+}
+
+export function progressOf(run: Run): RunProgress {
+  const counted = (outcome: Stop['outcome']): number =>
+    sumOf(run.stops, (stop) => Number(stop.outcome === outcome));
+  const times = run.stops.flatMap((stop) => stop.at ?? []).sort();
+  return {
+    total: run.stops.length,
+    delivered: counted('delivered'),
+    failed: counted('failed'),
+    pending: counted('pending'),
+    cashCentavos: expectedCash(run),
+    lastMovedAt: times.at(-1),
+  };
+}
+
+function stopSheet(run: Run, stop: Stop, records: RunRecords): StopSheet {
+  const order = records.orders.find(({ id }) => id === stop.orderId);
+  demand(order, 'notFound');
+  const customer = records.customers.find(({ id }) => id === order.customerId);
+  const full = stop.delivered ?? containersIn(order.lines, records.products);
+  const takenHere = (payment: Payment): boolean =>
+    payment.runId === run.id && payment.stopOrderId === order.id && !payment.voided;
+  return {
+    ...stop,
+    order,
+    customer,
+    full,
+    toCollectCentavos: isPending(stop) ? balanceOf(order) : 0,
+    usualReturn: usualReturn(full, customer?.containersHeld ?? NO_CONTAINERS),
+    oldBalanceCentavos: sumOf(oldDebts(records.orders, order), balanceOf),
+    ewalletCentavos: sumOf(records.payments.filter(takenHere), (payment) =>
+      payment.method === 'ewallet' ? payment.amountCentavos : 0,
+    ),
+  };
+}
+
+function reconcile(run: Run, stops: readonly StopSheet[]): RunContainers {
+  const fullOf = (test: (stop: StopSheet) => boolean): Containers =>
+    sumContainers(stops.filter(test).map((stop) => stop.full));
+  const delivered = fullOf((stop) => stop.outcome === 'delivered');
+  const planned = run.loaded ?? sumContainers([fullOf((stop) => !stop.onRoad), run.spares]);
+  // A driver who delivered more than the sheet said must have carried more.
+  const loaded = byType((type) => Math.max(planned[type], delivered[type]));
+  const onBoard = byType((type) => loaded[type] - delivered[type]);
+  const { broughtBack } = run;
+  return {
+    loaded,
+    delivered,
+    empties: sumContainers(stops.map((stop) => stop.returned)),
+    onBoard,
+    missing: broughtBack && byType((type) => onBoard[type] - broughtBack[type]),
+  };
+}
+
+/** What drivers are carrying: runs that have started, until their driver hands in. */
+export function onTheRoad(sheets: readonly RunSheet[]): { full: Containers; empty: Containers } {
+  const out = sheets.filter(({ run }) => (run.status === 'active' || run.status === 'done') && !run.handIn);
+  return {
+    full: sumContainers(out.map(({ containers }) => containers.onBoard)),
+    empty: sumContainers(out.map(({ containers }) => containers.empties)),
+  };
+}
+
+export function runSheet(run: Run, driverName: string, records: RunRecords): RunSheet {
+  const stops = run.stops.map((stop) => stopSheet(run, stop, records)).sort((a, b) => a.seq - b.seq);
+  return {
+    run,
+    driverName,
+    stops,
+    progress: progressOf(run),
+    containers: reconcile(run, stops),
+    toCollectCentavos: sumOf(stops, (stop) => stop.toCollectCentavos),
+    ewalletCentavos: sumOf(stops, (stop) => stop.ewalletCentavos),
+  };
+}

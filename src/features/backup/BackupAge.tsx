@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '../../components/Row';
+import { useGo } from '../../context/navigation';
+import { useLive } from '../../context/useLive';
+import { t } from '../../i18n';
+import { backupStatus, type BackupStatus } from '../../services/backup/status';
+
+function ageText({ lastBackupAt, days }: BackupStatus): string {
+  if (!lastBackupAt) return t('backup.age.never');
+  if (days > 1) return t('backup.age.days', { days });
+  return t(days === 0 ? 'backup.age.today' : 'backup.age.yesterday');
+}
+
+export function BackupAgeRow({
+  status,
+  onPress,
+}: {
+  status: BackupStatus;
+  onPress?: () => void;
+}): ReactElement {
+  const shared = { onPress, testID: 'backup-age' };
+  if (status.damaged) {
+    const words = { title: t('backup.age.damaged'), detail: t('backup.age.damagedHint') };
+    return <Row {...shared} {...words} icon="alert-octagon" tone="danger" />;
+  }
+  if (status.overdue) {
+    return (
+      <Row
+        {...shared}
+        title={ageText(status)}
+        detail={t('backup.age.overdue')}
+        icon="alert-triangle"
+        tone="accent"
+      />
+    );
+  }
+  const tone = status.lastBackupAt ? 'success' : 'primary';
+  return <Row {...shared} title={ageText(status)} detail={t('backup.age.fine')} icon="shield" tone={tone} />;
+}
+
+/** The age of the last backup file, as a row that leads to Backup. */
+export function BackupAge(): ReactElement | null {
+  const go = useGo();
+  const { data: status } = useLive(backupStatus);
+  return status ? <BackupAgeRow status={status} onPress={() => go.to('Backup')} /> : null;
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Page } from '../../../components/Page';
+import { Empty } from '../../../components/States';
+import { refusalText, t } from '../../../i18n';
+import { WaysOut, type WaysOutProps } from './WaysOut';
+
+const LOOKS = {
+  openElsewhere: { icon: 'copy', tone: 'primary' },
+  databaseNewer: { icon: 'download', tone: 'accent' },
+  databaseDamaged: { icon: 'alert-octagon', tone: 'danger' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+export type Trouble = keyof typeof LOOKS;
+
+interface Props {
+  trouble: Trouble;
+  onRetry: () => void;
+  /** For a ledger that is damaged or newer. */
+  ways?: WaysOutProps;
+}
+
+export function RecoveryScreen({ trouble, onRetry, ways }: Props): ReactElement {
+  const hint = trouble === 'failed' ? t('backup.recovery.failedHint') : refusalText(trouble);
+  return (
+    <Page title={t('common.appName')} narrow>
+      <Empty {...LOOKS[trouble]} title={t(`backup.recovery.${trouble}`)} hint={hint}>
+        {(trouble === 'failed' || trouble === 'openElsewhere') && (
+          <Button label={t('common.retry')} kind="solid" onPress={onRetry} testID="recovery-retry" />
+        )}
+      </Empty>
+      {ways && <WaysOut {...ways} />}
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { useCommand } from '../../../context/useCommand';
+import type { Day } from '../../../domain/days';
+import { pesos, readPesos, typedPesos } from '../../../domain/pesos';
+import { t } from '../../../i18n';
+import { fullDayText } from '../../../i18n/format';
+import { releaseReceipt } from '../../../services/expenses/receipts';
+import { pickKeeping, resumePick } from './interruptedPick';
+import { useReceipt, type ReceiptCapture } from './useReceipt';
+
+interface Scannable {
+  amount: string;
+  date: Day;
+}
+
+interface Options {
+  /** Tells this form from others, such as "expense-12". */
+  formName: string;
+  storedId: number | undefined;
+  /** A saved record's amount and date are never filled over. */
+  isNew: boolean;
+  /** The amount and the date cannot change, so nothing is suggested. */
+  locked?: boolean;
+}
+
+export interface FormReceipt extends ReceiptCapture {
+  preparing: boolean;
+  /** What the receipt says, where the form says otherwise. */
+  offers: { label: string; accept: () => void }[];
+  pick(): void;
+  /** Call it after a save or a deletion, to remove the stored receipt if nothing has it any more. */
+  release(): void;
+}
+
+/** Joins a receipt to a form's amount and date. It fills only what the user has not typed, and offers the rest. */
+export function useFormReceipt<Values extends Scannable>(
+  whole: UseFormReturn<Values>,
+  options: Options,
+): FormReceipt {
+  const { formName, storedId, isNew, locked } = options;
+  // react-hook-form's types do not let a form stand for a part of itself.
+  const form = whole as unknown as UseFormReturn<Scannable>;
+  const [amount, date] = useWatch({ control: form.control, name: ['amount', 'date'] });
+  const fill = (name: keyof Scannable, value: string): void =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const releasing = useCommand(releaseReceipt);
+
+  const receipt = useReceipt(storedId, (found) => {
+    if (!isNew) return;
+    if (found.totalCentavos && !form.getValues('amount').trim())
+      fill('amount', typedPesos(found.totalCentavos));
+    if (found.date && form.getValues('date') === form.formState.defaultValues?.date) fill('date', found.date);
+  });
+
+  const resume = useEffectEvent(() =>
+    receipt.attach(() => resumePick(formName, (values) => form.reset(values, { keepDefaultValues: true }))),
+  );
+  useEffect(() => void resume(), []);
+
+  const { totalCentavos, date: firstDate, otherDate } = (!locked && receipt.reading) || {};
+  const amounts = totalCentavos && totalCentavos !== readPesos(amount) ? [totalCentavos] : [];
+  const dates = [firstDate, otherDate].filter((day): day is Day => day !== undefined && day !== date);
+  return {
+    ...receipt,
+    preparing: receipt.status === 'preparing',
+    offers: [
+      ...amounts.map((centavos) => ({
+        label: t('receipts.useAmount', { amount: pesos(centavos) }),
+        accept: () => fill('amount', typedPesos(centavos)),
+      })),
+      ...dates.map((day) => ({
+        label: t('receipts.useDate', { date: fullDayText(day) }),
+        accept: () => fill('date', day),
+      })),
+    ],
+    pick: () => void receipt.attach(() => pickKeeping(formName, form.getValues())),
+    release: () => void (storedId !== undefined && releasing.run(storedId)),
+  };
+}

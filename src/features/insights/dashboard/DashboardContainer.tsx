@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Page } from '../../../components/Page';
+import { Loaded } from '../../../components/States';
+import { useGo } from '../../../context/navigation';
+import { useFrontDoor } from '../../../context/session';
+import { together, useLive } from '../../../context/useLive';
+import { t } from '../../../i18n';
+import { overview } from '../../../services/insights/dashboard';
+import { openRuns } from '../../../services/runs/sheets';
+import { DashboardScreen } from './DashboardScreen';
+
+export function DashboardContainer(): ReactElement {
+  const go = useGo();
+  const state = together({ figures: useLive(overview), runs: useLive(openRuns) });
+  return (
+    <Page title={useFrontDoor().station?.name ?? t('common.places.dashboard')}>
+      <Loaded state={state}>{(data) => <DashboardScreen {...data} go={go} />}</Loaded>
+    </Page>
+  );
+}

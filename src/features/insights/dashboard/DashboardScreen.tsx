@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Card, Rows, Section } from '../../../components/Card';
+import { Columns } from '../../../components/Layout';
+import { Empty } from '../../../components/States';
+import type { Go } from '../../../context/navigation';
+import type { RunSheet } from '../../../domain/runs/runSheet';
+import { t } from '../../../i18n';
+import { fullDayText } from '../../../i18n/format';
+import type { Overview } from '../../../services/insights/dashboard';
+import { BackupAge } from '../../backup/BackupAge';
+import { StockAlerts } from '../../inventory/StockAlerts';
+import { MaintenanceAlerts } from '../../maintenance/MaintenanceAlerts';
+import { RunProgressCard } from '../../runs/RunProgressCard';
+import { FigureTiles } from './FigureTiles';
+import { FirstSteps } from './FirstSteps';
+
+interface DashboardScreenProps {
+  figures: Overview;
+  runs: RunSheet[];
+  go: Go;
+}
+
+export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): ReactElement {
+  const plan = <Button label={t('dashboard.planRun')} kind="plain" onPress={() => go.to('Deliveries')} />;
+  return (
+    <>
+      {!figures.hasSales && <FirstSteps hasProducts={figures.hasProducts} go={go} />}
+      <Section title={fullDayText(figures.today)}>
+        <FigureTiles figures={figures} go={go} />
+      </Section>
+      <Columns>
+        <Section title={t('dashboard.runs')} action={plan}>
+          {runs.map((sheet) => (
+            <RunProgressCard
+              key={sheet.run.id}
+              sheet={sheet}
+              onPress={() => go.to(sheet.run.status === 'done' ? 'Remit' : 'Run', { id: sheet.run.id })}
+              testID="run-progress"
+            />
+          ))}
+          {runs.length === 0 && (
+            <Card flush>
+              <Empty icon="truck" title={t('dashboard.noRuns')} hint={t('dashboard.noRunsHint')} />
+            </Card>
+          )}
+        </Section>
+        <Section title={t('dashboard.attention')}>
+          <StockAlerts />
+          <MaintenanceAlerts />
+          <Rows>
+            <BackupAge />
+          </Rows>
+        </Section>
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Grid } from '../../../components/Layout';
+import { Tile } from '../../../components/Tile';
+import type { Go } from '../../../context/navigation';
+import { useWindowSize } from '../../../design/windowSize';
+import { pesos, type Figure } from '../../../domain/pesos';
+import { t } from '../../../i18n';
+import type { Overview } from '../../../services/insights/dashboard';
+
+const amountOf = (figure: Figure): { amount: string } => ({ amount: pesos(figure.centavos) });
+
+export function FigureTiles({ figures, go }: { figures: Overview; go: Go }): ReactElement {
+  const todaysOrders = (): void => go.to('Orders', { day: figures.today });
+  return (
+    <Grid columns={useWindowSize().rail ? 4 : 2}>
+      <Tile
+        label={t('dashboard.salesToday')}
+        icon="shopping-cart"
+        figure={figures.salesToday}
+        notes={[t('dashboard.salesNote')]}
+        onPress={todaysOrders}
+        testID="sales-today"
+      />
+      <Tile
+        label={t('dashboard.cashToday')}
+        icon="inbox"
+        figure={figures.cashToday}
+        notes={[
+          t('dashboard.withDrivers', amountOf(figures.cashWithDrivers)),
+          t('dashboard.ewallet', amountOf(figures.ewalletToday)),
+        ]}
+        onPress={todaysOrders}
+        testID="cash-today"
+      />
+      <Tile
+        label={t('dashboard.receivables')}
+        icon="clock"
+        tone="accent"
+        figure={figures.receivables}
+        notes={[t('dashboard.receivablesNote')]}
+        onPress={() => go.to('Receivables')}
+        testID="receivables"
+      />
+      <Tile
+        label={t('dashboard.netProfit')}
+        icon="trending-up"
+        tone="success"
+        figure={figures.netProfit}
+        notes={[
+          t('dashboard.collected', amountOf(figures.monthCollected)),
+          t('dashboard.spent', amountOf(figures.monthExpenses)),
+        ]}
+        onPress={() => go.to('Expenses')}
+        testID="net-profit"
+      />
+    </Grid>
+  );
+}

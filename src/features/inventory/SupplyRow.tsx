@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '../../components/Row';
+import { Words } from '../../components/Text';
+import type { Supply } from '../../domain/records';
+import { t } from '../../i18n';
+import { numberText } from '../../i18n/format';
+import type { SupplyCard } from '../../services/inventory/supplies';
+
+/** "1,250 pcs". */
+export function quantityText(quantity: number, { unit }: Pick<Supply, 'unit'>): string {
+  return t('inventory.quantity', { number: numberText(quantity), unit });
+}
+
+function daysLeftText({ onHand, outlook: { daysLeft, justOver } }: SupplyCard): string {
+  if (daysLeft === undefined) return t('inventory.forecast.noUsage');
+  if (daysLeft === 0) return t(onHand > 0 ? 'inventory.forecast.underADay' : 'inventory.forecast.out');
+  if (daysLeft === 1) return t('inventory.forecast.oneDay');
+  return t('inventory.forecast.days', { days: `${numberText(daysLeft)}${justOver ? '+' : ''}` });
+}
+
+/** "12 days left, about 3 at the pace so far". */
+export function forecastText(supply: SupplyCard): string {
+  if (supply.archived) return t('inventory.archived');
+  const { daysLeft, daysAtPace } = supply.outlook;
+  const pace =
+    daysAtPace === undefined || daysLeft === 0 ? [] : [t('inventory.forecast.pace', { days: daysAtPace })];
+  return [daysLeftText(supply), ...pace].join(', ');
+}
+
+export function SupplyRow({ supply, onPress }: { supply: SupplyCard; onPress: () => void }): ReactElement {
+  const { warning } = supply.outlook;
+  const reorder = t('inventory.reorderAt', { quantity: numberText(supply.reorderLevel) });
+  return (
+    <Row
+      title={supply.name}
+      detail={supply.archived ? forecastText(supply) : `${forecastText(supply)}\n${reorder}`}
+      icon={warning ? 'alert-triangle' : 'box'}
+      tone={warning ? 'accent' : supply.archived ? 'quiet' : 'primary'}
+      onPress={onPress}
+      testID="supply-row"
+    >
+      <Words look="strong">{quantityText(supply.onHand, supply)}</Words>
+      {warning && (
+        <Words look="label" tone="accent">
+          {t('inventory.forecast.warning')}
+        </Words>
+      )}
+    </Row>
+  );
+}

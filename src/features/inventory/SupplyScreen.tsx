@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card, Divider } from '../../components/Card';
+import { Across, Stack } from '../../components/Layout';
+import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
+import { Page, SplitPage } from '../../components/Page';
+import { Peso } from '../../components/Peso';
+import { Fact, Row } from '../../components/Row';
+import { Empty } from '../../components/States';
+import { Words } from '../../components/Text';
+import type { Paged } from '../../context/useLive';
+import { space } from '../../design/tokens';
+import { useWindowSize } from '../../design/windowSize';
+import type { Product } from '../../domain/records';
+import { t } from '../../i18n';
+import { dayText, joined } from '../../i18n/format';
+import type { LoggedMove, SupplyCard } from '../../services/inventory/supplies';
+import { forecastText, quantityText } from './SupplyRow';
+
+interface SupplyScreenProps {
+  supply: SupplyCard;
+  products: readonly Product[];
+  log: Paged<LoggedMove>;
+  onEdit: () => void;
+  onAdjust: () => void;
+  /** With a purchase from the log, edits it. */
+  onPurchase: (purchase?: LoggedMove) => void;
+}
+
+function Summary({ supply, products, onEdit, onAdjust, onPurchase }: SupplyScreenProps): ReactElement {
+  const { warning } = supply.outlook;
+  return (
+    <>
+      <Across spread top>
+        <Stack gap="none" fill>
+          <Words look="label" tone="quiet">
+            {t('inventory.onHand')}
+          </Words>
+          <Words look="figure" tone={warning ? 'accent' : 'primary'} testID="supply-on-hand">
+            {quantityText(supply.onHand, supply)}
+          </Words>
+        </Stack>
+        <Button label={t('common.edit')} icon="edit-2" kind="plain" onPress={onEdit} />
+      </Across>
+      <Notice
+        tone={warning ? 'accent' : 'quiet'}
+        text={joined(warning && t('inventory.forecast.warning'), forecastText(supply))}
+      />
+      <Across wrap>
+        <Button label={t('inventory.purchase.add')} kind="solid" fill onPress={() => onPurchase()} />
+        <Button label={t('inventory.adjust.add')} fill onPress={onAdjust} />
+      </Across>
+      <Fact label={t('inventory.reorderLevel')}>{quantityText(supply.reorderLevel, supply)}</Fact>
+      <Divider />
+      <Words look="strong">{t('inventory.recipe')}</Words>
+      {supply.perUnitOfProduct.map(({ productId, qty }) => (
+        <Fact key={productId} label={products.find(({ id }) => id === productId)?.name ?? ''}>
+          {quantityText(qty, supply)}
+        </Fact>
+      ))}
+      {supply.perUnitOfProduct.length === 0 && <Words tone="quiet">{t('inventory.noRecipe')}</Words>}
+    </>
+  );
+}
+
+export function SupplyScreen(props: SupplyScreenProps): ReactElement {
+  const { supply, log, onPurchase } = props;
+  const { wide } = useWindowSize();
+  const header = (
+    <Stack style={{ padding: space.lg, paddingBottom: space.sm }}>
+      {!wide && <Summary {...props} />}
+      {!wide && <Divider />}
+      <Words look="heading" role="heading" aria-level={2}>
+        {t('inventory.log.title')}
+      </Words>
+    </Stack>
+  );
+  const renderRow = (move: LoggedMove): ReactElement => {
+    const bought = move.reason === 'purchase';
+    return (
+      <Row
+        title={t(bought ? 'inventory.log.purchase' : 'inventory.log.adjust')}
+        detail={joined(dayText(move.day), move.note)}
+        icon={bought ? 'shopping-bag' : 'sliders'}
+        tone={bought ? 'success' : 'quiet'}
+        onPress={bought ? () => onPurchase(move) : undefined}
+        testID="stock-move"
+      >
+        <Words look="strong">{`${move.delta > 0 ? '+' : ''}${quantityText(move.delta, supply)}`}</Words>
+        {move.expenseCentavos !== undefined && (
+          <Peso centavos={move.expenseCentavos} look="caption" tone="quiet" />
+        )}
+      </Row>
+    );
+  };
+  const list = (
+    <List
+      state={log}
+      header={header}
+      keyOf={(move) => move.id}
+      renderRow={renderRow}
+      empty={
+        <Empty icon="shopping-bag" title={t('inventory.log.empty')} hint={t('inventory.log.emptyHint')} />
+      }
+    />
+  );
+  if (!wide) {
+    return (
+      <Page title={supply.name} fixed>
+        {list}
+      </Page>
+    );
+  }
+  const summary = (
+    <Card>
+      <Summary {...props} />
+    </Card>
+  );
+  return <SplitPage title={supply.name} list={list} detail={summary} />;
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { Button, IconButton } from '../../../components/Button';
+import { Across, Stack } from '../../../components/Layout';
+import { Words } from '../../../components/Text';
+import { typedItems } from '../../../domain/orders/lines';
+import { pesos } from '../../../domain/pesos';
+import { withItems } from '../../../forms/orders/ticketDraft';
+import { t } from '../../../i18n';
+import { itemsText, joined } from '../../../i18n/format';
+import type { TicketProps } from './ticketProps';
+
+/** Who the ticket is for. On an empty ticket, a regular's usual order is one tap. */
+export function TicketCustomer({
+  customer,
+  products,
+  view,
+  onChange,
+  onPickCustomer,
+}: TicketProps): ReactElement {
+  if (!customer) {
+    return (
+      <Button
+        label={t('quickOrder.pickCustomer')}
+        icon="user"
+        onPress={onPickCustomer}
+        testID="order-customer"
+      />
+    );
+  }
+  const { name, area, balanceCentavos, habit } = customer;
+  const usual = habit.usualItems.filter((item) => products.some(({ id }) => id === item.productId));
+  const about = joined(area, balanceCentavos > 0 && t('common.owes', { amount: pesos(balanceCentavos) }));
+  return (
+    <Stack gap="sm">
+      <Across>
+        <Button
+          label={name}
+          spoken={t('quickOrder.changeCustomer', { name })}
+          icon="user"
+          fill
+          onPress={onPickCustomer}
+          testID="order-customer"
+        />
+        <IconButton
+          icon="x"
+          tone="quiet"
+          label={t('quickOrder.removeCustomer')}
+          onPress={() => onChange((open) => ({ ...open, customerId: undefined }))}
+        />
+      </Across>
+      {about !== '' && (
+        <Words look="label" tone={balanceCentavos > 0 ? 'accent' : 'quiet'}>
+          {about}
+        </Words>
+      )}
+      {view.lines.length === 0 && usual.length > 0 && (
+        <Button
+          label={joined(
+            t('quickOrder.usual', { items: itemsText(usual, products) }),
+            habit.usualType && t(`common.orderType.${habit.usualType}`),
+          )}
+          icon="repeat"
+          tone="accent"
+          onPress={() =>
+            onChange((open) =>
+              withItems(
+                { ...open, type: open.type === 'delivery' ? open.type : (habit.usualType ?? open.type) },
+                typedItems(usual),
+              ),
+            )
+          }
+          testID="order-usual"
+        />
+      )}
+    </Stack>
+  );
+}

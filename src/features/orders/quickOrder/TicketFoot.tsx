@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Across, Stack } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Peso } from '../../../components/Peso';
+import { Words } from '../../../components/Text';
+import { isDay } from '../../../domain/days';
+import type { Sale } from '../../../domain/orders/orders';
+import { pesos } from '../../../domain/pesos';
+import { refusalText, t } from '../../../i18n';
+import { dayText, joined } from '../../../i18n/format';
+import type { TicketProps } from './ticketProps';
+
+function savedText({ order, changeCentavos }: Sale): string {
+  return joined(
+    t('quickOrder.saved', { number: order.number, total: pesos(order.totalCentavos) }),
+    changeCentavos > 0 && t('quickOrder.savedChange', { change: pesos(changeCentavos) }),
+    order.type === 'delivery' && t('quickOrder.savedDelivery'),
+  );
+}
+
+/** The total and Save. Undo appears above them, where a second tap on Save cannot land. */
+export function TicketFoot({
+  draft,
+  view,
+  today,
+  lastSale,
+  busy,
+  error,
+  onSave,
+  onUndo,
+  onPickCustomer,
+}: TicketProps): ReactElement {
+  const { day } = draft;
+  return (
+    <>
+      {lastSale && (
+        <Notice tone="success" text={savedText(lastSale)} testID="order-saved">
+          <Button
+            label={t('common.undo')}
+            kind="plain"
+            tone="success"
+            busy={busy}
+            onPress={() => onUndo(lastSale)}
+            testID="order-undo"
+          />
+        </Notice>
+      )}
+      {view.problem === 'customerRequired' && (
+        <Notice tone="accent" text={refusalText(view.problem)}>
+          <Button label={t('quickOrder.pick')} kind="plain" tone="accent" onPress={onPickCustomer} />
+        </Notice>
+      )}
+      <Notice
+        text={view.problem === 'totalTooLarge' ? refusalText(view.problem) : error}
+        testID="order-error"
+      />
+      <Across gap="lg" wrap>
+        <Stack gap="none" style={{ minWidth: 120 }}>
+          <Words look="label" tone="quiet">
+            {t('common.total')}
+          </Words>
+          <Peso centavos={view.totalCentavos} look="figure" testID="order-total" />
+        </Stack>
+        <Button
+          label={day && isDay(day) ? t('quickOrder.saveFor', { day: dayText(day, today) }) : t('common.save')}
+          icon="check"
+          kind="solid"
+          large
+          fill
+          disabled={!onSave}
+          busy={busy}
+          onPress={() => onSave?.()}
+          testID="order-save"
+        />
+      </Across>
+    </>
+  );
+}

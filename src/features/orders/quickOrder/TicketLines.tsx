@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { Peso } from '../../../components/Peso';
+import { Words } from '../../../components/Text';
+import { totalOf } from '../../../domain/orders/lines';
+import { withItems } from '../../../forms/orders/ticketDraft';
+import { t } from '../../../i18n';
+import { ItemLines } from '../ItemsEditor';
+import type { TicketProps } from './ticketProps';
+
+export function TicketLines({ products, draft, view, onChange }: TicketProps): ReactElement {
+  const linesOf = (productId: number): typeof view.lines =>
+    view.lines.filter((line) => line.productId === productId);
+  if (view.lines.length === 0) {
+    return (
+      <Words tone="quiet" center style={{ paddingVertical: 21 }}>
+        {t('quickOrder.empty')}
+      </Words>
+    );
+  }
+  return (
+    <ItemLines
+      items={draft.items.filter((item) => linesOf(item.productId).length > 0)}
+      products={products}
+      onChange={(items, touchedId) => onChange((open) => withItems(open, items, touchedId))}
+      detailOf={(productId) => <Peso centavos={totalOf(linesOf(productId))} look="body" tone="quiet" />}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { Day } from '../../../domain/days';
+import type { Sale } from '../../../domain/orders/orders';
+import type { Product } from '../../../domain/records';
+import type { Draft, TicketView } from '../../../forms/orders/ticketDraft';
+import type { CustomerCard } from '../../../services/customers/customers';
+import type { ChangeDraft } from './useDraft';
+
+/** What Quick Order and each of its parts are given. */
+export interface TicketProps {
+  /** Those on sale. */
+  products: readonly Product[];
+  draft: Draft;
+  view: TicketView;
+  customer: CustomerCard | undefined;
+  today: Day;
+  /** The sale that Undo would take back. */
+  lastSale: Sale | undefined;
+  busy: boolean;
+  error: string | undefined;
+  onChange: ChangeDraft;
+  onPickCustomer: () => void;
+  onClear: () => void;
+  /** Undefined while the ticket cannot be saved. */
+  onSave: (() => void) | undefined;
+  onUndo: (sale: Sale) => void;
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { FormPills, FormPin, FormText, FormToggle } from '../../components/fields/FormFields';
+import { FormPage } from '../../components/FormPage';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { NotFound } from '../../components/States';
+import { announce } from '../../components/Toasts';
+import { useGo } from '../../context/navigation';
+import { showRecoveryCode, useFrontDoor } from '../../context/session';
+import { useCommand } from '../../context/useCommand';
+import { ROLES, type Role } from '../../domain/records';
+import { t } from '../../i18n';
+import { saveProfile } from '../../services/people/profiles';
+import type { ProfileCard } from '../../services/station/station';
+
+const ROLE_OPTIONS = ROLES.map((value) => ({
+  value,
+  label: t(`common.role.${value}`),
+  testID: `role-${value}`,
+}));
+
+function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role: Role }): ReactElement {
+  const go = useGo();
+  const save = useCommand(saveProfile);
+  const defaultValues = { name: '', role, active: true, hasPin: false, ...profile, pin: '' };
+  const form = useForm({ mode: 'all', defaultValues });
+  const { control } = form;
+  const [chosenRole, hasPin] = useWatch({ control, name: ['role', 'hasPin'] });
+  // A new owner's PIN is set afresh, so that they get a recovery code.
+  const mayKeepPin = profile?.hasPin === true && (chosenRole !== 'owner' || profile.role === 'owner');
+
+  const onSave = (values: typeof defaultValues): void => {
+    const entry = { id: profile?.id, name: values.name, role: values.role, active: values.active };
+    save.run({ ...entry, pin: values.hasPin ? values.pin || undefined : null }, (saved) => {
+      showRecoveryCode(saved);
+      announce(t('common.saved'));
+      go.back();
+    });
+  };
+
+  return (
+    <FormPage
+      title={t(profile ? 'settings.profile.edit' : 'settings.profile.add')}
+      form={form}
+      command={save}
+      onSave={onSave}
+      testID="profile-save"
+    >
+      <FormText
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+        autoFocus={!profile}
+        testID="profile-name"
+      />
+      <FormPills control={control} name="role" label={t('settings.profile.role')} options={ROLE_OPTIONS} />
+      <Notice tone="quiet" text={t(`settings.profile.can.${chosenRole}`)} />
+      <FormToggle
+        control={control}
+        name="hasPin"
+        label={t('settings.profile.askPin')}
+        testID="profile-has-pin"
+      />
+      {hasPin && (
+        <FormPin
+          key={String(mayKeepPin)}
+          control={control}
+          name="pin"
+          label={t('people.newPin')}
+          optional={mayKeepPin}
+          hint={mayKeepPin ? t('settings.profile.keepPin') : undefined}
+        />
+      )}
+      {profile && (
+        <FormToggle
+          control={control}
+          name="active"
+          label={t('settings.profile.active')}
+          hint={t('settings.profile.activeHint')}
+        />
+      )}
+    </FormPage>
+  );
+}
+
+export function ProfileFormContainer({ id, role }: { id?: number; role?: Role }): ReactElement {
+  const profile = useFrontDoor().profiles.find((each) => each.id === id);
+  if (id !== undefined && !profile) {
+    return (
+      <Page title={t('settings.profile.edit')}>
+        <NotFound />
+      </Page>
+    );
+  }
+  return <ProfileForm profile={profile} role={ROLES.find((each) => each === role) ?? 'staff'} />;
+}

@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+
+import { Ask } from '../../components/Dialog';
+import { checks } from '../../components/fields/checks';
+import { TextField } from '../../components/fields/TextField';
+import { Across } from '../../components/Layout';
+import { Chip } from '../../components/Pills';
+import type { CommandState } from '../../context/useCommand';
+import { NO_CONTAINERS, readContainers, typedContainers } from '../../domain/containers/containers';
+import type { Containers } from '../../domain/records';
+import { t } from '../../i18n';
+import { ContainerCounts } from '../containers/ContainerCounts';
+
+const STOP_REASONS = ['closed', 'out', 'refused', 'lost'] as const;
+const RUN_REASONS = ['vehicle', 'stock', 'weather'] as const;
+
+const isReason = (typed: string): boolean => typed.trim() !== '' && !checks.note(typed);
+
+function Reason({
+  quick,
+  value,
+  onChange,
+}: {
+  quick: string[];
+  value: string;
+  onChange: (reason: string) => void;
+}): ReactElement {
+  return (
+    <>
+      <Across wrap>
+        {quick.map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            on={reason === value}
+            onPress={() => onChange(reason)}
+            testID="fail-quick"
+          />
+        ))}
+      </Across>
+      <TextField
+        label={t('drive.fail.reason')}
+        value={value}
+        onChange={onChange}
+        error={checks.note(value)}
+        testID="fail-reason"
+      />
+    </>
+  );
+}
+
+interface Asking {
+  command: CommandState;
+  onClose: () => void;
+}
+
+interface FailDialogProps extends Asking {
+  name: string;
+  onSave: (reason: string, returned: Containers) => void;
+}
+
+export function FailDialog({ name, onSave, ...asking }: FailDialogProps): ReactElement {
+  const [reason, setReason] = useState('');
+  const [typed, setTyped] = useState(typedContainers(NO_CONTAINERS));
+  const returned = readContainers(typed);
+  return (
+    <Ask
+      {...asking}
+      title={t('drive.fail.title', { name })}
+      action={t('drive.fail.save')}
+      tone="danger"
+      disabled={!returned || !isReason(reason)}
+      onAction={() => returned && onSave(reason, returned)}
+      testID="fail-save"
+    >
+      <Reason
+        quick={STOP_REASONS.map((key) => t(`drive.fail.reasons.${key}`))}
+        value={reason}
+        onChange={setReason}
+      />
+      <ContainerCounts label={t('drive.door.returned')} value={typed} onChange={setTyped} testID="returned" />
+    </Ask>
+  );
+}
+
+interface EndDialogProps extends Asking {
+  pending: number;
+  onSave: (reason: string) => void;
+}
+
+export function EndDialog({ pending, onSave, ...asking }: EndDialogProps): ReactElement {
+  const [reason, setReason] = useState('');
+  return (
+    <Ask
+      {...asking}
+      title={t('drive.end.open')}
+      text={t('drive.end.text', { count: pending })}
+      action={t('drive.end.save')}
+      tone="danger"
+      disabled={!isReason(reason)}
+      onAction={() => onSave(reason)}
+    >
+      <Reason
+        quick={RUN_REASONS.map((key) => t(`drive.end.reasons.${key}`))}
+        value={reason}
+        onChange={setReason}
+      />
+    </Ask>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { Peso } from '../../components/Peso';
+import { Row } from '../../components/Row';
+import { byType } from '../../domain/containers/containers';
+import { signedPesos } from '../../domain/pesos';
+import { t } from '../../i18n';
+import { containersText, dayText, joined } from '../../i18n/format';
+import type { RunDetail } from '../../services/runs/sheets';
+import { progressText, RunBadge } from './RunProgressCard';
+
+export function differenceTone(centavos: number): 'danger' | 'accent' | 'success' {
+  return centavos < 0 ? 'danger' : centavos > 0 ? 'accent' : 'success';
+}
+
+/** A run in a driver's record: what it delivered, and how its cash came out. */
+export function PastRunRow({ detail, onPress }: { detail: RunDetail; onPress: () => void }): ReactElement {
+  const { run, progress, containers, remittance } = detail;
+  const missing = byType((type) => Math.max(0, containers.missing?.[type] ?? 0));
+  return (
+    <Row
+      title={dayText(run.date)}
+      detail={joined(
+        progressText(progress),
+        containersText(containers.delivered),
+        missing.gallon + missing.slim > 0 &&
+          t('remit.record.missing', { containers: containersText(missing) }),
+      )}
+      onPress={onPress}
+      testID="past-run"
+    >
+      <Peso
+        centavos={remittance?.expectedCentavos ?? progress.cashCentavos}
+        flagged={run.flagged || remittance?.flagged}
+      />
+      {remittance ? (
+        <Badge
+          label={remittance.diffCentavos === 0 ? t('remit.exact') : signedPesos(remittance.diffCentavos)}
+          tone={differenceTone(remittance.diffCentavos)}
+        />
+      ) : (
+        <RunBadge run={run} />
+      )}
+    </Row>
+  );
+}

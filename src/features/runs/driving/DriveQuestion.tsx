@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+
+import { Ask } from '../../../components/Dialog';
+import { Peso } from '../../../components/Peso';
+import { Fact } from '../../../components/Row';
+import { Words } from '../../../components/Text';
+import { sumContainers, usualReturns } from '../../../domain/containers/containers';
+import type { Product } from '../../../domain/records';
+import type { RunSheet } from '../../../domain/runs/runSheet';
+import { isPending } from '../../../domain/runs/runState';
+import { t } from '../../../i18n';
+import { containersText } from '../../../i18n/format';
+import { outcomeText, stopName } from '../../../i18n/stopText';
+import { CustomerPicker } from '../../customers/CustomerPicker';
+import { EndDialog, FailDialog } from '../FailDialogs';
+import { DoorDialog } from './DoorDialog';
+import { RoadSaleDialog } from './RoadSaleDialog';
+import type { Driving } from './useDriving';
+
+interface DriveQuestionProps {
+  sheet: RunSheet;
+  products: readonly Product[];
+  driving: Driving;
+}
+
+/** The dialog that is open over the run, if any. */
+export function DriveQuestion({ sheet, products, driving }: DriveQuestionProps): ReactElement | null {
+  const { question, command } = driving;
+  const onClose = (): void => driving.ask(undefined);
+  const asking = { command, onClose };
+  const pending = sheet.stops.filter(isPending);
+
+  if (!question) return null;
+  switch (question.kind) {
+    case 'pickForSale':
+      return (
+        <CustomerPicker onClose={onClose} onPick={(customer) => driving.ask({ kind: 'sale', customer })} />
+      );
+    case 'pickForVisit':
+      return (
+        <CustomerPicker
+          onClose={onClose}
+          onPick={({ id }) => {
+            onClose();
+            driving.addStop(id, []);
+          }}
+        />
+      );
+    case 'sale':
+      return (
+        <RoadSaleDialog
+          {...asking}
+          customer={question.customer}
+          products={products}
+          onSave={(items) => driving.addStop(question.customer.id, items)}
+        />
+      );
+    case 'end':
+      return <EndDialog {...asking} pending={pending.length} onSave={driving.endEarly} />;
+    case 'rest':
+      return (
+        <Ask
+          {...asking}
+          title={t('drive.rest.title', { count: pending.length })}
+          text={t('drive.rest.text')}
+          action={t('drive.rest.save')}
+          onAction={driving.deliverRest}
+        >
+          <Fact label={t('drive.rest.cash')}>
+            <Peso centavos={sheet.toCollectCentavos} />
+          </Fact>
+          <Fact label={t('drive.rest.full')}>
+            {containersText(sumContainers(pending.map((stop) => stop.full)))}
+          </Fact>
+          <Fact label={t('drive.rest.empties')}>{containersText(sumContainers(usualReturns(pending)))}</Fact>
+        </Ask>
+      );
+  }
+
+  const { kind, orderId } = question;
+  const stop = sheet.stops.find((candidate) => candidate.orderId === orderId);
+  if (!stop) return null;
+  const name = stopName(stop);
+  switch (kind) {
+    case 'door':
+      return (
+        <DoorDialog
+          {...asking}
+          stop={stop}
+          products={products}
+          onSave={(entry) => driving.deliver(orderId, entry)}
+        />
+      );
+    case 'fail':
+      return (
+        <FailDialog
+          {...asking}
+          name={name}
+          onSave={(reason, returned) => driving.fail(orderId, reason, returned)}
+        />
+      );
+    case 'undo':
+      return (
+        <Ask
+          {...asking}
+          title={t('drive.undo.title', { name })}
+          text={t('drive.undo.text')}
+          action={t('common.undo')}
+          onAction={() => driving.undo(orderId)}
+        >
+          <Words look="strong">{outcomeText(stop)}</Words>
+        </Ask>
+      );
+  }
+}

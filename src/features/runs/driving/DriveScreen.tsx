@@ -1,0 +1,216 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Card, Rows, Section } from '../../../components/Card';
+import { Field } from '../../../components/fields/Field';
+import { Across, Stack } from '../../../components/Layout';
+import { List } from '../../../components/List';
+import { Notice } from '../../../components/Notice';
+import { Page, SplitPage } from '../../../components/Page';
+import { Peso } from '../../../components/Peso';
+import { Pills } from '../../../components/Pills';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Empty } from '../../../components/States';
+import { Words } from '../../../components/Text';
+import { useWindowSize } from '../../../design/windowSize';
+import type { Day } from '../../../domain/days';
+import type { Product } from '../../../domain/records';
+import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
+import { isPending } from '../../../domain/runs/runState';
+import { t } from '../../../i18n';
+import { containersText, dayText, joined } from '../../../i18n/format';
+import { outcomeText, stopName } from '../../../i18n/stopText';
+import { progressText } from '../RunProgressCard';
+import { StopCard } from './StopCard';
+import { StopRow } from './StopRow';
+import type { Driving } from './useDriving';
+
+interface DriveScreenProps {
+  sheet: RunSheet;
+  products: readonly Product[];
+  driving: Driving;
+  today: Day;
+  onRemit: () => void;
+}
+
+function Progress({ sheet: { run, progress, containers } }: { sheet: RunSheet }): ReactElement {
+  return (
+    <Stack gap="xs">
+      <Across spread wrap>
+        <Words look="heading" testID="drive-progress">
+          {progressText(progress)}
+        </Words>
+        <Across gap="xs">
+          <Words tone="quiet">{t('drive.cashInHand')}</Words>
+          <Peso centavos={progress.cashCentavos} flagged={run.flagged} look="heading" testID="drive-cash" />
+        </Across>
+      </Across>
+      <ProgressBar
+        label={t('drive.progress')}
+        done={progress.delivered}
+        failed={progress.failed}
+        total={progress.total}
+      />
+      {run.status !== 'remitted' && (
+        <Words look="caption" tone="quiet">
+          {t('drive.onBoard', { containers: containersText(containers.onBoard) })}
+        </Words>
+      )}
+    </Stack>
+  );
+}
+
+function Finished({ sheet, driving, onRemit }: DriveScreenProps): ReactElement {
+  const locked = sheet.run.status === 'remitted';
+  return (
+    <Card accent={!locked} testID={locked ? 'run-locked' : undefined}>
+      <Empty
+        icon={locked ? 'lock' : 'check'}
+        tone="success"
+        title={t(locked ? 'drive.done.locked' : 'drive.done.title')}
+        hint={t(locked ? 'drive.done.lockedHint' : 'drive.done.hint')}
+      />
+      <Button
+        label={t(locked ? 'drive.done.see' : 'drive.done.remit')}
+        kind={locked ? 'tinted' : 'solid'}
+        large
+        busy={driving.command.busy}
+        onPress={onRemit}
+        testID="drive-remit"
+      />
+    </Card>
+  );
+}
+
+/** Shows that the tap was recorded, and keeps its Undo near the thumb. */
+function LastStop({ sheet, driving }: DriveScreenProps): ReactElement | null {
+  const { lastMovedAt } = sheet.progress;
+  const stop = sheet.stops.filter(({ at }) => at !== undefined && at === lastMovedAt).at(-1);
+  if (!stop) return null;
+  const tone = stop.outcome === 'failed' ? 'quiet' : 'success';
+  return (
+    <Notice
+      tone={tone}
+      text={joined(t('drive.undo.last', { name: stopName(stop) }), outcomeText(stop))}
+      testID="last-stop"
+    >
+      <Button
+        label={t('common.undo')}
+        kind="plain"
+        busy={driving.command.busy}
+        onPress={() => driving.open(stop)}
+        testID="last-undo"
+      />
+    </Notice>
+  );
+}
+
+function RunActions({ driving }: { driving: Driving }): ReactElement {
+  const button = { fill: true, busy: driving.command.busy } as const;
+  const ask = (kind: 'pickForSale' | 'pickForVisit' | 'rest' | 'end') => () => driving.ask({ kind });
+  return (
+    <Stack gap="sm">
+      <Across wrap>
+        <Button
+          {...button}
+          icon="plus"
+          label={t('drive.road.sale')}
+          onPress={ask('pickForSale')}
+          testID="road-sale"
+        />
+        <Button
+          {...button}
+          icon="plus"
+          label={t('drive.road.visit')}
+          onPress={ask('pickForVisit')}
+          testID="road-visit"
+        />
+      </Across>
+      {driving.current && (
+        <Across wrap>
+          <Button
+            {...button}
+            kind="plain"
+            label={t('drive.rest.open')}
+            onPress={ask('rest')}
+            testID="drive-rest"
+          />
+          <Button
+            {...button}
+            kind="plain"
+            tone="danger"
+            label={t('drive.end.open')}
+            onPress={ask('end')}
+            testID="drive-end"
+          />
+        </Across>
+      )}
+    </Stack>
+  );
+}
+
+function DayChoice({ sheet, driving, today }: DriveScreenProps): ReactElement {
+  const options = [sheet.run.date, today].map((value) => ({ value, label: dayText(value, today) }));
+  return (
+    <Field label={t('drive.recordOn')}>
+      <Pills label={t('drive.recordOn')} options={options} value={driving.day} onChange={driving.setDay} />
+    </Field>
+  );
+}
+
+export function DriveScreen(props: DriveScreenProps): ReactElement {
+  const { sheet, products, driving, today } = props;
+  const { run, stops } = sheet;
+  const { current, command, question } = driving;
+  const { wide } = useWindowSize();
+  const locked = run.status === 'remitted';
+  const title = t('drive.titleFor', { name: sheet.driverName });
+  const empty = <Empty icon="truck" title={t('drive.noStops')} hint={t('drive.noStopsHint')} />;
+  const row = (stop: StopSheet): ReactElement => (
+    <StopRow
+      key={stop.orderId}
+      stop={stop}
+      products={products}
+      onCard={stop === current}
+      locked={locked}
+      busy={command.busy && !isPending(stop)}
+      onOpen={driving.open}
+    />
+  );
+  const atHand = (
+    <>
+      {current && run.date < today && <DayChoice {...props} />}
+      {!question && <Notice text={command.error} testID="drive-error" />}
+      {current ? (
+        <StopCard key={current.orderId} stop={current} sheet={sheet} products={products} driving={driving} />
+      ) : (
+        run.status !== 'planned' && <Finished {...props} />
+      )}
+      {!locked && <LastStop {...props} />}
+      {!locked && <RunActions driving={driving} />}
+    </>
+  );
+
+  if (wide) {
+    const list = (
+      <>
+        <Progress sheet={sheet} />
+        <List
+          state={{ data: stops, error: undefined, retry: () => undefined }}
+          keyOf={(stop) => stop.orderId}
+          renderRow={row}
+          empty={empty}
+        />
+      </>
+    );
+    return <SplitPage title={title} list={list} detail={atHand} />;
+  }
+  // The key takes the page back to its top, where the card is, when another stop is picked from the list.
+  return (
+    <Page key={driving.chosenId} title={title} narrow>
+      <Progress sheet={sheet} />
+      {atHand}
+      <Section title={t('drive.stops')}>{stops.length > 0 ? <Rows>{stops.map(row)}</Rows> : empty}</Section>
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+
+import { useGo } from '../../../context/navigation';
+import { useFrontDoor, useToday } from '../../../context/session';
+import { useLive, usePaged } from '../../../context/useLive';
+import { isDay, monthOf, type DayRange } from '../../../domain/days';
+import { driverRuns, driverTotals } from '../../../services/runs/driverRecord';
+import { DriverRecordScreen } from './DriverRecordScreen';
+
+export function DriverRecordContainer(): ReactElement {
+  const go = useGo();
+  const today = useToday();
+  const [typed, setTyped] = useState<DayRange>({ from: monthOf(today).from, to: today });
+  // While a date is half typed, the last whole range stays on show.
+  const [range, setRange] = useState(typed);
+  const [pickedId, setPickedId] = useState<number>();
+  const totals = useLive(driverTotals, range, { smooth: true });
+
+  const drivers = useFrontDoor().profiles.filter(
+    ({ id, role, active }) =>
+      (active && role === 'driver') ||
+      id === pickedId ||
+      totals.data?.some(({ driverId }) => driverId === id),
+  );
+  const driverId = pickedId ?? totals.data?.[0]?.driverId ?? drivers[0]?.id ?? 0;
+  const runs = usePaged(driverRuns, { ...range, driverId });
+
+  return (
+    <DriverRecordScreen
+      range={typed}
+      onRange={(next) => {
+        setTyped(next);
+        if (isDay(next.from) && isDay(next.to)) setRange(next);
+      }}
+      drivers={drivers}
+      driverId={driverId}
+      onPick={setPickedId}
+      totals={totals}
+      runs={runs}
+      onOpen={(id) => go.to('Remit', { id })}
+    />
+  );
+}

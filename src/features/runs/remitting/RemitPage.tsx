@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Rows, Section } from '../../../components/Card';
+import { Columns, Stack } from '../../../components/Layout';
+import { Page } from '../../../components/Page';
+import { Peso } from '../../../components/Peso';
+import { Row } from '../../../components/Row';
+import { Tile } from '../../../components/Tile';
+import { useWindowSize } from '../../../design/windowSize';
+import { pesos } from '../../../domain/pesos';
+import type { StopSheet } from '../../../domain/runs/runSheet';
+import { isPending } from '../../../domain/runs/runState';
+import { t } from '../../../i18n';
+import { dayText, joined } from '../../../i18n/format';
+import { emptiesText, ewalletText, outcomeText, stopName } from '../../../i18n/stopText';
+import type { RunDetail } from '../../../services/runs/sheets';
+import { progressText } from '../RunProgressCard';
+
+interface RemitPageProps {
+  sheet: RunDetail;
+  notice: ReactNode;
+  footer?: ReactNode;
+  /** What was handed in: the form, or the record of it. */
+  children: ReactNode;
+}
+
+function CashRow({ stop }: { stop: StopSheet }): ReactElement {
+  const detail =
+    stop.outcome === 'failed'
+      ? outcomeText(stop)
+      : joined(ewalletText(stop.ewalletCentavos), emptiesText(stop.returned));
+  return (
+    <Row title={stopName(stop)} detail={detail} testID="remit-stop">
+      <Peso centavos={stop.collectedCentavos} tone={stop.collectedCentavos > 0 ? 'text' : 'quiet'} />
+    </Row>
+  );
+}
+
+/** The expected cash and the stops behind it, around what was handed in. */
+export function RemitPage({ sheet, notice, footer, children }: RemitPageProps): ReactElement {
+  const { run, progress, ewalletCentavos, remittance } = sheet;
+  const marked = sheet.stops.filter((stop) => !isPending(stop));
+  const expected = (
+    <Stack>
+      <Tile
+        label={t('remit.expected')}
+        icon="inbox"
+        figure={{
+          centavos: remittance?.expectedCentavos ?? progress.cashCentavos,
+          flagged: Boolean(run.flagged || remittance?.flagged),
+        }}
+        notes={[
+          joined(sheet.driverName, dayText(run.date), progressText(progress)),
+          ...(ewalletCentavos > 0 ? [t('remit.ewallet', { amount: pesos(ewalletCentavos) })] : []),
+        ]}
+        testID="remit-expected"
+      />
+      {notice}
+    </Stack>
+  );
+  const stops = marked.length > 0 && (
+    <Section title={t('remit.stops')}>
+      <Rows>
+        {marked.map((stop) => (
+          <CashRow key={stop.orderId} stop={stop} />
+        ))}
+      </Rows>
+    </Section>
+  );
+  // On a phone the stops come last, so that the amount to enter is in view at once.
+  const { wide } = useWindowSize();
+  return (
+    <Page title={t('remit.title')} footer={footer}>
+      <Columns>
+        <>
+          {expected}
+          {wide && stops}
+        </>
+        <Stack gap="lg">{children}</Stack>
+      </Columns>
+      {!wide && stops}
+    </Page>
+  );
+}

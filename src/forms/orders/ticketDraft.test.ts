@@ -1,0 +1,52 @@
+import { describe, expect, it } from 'vitest';
+
+import { stepQuantity } from '../../domain/orders/lines';
+import { emptyDraft, viewTicket, withItems, withMethod, withPaid, type Draft } from './ticketDraft';
+
+const REFILL = {
+  id: 1,
+  name: 'Refill',
+  containerType: 'gallon',
+  kind: 'refill',
+  priceCentavos: 2500,
+  active: true,
+} as const;
+const add = (draft: Draft, step: number) => withItems(draft, stepQuantity(draft.items, 1, step), 1);
+const four = add(emptyDraft('key'), 4);
+const view = (draft: Draft, customer: { id: number } | null = { id: 7 }) =>
+  viewTicket(draft, [REFILL], customer ?? undefined, '2027-01-15');
+
+describe('Paid', () => {
+  it('starts at the total for a walk-in, and at 0 for a delivery', () => {
+    expect([view(four).paidText, view({ ...four, type: 'delivery' }).paidText]).toEqual(['100', '0']);
+  });
+
+  it('follows the items until an amount is typed, and then keeps it', () => {
+    expect(view(add(four, 1)).paidText).toBe('125');
+    expect(view(add(withPaid(four, '200'), 1))).toMatchObject({ paidText: '200', changeCentavos: 7500 });
+  });
+
+  it('becomes 0 on Credit, and an amount typed then is a cash payment', () => {
+    const credit = withMethod(withPaid(four, '60'), 'credit');
+    expect(view(credit).ticket).toMatchObject({ tenderedCentavos: 0 });
+    expect(view(withPaid(credit, '40'))).toMatchObject({
+      balanceCentavos: 6000,
+      ticket: { tenderedCentavos: 4000, method: 'cash' },
+    });
+  });
+});
+
+describe('a ticket', () => {
+  it.each([
+    ['noLines', add(four, -4)],
+    ['invalidAmount', withPaid(four, 'abc')],
+    ['invalidQuantity', { ...four, items: [{ productId: 1, qty: '2.5' }] }],
+    ['totalTooLarge', add(four, 40_000)],
+    ['customerRequired', withPaid(four, '99')],
+    ['customerRequired', { ...four, type: 'delivery' as const }],
+    ['invalidDay', { ...four, day: '2027-01-16' }],
+  ])('cannot be saved with %s', (problem, draft) => {
+    expect(view(draft, null).problem).toBe(problem);
+    expect(view(draft, null).ticket).toBeUndefined();
+  });
+});

@@ -1,0 +1,73 @@
+import { containersIn, NO_CONTAINERS, readContainers, typedContainers, usualReturn, type TypedContainers } from '../../domain/containers/containers';
+import { linesBeyond, priceItems, readItems, totalOf, typedItems, type TypedItem } from '../../domain/orders/lines';
+import { isVisit } from '../../domain/orders/orderState';
+import { readPesos, typedPesos } from '../../domain/pesos';
+import type { PaymentMethod, Product } from '../../domain/records';
+import type { StopSheet } from '../../domain/runs/runSheet';
+import type { Delivery } from '../../domain/runs/stops';
+
+export type TypedMoney = Record<PaymentMethod, string>;
+
+/** A stop that did not go as planned, as the driver fills it in. */
+export interface DoorDraft {
+  items: TypedItem[];
+  method: PaymentMethod | 'credit';
+  paysOldBalance: boolean;
+  /** Until the driver types them, the money and the empties follow the items. */
+  money?: TypedMoney;
+  returned?: TypedContainers;
+}
+
+/** What saving would record, worked out before the driver commits to it. */
+export interface DoorOutcome {
+  entry: Required<Pick<Delivery, 'tendered' | 'returned'>> & Pick<Delivery, 'items'>;
+  /** On this order and older ones. */
+  owingCentavos: number;
+  changeCentavos: number;
+}
+
+export interface DoorView {
+  dueCentavos: number;
+  /** Paid ahead for what is not taken, which goes to a new order. */
+  carriedCentavos: number;
+  money: TypedMoney;
+  returned: TypedContainers;
+  nothingTaken: boolean;
+  /** Left out while any field is wrong. */
+  outcome?: DoorOutcome;
+}
+
+export function asPlanned(stop: StopSheet): DoorDraft {
+  return { items: typedItems(stop.order.lines), method: 'cash', paysOldBalance: false };
+}
+
+export function viewDoor(stop: StopSheet, products: readonly Product[], draft: DoorDraft): DoorView {
+  const { order, customer, oldBalanceCentavos } = stop;
+  const items = readItems(draft.items);
+  const lines = items ? priceItems(items, products, customer, order.lines) : order.lines;
+  const changed = linesBeyond(lines, order.lines).length + linesBeyond(order.lines, lines).length > 0;
+  const unpaid = (changed ? totalOf(lines) : order.totalCentavos) - order.paidCentavos;
+  const dueCentavos = Math.max(0, unpaid);
+
+  const asked = dueCentavos + (draft.paysOldBalance ? oldBalanceCentavos : 0);
+  const inFull = (method: PaymentMethod): string => typedPesos(draft.method === method ? asked : 0);
+  const held = customer?.containersHeld ?? NO_CONTAINERS;
+  const view = {
+    dueCentavos,
+    carriedCentavos: Math.max(0, -unpaid),
+    money: draft.money ?? { cash: inFull('cash'), ewallet: inFull('ewallet') },
+    returned: draft.returned ?? typedContainers(usualReturn(containersIn(lines, products), held)),
+    nothingTaken: lines.length === 0 && !isVisit(order),
+  };
+
+  const [cashCentavos, ewalletCentavos] = [readPesos(view.money.cash), readPesos(view.money.ewallet)];
+  const returned = readContainers(view.returned);
+  if (!items || view.nothingTaken || !returned || cashCentavos === undefined || ewalletCentavos === undefined)
+    return view;
+  const left = dueCentavos + oldBalanceCentavos - cashCentavos - ewalletCentavos;
+  const entry = { items: changed ? items : undefined, tendered: { cashCentavos, ewalletCentavos }, returned };
+  return {
+    ...view,
+    outcome: { entry, owingCentavos: Math.max(0, left), changeCentavos: Math.max(0, -left) },
+  };
+}

@@ -1,0 +1,21 @@
+import type { Connection } from '../../../data/connection';
+import type { Devices } from '../../devices';
+
+export const LEDGER = 'ledger.db';
+
+/** The device's SQLite databases, by name. */
+export interface Databases {
+  /** Makes an empty one when there is none. */
+  open(name: string): Promise<Connection>;
+  /** By SQLite's own backup. A plain copy of the file would miss what is still in its log. */
+  copy(from: Connection, to: string): Promise<void>;
+  /** For one that is closed. Does nothing when there is none. */
+  remove(name: string): Promise<void>;
+  /** Moves one that is closed, however damaged, to this path in app storage. */
+  setAside(name: string, path: string): Promise<void>;
+}
+
+export interface Storage {
+  databases: Databases;
+  devices: Devices;
+}

@@ -1,0 +1,68 @@
+import type { DatedCursor } from '../../data/queries/expenses';
+import { windowEnding } from '../../domain/days';
+import { historyDays, stockOutlook, type StockOutlook } from '../../domain/insights/forecast';
+import * as rules from '../../domain/inventory/supplies';
+import type { Supply } from '../../domain/records';
+import { PAGE_SIZE, pageOf } from '../paging';
+import { command, read, type CommandContext } from '../useCase';
+
+export type { LoggedMove } from '../../data/queries/inventory';
+
+export interface SupplyCard extends Supply {
+  outlook: StockOutlook;
+}
+
+/** Every supply with its forecast, the archived ones last. */
+export const listSupplies = read('manage', async ({ store, today }): Promise<SupplyCard[]> => {
+  const trading = historyDays(await store.figures.firstSaleDay(), today);
+  const supplies = await store.inventory.supplies(windowEnding(today));
+  return supplies.map(({ record, used, firstDay }) => {
+    // A supply that was added last week has a week of history, however old the station is.
+    const history = Math.min(trading, historyDays(firstDay ?? undefined, today));
+    return { ...record, outlook: stockOutlook(record, used, history) };
+  });
+});
+
+/** What the supply form starts from. */
+export const supplyChoices = read('manage', async ({ store }) => ({
+  supplies: await store.records.all('supplies'),
+  products: await store.records.all('products'),
+  defaultReorderLevel: (await store.records.station())?.defaultReorderLevel ?? 0,
+}));
+
+export const stockLog = read(
+  'manage',
+  async ({ store }, { supplyId, after }: { supplyId: number; after?: DatedCursor }) =>
+    pageOf(await store.inventory.log(supplyId, PAGE_SIZE, after), ({ day, id }) => ({ date: day, id })),
+);
+
+export const saveSupply = command('manage', async ({ book, load }, form: rules.SupplyForm) => {
+  await load();
+  return rules.saveSupply(book, form);
+});
+
+export const adjustStock = command('manage', async ({ book, load, store }, form: rules.Adjustment) => {
+  const [saved] = await store.records.withKey('stockMoves', form.key);
+  if (saved) return saved;
+  await load();
+  return rules.adjustStock(book, form);
+});
+
+async function loadPurchase({ book, load, store }: CommandContext<'manage'>, id?: number): Promise<void> {
+  await load();
+  if (id === undefined) return;
+  book.load('stockMoves', await store.records.findMany('stockMoves', [id]));
+  book.load('expenses', await store.expenses.linkedTo({ stockMoveId: id }));
+}
+
+export const savePurchase = command('manage', async (context, form: rules.PurchaseForm) => {
+  const [saved] = await context.store.records.withKey('stockMoves', form.key);
+  if (saved) return saved;
+  await loadPurchase(context, form.id);
+  return rules.savePurchase(context.book, form);
+});
+
+export const deletePurchase = command('manage', async (context, id: number) => {
+  await loadPurchase(context, id);
+  rules.deletePurchase(context.book, id);
+});
