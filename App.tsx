@@ -14,9 +14,9 @@ import { followGate, LedgerProvider } from './src/context/LedgerProvider';
 import { loadFonts } from './src/design/fonts';
 import { SchemeContext } from './src/design/theme';
 import { PALETTES } from './src/design/tokens';
-import { RecoveryContainer } from './src/features/backup/recovery/RecoveryContainer';
+import { RecoveryContainer } from './src/features/backup';
 import { t } from './src/i18n';
-import { Entrance } from './src/navigation/RootScreen';
+import { RootScreen } from './src/navigation/RootScreen';
 import type { Gate } from './src/services/gate';
 import { startLedger } from './src/startup';
 
@@ -56,7 +56,7 @@ function Launcher(): ReactElement {
     return <RecoveryContainer error={launched.error} onRecovered={() => setLaunched(undefined)} />;
   return (
     <LedgerProvider gate={launched.gate}>
-      <Entrance launchProfileId={launched.profileId} />
+      <RootScreen launchProfileId={launched.profileId} />
     </LedgerProvider>
   );
 }

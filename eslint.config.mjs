@@ -16,8 +16,8 @@ const NO_PLATFORM = {
   message: 'Rules and storage run without React or Expo.',
 };
 const DOMAIN_PACKAGES = {
-  regex: '^(?!\\.|dayjs|bignumber\\.js$|zod)',
-  message: 'The domain imports only dayjs, bignumber.js and zod.',
+  regex: '^(?!\\.|dayjs|bignumber\\.js$)',
+  message: 'The domain imports only dayjs and bignumber.js.',
 };
 const KIT_ONLY = [
   {
@@ -33,11 +33,11 @@ const layer = (files, patterns, paths = []) => ({
 });
 
 const SCREENS = ['navigation', 'features'];
-const UI = [...SCREENS, 'context', 'components'];
+const UI = [...SCREENS, 'context', 'components', 'forms'];
 const areas = readdirSync(new URL('src/features', import.meta.url));
 const otherAreas = (area) => ({
-  regex: `^\\.\\./(${areas.filter((other) => other !== area && other !== 'shared').join('|') || '\\.\\./features'})/`,
-  message: 'An area may not import another. Move the part to features/shared.',
+  regex: `^(\\.\\./)+(${areas.filter((other) => other !== area).join('|')})/`,
+  message: 'Import another area through its index.ts.',
 });
 
 const banned = (message, names) =>
@@ -110,6 +110,10 @@ export default tseslint.config(
   ),
   layer(['context'], [folder([...SCREENS, 'data'])]),
   layer(['components'], [folder([...SCREENS, 'context', 'services', 'data'])]),
+  layer(
+    ['forms'],
+    [folder([...SCREENS, 'context', 'components', 'native', 'services', 'data']), NO_PLATFORM],
+  ),
   layer(['design', 'i18n'], [folder([...UI, 'services', 'data'])]),
   layer(
     ['native'],

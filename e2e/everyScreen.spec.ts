@@ -1,13 +1,15 @@
 import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import { byId, openSample } from './support/app';
 import { expect, test } from './support/test';
 
-// The route table imports React Native, which Node cannot load, so its paths are read from its text.
-const PATHS = [...readFileSync('src/navigation/routes.ts', 'utf8').matchAll(/path: '([^']+)'/g)].map(
-  ([, path]) => `/${path}`,
-);
+// The screen tables import React Native, which Node cannot load, so their paths are read from their text.
+const PATHS = readdirSync('src/features')
+  .flatMap((area) => [
+    ...readFileSync(`src/features/${area}/screens.ts`, 'utf8').matchAll(/path: '([^']+)'/g),
+  ])
+  .map(([, path]) => `/${path}`);
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 async function faultsOn(page: Page, where: string) {

@@ -9,7 +9,7 @@ import type { Connection } from '../src/data/connection';
 import { settleImages } from '../src/services/backup/images';
 import { openLedger } from '../src/services/backup/ledgerFile/opening';
 import { previewRestore, restoreBackup } from '../src/services/backup/restoring';
-import { readShelf } from '../src/services/backup/storedBackups';
+import { listStoredBackups } from '../src/services/backup/storedBackups';
 import type { FileStore } from '../src/services/devices';
 import { Gate } from '../src/services/gate';
 import { addReceipt, altered, contents, contentsOf, exported, restore } from './support/bundles';
@@ -82,7 +82,7 @@ describe('a restore', () => {
       await settleImages(app.repository, files);
       expect(await contents(app), `step ${at}`).toEqual((outcome === 'restored' ? next : old).contents);
       expect(await files.list('incoming')).toEqual([]);
-      if (outcome === 'restored') expect((await readShelf(files)).beforeRestore).toHaveLength(1);
+      if (outcome === 'restored') expect((await listStoredBackups(files)).beforeRestore).toHaveLength(1);
     }
     expect(outcomes.failed).toBeGreaterThan(80);
     expect(outcomes.restored).toBeGreaterThan(5);

@@ -14,7 +14,7 @@ type Caller = keyof typeof CALLERS;
 
 /** Who may call what. The examples' runs belong to "driver", and not to "otherDriver". */
 const EXPECTED: [Caller[], string][] = [
-  [['owner', 'staff', 'driver', 'otherDriver', 'nobody'], 'frontDoor recoverOwner leaveSample'],
+  [['owner', 'staff', 'driver', 'otherDriver', 'nobody'], 'stationAndProfiles recoverOwner leaveSample'],
   [['owner', 'staff', 'driver', 'otherDriver'], 'searchCustomers customerCard listProducts openRuns'],
   [['owner', 'staff', 'driver'], 'runDetail reorderStops endRunEarly'],
   [
@@ -26,7 +26,7 @@ const EXPECTED: [Caller[], string][] = [
     ['owner', 'staff'],
     `saveSale isTicketSaved editOrder cancelOrder takePayment listDebtors saveCustomer
      listOrders orderDetail customerMoves customerDeleteBlock archiveCustomer deleteCustomer recordContainers
-     recentRuns planningBoard confirmPlan listRoutes todaysRoutes routeChoices saveRoute deleteRoute containerStanding
+     recentRuns planningBoard confirmPlan listRoutes todaysRoutes routeChoices saveRoute deleteRoute containerTotals
      waitingOrders planRun addStops dropStop passStops editRun deleteRun`,
   ],
   // Only whoever saved an order may undo it, and the owner saved the example's.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../design/theme';
 import { radius, space, type Tone } from '../design/tokens';
-import { Words } from './Text';
+import { Text } from './Text';
 
 export function Badge({
   label,
@@ -16,9 +16,9 @@ export function Badge({
 }): ReactElement {
   return (
     <View testID={testID} style={[styles.badge, { backgroundColor: useColors()[`${tone}Tint`] }]}>
-      <Words look="label" tone={tone}>
+      <Text look="label" tone={tone}>
         {label}
-      </Words>
+      </Text>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useColors } from '../design/theme';
 import { radius, size, space, type Tone } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
-import { Words, type Ink } from './Text';
+import { Text, type Ink } from './Text';
 
 export interface ButtonProps {
   label: string;
@@ -71,9 +71,9 @@ function BaseButton({ iconOnly, ...props }: ButtonProps & { iconOnly?: boolean }
     >
       {icon && <Icon name={icon} tone={ink} size={large ? 24 : 20} />}
       {!iconOnly && (
-        <Words look={large ? 'heading' : 'strong'} tone={ink} center>
+        <Text look={large ? 'heading' : 'strong'} tone={ink} center>
           {label}
-        </Words>
+        </Text>
       )}
       {busy && !iconOnly && <LateSpinner ink={ink} />}
     </Tap>

@@ -3,9 +3,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { themed } from '../design/theme';
 import { radius, space } from '../design/tokens';
-import { Across, Stack } from './Layout';
+import { Inline, Stack } from './Layout';
 import { Tap } from './Tap';
-import { Words } from './Text';
+import { Text } from './Text';
 
 interface CardProps {
   /** Marks the next action. One to a screen. */
@@ -58,12 +58,12 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   const styles = useStyles();
   return (
     <Stack>
-      <Across spread style={styles.title}>
-        <Words look="heading" role="heading" aria-level={2}>
+      <Inline spread style={styles.title}>
+        <Text look="heading" role="heading" aria-level={2}>
           {title}
-        </Words>
+        </Text>
         {action && <View style={styles.action}>{action}</View>}
-      </Across>
+      </Inline>
       {children}
     </Stack>
   );

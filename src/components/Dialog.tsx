@@ -7,10 +7,10 @@ import { radius, size, space, type Tone } from '../design/tokens';
 import { t } from '../i18n';
 import { Button, IconButton } from './Button';
 import { KeyboardRoom } from './KeyboardRoom';
-import { Across, Stack } from './Layout';
+import { Inline, Stack } from './Layout';
 import { Notice } from './Notice';
 import { Scroll } from './Page';
-import { Words } from './Text';
+import { Text } from './Text';
 
 interface DialogProps {
   title: string;
@@ -42,12 +42,12 @@ export function Dialog({ title, onClose, fixed, footer, children }: DialogProps)
       <KeyboardRoom>
         <View style={[styles.scrim, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}>
           <View style={[styles.sheet, fixed && styles.tall]}>
-            <Across style={styles.head}>
-              <Words look="heading" role="heading" aria-level={2} fill>
+            <Inline style={styles.head}>
+              <Text look="heading" role="heading" aria-level={2} fill>
                 {title}
-              </Words>
+              </Text>
               <IconButton icon="x" tone="quiet" label={t('common.close')} onPress={onClose} />
-            </Across>
+            </Inline>
             {fixed ? body : children ? <Scroll>{body}</Scroll> : null}
             {footer ? (
               <Stack gap="sm" style={styles.body}>
@@ -61,7 +61,7 @@ export function Dialog({ title, onClose, fixed, footer, children }: DialogProps)
   );
 }
 
-interface AskProps extends Pick<DialogProps, 'title' | 'onClose' | 'children'> {
+interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'onClose' | 'children'> {
   text?: string;
   /** The button names the action: "Delete", not "OK". */
   action: string;
@@ -76,7 +76,7 @@ interface AskProps extends Pick<DialogProps, 'title' | 'onClose' | 'children'> {
 }
 
 /** A question, or a small form, with one action. */
-export function Ask({
+export function ConfirmDialog({
   title,
   text,
   action,
@@ -85,12 +85,12 @@ export function Ask({
   command,
   children,
   ...button
-}: AskProps): ReactElement {
+}: ConfirmDialogProps): ReactElement {
   const { closeLabel = t('common.cancel'), testID = 'dialog-action', ...look } = button;
   const footer = (
     <>
       <Notice text={command?.error} />
-      <Across wrap>
+      <Inline wrap>
         <Button label={closeLabel} tone="quiet" fill onPress={onClose} />
         <Button
           {...look}
@@ -101,14 +101,14 @@ export function Ask({
           onPress={onAction}
           testID={testID}
         />
-      </Across>
+      </Inline>
     </>
   );
   return (
     <Dialog title={title} onClose={onClose} footer={footer}>
       {text || children ? (
         <>
-          {text ? <Words>{text}</Words> : null}
+          {text ? <Text>{text}</Text> : null}
           {children}
         </>
       ) : null}

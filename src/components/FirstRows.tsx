@@ -24,7 +24,7 @@ export function FirstRows<Item>({ items, renderRow, empty }: FirstRowsProps<Item
       {items.slice(0, shown).map(renderRow)}
       {number > 0 && (
         <Button
-          label={t('deliveries.showMore', { number })}
+          label={t('runs.showMore', { number })}
           kind="plain"
           onPress={() => setShown(shown + AT_A_TAP)}
         />

@@ -2,13 +2,13 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import type { CommandState } from '../context/useCommand';
 import { t } from '../i18n';
 import { Button } from './Button';
-import { Ask } from './Dialog';
-import { Across } from './Layout';
+import { ConfirmDialog } from './Dialog';
+import { Inline } from './Layout';
 import { Notice } from './Notice';
 import { Page } from './Page';
+import type { CommandState } from './States';
 
 /** Asks before leaving loses what was typed. Leaving while `busy` is the save's own doing, and goes through. */
 export function LeaveGuard({ dirty, busy }: { dirty: boolean; busy: boolean }): ReactElement | null {
@@ -21,7 +21,7 @@ export function LeaveGuard({ dirty, busy }: { dirty: boolean; busy: boolean }): 
   );
   if (!held) return null;
   return (
-    <Ask
+    <ConfirmDialog
       title={t('common.discardTitle')}
       action={t('common.discard')}
       closeLabel={t('common.keepEditing')}
@@ -56,7 +56,7 @@ export function FormPage<Form extends FieldValues>(props: FormPageProps<Form>): 
   const footer = (
     <>
       <Notice text={command.error} testID="form-error" />
-      <Across wrap>
+      <Inline wrap>
         {props.beside}
         <Button
           label={saveLabel}
@@ -67,7 +67,7 @@ export function FormPage<Form extends FieldValues>(props: FormPageProps<Form>): 
           onPress={() => void form.handleSubmit((values) => props.onSave(values))()}
           testID={props.testID}
         />
-      </Across>
+      </Inline>
     </>
   );
   return (

@@ -8,7 +8,7 @@ import { useWindowSize } from '../design/windowSize';
 import { t } from '../i18n';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
-import { Words } from './Text';
+import { Text } from './Text';
 
 /** On a phone, a title of more characters is set smaller, so that it needs neither cutting nor a tall bar. */
 const LONG_TITLE = 32;
@@ -31,14 +31,14 @@ export function Frame({ title, children }: { title: string; children: ReactNode 
               <Icon name="arrow-left" tone="onBar" size={24} />
             </Tap>
           )}
-          <Words
+          <Text
             look={!wide && title.length > LONG_TITLE ? 'label' : 'heading'}
             tone="onBar"
             role="heading"
             fill
           >
             {title}
-          </Words>
+          </Text>
           {pill}
         </View>
         {banner}

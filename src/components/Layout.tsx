@@ -24,7 +24,7 @@ export function Stack({ gap = 'md', fill, style, ...rest }: StackProps): ReactEl
   return <View {...rest} style={[gaps[gap], fill && styles.fill, style]} />;
 }
 
-interface AcrossProps extends StackProps {
+interface InlineProps extends StackProps {
   wrap?: boolean;
   /** Pushes the first and the last to the two ends. */
   spread?: boolean;
@@ -33,7 +33,7 @@ interface AcrossProps extends StackProps {
 }
 
 /** Left to right. */
-export function Across({ gap = 'sm', wrap, spread, top, style, ...rest }: AcrossProps): ReactElement {
+export function Inline({ gap = 'sm', wrap, spread, top, style, ...rest }: InlineProps): ReactElement {
   const line = [styles.across, wrap && styles.wrap, spread && styles.spread, top && styles.top, style];
   return <Stack {...rest} gap={gap} style={line} />;
 }

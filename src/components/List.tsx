@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Divider } from './Card';
-import { Loaded, type Pending } from './States';
+import { Loaded, type ReadState } from './States';
 
 interface ListProps<Item> {
   /** `more` is called near the end, for a list that is read a page at a time. */
-  state: Pending<readonly Item[]> & { more?: () => void };
+  state: ReadState<readonly Item[]> & { more?: () => void };
   keyOf: (item: Item) => string | number;
   /** Rows are recycled, so keep no state inside one. */
   renderRow: (item: Item) => ReactElement;

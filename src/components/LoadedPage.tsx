@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Page } from './Page';
-import { Loaded, NotFound, type Pending } from './States';
+import { Loaded, NotFound, type ReadState } from './States';
 
 interface Props<Data> {
   title: string;
-  state: Pending<Data>;
+  state: ReadState<Data>;
 }
 
 /** Keeps the top bar and the way back while a screen's record is being read, cannot be, or does not exist. */

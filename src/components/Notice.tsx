@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '../design/theme';
 import { radius, space, type Tone } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
-import { Across } from './Layout';
-import { Words } from './Text';
+import { Inline } from './Layout';
+import { Text } from './Text';
 
 const ICONS: Record<Tone, IconName> = {
   quiet: 'info',
@@ -29,17 +29,17 @@ export function Notice({ text, tone = 'danger', children, testID }: NoticeProps)
   const backgroundColor = useColors()[`${tone}Tint`];
   if (!text) return null;
   return (
-    <Across
+    <Inline
       testID={testID}
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor }]}
     >
       <Icon name={ICONS[tone]} tone={tone} size={20} />
-      <Words look="label" tone={tone} fill style={styles.text}>
+      <Text look="label" tone={tone} fill style={styles.text}>
         {text}
-      </Words>
+      </Text>
       {children}
-    </Across>
+    </Inline>
   );
 }
 

@@ -5,9 +5,9 @@ import { space } from '../design/tokens';
 import { pesos, signedPesos } from '../domain/pesos';
 import { t } from '../i18n';
 import { Icon } from './Icon';
-import { Words, type WordsProps } from './Text';
+import { Text, type TextProps } from './Text';
 
-interface PesoProps extends Omit<WordsProps, 'children'> {
+interface PesoProps extends Omit<TextProps, 'children'> {
   centavos: number;
   /** Shows a flag beside an amount that could not be read, or a total that holds one. */
   flagged?: boolean;
@@ -25,9 +25,9 @@ export function Peso({
   ...rest
 }: PesoProps): ReactElement {
   const amount = (
-    <Words {...rest} look={look} style={[styles.digits, style]}>
+    <Text {...rest} look={look} style={[styles.digits, style]}>
       {signed ? signedPesos(centavos) : pesos(centavos)}
-    </Words>
+    </Text>
   );
   if (!flagged && Number.isSafeInteger(centavos)) return amount;
   return (

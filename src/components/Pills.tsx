@@ -5,7 +5,7 @@ import { themed } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
-import { Words } from './Text';
+import { Text } from './Text';
 
 export interface Option<Value> {
   value: Value;
@@ -39,9 +39,9 @@ function Pill({
       style={[styles.pill, inGroup && styles.grouped, on && styles.on]}
     >
       {icon && <Icon name={icon} tone={ink} size={18} />}
-      <Words look="label" tone={ink} center>
+      <Text look="label" tone={ink} center>
         {label}
-      </Words>
+      </Text>
     </Tap>
   );
 }

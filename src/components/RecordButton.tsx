@@ -4,7 +4,7 @@ import { themed } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
 import type { ButtonProps } from './Button';
 import { Tap } from './Tap';
-import { Words } from './Text';
+import { Text } from './Text';
 
 interface RecordButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'testID'> {
   /** What the tap will record. */
@@ -15,12 +15,12 @@ interface RecordButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'bus
 export function RecordButton({ label, detail, busy, ...tap }: RecordButtonProps): ReactElement {
   return (
     <Tap {...tap} label={null} disabled={busy} style={useStyles().button}>
-      <Words look="heading" tone="onSolid" center>
+      <Text look="heading" tone="onSolid" center>
         {label}
-      </Words>
-      <Words tone="onSolid" center>
+      </Text>
+      <Text tone="onSolid" center>
         {detail}
-      </Words>
+      </Text>
     </Tap>
   );
 }

@@ -1,11 +1,11 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import type { CommandState } from '../context/useCommand';
 import { t } from '../i18n';
 import { Button } from './Button';
-import { Ask } from './Dialog';
+import { ConfirmDialog } from './Dialog';
 import { FormPage } from './FormPage';
+import type { CommandState } from './States';
 
 type Props<Form extends FieldValues> = ComponentProps<typeof FormPage<Form>> & {
   deletion?: { title: string; text: string; command: CommandState; onAction: () => void };
@@ -26,7 +26,12 @@ export function RecordPage<Form extends FieldValues>({
         <Button label={t('common.delete')} icon="trash-2" tone="danger" onPress={() => setAsking(true)} />
       )}
       {deletion && asking && (
-        <Ask {...deletion} action={t('common.delete')} tone="danger" onClose={() => setAsking(false)} />
+        <ConfirmDialog
+          {...deletion}
+          action={t('common.delete')}
+          tone="danger"
+          onClose={() => setAsking(false)}
+        />
       )}
     </FormPage>
   );

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { themed } from '../design/theme';
 import { space, type Tone } from '../design/tokens';
 import { Icon, IconSquare, type IconName } from './Icon';
-import { Across, Stack } from './Layout';
+import { Inline, Stack } from './Layout';
 import { Tap } from './Tap';
-import { Words } from './Text';
+import { Text } from './Text';
 
 interface RowProps {
   title: string;
@@ -44,11 +44,11 @@ export function Row({
       {icon && <IconSquare name={icon} tone={tone} />}
       <View style={styles.middle}>
         <Stack gap="none" style={styles.words}>
-          <Words look="strong">{title}</Words>
+          <Text look="strong">{title}</Text>
           {detail ? (
-            <Words look="caption" tone="quiet">
+            <Text look="caption" tone="quiet">
               {detail}
-            </Words>
+            </Text>
           ) : null}
         </Stack>
         {children ? <View style={styles.end}>{children}</View> : null}
@@ -73,16 +73,16 @@ export function Row({
 export function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <Across spread gap="md">
-      <Words tone="quiet">{label}</Words>
+    <Inline spread gap="md">
+      <Text tone="quiet">{label}</Text>
       {typeof children === 'string' ? (
-        <Words look="strong" style={styles.value}>
+        <Text look="strong" style={styles.value}>
           {children}
-        </Words>
+        </Text>
       ) : (
         children
       )}
-    </Across>
+    </Inline>
   );
 }
 

@@ -7,7 +7,7 @@ import { errorText, refusalText, t } from '../i18n';
 import { Button } from './Button';
 import { IconSquare, type IconName } from './Icon';
 import { Stack } from './Layout';
-import { Words } from './Text';
+import { Text } from './Text';
 
 interface EmptyProps {
   icon: IconName;
@@ -23,13 +23,13 @@ export function Empty({ icon, title, hint, tone, children }: EmptyProps): ReactE
   return (
     <Stack style={styles.middle}>
       <IconSquare name={icon} tone={tone} size={56} />
-      <Words look="heading" center>
+      <Text look="heading" center>
         {title}
-      </Words>
+      </Text>
       {hint ? (
-        <Words tone="quiet" center>
+        <Text tone="quiet" center>
           {hint}
-        </Words>
+        </Text>
       ) : null}
       {children}
     </Stack>
@@ -41,10 +41,17 @@ export function NotFound(): ReactElement {
 }
 
 /** A read that is under way, has failed or has its answer. */
-export interface Pending<Data> {
+export interface ReadState<Data> {
   data: Data | undefined;
   error: unknown;
   retry: () => void;
+}
+
+export interface CommandState {
+  /** Pass it to the button. It lasts through the double-tap time, so a second tap lands on nothing. */
+  busy: boolean;
+  /** Why the last try saved nothing. Show it in a Notice. */
+  error: string | undefined;
 }
 
 export function Busy(): ReactElement {
@@ -54,7 +61,7 @@ export function Busy(): ReactElement {
 }
 
 interface LoadedProps<Data> {
-  state: Pending<Data>;
+  state: ReadState<Data>;
   children: (data: Data) => ReactNode;
 }
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { themed } from '../design/theme';
 import { TONES, typeScale, type Look, type Tone } from '../design/tokens';
 
 export type Ink = Tone | 'text' | 'onSolid' | 'onBar';
 
-export interface WordsProps extends TextProps {
+export interface TextProps extends NativeTextProps {
   look?: Look;
   tone?: Ink;
   center?: boolean;
@@ -27,17 +27,17 @@ const useInks = themed(
 );
 
 /** All text goes through here, so that it has the bundled font and a colour that can be read. */
-export function Words({
+export function Text({
   look = 'body',
   tone = 'text',
   center,
   fill,
   style,
   ...rest
-}: WordsProps): ReactElement {
+}: TextProps): ReactElement {
   const inks = useInks();
   return (
-    <Text
+    <NativeText
       {...rest}
       style={[styles.base, looks[look], inks[tone], center && styles.center, fill && styles.fill, style]}
     />

@@ -6,9 +6,9 @@ import { pesos, type Figure } from '../domain/pesos';
 import { t } from '../i18n';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Across } from './Layout';
+import { Inline } from './Layout';
 import { Peso } from './Peso';
-import { Words } from './Text';
+import { Text } from './Text';
 
 interface TileProps {
   label: string;
@@ -44,12 +44,12 @@ export function Tile({
   );
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <Across>
+      <Inline>
         <Icon name={icon} tone={tone} size={18} />
-        <Words look="label" tone="quiet">
+        <Text look="label" tone="quiet">
           {label}
-        </Words>
-      </Across>
+        </Text>
+      </Inline>
       <View
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       >
@@ -62,9 +62,9 @@ export function Tile({
         />
       </View>
       {[...notes, ...(figure.flagged ? [t('common.flagged')] : [])].map((note) => (
-        <Words key={note} look="caption" tone="quiet">
+        <Text key={note} look="caption" tone="quiet">
           {note}
-        </Words>
+        </Text>
       ))}
     </Card>
   );

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowSize } from '../design/windowSize';
 import { Stack } from './Layout';
 import { Pills } from './Pills';
-import { Words } from './Text';
+import { Text } from './Text';
 
 interface Pane {
   label: string;
@@ -22,9 +22,9 @@ export function TwoPanes({ label, panes }: { label: string; panes: [Pane, Pane] 
         // Hidden, not removed, so that its fields keep their text and their checks.
         <Stack key={index} fill style={!wide && index !== shown && { display: 'none' }}>
           {wide && (
-            <Words look="heading" role="heading" aria-level={2} style={{ flexShrink: 0 }}>
+            <Text look="heading" role="heading" aria-level={2} style={{ flexShrink: 0 }}>
               {pane.label}
-            </Words>
+            </Text>
           )}
           {pane.content}
         </Stack>

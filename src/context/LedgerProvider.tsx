@@ -34,7 +34,7 @@ function useMidnight(onNewDay: () => void): void {
   }, [today, onNewDay]);
 }
 
-function Turn({ gate, children }: { gate: Gate; children: ReactNode }): ReactElement {
+function ProfileCache({ gate, children }: { gate: Gate; children: ReactNode }): ReactElement {
   const [{ client, refresh }] = useState(() => {
     // The ledger is on the device, so being offline must not pause a read, and only a commit makes one stale.
     const queries = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
@@ -49,21 +49,21 @@ function Turn({ gate, children }: { gate: Gate; children: ReactNode }): ReactEle
 
 /** Keeps the session in step with the gate, from now on. */
 export function followGate(gate: Gate): void {
-  useSession.setState({ turn: 0, profileId: gate.profileId, today: dayOf(new Date()) });
+  useSession.setState({ signIns: 0, profileId: gate.profileId, today: dayOf(new Date()) });
   gate.onProfileChange(() => {
-    useSession.setState(({ turn }) => ({ turn: turn + 1, profileId: gate.profileId }));
+    useSession.setState(({ signIns }) => ({ signIns: signIns + 1, profileId: gate.profileId }));
     useDeviceSettings.setState({ lastProfileId: gate.profileId });
   });
 }
 
 /** Every commit makes every read stale, and the screen in view reads again. That is all there is to "live". */
 export function LedgerProvider({ gate, children }: { gate: Gate; children: ReactNode }): ReactElement {
-  const turn = useSession((session) => session.turn);
+  const signIns = useSession((session) => session.signIns);
   return (
     <GateContext value={gate}>
-      <Turn key={turn} gate={gate}>
+      <ProfileCache key={signIns} gate={gate}>
         {children}
-      </Turn>
+      </ProfileCache>
     </GateContext>
   );
 }

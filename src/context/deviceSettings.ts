@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Draft } from '../forms/orders/ticketDraft';
+import type { TicketDraft } from '../forms/orders/ticketDraft';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -10,7 +10,7 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export interface DeviceSettings {
   appearance: (typeof APPEARANCES)[number];
   lastProfileId?: number;
-  draft?: Draft;
+  draft?: TicketDraft;
 }
 
 export const useDeviceSettings = create(

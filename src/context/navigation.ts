@@ -1,67 +1,11 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
 import { useMemo } from 'react';
 
-import type { Day } from '../domain/days';
-import type { Role } from '../domain/records';
+import type { IconName } from '../components/Icon';
+import type { Permission } from '../domain/people/permissions';
 
-type None = undefined;
-type ById = { id: number };
-
-/** The screens behind the tabs. */
-export interface TabParams {
-  Dashboard: None;
-  QuickOrder: { customerId?: number } | None;
-  Orders: { day?: Day; customerId?: number } | None;
-  Deliveries: None;
-  Customers: None;
-  MyRuns: None;
-  More: None;
-}
-
-/** Every screen, and what it is told. src/navigation/routes.ts gives each its path and permission. */
-export interface PlaceParams extends TabParams {
-  Receivables: None;
-  Order: ById;
-  EditOrder: ById;
-  NewCustomer: None;
-  Customer: ById;
-  EditCustomer: ById;
-  PlanRun: { routeId?: number } | None;
-  Run: ById;
-  Drive: ById;
-  Remit: ById;
-  Routes: None;
-  NewRoute: None;
-  EditRoute: ById;
-  Containers: None;
-  DriverRecord: None;
-  Products: None;
-  NewProduct: None;
-  EditProduct: ById;
-  NewSupply: None;
-  Supply: ById;
-  EditSupply: ById;
-  Expenses: None;
-  NewExpense: None;
-  EditExpense: ById;
-  Maintenance: None;
-  NewMaintenanceItem: None;
-  MaintenanceItem: ById;
-  EditMaintenanceItem: ById;
-  LogService: ById & { serviceId?: number };
-  Insights: None;
-  Reports: None;
-  Backup: None;
-  CheckData: None;
-  Settings: None;
-  NewProfile: { role?: Role } | None;
-  EditProfile: ById;
-}
-
-export type Place = keyof PlaceParams;
-export type Tab = keyof TabParams;
-
-export const TABS: readonly Tab[] = [
+export const TABS = [
   'Dashboard',
   'QuickOrder',
   'Orders',
@@ -69,31 +13,57 @@ export const TABS: readonly Tab[] = [
   'Customers',
   'MyRuns',
   'More',
-];
+] as const;
+export type Tab = (typeof TABS)[number];
 
-export function isTab(place: string): place is Tab {
-  return TABS.some((tab) => tab === place);
+/** A tab has a label and an icon. Any other screen names the tab that stays lit under it. */
+export type ScreenRow = {
+  path: string;
+  permission: Permission;
+  /** A function, so that a screen's code first runs when it is opened. Its props are the screen's params. */
+  container: () => (props: never) => unknown;
+} & ({ label: ParseKeys; icon: IconName } | { under: Tab });
+
+/** Each area lists its screens in its own screens.ts. */
+export type ScreenTable = Record<string, ScreenRow>;
+
+type PropsOf<Row extends ScreenRow> =
+  ReturnType<Row['container']> extends (props: infer Props) => unknown ? Props : never;
+
+export type ParamsOf<Table extends ScreenTable> = {
+  [Name in keyof Table]: Table[Name]['path'] extends `${string}:id${string}`
+    ? PropsOf<Table[Name]> & { id: number }
+    : Omit<PropsOf<Table[Name]>, 'id'> | undefined;
+};
+
+/** What each screen is told. src/navigation/screens.ts fills it in from the areas' tables. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface ScreenParams {}
+export type ScreenName = keyof ScreenParams;
+
+export function isTab(screen: string): screen is Tab {
+  return TABS.some((tab) => tab === screen);
 }
 
 type Destination = {
-  [P in Place]: None extends PlaceParams[P]
-    ? [place: P, params?: PlaceParams[P]]
-    : [place: P, params: PlaceParams[P]];
-}[Place];
+  [P in ScreenName]: undefined extends ScreenParams[P]
+    ? [screen: P, params?: ScreenParams[P]]
+    : [screen: P, params: ScreenParams[P]];
+}[ScreenName];
 
 export interface Go {
   /** Goes back to that screen if it is already open underneath. */
   to(...destination: Destination): void;
-  /** Takes this screen's place, so that Back does not return to a finished form. */
+  /** Replaces this screen, so that Back does not return to a finished form. */
   instead(...destination: Destination): void;
   back(): void;
 }
 
 export function goWith(navigation: Pick<NavigationProp<ParamListBase>, 'dispatch' | 'goBack'>): Go {
-  const to: Go['to'] = (...[place, params]) => {
-    const target = isTab(place)
-      ? { name: 'Tabs', params: { screen: place, params } }
-      : { name: place, params };
+  const to: Go['to'] = (...[screen, params]) => {
+    const target = isTab(screen)
+      ? { name: 'Tabs', params: { screen: screen, params } }
+      : { name: screen, params };
     navigation.dispatch({ type: 'NAVIGATE', payload: { ...target, pop: true } });
   };
   return {

@@ -5,21 +5,21 @@ import { dayOf, type Day } from '../domain/days';
 import { may, type Permission } from '../domain/people/permissions';
 import { randomHex } from '../services/devices';
 import type { Gate } from '../services/gate';
-import type { FrontDoor, ProfileCard } from '../services/station/station';
+import type { ProfileCard, StationAndProfiles } from '../services/station/station';
 
 interface Session {
   /** Counts sign-ins and sign-outs. Each one starts with empty screens and an empty cache. */
-  turn: number;
+  signIns: number;
   profileId?: number;
   today: Day;
   /** An owner's new recovery code, until they say that it is written down. */
   recoveryCode?: string;
 }
 
-export const useSession = create<Session>(() => ({ turn: 0, today: dayOf(new Date()) }));
+export const useSession = create<Session>(() => ({ signIns: 0, today: dayOf(new Date()) }));
 
 export const GateContext = createContext<Gate | undefined>(undefined);
-export const FrontDoorContext = createContext<FrontDoor>({ profiles: [] });
+export const StationContext = createContext<StationAndProfiles>({ profiles: [] });
 
 export function useGate(): Gate {
   const gate = useContext(GateContext);
@@ -28,13 +28,13 @@ export function useGate(): Gate {
 }
 
 /** The station's name and its profiles. */
-export function useFrontDoor(): FrontDoor {
-  return useContext(FrontDoorContext);
+export function useStation(): StationAndProfiles {
+  return useContext(StationContext);
 }
 
 export function useProfile(): ProfileCard | undefined {
   const profileId = useSession((session) => session.profileId);
-  return useFrontDoor().profiles.find(({ id, active }) => id === profileId && active);
+  return useStation().profiles.find(({ id, active }) => id === profileId && active);
 }
 
 /** For hiding what the gate would refuse anyway. */

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import type { CommandState } from '../components/States';
 import { errorText, t } from '../i18n';
 import type { Gate } from '../services/gate';
 import type { Credentials } from '../services/people/identity';
@@ -8,13 +9,6 @@ import { useGate } from './session';
 
 /** A second tap this soon after the first is the same tap. */
 const DOUBLE_TAP_MS = 500;
-
-export interface CommandState {
-  /** Pass it to the button. It lasts through the double-tap time, so a second tap lands on nothing. */
-  busy: boolean;
-  /** Why the last try saved nothing. Show it in a Notice. */
-  error: string | undefined;
-}
 
 export interface Runner<Input, Output> extends CommandState {
   /** With credentials it acts once as that profile: the owner confirming on a driver's screen. */

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useId, useMemo } from 'react';
 
-import type { Pending } from '../components/States';
+import type { ReadState } from '../components/States';
 import type { Page } from '../services/paging';
 import type { Read } from '../services/useCase';
 import { useGate } from './session';
@@ -36,17 +36,17 @@ interface Options {
 }
 
 /** An answer that follows the ledger. A read must return null, never undefined, for "nothing". */
-export function useLive<Output>(read: Read<void, Output>): Pending<Output>;
+export function useLive<Output>(read: Read<void, Output>): ReadState<Output>;
 export function useLive<Input, Output>(
   read: Read<Input, Output>,
   input: Input,
   options?: Options,
-): Pending<Output>;
+): ReadState<Output>;
 export function useLive<Input, Output>(
   read: Read<Input, Output>,
   input?: Input,
   options?: Options,
-): Pending<Output> {
+): ReadState<Output> {
   const gate = useGate();
   const inView = useContext(InViewContext);
   const { data, error, refetch } = useQuery({
@@ -59,7 +59,7 @@ export function useLive<Input, Output>(
 }
 
 /** Reads once, afresh, for a form's starting values. A cached answer could write old values back. */
-export function useOnce<Input, Output>(read: Read<Input, Output>, input: Input): Pending<Output> {
+export function useOnce<Input, Output>(read: Read<Input, Output>, input: Input): ReadState<Output> {
   const gate = useGate();
   const { data, error, refetch } = useQuery({
     queryKey: [read.id, input, useId()],
@@ -70,7 +70,7 @@ export function useOnce<Input, Output>(read: Read<Input, Output>, input: Input):
   return { data, error, retry: () => void refetch() };
 }
 
-export type Paged<Item> = Pending<Item[]> & { more: () => void };
+export type Paged<Item> = ReadState<Item[]> & { more: () => void };
 
 /** A long list for List, read a page at a time. */
 export function usePaged<Input extends { after?: Cursor }, Item, Cursor>(
@@ -96,9 +96,9 @@ export function usePaged<Input extends { after?: Cursor }, Item, Cursor>(
 
 /** Several reads as one, ready when they all are. */
 export function together<T extends Record<string, unknown>>(reads: {
-  [K in keyof T]: Pending<T[K]>;
-}): Pending<T> {
-  const entries = Object.entries<Pending<unknown>>(reads);
+  [K in keyof T]: ReadState<T[K]>;
+}): ReadState<T> {
+  const entries = Object.entries<ReadState<unknown>>(reads);
   const ready = entries.every(([, read]) => read.data !== undefined);
   return {
     data: ready ? (Object.fromEntries(entries.map(([name, read]) => [name, read.data])) as T) : undefined,

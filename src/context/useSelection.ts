@@ -14,7 +14,7 @@ export interface Selection {
 }
 
 /** For a SplitPage: a row opens beside its list on a tablet, and on its own screen on a phone. */
-export function useSelection(place: 'Order' | 'Customer', firstId: number | undefined): Selection {
+export function useSelection(screen: 'Order' | 'Customer', firstId: number | undefined): Selection {
   const { wide } = useWindowSize();
   const go = useGo();
   const [picked, setPicked] = useState<number>();
@@ -22,7 +22,7 @@ export function useSelection(place: 'Order' | 'Customer', firstId: number | unde
   const shownId = useDeferredValue(firstId);
   return {
     id: wide ? (picked ?? shownId) : undefined,
-    open: (id) => (wide ? setPicked(id) : go.to(place, { id })),
+    open: (id) => (wide ? setPicked(id) : go.to(screen, { id })),
     hold: () => setPicked(picked ?? shownId),
     reset: () => setPicked(undefined),
   };

@@ -1,15 +1,8 @@
 import type { Field } from '../domain/fields';
-import { COLLECTIONS, type Collection } from '../domain/records';
+import { COLLECTIONS, RECORDS, type Collection } from '../domain/records';
+import { sparseIndex } from './sql';
+import { AREA_INDEXES } from './store';
 import { TABLES } from './tables';
-
-// SQLite uses a partial index only for a query that repeats its condition, so each is written once.
-const UNPAID = "paidCentavos < totalCentavos AND status <> 'cancelled'";
-export const UNREMITTED = "status <> 'remitted'";
-
-/** Goes after FROM. Reading through this index costs the same in year ten as in week one. */
-export const UNPAID_ORDERS = `orders INDEXED BY orders_unpaid WHERE ${UNPAID}`;
-/** An order that counts in sales and habits: not cancelled, not an opening balance, not a visit. */
-export const SALE = "status <> 'cancelled' AND lines <> '[]'";
 
 function columnType(column: string, field: Field): string {
   switch (field.kind) {
@@ -42,42 +35,9 @@ function createTable(collection: Collection): string {
   return `CREATE TABLE ${collection} (${columns.join(', ')}) STRICT;`;
 }
 
-/** An index of the rows that have a value in an optional column. */
-function sparse(table: Collection, column: string, ...more: string[]): string {
-  const columns = [column, ...more].map((name) => `"${name}"`).join(', ');
-  return `CREATE INDEX ${table}_${column} ON ${table} (${columns}) WHERE "${column}" IS NOT NULL;`;
-}
-
 export const CREATE_TABLES = COLLECTIONS.map(createTable).join('\n');
 
 export const CREATE_INDEXES = [
-  ...COLLECTIONS.filter((table) => TABLES[table].fields.some(([name]) => name === 'key')).map((table) =>
-    sparse(table, 'key'),
-  ),
-  'CREATE INDEX customers_search ON customers (search);',
-  `CREATE INDEX orders_unpaid ON orders (customerId, day, totalCentavos, paidCentavos, status) WHERE ${UNPAID};`,
-  'CREATE INDEX orders_number ON orders (number);',
-  'CREATE INDEX orders_day ON orders (day);',
-  'CREATE INDEX orders_status ON orders (status, day);',
-  sparse('orders', 'customerId', 'day'),
-  sparse('orders', 'runId'),
-  sparse('orders', 'flagged'),
-  'CREATE INDEX payments_order ON payments (orderId);',
-  'CREATE INDEX payments_day ON payments (day, method, amountCentavos, flagged, voided);',
-  sparse('payments', 'runId'),
-  `CREATE INDEX runs_unremitted ON runs (date) WHERE ${UNREMITTED};`,
-  'CREATE INDEX runs_date ON runs (date);',
-  'CREATE INDEX runs_driver ON runs (driverId, date);',
-  'CREATE UNIQUE INDEX remittances_run ON remittances (runId);',
-  sparse('stockMoves', 'orderId'),
-  'CREATE INDEX stockMoves_supply ON stockMoves (supplyId, reason, day, delta);',
-  'CREATE INDEX containerMoves_customer ON containerMoves (customerId);',
-  sparse('containerMoves', 'orderId'),
-  sparse('containerMoves', 'runId'),
-  'CREATE INDEX expenses_date ON expenses (date);',
-  sparse('expenses', 'maintenanceLogId'),
-  sparse('expenses', 'stockMoveId'),
-  sparse('expenses', 'receiptId'),
-  sparse('maintenanceLogs', 'receiptId'),
-  'CREATE INDEX maintenanceLogs_item ON maintenanceLogs (itemId, date);',
+  ...COLLECTIONS.filter((table) => 'key' in RECORDS[table]).map((table) => sparseIndex(table, 'key')),
+  ...AREA_INDEXES,
 ].join('\n');

@@ -1,7 +1,14 @@
+import type { Day } from '../domain/days';
 import type { Figure } from '../domain/pesos';
 import type { Collection, Records } from '../domain/records';
 import type { Connection, SqlValue } from './connection';
 import { TABLES, toRecord } from './tables';
+
+/** The last row of the page before, in a list that runs from the newest date. */
+export interface DatedCursor {
+  date: Day;
+  id: number;
+}
 
 /** A row that holds one total. Alias the sum as `centavos` and `max(flagged)` as `flagged`. */
 export interface FigureRow {
@@ -13,8 +20,17 @@ export function toFigure(row: FigureRow | undefined): Figure {
   return { centavos: row?.centavos ?? 0, flagged: row?.flagged === 1 };
 }
 
+/** An index of the rows that have a value in an optional column. */
+export function sparseIndex(table: Collection, column: string, ...more: string[]): string {
+  const columns = [column, ...more].map((name) => `"${name}"`).join(', ');
+  return `CREATE INDEX ${table}_${column} ON ${table} (${columns}) WHERE "${column}" IS NOT NULL;`;
+}
+
 /** The base of each area's queries. */
 export class Queries {
+  /** The indexes of the area's own tables. */
+  static readonly indexes: readonly string[] = [];
+
   constructor(protected readonly connection: Connection) {}
 
   /** Whole records. `from` is all that follows FROM, starting with the table. */

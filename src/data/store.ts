@@ -1,15 +1,16 @@
 import type { Connection } from './connection';
 import { AuditQueries } from './queries/audit';
-import { BundleQueries } from './queries/backup';
+import { BackupQueries } from './queries/backup';
 import { ContainerQueries } from './queries/containers';
 import { CustomerQueries } from './queries/customers';
 import { ExpenseQueries } from './queries/expenses';
 import { FigureQueries } from './queries/figures';
 import { InventoryQueries } from './queries/inventory';
 import { MaintenanceQueries } from './queries/maintenance';
+import { MoneyQueries } from './queries/money';
 import { OrderQueries } from './queries/orders';
 import { RecordQueries } from './queries/records';
-import { SurroundingQueries } from './queries/related';
+import { RelatedQueries } from './queries/related';
 import { ReportQueries } from './queries/reports';
 import { RunQueries } from './queries/runs';
 import { DriverQueries } from './queries/runs/drivers';
@@ -17,7 +18,7 @@ import { RouteQueries } from './queries/runs/routes';
 
 const AREAS = {
   audit: AuditQueries,
-  bundle: BundleQueries,
+  backup: BackupQueries,
   containers: ContainerQueries,
   customers: CustomerQueries,
   drivers: DriverQueries,
@@ -25,13 +26,16 @@ const AREAS = {
   figures: FigureQueries,
   inventory: InventoryQueries,
   maintenance: MaintenanceQueries,
+  money: MoneyQueries,
   orders: OrderQueries,
   records: RecordQueries,
+  related: RelatedQueries,
   reports: ReportQueries,
   routes: RouteQueries,
   runs: RunQueries,
-  surroundings: SurroundingQueries,
 };
+
+export const AREA_INDEXES = Object.values(AREAS).flatMap(({ indexes }) => indexes);
 
 /** The queries that a use case may run, by area. */
 export type Store = { [Area in keyof typeof AREAS]: InstanceType<(typeof AREAS)[Area]> };

@@ -35,3 +35,15 @@ export function searchTerms(typed: string): string[] {
   if (/^[\s+()-]*\d{2}[\d\s()-]{4,}$/.test(typed)) return [localPhone(typed)];
   return fold(typed).split(/\s+/).filter(Boolean);
 }
+
+/** Two things in one list may not share a name: nobody could tell their buttons apart. */
+export function uniqueName(
+  typed: string,
+  others: readonly { id: number; name: string }[],
+  ownId?: number,
+): string {
+  const name = requiredText(typed);
+  const taken = others.find((other) => other.id !== ownId && fold(other.name) === fold(name));
+  demand(!taken || others.find((other) => other.id === ownId)?.name === name, 'nameTaken', { name });
+  return name;
+}

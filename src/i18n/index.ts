@@ -1,8 +1,7 @@
 import { createInstance } from 'i18next';
 
 import { pesos } from '../domain/pesos';
-import { Refusal, type RefusalDetails } from '../domain/refusal';
-import type { RefusalName } from '../domain/refusals';
+import { Refusal, type RefusalDetails, type RefusalName } from '../domain/refusal';
 import { en } from './en';
 
 declare module 'i18next' {

@@ -11,26 +11,29 @@ export function stopName({ customer, order }: StopSheet): string {
 /** "3 gallon back", or nothing when no empties came back. */
 export function emptiesText(returned: Containers): string | undefined {
   if (CONTAINER_TYPES.every((type) => returned[type] === 0)) return undefined;
-  return t('drive.records.empties', { containers: containersText(returned) });
+  return t('runs.drive.records.empties', { containers: containersText(returned) });
 }
 
 export function ewalletText(centavos: number): string | undefined {
-  return centavos > 0 ? t('drive.records.ewallet', { amount: pesos(centavos) }) : undefined;
+  return centavos > 0 ? t('runs.drive.records.ewallet', { amount: pesos(centavos) }) : undefined;
 }
 
 /** "₱75.00 cash · 3 gallon back". */
 export function takingsText(cashCentavos: number, ewalletCentavos: number, returned: Containers): string {
-  const cash = cashCentavos > 0 && t('drive.records.cash', { amount: pesos(cashCentavos) });
+  const cash = cashCentavos > 0 && t('runs.drive.records.cash', { amount: pesos(cashCentavos) });
   return joined(
-    joined(cash, ewalletText(ewalletCentavos)) || t('drive.records.noMoney'),
-    emptiesText(returned) ?? t('drive.records.noEmpties'),
+    joined(cash, ewalletText(ewalletCentavos)) || t('runs.drive.records.noMoney'),
+    emptiesText(returned) ?? t('runs.drive.records.noEmpties'),
   );
 }
 
 /** What was recorded at a stop that is marked. */
 export function outcomeText(stop: StopSheet): string {
   if (stop.outcome === 'failed')
-    return joined(t('drive.records.failed', { reason: stop.failReason ?? '' }), emptiesText(stop.returned));
-  if (stop.order.status === 'cancelled') return t('drive.records.cancelled');
+    return joined(
+      t('runs.drive.records.failed', { reason: stop.failReason ?? '' }),
+      emptiesText(stop.returned),
+    );
+  if (stop.order.status === 'cancelled') return t('runs.drive.records.cancelled');
   return takingsText(stop.collectedCentavos, stop.ewalletCentavos, stop.returned);
 }

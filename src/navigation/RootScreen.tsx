@@ -3,18 +3,17 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Loaded } from '../components/States';
-import { FrontDoorContext, useFrontDoor, useProfile, useSession } from '../context/session';
+import { StationContext, useProfile, useSession, useStation } from '../context/session';
 import { useLive } from '../context/useLive';
-import { RecoveryCodeDialog } from '../features/people/RecoveryCodeDialog';
-import { SignInContainer } from '../features/people/SignInContainer';
-import { SetupContainer } from '../features/station/setup/SetupContainer';
-import { frontDoor } from '../services/station/station';
+import { RecoveryCodeDialog, SignInContainer } from '../features/people';
+import { SetupContainer } from '../features/station';
+import { stationAndProfiles } from '../services/station/station';
 import { StationNavigator } from './StationNavigator';
 
-function Door({ launchProfileId }: { launchProfileId: number | undefined }): ReactElement {
-  const { station } = useFrontDoor();
+function CurrentScreen({ launchProfileId }: { launchProfileId: number | undefined }): ReactElement {
+  const { station } = useStation();
   const profile = useProfile();
-  const turn = useSession((session) => session.turn);
+  const signIns = useSession((session) => session.signIns);
   const paddingBottom = useSafeAreaInsets().bottom;
   // A commit can arrive a moment before the sign-in that goes with it. Setup stays until that sign-in.
   const [settingUp] = useState(!station);
@@ -27,20 +26,20 @@ function Door({ launchProfileId }: { launchProfileId: number | undefined }): Rea
     <StationNavigator
       key={profile.role}
       role={profile.role}
-      resumed={turn <= 1 && profile.id === launchProfileId}
+      resumed={signIns <= 1 && profile.id === launchProfileId}
     />
   );
 }
 
 /** First launch, the profile list or the station itself. */
-export function Entrance({ launchProfileId }: { launchProfileId: number | undefined }): ReactElement {
+export function RootScreen({ launchProfileId }: { launchProfileId: number | undefined }): ReactElement {
   return (
-    <Loaded state={useLive(frontDoor)}>
-      {(door) => (
-        <FrontDoorContext value={door}>
-          <Door launchProfileId={launchProfileId} />
+    <Loaded state={useLive(stationAndProfiles)}>
+      {(known) => (
+        <StationContext value={known}>
+          <CurrentScreen launchProfileId={launchProfileId} />
           <RecoveryCodeDialog />
-        </FrontDoorContext>
+        </StationContext>
       )}
     </Loaded>
   );

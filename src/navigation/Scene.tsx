@@ -4,11 +4,11 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { FrameSlots } from '../components/Frame';
-import { isTab, useGo, type Place } from '../context/navigation';
+import { isTab, useGo, type ScreenName } from '../context/navigation';
 import { InViewContext, useCatchUp } from '../context/useLive';
-import { ProfilePill } from '../features/people/ProfilePill';
-import { SampleBanner } from '../features/station/SampleBanner';
-import { ROUTES } from './screens';
+import { ProfilePill } from '../features/people';
+import { SampleBanner } from '../features/station';
+import { SCREENS } from './screens';
 
 /** Shows the route's screen, with what every top bar holds. */
 export function Scene(): ReactElement {
@@ -22,7 +22,7 @@ export function Scene(): ReactElement {
     [name, go],
   );
   const screen = useMemo(() => {
-    const Screen = ROUTES[name as Place].screen() as ComponentType<object>;
+    const Screen = SCREENS[name as ScreenName].container() as ComponentType<object>;
     // Another record's screen starts afresh, with nothing typed for the last one.
     return <Screen key={isTab(name) ? name : JSON.stringify(params)} {...params} />;
   }, [name, params]);

@@ -10,14 +10,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { goWith, isTab, type Place } from '../context/navigation';
+import { goWith, isTab, type ScreenName } from '../context/navigation';
 import { useColors, useScheme } from '../design/theme';
 import { useWindowSize } from '../design/windowSize';
 import type { Role } from '../domain/records';
 import { t } from '../i18n';
-import { linkingFor, placesFor, tabsFor } from './linking';
+import { linkingFor, litTab, screensFor, tabsFor } from './linking';
 import { Scene } from './Scene';
-import { ROUTES } from './screens';
+import { SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -28,21 +28,19 @@ const TITLE = { formatter: () => t('common.appName') };
 const HOME = { routes: [{ name: 'Tabs' }] };
 
 function Screens({ role }: { role: Role }): ReactElement {
-  const places = placesFor(role);
+  const names = screensFor(role);
   return (
     <Stack.Navigator screenOptions={BARE}>
       <Stack.Screen name="Tabs">
         {() => (
           <Tabs.Navigator screenOptions={BARE} tabBar={() => null} backBehavior="history">
-            {places.filter(isTab).map((tab) => (
+            {names.filter(isTab).map((tab) => (
               <Tabs.Screen key={tab} name={tab} component={Scene} />
             ))}
           </Tabs.Navigator>
         )}
       </Stack.Screen>
-      {places.map((place) =>
-        isTab(place) ? null : <Stack.Screen key={place} name={place} component={Scene} />,
-      )}
+      {names.map((name) => (isTab(name) ? null : <Stack.Screen key={name} name={name} component={Scene} />))}
     </Stack.Navigator>
   );
 }
@@ -53,18 +51,18 @@ export function StationNavigator({ role, resumed }: { role: Role; resumed: boole
   const { rail } = useWindowSize();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const background = useColors().page;
-  const [place, setPlace] = useState<Place>();
+  const [current, setCurrent] = useState<ScreenName>();
   const tabBar = (
     <TabBar
       tabs={tabsFor(role)}
-      current={place === 'MyRuns' ? 'Deliveries' : place && (isTab(place) ? place : ROUTES[place].under)}
+      current={current && litTab(current)}
       onOpen={(tab) => goWith(navigation).to(tab as 'More')}
     />
   );
   const screens = useMemo(() => {
     const follow = (): void => {
       const name = navigation.getCurrentRoute()?.name;
-      if (name && name in ROUTES) setPlace(name as Place);
+      if (name && name in SCREENS) setCurrent(name as ScreenName);
     };
     return (
       <NavigationContainer

@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
 import { Tap } from '../components/Tap';
-import { Words } from '../components/Text';
+import { Text } from '../components/Text';
 import type { Tab } from '../context/navigation';
 import { themed } from '../design/theme';
 import { radius, space } from '../design/tokens';
 import { useWindowSize } from '../design/windowSize';
-import { ROUTES } from './screens';
+import { t } from '../i18n';
+import { SCREENS } from './screens';
 
 function useKeyboardOpen(): boolean {
   const [open, setOpen] = useState(false);
@@ -41,7 +42,8 @@ export function TabBar({ tabs, current, onOpen }: TabBarProps): ReactElement | n
     >
       <View role="tablist" style={!rail && styles.line}>
         {tabs.map((tab) => {
-          const { label, icon } = ROUTES[tab];
+          const { icon } = SCREENS[tab];
+          const label = t(SCREENS[tab].label);
           const tone = tab === current ? 'primary' : 'quiet';
           return (
             <Tap
@@ -50,15 +52,15 @@ export function TabBar({ tabs, current, onOpen }: TabBarProps): ReactElement | n
               label={label}
               aria-selected={tab === current}
               onPress={() => onOpen(tab)}
-              testID={`tab-${ROUTES[tab].path}`}
+              testID={`tab-${SCREENS[tab].path}`}
               style={[styles.tab, rail ? styles.inRail : styles.inLine]}
             >
               <View style={[styles.icon, tab === current && styles.lit]}>
                 <Icon name={icon} tone={tone} />
               </View>
-              <Words look={wide ? 'label' : 'tab'} tone={tone} center maxFontSizeMultiplier={wide ? 1.2 : 1}>
+              <Text look={wide ? 'label' : 'tab'} tone={tone} center maxFontSizeMultiplier={wide ? 1.2 : 1}>
                 {label}
-              </Words>
+              </Text>
             </Tap>
           );
         })}

@@ -1,4 +1,4 @@
-import { NEARBY, type Scope } from '../data/queries/related';
+import { RELATED_COLLECTIONS, type Scope } from '../data/queries/related';
 import type { Repository } from '../data/repository';
 import type { Store } from '../data/store';
 import { Book } from '../domain/book';
@@ -84,7 +84,7 @@ export class Gate {
           const actor = await admit(store);
           const stamp = { at: now.toISOString(), day: shared.today, by: actor?.id ?? 0 };
           const book = new Book(stamp, await store.records.counters());
-          const load = (scope: Scope = {}): Promise<void> => loadAround(store, book, scope);
+          const load = (scope: Scope = {}): Promise<void> => loadRelated(store, book, scope);
           const output = await useCase.run({ ...shared, store, actor, book, load, signInAs }, input);
           await store.records.apply(book.takeChanges());
           return output;
@@ -111,7 +111,7 @@ export class Gate {
   }
 }
 
-async function loadAround(store: Store, book: Book, scope: Scope): Promise<void> {
-  const around = await store.surroundings.of(scope, NEARBY);
-  for (const collection of NEARBY) book.load(collection, around[collection]);
+async function loadRelated(store: Store, book: Book, scope: Scope): Promise<void> {
+  const around = await store.related.of(scope, RELATED_COLLECTIONS);
+  for (const collection of RELATED_COLLECTIONS) book.load(collection, around[collection]);
 }

@@ -1,5 +1,5 @@
 import { windowEnding } from '../../src/domain/days';
-import { containerStanding } from '../../src/services/containers/containers';
+import { containerTotals } from '../../src/services/containers/containers';
 import * as driverRecord from '../../src/services/runs/driverRecord';
 import * as driving from '../../src/services/runs/driving';
 import * as planning from '../../src/services/runs/planning';
@@ -82,5 +82,5 @@ export const DELIVERING = [
   example(routes.routeChoices, () => 1),
   example(routes.saveRoute, route),
   example(routes.deleteRoute, async ({ call }) => (await call(routes.saveRoute, route())).id),
-  example(containerStanding, noInput),
+  example(containerTotals, noInput),
 ];

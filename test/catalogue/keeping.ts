@@ -16,7 +16,7 @@ async function backupFile({ call, devices }: Stage) {
 }
 
 export const KEEPING = [
-  example(station.frontDoor, noInput),
+  example(station.stationAndProfiles, noInput),
   example(station.setUpStation, () => ({ name: 'New Station', pin: '1234' }), 'founds'),
   example(sample.openSample, noInput, 'founds'),
   example(

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { themed } from '../../design/theme';
 import { radius, size, space, typeScale } from '../../design/tokens';
 import { Stack } from '../Layout';
-import { Words } from '../Text';
+import { Text } from '../Text';
 
 export interface FieldProps {
   label: string;
@@ -25,15 +25,15 @@ export function Field({
   return (
     <Stack gap="xs">
       {!bare && (
-        <Words look="label" tone="quiet">
+        <Text look="label" tone="quiet">
           {label}
-        </Words>
+        </Text>
       )}
       {children}
       {error || hint ? (
-        <Words look="caption" tone={error ? 'danger' : 'quiet'} role={error ? 'alert' : undefined}>
+        <Text look="caption" tone={error ? 'danger' : 'quiet'} role={error ? 'alert' : undefined}>
           {error ?? hint}
-        </Words>
+        </Text>
       ) : null}
     </Stack>
   );

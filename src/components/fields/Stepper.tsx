@@ -5,7 +5,7 @@ import { font, size, space } from '../../design/tokens';
 import { MAX_COUNT, readCount } from '../../domain/quantity';
 import { t } from '../../i18n';
 import { IconButton } from '../Button';
-import { Across } from '../Layout';
+import { Inline } from '../Layout';
 import { useFieldStyles } from './Field';
 
 interface StepperProps {
@@ -37,7 +37,7 @@ export function Stepper({
   const step = onStep ?? ((by) => onChange(String(Math.min(MAX_COUNT, Math.max(0, (count ?? 0) + by)))));
   const button = { kind: 'tinted', large: !small } as const;
   return (
-    <Across gap="xs">
+    <Inline gap="xs">
       <IconButton {...button} icon="minus" label={t('common.fewer', { label })} onPress={() => step(-1)} />
       <TextInput
         aria-label={label}
@@ -55,7 +55,7 @@ export function Stepper({
         ]}
       />
       <IconButton {...button} icon="plus" label={t('common.more', { label })} onPress={() => step(1)} />
-    </Across>
+    </Inline>
   );
 }
 

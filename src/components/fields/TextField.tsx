@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../../design/theme';
 import { space } from '../../design/tokens';
 import { Icon } from '../Icon';
-import { Words } from '../Text';
+import { Text } from '../Text';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
@@ -46,9 +46,9 @@ export function TextField({
 /** The decimal pad lets any character through, so what is typed is always checked by readPesos. */
 export function PesoField(props: TextFieldProps): ReactElement {
   const sign = (
-    <Words aria-hidden tone="quiet">
+    <Text aria-hidden tone="quiet">
       ₱
-    </Words>
+    </Text>
   );
   return <TextField inputMode="decimal" selectTextOnFocus prefix={sign} {...props} />;
 }

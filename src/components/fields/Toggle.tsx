@@ -5,7 +5,7 @@ import { themed } from '../../design/theme';
 import { radius, size, space } from '../../design/tokens';
 import { Stack } from '../Layout';
 import { Tap } from '../Tap';
-import { Words } from '../Text';
+import { Text } from '../Text';
 import type { FieldProps } from './Field';
 
 export interface ToggleProps extends Pick<FieldProps, 'label' | 'hint' | 'testID'> {
@@ -26,11 +26,11 @@ export function Toggle({ label, hint, value, onChange, testID }: ToggleProps): R
       style={styles.line}
     >
       <Stack gap="none" fill>
-        <Words>{label}</Words>
+        <Text>{label}</Text>
         {hint ? (
-          <Words look="caption" tone="quiet">
+          <Text look="caption" tone="quiet">
             {hint}
-          </Words>
+          </Text>
         ) : null}
       </Stack>
       <View style={[styles.track, value && styles.on]}>

@@ -10,7 +10,7 @@ import { t } from '../../i18n';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Stack } from '../Layout';
-import { Words } from '../Text';
+import { Text } from '../Text';
 import { landingPlace } from './landingPlace';
 import type { OrderedItem } from './props';
 import type { Drag } from './useDrag';
@@ -85,22 +85,22 @@ export const DragRow = memo(function DragRow(props: DragRowProps): ReactElement 
         </View>
       </GestureDetector>
       <Stack gap="none" fill style={styles.words}>
-        <Words look="strong">{`${index + 1}. ${title}`}</Words>
+        <Text look="strong">{`${index + 1}. ${title}`}</Text>
         {detail ? (
-          <Words look="caption" tone="quiet">
+          <Text look="caption" tone="quiet">
             {detail}
-          </Words>
+          </Text>
         ) : null}
       </Stack>
       <IconButton
         icon="arrow-up"
-        label={t('deliveries.order.up', named)}
+        label={t('runs.order.up', named)}
         disabled={index === 0}
         onPress={() => move(index, index - 1)}
       />
       <IconButton
         icon="arrow-down"
-        label={t('deliveries.order.down', named)}
+        label={t('runs.order.down', named)}
         disabled={last}
         onPress={() => move(index, index + 1)}
       />

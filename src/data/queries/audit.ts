@@ -1,5 +1,5 @@
 import type { Collection } from '../../domain/records';
-import { UNREMITTED } from '../schema';
+import { UNREMITTED } from '../conditions';
 import { Queries } from '../sql';
 
 /** One record that failed a check. */

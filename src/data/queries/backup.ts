@@ -44,7 +44,7 @@ export interface LinePage {
 }
 
 /** Reads of the whole ledger, for backups. */
-export class BundleQueries extends Queries {
+export class BackupQueries extends Queries {
   readonly relink = new RelinkingQueries(this.connection);
 
   async counts(): Promise<Record<Collection, number>> {

@@ -1,7 +1,7 @@
 import type { Day } from '../../domain/days';
 import type { Containers } from '../../domain/records';
-import { SALE } from '../schema';
-import { Queries } from '../sql';
+import { SALE } from '../conditions';
+import { Queries, sparseIndex } from '../sql';
 
 export interface Holder extends Containers {
   id: number;
@@ -17,6 +17,12 @@ const LAST_ORDER = `(SELECT day FROM orders WHERE customerId = holders.id AND ${
   ORDER BY day DESC LIMIT 1) AS lastOrderDay`;
 
 export class ContainerQueries extends Queries {
+  static override readonly indexes = [
+    'CREATE INDEX containerMoves_customer ON containerMoves (customerId);',
+    sparseIndex('containerMoves', 'orderId'),
+    sparseIndex('containerMoves', 'runId'),
+  ];
+
   async withCustomers(): Promise<Containers> {
     const [totals] = await this.connection.query<Containers>(
       `SELECT coalesce(sum(gallon), 0) AS gallon, coalesce(sum(slim), 0) AS slim FROM (${HOLDERS})`,

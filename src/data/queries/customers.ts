@@ -2,7 +2,7 @@ import type { CustomerTies } from '../../domain/customers/customerRemoval';
 import { HABIT_ORDERS, type PastSale } from '../../domain/customers/habits';
 import type { Day } from '../../domain/days';
 import type { ContainerMove, Customer } from '../../domain/records';
-import { SALE, UNPAID_ORDERS } from '../schema';
+import { BALANCE, SALE, UNPAID_ORDERS } from '../conditions';
 import { Queries } from '../sql';
 
 export interface CustomerEntry extends Customer {
@@ -32,17 +32,19 @@ export interface MoveEntry extends ContainerMove {
   orderNumber: number | null;
 }
 
-const BALANCE = `(SELECT coalesce(sum(totalCentavos - paidCentavos), 0)
+const CUSTOMER_BALANCE = `(SELECT coalesce(sum(${BALANCE}), 0)
   FROM ${UNPAID_ORDERS} AND customerId = customers.id) AS balanceCentavos`;
 
 const FLAGGED = `(SELECT max(flagged) FROM orders INDEXED BY orders_flagged
   WHERE flagged IS NOT NULL AND customerId = customers.id) AS flagged`;
 
 export class CustomerQueries extends Queries {
+  static override readonly indexes = ['CREATE INDEX customers_search ON customers (search);'];
+
   private async entries(from: string, params: (string | number | null)[]): Promise<CustomerEntry[]> {
     const rows = await this.selectWith<'customers', { balanceCentavos: number }>(
       'customers',
-      [BALANCE],
+      [CUSTOMER_BALANCE],
       from,
       params,
     );
@@ -74,7 +76,7 @@ export class CustomerQueries extends Queries {
     return this.connection.query<Debtor>(
       `SELECT debts.*, name, phone,
          ${FLAGGED}
-       FROM (SELECT customerId, count(*) AS orders, sum(totalCentavos - paidCentavos) AS balanceCentavos,
+       FROM (SELECT customerId, count(*) AS orders, sum(${BALANCE}) AS balanceCentavos,
                min(day) AS oldestDay FROM ${UNPAID_ORDERS} GROUP BY customerId) AS debts
        JOIN customers ON customers.id = debts.customerId ORDER BY balanceCentavos DESC, search`,
     );

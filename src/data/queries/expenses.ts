@@ -1,14 +1,8 @@
-import type { Day, DayRange } from '../../domain/days';
+import type { DayRange } from '../../domain/days';
 import type { ExpenseSource } from '../../domain/expenses/linkedExpense';
 import type { Figure } from '../../domain/pesos';
 import type { Expense } from '../../domain/records';
-import { Queries, toFigure, type FigureRow } from '../sql';
-
-/** The last row of the page before, in a list that runs from the newest date. */
-export interface DatedCursor {
-  date: Day;
-  id: number;
-}
+import { Queries, sparseIndex, toFigure, type DatedCursor, type FigureRow } from '../sql';
 
 export interface CategoryTotal {
   category: string;
@@ -16,6 +10,13 @@ export interface CategoryTotal {
 }
 
 export class ExpenseQueries extends Queries {
+  static override readonly indexes = [
+    'CREATE INDEX expenses_date ON expenses (date);',
+    sparseIndex('expenses', 'maintenanceLogId'),
+    sparseIndex('expenses', 'stockMoveId'),
+    sparseIndex('expenses', 'receiptId'),
+  ];
+
   /** Newest first. */
   page({ from, to }: DayRange, limit: number, after?: DatedCursor): Promise<Expense[]> {
     return this.select(

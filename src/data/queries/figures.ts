@@ -1,6 +1,6 @@
 import type { Day, DayRange } from '../../domain/days';
 import type { Figure } from '../../domain/pesos';
-import { SALE, UNPAID_ORDERS } from '../schema';
+import { BALANCE, SALE, UNPAID_ORDERS } from '../conditions';
 import { Queries, toFigure, type FigureRow } from '../sql';
 
 // Each of these gives one row with `centavos` and `flagged`, for the days between two parameters.
@@ -31,7 +31,7 @@ const DASHBOARD = {
   ewalletToday: collected('?3', '?3', "method = 'ewallet'"),
   monthCollected: collected('?1', '?2'),
   monthExpenses: expenses('?1', '?2'),
-  receivables: `SELECT sum(totalCentavos - paidCentavos) AS centavos,
+  receivables: `SELECT sum(${BALANCE}) AS centavos,
     (SELECT max(flagged) FROM orders INDEXED BY orders_flagged
      WHERE flagged IS NOT NULL AND status <> 'cancelled') AS flagged FROM ${UNPAID_ORDERS}`,
 };

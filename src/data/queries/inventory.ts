@@ -1,8 +1,7 @@
 import type { Day, DayRange } from '../../domain/days';
 import type { DayValue } from '../../domain/insights/forecast';
 import type { StockMove, Supply } from '../../domain/records';
-import { Queries } from '../sql';
-import type { DatedCursor } from './expenses';
+import { Queries, sparseIndex, type DatedCursor } from '../sql';
 
 export interface SupplyUse {
   record: Supply;
@@ -28,6 +27,11 @@ const latest = (reason: StockMove['reason']): string =>
    ORDER BY day DESC, id DESC LIMIT CAST(?4 AS INTEGER))`;
 
 export class InventoryQueries extends Queries {
+  static override readonly indexes = [
+    sparseIndex('stockMoves', 'orderId'),
+    'CREATE INDEX stockMoves_supply ON stockMoves (supplyId, reason, day, delta);',
+  ];
+
   /** Every supply, with what was used of it on these days. */
   supplies({ from, to }: DayRange): Promise<SupplyUse[]> {
     const used = `(SELECT -total(delta) FROM stockMoves WHERE supplyId = supplies.id AND ${USAGE}) AS used`;

@@ -1,8 +1,12 @@
 import type { MaintenanceLog } from '../../domain/records';
-import { Queries } from '../sql';
-import type { DatedCursor } from './expenses';
+import { Queries, sparseIndex, type DatedCursor } from '../sql';
 
 export class MaintenanceQueries extends Queries {
+  static override readonly indexes = [
+    sparseIndex('maintenanceLogs', 'receiptId'),
+    'CREATE INDEX maintenanceLogs_item ON maintenanceLogs (itemId, date);',
+  ];
+
   /** Newest first. */
   services(itemId: number, limit: number, after?: DatedCursor): Promise<MaintenanceLog[]> {
     return this.select(

@@ -1,9 +1,9 @@
 import type { Day } from '../../domain/days';
 import type { OrderFilter } from '../../domain/orders/orderFilter';
 import type { Order } from '../../domain/records';
+import { UNPAID, UNPAID_ORDERS } from '../conditions';
 import type { SqlValue } from '../connection';
-import { UNPAID_ORDERS } from '../schema';
-import { Queries } from '../sql';
+import { Queries, sparseIndex } from '../sql';
 
 export interface OrderEntry extends Order {
   customerName: string | null;
@@ -28,6 +28,16 @@ function source({ status, customerId, unpaidOnly }: OrderFilter): string {
 }
 
 export class OrderQueries extends Queries {
+  static override readonly indexes = [
+    `CREATE INDEX orders_unpaid ON orders (customerId, day, totalCentavos, paidCentavos, status) WHERE ${UNPAID};`,
+    'CREATE INDEX orders_number ON orders (number);',
+    'CREATE INDEX orders_day ON orders (day);',
+    'CREATE INDEX orders_status ON orders (status, day);',
+    sparseIndex('orders', 'customerId', 'day'),
+    sparseIndex('orders', 'runId'),
+    sparseIndex('orders', 'flagged'),
+  ];
+
   /** Newest first, by the day that each order counts on. */
   async page(filter: OrderFilter, limit: number, after = END_OF_TIME): Promise<OrderEntry[]> {
     const { from = '', to = after.day, status, customerId } = filter;

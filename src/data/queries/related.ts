@@ -1,5 +1,5 @@
 import type { Collection, Records } from '../../domain/records';
-import { UNPAID_ORDERS } from '../schema';
+import { UNPAID_ORDERS } from '../conditions';
 import { Queries } from '../sql';
 import { TABLES, toRecord } from '../tables';
 
@@ -29,7 +29,7 @@ const SCOPE = `WITH
     UNION SELECT customerId FROM orders WHERE id IN touched
     UNION SELECT customerId FROM moves)`;
 
-const AROUND = {
+const RELATED = {
   profiles: 'true',
   products: 'true',
   supplies: 'true',
@@ -42,19 +42,22 @@ const AROUND = {
   containerMoves: 'id IN (SELECT id FROM moves)',
 } satisfies Partial<Record<Collection, string>>;
 
-export type Nearby = keyof typeof AROUND;
-export const NEARBY = Object.keys(AROUND) as Nearby[];
+export type RelatedCollection = keyof typeof RELATED;
+export const RELATED_COLLECTIONS = Object.keys(RELATED) as RelatedCollection[];
 
-export class SurroundingQueries extends Queries {
+export class RelatedQueries extends Queries {
   /**
    * In one statement, every record that a rule about these orders, runs and customers can touch: the
    * orders with their payments and moves, their customers with all that they owe, and the short lists.
    */
-  async of<C extends Nearby>(scope: Scope, collections: readonly C[]): Promise<{ [K in C]: Records[K][] }> {
+  async of<C extends RelatedCollection>(
+    scope: Scope,
+    collections: readonly C[],
+  ): Promise<{ [K in C]: Records[K][] }> {
     const parts = collections.map(
       (name) =>
         `SELECT '${name}' AS name, json_group_array(json_array(${TABLES[name].columns})) AS records
-         FROM ${name} WHERE ${AROUND[name]}`,
+         FROM ${name} WHERE ${RELATED[name]}`,
     );
     const params = [scope.orderIds, scope.runIds, scope.customerIds].map((ids) => JSON.stringify(ids ?? []));
     const sql = `${SCOPE} ${parts.join(' UNION ALL ')}`;

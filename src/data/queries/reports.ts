@@ -1,7 +1,7 @@
 import type { DayRange } from '../../domain/days';
 import type { DaySales } from '../../domain/insights/forecast';
 import type { Expense, Order } from '../../domain/records';
-import { SALE } from '../schema';
+import { SALE } from '../conditions';
 import { Queries, toFigure, type FigureRow } from '../sql';
 
 export interface ProductSales {

@@ -1,6 +1,6 @@
 import type { Day } from '../../domain/days';
 import type { Order, Remittance, Run } from '../../domain/records';
-import { SALE, UNREMITTED } from '../schema';
+import { SALE, UNREMITTED } from '../conditions';
 import { Queries } from '../sql';
 
 export interface RemittedRun {
@@ -10,6 +10,13 @@ export interface RemittedRun {
 }
 
 export class RunQueries extends Queries {
+  static override readonly indexes = [
+    `CREATE INDEX runs_unremitted ON runs (date) WHERE ${UNREMITTED};`,
+    'CREATE INDEX runs_date ON runs (date);',
+    'CREATE INDEX runs_driver ON runs (driverId, date);',
+    'CREATE UNIQUE INDEX remittances_run ON remittances (runId);',
+  ];
+
   /** Oldest first. They stay here past midnight until they are remitted. */
   unremitted(): Promise<Run[]> {
     return this.select('runs', `runs INDEXED BY runs_unremitted WHERE ${UNREMITTED} ORDER BY date, id`);

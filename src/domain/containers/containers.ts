@@ -1,8 +1,15 @@
 import type { Book } from '../book';
 import { bringBack } from '../customers/deletedCustomer';
 import type { Item } from '../orders/lines';
-import { checkCount, readCount, sumOf } from '../quantity';
-import { CONTAINER_TYPES, type ContainerMove, type Containers, type ContainerType, type Customer, type Product } from '../records';
+import { checkCount, sumOf } from '../quantity';
+import {
+  CONTAINER_TYPES,
+  type ContainerMove,
+  type Containers,
+  type ContainerType,
+  type Customer,
+  type Product,
+} from '../records';
 import { demand } from '../refusal';
 import { optionalText } from '../text';
 
@@ -18,18 +25,6 @@ export function sumContainers(counts: readonly (Containers | undefined)[]): Cont
 
 export function checkContainers(counts: Containers): Containers {
   return byType((type) => checkCount(counts[type]));
-}
-
-/** Counts while they are being typed. */
-export type TypedContainers = Record<ContainerType, string>;
-
-export function typedContainers({ gallon, slim }: Containers): TypedContainers {
-  return { gallon: String(gallon), slim: String(slim) };
-}
-
-export function readContainers(typed: TypedContainers): Containers | undefined {
-  const [gallon, slim] = [readCount(typed.gallon), readCount(typed.slim)];
-  return gallon === undefined || slim === undefined ? undefined : { gallon, slim };
 }
 
 /** The station's own containers that go out with these items. */

@@ -1,20 +1,7 @@
 import type { Book } from '../book';
 import { checkAmount } from '../pesos';
 import type { Product } from '../records';
-import { demand } from '../refusal';
-import { fold, requiredText } from '../text';
-
-/** Two things in one list may not share a name: nobody could tell their buttons apart. */
-export function uniqueName(
-  typed: string,
-  others: readonly { id: number; name: string }[],
-  ownId?: number,
-): string {
-  const name = requiredText(typed);
-  const taken = others.find((other) => other.id !== ownId && fold(other.name) === fold(name));
-  demand(!taken || others.find((other) => other.id === ownId)?.name === name, 'nameTaken', { name });
-  return name;
-}
+import { uniqueName } from '../text';
 
 export type ProductForm = Pick<Product, 'name' | 'containerType' | 'priceCentavos' | 'kind' | 'soldNotLent'> &
   Partial<Pick<Product, 'id' | 'active'>>;

@@ -4,8 +4,7 @@ import { keepExpenseInStep } from '../expenses/linkedExpense';
 import { checkMeasure, roundMeasure } from '../quantity';
 import type { StockMove, Supply } from '../records';
 import { demand } from '../refusal';
-import { optionalText, requiredText } from '../text';
-import { uniqueName } from './products';
+import { optionalText, requiredText, uniqueName } from '../text';
 import { moveStock } from './stock';
 
 const MAX_UNIT_LENGTH = 20;

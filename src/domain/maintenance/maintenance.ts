@@ -3,13 +3,19 @@ import dayjs from 'dayjs';
 import type { Book } from '../book';
 import { checkPastDay, type Day } from '../days';
 import { keepExpenseInStep } from '../expenses/linkedExpense';
-import { uniqueName } from '../inventory/products';
 import { checkAmount } from '../pesos';
 import { MAX_MEASURE, readMeasure } from '../quantity';
 import type { MaintenanceItem, MaintenanceLog } from '../records';
 import { demand } from '../refusal';
-import { optionalText } from '../text';
-import { countsFromReading, lastServiceDay, METER_NAMES, metersOf, type Meter, type Readings } from './maintenanceDue';
+import { optionalText, uniqueName } from '../text';
+import {
+  countsFromReading,
+  lastServiceDay,
+  METER_NAMES,
+  metersOf,
+  type Meter,
+  type Readings,
+} from './maintenanceDue';
 
 const SERVICE_CATEGORY = 'Maintenance';
 

@@ -21,7 +21,7 @@ export interface Wear {
   urgency: Urgency;
 }
 
-export interface ItemStanding {
+export interface ItemDue {
   item: MaintenanceItem;
   urgency: Urgency;
   /** The interval that is furthest along comes first. */
@@ -57,7 +57,7 @@ function wearOf(measure: Wear['measure'], used: number, interval: number | undef
 
 const share = (wear: Wear | undefined): number => (wear ? wear.used / wear.interval : 0);
 
-export function standingOf(item: MaintenanceItem, today: Day): ItemStanding {
+export function dueOf(item: MaintenanceItem, today: Day): ItemDue {
   const since = countsFromDay(item);
   const wear = [
     ...(since ? wearOf('days', daysBetween(since, today), item.intervalDays) : []),
@@ -73,7 +73,7 @@ export function standingOf(item: MaintenanceItem, today: Day): ItemStanding {
 }
 
 /** The most pressing first, and archived items last. */
-export function standingsOf(items: readonly MaintenanceItem[], today: Day): ItemStanding[] {
-  const rank = ({ item, wear }: ItemStanding): number => (item.archived ? -1 : share(wear[0]));
-  return items.map((item) => standingOf(item, today)).sort((a, b) => rank(b) - rank(a));
+export function dueOfAll(items: readonly MaintenanceItem[], today: Day): ItemDue[] {
+  const rank = ({ item, wear }: ItemDue): number => (item.archived ? -1 : share(wear[0]));
+  return items.map((item) => dueOf(item, today)).sort((a, b) => rank(b) - rank(a));
 }

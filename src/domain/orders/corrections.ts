@@ -1,5 +1,11 @@
 import type { Book } from '../book';
-import { byType, containersIn, NO_CONTAINERS, reverseContainers, shiftContainers } from '../containers/containers';
+import {
+  byType,
+  containersIn,
+  NO_CONTAINERS,
+  reverseContainers,
+  shiftContainers,
+} from '../containers/containers';
 import { bringBack } from '../customers/deletedCustomer';
 import { checkPastDay, type Day } from '../days';
 import { adjustSupplies, returnSupplies } from '../inventory/stock';

@@ -25,10 +25,10 @@ export function quickRanges(today: Day): Record<'today' | 'yesterday' | 'week' |
   };
 }
 
-export type Standing = Exclude<Order['status'], 'open'> | 'unpaid' | 'unassigned';
+export type ShownStatus = Exclude<Order['status'], 'open'> | 'unpaid' | 'unassigned';
 
 /** The status as users read it. "Open" is stored for three things that they tell apart. */
-export function standingOf(order: Order): Standing {
+export function shownStatusOf(order: Order): ShownStatus {
   if (order.status !== 'open') return order.status;
   if (!isWaiting(order)) return 'unpaid';
   return order.failReason ? 'failed' : 'unassigned';

@@ -1,8 +1,7 @@
 import type { Book } from '../book';
-import { uniqueName } from '../inventory/products';
 import { SCHEMA_VERSION, type Profile, type Role, type Station } from '../records';
 import { demand } from '../refusal';
-import { requiredText } from '../text';
+import { requiredText, uniqueName } from '../text';
 
 export const STATION_DEFAULTS: Pick<Station, 'expenseCategories' | 'defaultReorderLevel'> = {
   expenseCategories: ['Electricity', 'Fuel', 'Salaries', 'Water', 'Supplies', 'Maintenance', 'Rent', 'Other'],

@@ -1,14 +1,10 @@
 import type { Book } from '../book';
-import { containersIn, sumContainers } from '../containers/containers';
 import type { Habit } from '../customers/habits';
 import { daysBetween, type Day } from '../days';
-import { priceItems, totalOf, type Item } from '../orders/lines';
+import { priceItems, type Item } from '../orders/lines';
 import { openDelivery } from '../orders/orders';
-import { balanceOf } from '../orders/orderState';
-import { sumOf } from '../quantity';
-import type { Containers, Customer, Line, Order, Product, Run } from '../records';
+import type { Customer, Line, Order, Product, Run } from '../records';
 import { demand } from '../refusal';
-import { inSequence, ticked } from '../sorting';
 import { keepRunOrder } from './routes';
 import { planRun, type RunPlan } from './runPlan';
 
@@ -47,86 +43,7 @@ export function suggestion(
   return { id: `usual-${customer.id}`, customer, lines, nextDay, preset, onRoute: true };
 }
 
-/** What the planner has changed. It is laid over the candidates, which follow the ledger and the date. */
-export interface Draft {
-  ticks: Record<string, boolean>;
-  sequence: string[];
-  /** Suggestions that were given other items. */
-  items: Record<string, Item[]>;
-}
-
-export const UNTOUCHED: Draft = { ticks: {}, sequence: [], items: {} };
-
-/** A route's customer falls into their place on the route. Any other stop goes in the order of ticking. */
-export function tick(
-  draft: Draft,
-  candidates: readonly Candidate[],
-  on: boolean,
-  current: readonly Candidate[],
-): Draft {
-  const ids = candidates.map(({ id }) => id);
-  const followsRoute = draft.sequence.length === 0 && candidates.every(({ onRoute }) => onRoute);
-  return {
-    ...draft,
-    ticks: { ...draft.ticks, ...Object.fromEntries(ids.map((id) => [id, on])) },
-    sequence: followsRoute
-      ? []
-      : ticked(
-          current.map(({ id }) => id),
-          ids,
-          on,
-        ),
-  };
-}
-
-export function withDraftItems(
-  candidates: readonly Candidate[],
-  draft: Draft,
-  products: readonly Product[],
-): Candidate[] {
-  return candidates.map((candidate) => {
-    const items = draft.items[candidate.id];
-    return items
-      ? { ...candidate, lines: priceItems(items, products, candidate.customer, candidate.lines) }
-      : candidate;
-  });
-}
-
-/** The ticked candidates, in driving order. */
-export function draftStops(candidates: readonly Candidate[], draft: Draft): Candidate[] {
-  const chosen = candidates.filter(({ id, preset }) => draft.ticks[id] ?? preset);
-  return inSequence(chosen, draft.sequence, ({ id }) => id);
-}
-
-export function toCollect({ order, lines }: Candidate): number {
-  return order ? balanceOf(order) : totalOf(lines);
-}
-
-export interface DraftLoad {
-  containers: Containers;
-  toCollectCentavos: number;
-  newOrders: number;
-}
-
-export function draftLoad(
-  stops: readonly Candidate[],
-  products: readonly Product[],
-  spares?: Containers,
-): DraftLoad {
-  return {
-    containers: sumContainers([...stops.map((stop) => containersIn(stop.lines, products)), spares]),
-    toCollectCentavos: sumOf(stops, toCollect),
-    newOrders: stops.filter((stop) => !stop.order).length,
-  };
-}
-
 export type PlannedStop = { orderId: number } | { customerId: number; items: Item[] };
-
-export function plannedStop(candidate: Candidate): PlannedStop {
-  return candidate.order
-    ? { orderId: candidate.order.id }
-    : { customerId: candidate.customer.id, items: candidate.lines };
-}
 
 export interface ConfirmedPlan extends Omit<RunPlan, 'orderIds'> {
   /** In driving order. */

@@ -1,5 +1,14 @@
 import type { Book } from '../book';
-import { checkContainers, containersIn, moveContainers, NO_CONTAINERS, reverseContainers, sumContainers, usualReturn, usualReturns } from '../containers/containers';
+import {
+  checkContainers,
+  containersIn,
+  moveContainers,
+  NO_CONTAINERS,
+  reverseContainers,
+  sumContainers,
+  usualReturn,
+  usualReturns,
+} from '../containers/containers';
 import { bringBack } from '../customers/deletedCustomer';
 import { checkPastDay, type Day } from '../days';
 import { deductSupplies, returnSupplies } from '../inventory/stock';

@@ -4,26 +4,26 @@ import { Card, Rows, Section } from '../../components/Card';
 import { Columns } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
-import { Loaded, type Pending } from '../../components/States';
-import { Words } from '../../components/Text';
+import { Loaded, type ReadState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { BackupsOnDevice, BackupStatus } from '../../services/backup/status';
 import { BackupAgeRow } from './BackupAge';
 import { ExportCard } from './ExportCard';
-import { momentText, shelvedText } from './restore/backupText';
+import { momentText, storedBackupText } from './restore/backupText';
 import { RestoreControls } from './restore/RestoreControls';
 import type { RestoreFlow } from './restore/useRestore';
 import type { ExportFlow } from './useExport';
 
 interface Props {
-  state: Pending<{ status: BackupStatus; onDevice: BackupsOnDevice }>;
+  state: ReadState<{ status: BackupStatus; onDevice: BackupsOnDevice }>;
   exporting: ExportFlow;
   restoring: RestoreFlow;
 }
 
 export function BackupScreen({ state, exporting, restoring }: Props): ReactElement {
   return (
-    <Page title={t('common.places.backup')}>
+    <Page title={t('common.screens.backup')}>
       <Loaded state={state}>
         {({ status, onDevice: { exported, beforeRestore, dailyCopies } }) => (
           <Columns>
@@ -36,7 +36,7 @@ export function BackupScreen({ state, exporting, restoring }: Props): ReactEleme
             <>
               <Section title={t('backup.restoring.title')}>
                 <Card>
-                  <Words tone="quiet">{t('backup.restoring.hint')}</Words>
+                  <Text tone="quiet">{t('backup.restoring.hint')}</Text>
                   <RestoreControls flow={restoring} />
                 </Card>
               </Section>
@@ -55,7 +55,7 @@ export function BackupScreen({ state, exporting, restoring }: Props): ReactEleme
                       key={backup.path}
                       icon="rotate-ccw"
                       title={momentText(backup.exportedAt)}
-                      detail={shelvedText(backup)}
+                      detail={storedBackupText(backup)}
                       onPress={() => restoring.choose(backup.path)}
                       testID="before-restore"
                     />

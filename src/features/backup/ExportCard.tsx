@@ -3,27 +3,27 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
-import { Across, Stack } from '../../components/Layout';
+import { Inline, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { t } from '../../i18n';
-import type { ShelvedBackup } from '../../services/backup/storedBackups';
-import { momentText, shelvedText } from './restore/backupText';
+import type { StoredBackup } from '../../services/backup/storedBackups';
+import { momentText, storedBackupText } from './restore/backupText';
 import { WorkProgress } from './restore/WorkProgress';
 import type { ExportFlow } from './useExport';
 
-function LastFile({ flow, file }: { flow: ExportFlow; file: ShelvedBackup }): ReactElement {
+function LastFile({ flow, file }: { flow: ExportFlow; file: StoredBackup }): ReactElement {
   const { busy, saveToFolder } = flow;
   return (
     <>
       <Divider />
       <Stack gap="none">
-        <Words look="strong">{t('backup.recovery.backup', { time: momentText(file.exportedAt) })}</Words>
-        <Words look="caption" tone="quiet">
-          {shelvedText(file)}
-        </Words>
+        <Text look="strong">{t('backup.recovery.backup', { time: momentText(file.exportedAt) })}</Text>
+        <Text look="caption" tone="quiet">
+          {storedBackupText(file)}
+        </Text>
       </Stack>
-      <Across wrap>
+      <Inline wrap>
         <Button
           label={t('backup.exporting.share')}
           icon="share-2"
@@ -40,18 +40,18 @@ function LastFile({ flow, file }: { flow: ExportFlow; file: ShelvedBackup }): Re
             onPress={() => saveToFolder(file.path)}
           />
         )}
-      </Across>
+      </Inline>
     </>
   );
 }
 
-export function ExportCard({ flow, last }: { flow: ExportFlow; last?: ShelvedBackup }): ReactElement {
+export function ExportCard({ flow, last }: { flow: ExportFlow; last?: StoredBackup }): ReactElement {
   const cancel = (
     <Button label={t('common.cancel')} tone="quiet" onPress={flow.cancel} testID="backup-cancel" />
   );
   return (
     <Card>
-      <Words tone="quiet">{t('backup.exporting.hint')}</Words>
+      <Text tone="quiet">{t('backup.exporting.hint')}</Text>
       <Button
         label={t('backup.exporting.action')}
         icon="upload"

@@ -4,10 +4,10 @@ import { checks } from '../../components/fields/checks';
 import { Field } from '../../components/fields/Field';
 import { Stepper } from '../../components/fields/Stepper';
 import { Icon } from '../../components/Icon';
-import { Across } from '../../components/Layout';
-import { Words } from '../../components/Text';
-import type { TypedContainers } from '../../domain/containers/containers';
+import { Inline } from '../../components/Layout';
+import { Text } from '../../components/Text';
 import { CONTAINER_TYPES } from '../../domain/records';
+import type { TypedContainers } from '../../forms/containers/typedContainers';
 import { t } from '../../i18n';
 
 interface ContainerCountsProps {
@@ -28,16 +28,16 @@ export function ContainerCounts({
   return (
     <Field label={label} error={checks.count(value.gallon) ?? checks.count(value.slim)}>
       {CONTAINER_TYPES.map((type) => (
-        <Across key={type}>
+        <Inline key={type}>
           <Icon name={type} tone="primary" size={26} />
-          <Words fill>{t(`common.container.${type}`)}</Words>
+          <Text fill>{t(`common.container.${type}`)}</Text>
           <Stepper
             label={`${label}, ${t(`common.container.${type}`)}`}
             value={value[type]}
             onChange={(text) => onChange({ ...value, [type]: text })}
             testID={`${testID}-${type}`}
           />
-        </Across>
+        </Inline>
       ))}
     </Field>
   );

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { Card, Divider, Section } from '../../components/Card';
 import { FirstRows } from '../../components/FirstRows';
 import { IconSquare } from '../../components/Icon';
-import { Across, Columns, Stack } from '../../components/Layout';
+import { Columns, Inline, Stack } from '../../components/Layout';
 import { Fact, Row } from '../../components/Row';
 import { Empty } from '../../components/States';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { CONTAINER_TYPES } from '../../domain/records';
 import { t } from '../../i18n';
 import { containersText, dayText, joined, numberText } from '../../i18n/format';
-import { IDLE_DAYS, type ContainerStanding, type Holder } from '../../services/containers/containers';
+import { IDLE_DAYS, type ContainerTotals, type Holder } from '../../services/containers/containers';
 
-interface ContainersScreenProps extends ContainerStanding {
+interface ContainersScreenProps extends ContainerTotals {
   onCustomer: (id: number) => void;
 }
 
@@ -37,7 +37,7 @@ export function ContainersScreen({
       onPress={() => onCustomer(holder.id)}
       testID="holder-row"
     >
-      <Words look="label">{containersText(holder)}</Words>
+      <Text look="label">{containersText(holder)}</Text>
     </Row>
   );
   return (
@@ -45,18 +45,18 @@ export function ContainersScreen({
       <Columns>
         {CONTAINER_TYPES.map((type) => (
           <Card key={type}>
-            <Across gap="md">
+            <Inline gap="md">
               <IconSquare name={type} size={56} />
               <Stack gap="none" fill>
-                <Words
+                <Text
                   look="label"
                   tone="quiet"
-                >{`${t(`common.container.${type}`)} ${t('containers.withCustomers')}`}</Words>
-                <Words look="figure" tone="primary" testID={`held-${type}`}>
+                >{`${t(`common.container.${type}`)} ${t('containers.withCustomers')}`}</Text>
+                <Text look="figure" tone="primary" testID={`held-${type}`}>
                   {numberText(withCustomers[type])}
-                </Words>
+                </Text>
               </Stack>
-            </Across>
+            </Inline>
             <Divider />
             <Fact label={t('containers.fullOnRoad')}>{numberText(onTheRoad.full[type])}</Fact>
             <Fact label={t('containers.emptyOnRoad')}>{numberText(onTheRoad.empty[type])}</Fact>

@@ -5,11 +5,11 @@ import { Button } from '../../components/Button';
 import { Card, Rows, Section } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
 import { IconSquare } from '../../components/Icon';
-import { Across, Stack } from '../../components/Layout';
+import { Inline, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Empty } from '../../components/States';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { usePaged } from '../../context/useLive';
 import { extraEmpties } from '../../domain/containers/containers';
 import { CONTAINER_TYPES, type Customer } from '../../domain/records';
@@ -39,11 +39,11 @@ function MoveRow({ move }: { move: MoveEntry }): ReactElement {
       testID="move-row"
     >
       {change === 0 ? (
-        <Words look="caption" tone="quiet">
+        <Text look="caption" tone="quiet">
           {t('customers.containers.unchanged')}
-        </Words>
+        </Text>
       ) : (
-        <Words look="strong">{counted(change, change > 0 ? '+' : '')}</Words>
+        <Text look="strong">{counted(change, change > 0 ? '+' : '')}</Text>
       )}
       {extra > 0 && <Badge tone="accent" label={t('customers.containers.extra', { count: extra })} />}
     </Row>
@@ -69,21 +69,21 @@ export function HeldContainers({ customer }: { customer: Customer }): ReactEleme
   return (
     <Section title={t('customers.containers.title')} action={record}>
       <Card>
-        <Across wrap spread>
+        <Inline wrap spread>
           {CONTAINER_TYPES.map((type) => (
-            <Across key={type} gap="md" fill>
+            <Inline key={type} gap="md" fill>
               <IconSquare name={type} />
               <Stack gap="none" fill>
-                <Words look="title" testID={`held-${type}`}>
+                <Text look="title" testID={`held-${type}`}>
                   {numberText(customer.containersHeld[type])}
-                </Words>
-                <Words look="caption" tone="quiet">
+                </Text>
+                <Text look="caption" tone="quiet">
                   {t(`common.container.${type}`)}
-                </Words>
+                </Text>
               </Stack>
-            </Across>
+            </Inline>
           ))}
-        </Across>
+        </Inline>
       </Card>
       {latest.length > 0 && (
         <Rows>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { checks } from '../../components/fields/checks';
 import { TextField } from '../../components/fields/TextField';
 import { Pills } from '../../components/Pills';
@@ -8,8 +8,13 @@ import { Fact } from '../../components/Row';
 import { announce } from '../../components/Toasts';
 import { useSaveKey } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
-import { COUNTER_REASONS, NO_CONTAINERS, readContainers, typedContainers, type TypedContainers } from '../../domain/containers/containers';
+import { COUNTER_REASONS, NO_CONTAINERS } from '../../domain/containers/containers';
 import type { Customer } from '../../domain/records';
+import {
+  readContainers,
+  typedContainers,
+  type TypedContainers,
+} from '../../forms/containers/typedContainers';
 import { t } from '../../i18n';
 import { containersText } from '../../i18n/format';
 import { recordContainers } from '../../services/customers/customers';
@@ -40,7 +45,7 @@ export function RecordContainersDialog({
       onClose();
     });
   return (
-    <Ask
+    <ConfirmDialog
       title={t('customers.containers.recordTitle')}
       action={t('common.save')}
       disabled={noteError !== undefined || (counts.gallon === start.gallon && counts.slim === start.slim)}
@@ -75,6 +80,6 @@ export function RecordContainersDialog({
         onChange={setNote}
         error={noteError}
       />
-    </Ask>
+    </ConfirmDialog>
   );
 }

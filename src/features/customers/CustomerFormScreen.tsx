@@ -6,13 +6,18 @@ import { Section } from '../../components/Card';
 import { checks } from '../../components/fields/checks';
 import { FormPeso, FormText } from '../../components/fields/FormFields';
 import { FormPage } from '../../components/FormPage';
-import type { CommandState } from '../../context/useCommand';
-import { NO_CONTAINERS, readContainers, typedContainers, type TypedContainers } from '../../domain/containers/containers';
+import type { CommandState } from '../../components/States';
+import { NO_CONTAINERS } from '../../domain/containers/containers';
 import type { CustomerForm } from '../../domain/customers/customers';
 import { readPesos } from '../../domain/pesos';
 import type { Customer } from '../../domain/records';
+import {
+  readContainers,
+  typedContainers,
+  type TypedContainers,
+} from '../../forms/containers/typedContainers';
 import { t } from '../../i18n';
-import { ContainerCounts } from '../containers/ContainerCounts';
+import { ContainerCounts } from '../containers';
 
 interface Values {
   name: string;

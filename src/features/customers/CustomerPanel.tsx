@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Across, Columns } from '../../components/Layout';
+import { Columns, Inline } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Empty, Loaded } from '../../components/States';
 import { announce } from '../../components/Toasts';
@@ -12,8 +12,8 @@ import type { Product } from '../../domain/records';
 import { t } from '../../i18n';
 import { archiveCustomer, customerCard, type CustomerCard } from '../../services/customers/customers';
 import { listProducts } from '../../services/inventory/products';
-import { HeldContainers } from '../containers/HeldContainers';
-import { PaymentDialog } from '../money/PaymentDialog';
+import { HeldContainers } from '../containers';
+import { PaymentDialog } from '../money';
 import { CustomerSummary, HabitFacts } from './CustomerSummary';
 import { DeleteCustomerDialog } from './DeleteCustomerDialog';
 import { OwnPrices } from './OwnPrices';
@@ -78,7 +78,7 @@ function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundPro
           <RecentOrders customerId={id} products={products} />
           <OwnPrices customer={customer} products={products} />
           <Notice text={archiving.error} />
-          <Across wrap>
+          <Inline wrap>
             {!archived && (
               <Button
                 label={t('customers.archive.action')}
@@ -98,7 +98,7 @@ function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundPro
               onPress={() => setAsking('delete')}
               testID="customer-delete"
             />
-          </Across>
+          </Inline>
         </>
       </Halves>
 

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, IconButton } from '../../components/Button';
 import { Card, Divider, Section } from '../../components/Card';
-import { Across, Stack } from '../../components/Layout';
+import { Inline, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Peso } from '../../components/Peso';
 import { Fact } from '../../components/Row';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import type { Habit } from '../../domain/customers/habits';
 import { t } from '../../i18n';
 import { dayText, joined, numberText } from '../../i18n/format';
@@ -28,13 +28,13 @@ export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSu
   const owes = balanceCentavos > 0;
   return (
     <Card>
-      <Across top>
+      <Inline top>
         <Stack gap="none" fill>
-          <Words look="title" role="heading" aria-level={2}>
+          <Text look="title" role="heading" aria-level={2}>
             {name}
-          </Words>
-          {place || !phone ? <Words tone="quiet">{place || t('customers.noContact')}</Words> : null}
-          {phone ? <Words selectable>{phone}</Words> : null}
+          </Text>
+          {place || !phone ? <Text tone="quiet">{place || t('customers.noContact')}</Text> : null}
+          {phone ? <Text selectable>{phone}</Text> : null}
         </Stack>
         {phone ? (
           <IconButton
@@ -51,7 +51,7 @@ export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSu
           onPress={onEdit}
           testID="customer-edit"
         />
-      </Across>
+      </Inline>
       <Notice tone="accent" text={noDialler && phone ? t('customers.noDialler', { phone }) : undefined} />
       <Divider />
       <Fact label={t('customers.balance')}>
@@ -63,7 +63,7 @@ export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSu
           testID="customer-balance"
         />
       </Fact>
-      <Across wrap>
+      <Inline wrap>
         {owes && (
           <Button
             label={t('customers.takePayment')}
@@ -74,7 +74,7 @@ export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSu
           />
         )}
         <Button label={t('customers.newOrder')} fill onPress={onOrder} testID="customer-order" />
-      </Across>
+      </Inline>
     </Card>
   );
 }

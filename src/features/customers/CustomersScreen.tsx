@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/fields/TextField';
-import { Across, Stack } from '../../components/Layout';
+import { Inline, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
 import { SplitPage } from '../../components/Page';
 import { Chip } from '../../components/Pills';
@@ -50,7 +50,7 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
   const { search, onSearch, selection, onAdd } = props;
   const list = (
     <>
-      <Across>
+      <Inline>
         <Stack fill>
           <SearchField
             label={t('common.picker.search')}
@@ -66,8 +66,8 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
           onPress={onAdd}
           testID="customer-new"
         />
-      </Across>
-      <Across wrap spread>
+      </Inline>
+      <Inline wrap spread>
         <Chip
           label={t('customers.archived')}
           on={search.archived}
@@ -75,12 +75,12 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
           testID="customers-archived"
         />
         <Button
-          label={t('common.places.receivables')}
+          label={t('common.screens.receivables')}
           tone="accent"
           onPress={props.onReceivables}
           testID="customers-receivables"
         />
-      </Across>
+      </Inline>
       <List
         state={props.customers}
         keyOf={(customer) => customer.id}
@@ -95,5 +95,5 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
       />
     </>
   );
-  return <SplitPage title={t('common.places.customers')} list={list} detail={props.detail} />;
+  return <SplitPage title={t('common.screens.customers')} list={list} detail={props.detail} />;
 }

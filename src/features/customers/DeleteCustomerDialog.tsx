@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Ask, Dialog } from '../../components/Dialog';
+import { ConfirmDialog, Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
-import { Loaded } from '../../components/States';
+import { Loaded, type CommandState } from '../../components/States';
 import { announce } from '../../components/Toasts';
 import { useDeviceSettings } from '../../context/deviceSettings';
-import { useCommand, type CommandState } from '../../context/useCommand';
+import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
 import { holdsContainers } from '../../domain/customers/customerRemoval';
 import { refusalText, t } from '../../i18n';
@@ -69,7 +69,7 @@ export function DeleteCustomerDialog({
     );
   }
   return (
-    <Ask
+    <ConfirmDialog
       title={t('customers.remove.title', { name })}
       text={t('customers.remove.text')}
       action={t(holds ? 'customers.remove.anyway' : 'common.delete')}
@@ -87,6 +87,6 @@ export function DeleteCustomerDialog({
           {archiveInstead}
         </>
       )}
-    </Ask>
+    </ConfirmDialog>
   );
 }

@@ -3,11 +3,11 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { Rows, Section } from '../../components/Card';
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { FormPeso } from '../../components/fields/FormFields';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { announce } from '../../components/Toasts';
 import { useMay } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
@@ -53,7 +53,7 @@ function PricesDialog({
     });
   });
   return (
-    <Ask
+    <ConfirmDialog
       title={t('customers.prices.title')}
       text={t('customers.prices.hint')}
       action={t('common.save')}
@@ -73,7 +73,7 @@ function PricesDialog({
           testID="own-price"
         />
       ))}
-    </Ask>
+    </ConfirmDialog>
   );
 }
 
@@ -93,7 +93,7 @@ export function OwnPrices({ customer, products }: OwnPricesProps): ReactElement 
   return (
     <Section title={t('customers.prices.title')} action={edit}>
       {priced.length === 0 ? (
-        <Words tone="quiet">{t('customers.prices.none')}</Words>
+        <Text tone="quiet">{t('customers.prices.none')}</Text>
       ) : (
         <Rows>
           {priced.map((product) => (

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Rows, Section } from '../../components/Card';
 import { Loaded } from '../../components/States';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { useGo } from '../../context/navigation';
 import { useLive } from '../../context/useLive';
 import type { Product } from '../../domain/records';
 import { t } from '../../i18n';
 import { listOrders } from '../../services/orders/orders';
-import { OrderRow } from '../orders/OrderRow';
+import { OrderRow } from '../orders';
 
 const SHOWN = 5;
 
@@ -36,7 +36,7 @@ export function RecentOrders({
       <Loaded state={latest}>
         {({ items }) =>
           items.length === 0 ? (
-            <Words tone="quiet">{t('orders.empty')}</Words>
+            <Text tone="quiet">{t('orders.empty')}</Text>
           ) : (
             <Rows>
               {items.slice(0, SHOWN).map((order) => (

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
-import { Across } from '../../components/Layout';
+import { Inline } from '../../components/Layout';
 import { List } from '../../components/List';
 import { SplitPage } from '../../components/Page';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
-import { Empty, Loaded, type Pending } from '../../components/States';
-import { Words } from '../../components/Text';
+import { Empty, Loaded, type ReadState } from '../../components/States';
+import { Text } from '../../components/Text';
 import type { Paged } from '../../context/useLive';
 import { space } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';
@@ -24,7 +24,7 @@ interface Props {
   /** Any day in the month that is shown. */
   month: Day;
   expenses: Paged<Expense>;
-  spending: Pending<Spending>;
+  spending: ReadState<Spending>;
   onMonth: (month: Day) => void;
   onAdd: () => void;
   onOpen: (id: number) => void;
@@ -68,16 +68,16 @@ export function ExpensesScreen({
   );
   const list = (
     <>
-      <Across>
+      <Inline>
         <IconButton
           icon="chevron-left"
           kind="tinted"
           label={t('expenses.earlier')}
           onPress={() => onMonth(addDays(from, -1))}
         />
-        <Words look="heading" center fill>
+        <Text look="heading" center fill>
           {monthText(month)}
-        </Words>
+        </Text>
         <IconButton
           icon="chevron-right"
           kind="tinted"
@@ -85,7 +85,7 @@ export function ExpensesScreen({
           disabled={to >= today}
           onPress={() => onMonth(addDays(to, 1))}
         />
-      </Across>
+      </Inline>
       <List
         key={from}
         state={expenses}
@@ -103,7 +103,7 @@ export function ExpensesScreen({
       <Button label={t('expenses.add')} icon="plus" kind="solid" onPress={onAdd} testID="expense-add" />
     </>
   );
-  return <SplitPage title={t('common.places.expenses')} list={list} detail={<Card>{totals}</Card>} />;
+  return <SplitPage title={t('common.screens.expenses')} list={list} detail={<Card>{totals}</Card>} />;
 }
 
 const styles = StyleSheet.create({ totals: { padding: space.lg } });

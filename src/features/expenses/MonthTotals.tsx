@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Stack } from '../../components/Layout';
 import { Peso } from '../../components/Peso';
 import { Fact } from '../../components/Row';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import type { Figure } from '../../domain/pesos';
 import { t } from '../../i18n';
 import type { CategoryTotal } from '../../services/expenses/expenses';
@@ -17,9 +17,9 @@ export function MonthTotals({ total, categories }: Spending): ReactElement {
   return (
     <Stack>
       <Stack gap="none">
-        <Words look="label" tone="quiet">
+        <Text look="label" tone="quiet">
           {t('expenses.spent')}
-        </Words>
+        </Text>
         <Peso {...total} look="figure" tone="primary" testID="expenses-total" />
       </Stack>
       {categories.map(({ category, total: figure }) => (

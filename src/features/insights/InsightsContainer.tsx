@@ -20,7 +20,7 @@ export function InsightsContainer(): ReactElement {
   const chosen = supplies.find(({ id }) => id === chosenId) ?? supplies[0];
   const usage = useLive(usageTrend, chosen?.id ?? 0, { skip: !chosen });
   return (
-    <Page title={t('common.places.insights')}>
+    <Page title={t('common.screens.insights')}>
       <Loaded state={outlook}>
         {({ sales }) => (
           <InsightsScreen

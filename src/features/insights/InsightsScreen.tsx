@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { DayChart } from '../../components/DayChart';
 import { Icon } from '../../components/Icon';
-import { Across, Columns } from '../../components/Layout';
+import { Columns, Inline } from '../../components/Layout';
 import { Empty } from '../../components/States';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import type { Go } from '../../context/navigation';
 import { WINDOW_DAYS, type Day } from '../../domain/days';
@@ -16,7 +16,7 @@ import { t } from '../../i18n';
 import { dayText, monthText } from '../../i18n/format';
 import type { SalesOutlook } from '../../services/insights/insights';
 import type { SupplyCard } from '../../services/inventory/supplies';
-import { SupplyList } from '../inventory/SupplyList';
+import { SupplyList } from '../inventory';
 
 interface InsightsScreenProps {
   today: Day;
@@ -30,18 +30,18 @@ function Projection({ projection, basisDays, remainingDays }: SalesOutlook): Rea
   if (!projection) {
     return (
       <Card style={{ flexGrow: 1, gap: 2 }}>
-        <Across>
+        <Inline>
           <Icon name="trending-up" tone="quiet" size={18} />
-          <Words look="label" tone="quiet">
+          <Text look="label" tone="quiet">
             {t('insights.projected')}
-          </Words>
-        </Across>
-        <Words look="figure" tone="quiet" testID="projected-revenue">
+          </Text>
+        </Inline>
+        <Text look="figure" tone="quiet" testID="projected-revenue">
           {t('insights.notEnough')}
-        </Words>
-        <Words look="caption" tone="quiet">
+        </Text>
+        <Text look="caption" tone="quiet">
           {t('insights.notEnoughHint', { needed: MIN_HISTORY_DAYS, days: basisDays })}
-        </Words>
+        </Text>
       </Card>
     );
   }
@@ -72,9 +72,9 @@ function DailySales({ days }: { days: readonly DayValue[] }): ReactElement {
         days={days}
         valueText={(centavos) => pesos(Math.round(centavos)).replace(/\.00$/, '')}
       />
-      <Words look="caption" tone="quiet">
+      <Text look="caption" tone="quiet">
         {t('insights.bestDay', { day: dayText(best.day), amount: pesos(best.value) })}
-      </Words>
+      </Text>
     </>
   );
 }
@@ -103,9 +103,9 @@ export function InsightsScreen({ today, sales, supplies, trend, go }: InsightsSc
           {supplies.length === 0 ? (
             <Button label={t('inventory.add')} icon="plus" onPress={() => go.to('NewSupply')} />
           ) : (
-            <Words look="caption" tone="quiet">
+            <Text look="caption" tone="quiet">
               {t('insights.stockBasis')}
-            </Words>
+            </Text>
           )}
         </Section>
         {trend}

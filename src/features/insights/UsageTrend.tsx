@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { Card, Section } from '../../components/Card';
 import { DayChart } from '../../components/DayChart';
 import { Pills } from '../../components/Pills';
-import { Empty, Loaded, type Pending } from '../../components/States';
-import { Words } from '../../components/Text';
+import { Empty, Loaded, type ReadState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { lastTwoWeeks, type DayValue } from '../../domain/insights/forecast';
 import { roundMeasure } from '../../domain/quantity';
 import type { Supply } from '../../domain/records';
 import { t } from '../../i18n';
 import { numberText } from '../../i18n/format';
-import { quantityText } from '../inventory/SupplyRow';
+import { quantityText } from '../inventory';
 
 interface UsageTrendProps {
   supplies: readonly Supply[];
   chosen: Supply;
-  usage: Pending<DayValue[]>;
+  usage: ReadState<DayValue[]>;
   onChoose: (id: number) => void;
 }
 
@@ -32,9 +32,9 @@ function Usage({ supply, days }: { supply: Supply; days: readonly DayValue[] }):
         days={days}
         valueText={(value) => numberText(roundMeasure(value))}
       />
-      <Words look="caption" tone="quiet">
+      <Text look="caption" tone="quiet">
         {t('insights.weeks', { latest: quantityText(latest, supply), before: quantityText(before, supply) })}
-      </Words>
+      </Text>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { byRule } from '../../components/fields/checks';
 import { FormNumber, FormPills, FormText } from '../../components/fields/FormFields';
 import { announce } from '../../components/Toasts';
@@ -33,7 +33,7 @@ export function AdjustDialog({ supply, onClose }: { supply: Supply; onClose: () 
     }),
   );
   return (
-    <Ask
+    <ConfirmDialog
       title={t('inventory.adjust.title', { name: supply.name })}
       action={t('common.save')}
       disabled={!formState.isValid}
@@ -52,6 +52,6 @@ export function AdjustDialog({ supply, onClose }: { supply: Supply; onClose: () 
         testID="stock-quantity"
       />
       <FormText control={control} name="note" label={t('common.note')} optional />
-    </Ask>
+    </ConfirmDialog>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { AbsentPage } from '../../components/LoadedPage';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/navigation';
@@ -19,7 +19,7 @@ export function ProductFormContainer({ id }: { id?: number }): ReactElement {
   const [asking, setAsking] = useState(false);
   const product = products.data?.find((each) => each.id === id);
   if (!products.data || product?.id !== id)
-    return <AbsentPage title={t('products.title')} state={products} />;
+    return <AbsentPage title={t('inventory.products.title')} state={products} />;
 
   const leave = (news: string): void => {
     announce(news);
@@ -37,13 +37,13 @@ export function ProductFormContainer({ id }: { id?: number }): ReactElement {
         }
       />
       {asking && product && (
-        <Ask
-          title={t('products.deleteTitle', { name: product.name })}
-          text={t('products.deleteText')}
+        <ConfirmDialog
+          title={t('inventory.products.deleteTitle', { name: product.name })}
+          text={t('inventory.products.deleteText')}
           action={t('common.delete')}
           tone="danger"
           command={remove}
-          onAction={() => remove.run(product.id, (outcome) => leave(t(`products.${outcome}`)))}
+          onAction={() => remove.run(product.id, (outcome) => leave(t(`inventory.products.${outcome}`)))}
           onClose={() => setAsking(false)}
         />
       )}

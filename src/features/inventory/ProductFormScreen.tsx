@@ -5,10 +5,11 @@ import { byRule } from '../../components/fields/checks';
 import { FormPeso, FormPills, FormText, FormToggle } from '../../components/fields/FormFields';
 import { FormPage } from '../../components/FormPage';
 import { containerIcon } from '../../components/Icon';
-import type { CommandState } from '../../context/useCommand';
-import { uniqueName, type ProductForm } from '../../domain/inventory/products';
+import type { CommandState } from '../../components/States';
+import type { ProductForm } from '../../domain/inventory/products';
 import { readPesos, typedPesos } from '../../domain/pesos';
 import { CONTAINER_TYPES, PRODUCT_KINDS, type Product } from '../../domain/records';
+import { uniqueName } from '../../domain/text';
 import { t } from '../../i18n';
 
 interface ProductFormScreenProps {
@@ -25,7 +26,7 @@ const CONTAINERS = [...CONTAINER_TYPES, 'other' as const].map((value) => ({
   label: t(`common.container.${value}`),
   icon: containerIcon(value),
 }));
-const KINDS = PRODUCT_KINDS.map((value) => ({ value, label: t(`products.kinds.${value}`) }));
+const KINDS = PRODUCT_KINDS.map((value) => ({ value, label: t(`inventory.products.kinds.${value}`) }));
 
 export function ProductFormScreen({
   product,
@@ -49,7 +50,7 @@ export function ProductFormScreen({
   return (
     <FormPage
       {...page}
-      title={t(product ? 'products.edit' : 'products.new')}
+      title={t(product ? 'inventory.products.edit' : 'inventory.products.new')}
       form={form}
       onSave={({ price, ...values }) =>
         onSave({ ...values, id: product?.id, priceCentavos: readPesos(price) ?? NaN })
@@ -66,31 +67,31 @@ export function ProductFormScreen({
       <FormPeso
         control={control}
         name="price"
-        label={t('products.price')}
-        hint={product && t(product.flagged ? 'common.flagged' : 'products.priceHint')}
+        label={t('inventory.products.price')}
+        hint={product && t(product.flagged ? 'common.flagged' : 'inventory.products.priceHint')}
         testID="product-price"
       />
       <FormPills
         control={control}
         name="containerType"
-        label={t('products.container')}
+        label={t('inventory.products.container')}
         options={CONTAINERS}
       />
-      <FormPills control={control} name="kind" label={t('products.kind')} options={KINDS} />
+      <FormPills control={control} name="kind" label={t('inventory.products.kind')} options={KINDS} />
       {kind === 'new' && containerType !== 'other' && (
         <FormToggle
           control={control}
           name="soldNotLent"
-          label={t('products.soldNotLent')}
-          hint={t('products.soldNotLentHint')}
+          label={t('inventory.products.soldNotLent')}
+          hint={t('inventory.products.soldNotLentHint')}
         />
       )}
       {product && (
         <FormToggle
           control={control}
           name="active"
-          label={t('products.active')}
-          hint={t('products.activeHint')}
+          label={t('inventory.products.active')}
+          hint={t('inventory.products.activeHint')}
         />
       )}
     </FormPage>

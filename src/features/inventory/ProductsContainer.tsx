@@ -13,7 +13,7 @@ export function ProductsContainer(): ReactElement {
   const go = useGo();
   const lists = together({ products: useLive(listProducts), supplies: useLive(listSupplies) });
   return (
-    <Page title={t('common.places.products')}>
+    <Page title={t('common.screens.products')}>
       <Loaded state={lists}>{(data) => <ProductsScreen {...data} go={go} />}</Loaded>
     </Page>
   );

@@ -22,10 +22,10 @@ interface ProductsScreenProps {
 
 function ProductRow({ product, onPress }: { product: Product; onPress: () => void }): ReactElement {
   const detail = joined(
-    !product.active && t('products.inactive'),
+    !product.active && t('inventory.products.inactive'),
     product.containerType !== 'other' && t(`common.container.${product.containerType}`),
-    t(`products.kinds.${product.kind}`),
-    product.soldNotLent && t('products.soldNotLent'),
+    t(`inventory.products.kinds.${product.kind}`),
+    product.soldNotLent && t('inventory.products.soldNotLent'),
   );
   return (
     <Row
@@ -46,9 +46,14 @@ export function ProductsScreen({ products, supplies, go }: ProductsScreenProps):
   return (
     <Columns>
       <Section
-        title={t('products.title')}
+        title={t('inventory.products.title')}
         action={
-          <Button label={t('products.add')} icon="plus" kind="plain" onPress={() => go.to('NewProduct')} />
+          <Button
+            label={t('inventory.products.add')}
+            icon="plus"
+            kind="plain"
+            onPress={() => go.to('NewProduct')}
+          />
         }
       >
         <Rows>
@@ -60,7 +65,11 @@ export function ProductsScreen({ products, supplies, go }: ProductsScreenProps):
             />
           ))}
           {products.length === 0 && (
-            <Empty icon="gallon" title={t('products.empty')} hint={t('products.emptyHint')} />
+            <Empty
+              icon="gallon"
+              title={t('inventory.products.empty')}
+              hint={t('inventory.products.emptyHint')}
+            />
           )}
         </Rows>
       </Section>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { byRule } from '../../components/fields/checks';
 import { FormDate, FormNumber, FormPeso, FormText, FormToggle } from '../../components/fields/FormFields';
 import { announce } from '../../components/Toasts';
@@ -55,7 +55,7 @@ export function PurchaseDialog({ supply, purchase, onClose }: PurchaseDialogProp
 
   if (deleting && purchase) {
     return (
-      <Ask
+      <ConfirmDialog
         title={t('inventory.purchase.deleteTitle')}
         text={t('inventory.purchase.deleteText', { quantity: quantityText(purchase.delta, supply) })}
         action={t('common.delete')}
@@ -67,7 +67,7 @@ export function PurchaseDialog({ supply, purchase, onClose }: PurchaseDialogProp
     );
   }
   return (
-    <Ask
+    <ConfirmDialog
       title={t('inventory.purchase.title', { name: supply.name })}
       action={t('common.save')}
       disabled={!formState.isValid}
@@ -105,6 +105,6 @@ export function PurchaseDialog({ supply, purchase, onClose }: PurchaseDialogProp
           onPress={() => setDeleting(true)}
         />
       )}
-    </Ask>
+    </ConfirmDialog>
   );
 }

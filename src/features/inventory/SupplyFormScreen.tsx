@@ -6,12 +6,12 @@ import { byRule, checks, orBlank } from '../../components/fields/checks';
 import { FormNumber, FormText, FormToggle } from '../../components/fields/FormFields';
 import { FormPage } from '../../components/FormPage';
 import { Grid } from '../../components/Layout';
-import { Words } from '../../components/Text';
-import type { CommandState } from '../../context/useCommand';
-import { uniqueName } from '../../domain/inventory/products';
+import type { CommandState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { checkUnit, type SupplyForm } from '../../domain/inventory/supplies';
 import { readMeasure } from '../../domain/quantity';
 import type { Product, Supply } from '../../domain/records';
+import { uniqueName } from '../../domain/text';
 import { t } from '../../i18n';
 
 interface SupplyFormScreenProps {
@@ -103,9 +103,9 @@ export function SupplyFormScreen({
         decimals
       />
       <Section title={t('inventory.recipe')}>
-        <Words look="caption" tone="quiet">
+        <Text look="caption" tone="quiet">
           {t(products.length > 0 ? 'inventory.recipeHint' : 'inventory.noProducts')}
-        </Words>
+        </Text>
         <Grid columns={2}>
           {products.map((product, index) => (
             <FormNumber

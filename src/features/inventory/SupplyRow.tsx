@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import type { Supply } from '../../domain/records';
 import { t } from '../../i18n';
 import { numberText } from '../../i18n/format';
@@ -40,11 +40,11 @@ export function SupplyRow({ supply, onPress }: { supply: SupplyCard; onPress: ()
       onPress={onPress}
       testID="supply-row"
     >
-      <Words look="strong">{quantityText(supply.onHand, supply)}</Words>
+      <Text look="strong">{quantityText(supply.onHand, supply)}</Text>
       {warning && (
-        <Words look="label" tone="accent">
+        <Text look="label" tone="accent">
           {t('inventory.forecast.warning')}
-        </Words>
+        </Text>
       )}
     </Row>
   );

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
-import { Across, Stack } from '../../components/Layout';
+import { Inline, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { Page, SplitPage } from '../../components/Page';
 import { Peso } from '../../components/Peso';
 import { Fact, Row } from '../../components/Row';
 import { Empty } from '../../components/States';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import type { Paged } from '../../context/useLive';
 import { space } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';
@@ -33,34 +33,34 @@ function Summary({ supply, products, onEdit, onAdjust, onPurchase }: SupplyScree
   const { warning } = supply.outlook;
   return (
     <>
-      <Across spread top>
+      <Inline spread top>
         <Stack gap="none" fill>
-          <Words look="label" tone="quiet">
+          <Text look="label" tone="quiet">
             {t('inventory.onHand')}
-          </Words>
-          <Words look="figure" tone={warning ? 'accent' : 'primary'} testID="supply-on-hand">
+          </Text>
+          <Text look="figure" tone={warning ? 'accent' : 'primary'} testID="supply-on-hand">
             {quantityText(supply.onHand, supply)}
-          </Words>
+          </Text>
         </Stack>
         <Button label={t('common.edit')} icon="edit-2" kind="plain" onPress={onEdit} />
-      </Across>
+      </Inline>
       <Notice
         tone={warning ? 'accent' : 'quiet'}
         text={joined(warning && t('inventory.forecast.warning'), forecastText(supply))}
       />
-      <Across wrap>
+      <Inline wrap>
         <Button label={t('inventory.purchase.add')} kind="solid" fill onPress={() => onPurchase()} />
         <Button label={t('inventory.adjust.add')} fill onPress={onAdjust} />
-      </Across>
+      </Inline>
       <Fact label={t('inventory.reorderLevel')}>{quantityText(supply.reorderLevel, supply)}</Fact>
       <Divider />
-      <Words look="strong">{t('inventory.recipe')}</Words>
+      <Text look="strong">{t('inventory.recipe')}</Text>
       {supply.perUnitOfProduct.map(({ productId, qty }) => (
         <Fact key={productId} label={products.find(({ id }) => id === productId)?.name ?? ''}>
           {quantityText(qty, supply)}
         </Fact>
       ))}
-      {supply.perUnitOfProduct.length === 0 && <Words tone="quiet">{t('inventory.noRecipe')}</Words>}
+      {supply.perUnitOfProduct.length === 0 && <Text tone="quiet">{t('inventory.noRecipe')}</Text>}
     </>
   );
 }
@@ -72,9 +72,9 @@ export function SupplyScreen(props: SupplyScreenProps): ReactElement {
     <Stack style={{ padding: space.lg, paddingBottom: space.sm }}>
       {!wide && <Summary {...props} />}
       {!wide && <Divider />}
-      <Words look="heading" role="heading" aria-level={2}>
+      <Text look="heading" role="heading" aria-level={2}>
         {t('inventory.log.title')}
-      </Words>
+      </Text>
     </Stack>
   );
   const renderRow = (move: LoggedMove): ReactElement => {
@@ -88,7 +88,7 @@ export function SupplyScreen(props: SupplyScreenProps): ReactElement {
         onPress={bought ? () => onPurchase(move) : undefined}
         testID="stock-move"
       >
-        <Words look="strong">{`${move.delta > 0 ? '+' : ''}${quantityText(move.delta, supply)}`}</Words>
+        <Text look="strong">{`${move.delta > 0 ? '+' : ''}${quantityText(move.delta, supply)}`}</Text>
         {move.expenseCentavos !== undefined && (
           <Peso centavos={move.expenseCentavos} look="caption" tone="quiet" />
         )}

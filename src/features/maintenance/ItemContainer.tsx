@@ -9,7 +9,7 @@ import { ItemPanel } from './ItemPanel';
 
 export function ItemContainer({ id }: { id: number }): ReactElement {
   return (
-    <Page title={t('common.places.maintenance')} narrow fixed>
+    <Page title={t('common.screens.maintenance')} narrow fixed>
       <Loaded state={useLive(listMaintenance)}>
         {(standings) => {
           const standing = standings.find(({ item }) => item.id === id);

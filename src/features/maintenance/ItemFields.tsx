@@ -5,10 +5,15 @@ import { byRule } from '../../components/fields/checks';
 import { FormDate, FormNumber, FormPills, FormText } from '../../components/fields/FormFields';
 import { Notice } from '../../components/Notice';
 import type { Day } from '../../domain/days';
-import { uniqueName } from '../../domain/inventory/products';
-import { checkInterval, INTERVAL_NAMES, readWhole, type IntervalName } from '../../domain/maintenance/maintenance';
+import {
+  checkInterval,
+  INTERVAL_NAMES,
+  readWhole,
+  type IntervalName,
+} from '../../domain/maintenance/maintenance';
 import type { Meter } from '../../domain/maintenance/maintenanceDue';
 import { MAINTENANCE_KINDS, type MaintenanceItem } from '../../domain/records';
+import { uniqueName } from '../../domain/text';
 import { t } from '../../i18n';
 import { ReadingFields, type TypedReadings } from './ReadingFields';
 

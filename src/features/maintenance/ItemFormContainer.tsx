@@ -14,7 +14,12 @@ import { INTERVAL_NAMES } from '../../domain/maintenance/maintenance';
 import { countsFromDay, METER_NAMES, METERS } from '../../domain/maintenance/maintenanceDue';
 import type { MaintenanceItem } from '../../domain/records';
 import { t } from '../../i18n';
-import { archiveMaintenanceItem, deleteMaintenanceItem, itemToEdit, saveMaintenanceItem } from '../../services/maintenance/maintenance';
+import {
+  archiveMaintenanceItem,
+  deleteMaintenanceItem,
+  itemToEdit,
+  saveMaintenanceItem,
+} from '../../services/maintenance/maintenance';
 import { ItemFields, readInterval, type ItemValues } from './ItemFields';
 import { readReadings, typedReadings } from './ReadingFields';
 

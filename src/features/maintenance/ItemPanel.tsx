@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { Divider } from '../../components/Card';
 import { useGo } from '../../context/navigation';
 import { usePaged } from '../../context/useLive';
-import type { ItemStanding } from '../../domain/maintenance/maintenanceDue';
+import type { ItemDue } from '../../domain/maintenance/maintenanceDue';
 import { listServices } from '../../services/maintenance/maintenance';
 import { ItemSummary } from './ItemSummary';
 import { ReadingDialog } from './ReadingDialog';
 import { ServiceList } from './ServiceList';
 
 /** One item and its services: beside the list on a tablet, and a screen of its own on a phone. */
-export function ItemPanel({ standing }: { standing: ItemStanding }): ReactElement {
+export function ItemPanel({ standing }: { standing: ItemDue }): ReactElement {
   const { id } = standing.item;
   const go = useGo();
   const [updating, setUpdating] = useState(false);

@@ -2,13 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Across, Stack } from '../../components/Layout';
+import { Inline, Stack } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Fact } from '../../components/Row';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { space } from '../../design/tokens';
 import { addDays } from '../../domain/days';
-import { countsFromDay, countsFromReading, currentReading, lastServiceDay, metersOf, type ItemStanding, type Wear } from '../../domain/maintenance/maintenanceDue';
+import {
+  countsFromDay,
+  countsFromReading,
+  currentReading,
+  lastServiceDay,
+  metersOf,
+  type ItemDue,
+  type Wear,
+} from '../../domain/maintenance/maintenanceDue';
 import type { MaintenanceItem } from '../../domain/records';
 import { t } from '../../i18n';
 import { dayText, joined, numberText } from '../../i18n/format';
@@ -34,7 +42,7 @@ function WearBar({ wear }: { wear: Wear }): ReactElement {
 }
 
 interface Props {
-  standing: ItemStanding;
+  standing: ItemDue;
   onLog: () => void;
   onUpdateReading: () => void;
   onEdit: () => void;
@@ -46,12 +54,12 @@ export function ItemSummary({ standing, onLog, onUpdateReading, onEdit }: Props)
   const lastReadings = meters.map((meter) => measureText(meter, countsFromReading(item, meter)));
   return (
     <Stack testID="maintenance-summary" style={styles.summary}>
-      <Across>
-        <Words look="heading" role="heading" aria-level={2} fill>
+      <Inline>
+        <Text look="heading" role="heading" aria-level={2} fill>
           {item.name}
-        </Words>
+        </Text>
         <UrgencyBadge {...standing} />
-      </Across>
+      </Inline>
       <Fact label={t('maintenance.lastService')}>
         {last ? joined(dayText(last), ...lastReadings) : t('maintenance.neverServiced')}
       </Fact>
@@ -68,13 +76,13 @@ export function ItemSummary({ standing, onLog, onUpdateReading, onEdit }: Props)
       {wear.map((one) => (
         <WearBar key={one.measure} wear={one} />
       ))}
-      <Across wrap>
+      <Inline wrap>
         <Button label={t('maintenance.logService')} kind="solid" fill onPress={onLog} testID="service-add" />
         {meters.length > 0 && (
           <Button label={t('maintenance.updateReading')} fill onPress={onUpdateReading} />
         )}
         <Button label={t('common.edit')} fill onPress={onEdit} />
-      </Across>
+      </Inline>
     </Stack>
   );
 }

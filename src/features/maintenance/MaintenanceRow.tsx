@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
-import type { ItemStanding } from '../../domain/maintenance/maintenanceDue';
+import type { ItemDue } from '../../domain/maintenance/maintenanceDue';
 import { t } from '../../i18n';
 import { wearText } from './maintenanceText';
 
 const ICONS = { filter: 'filter', vehicle: 'truck', equipment: 'tool' } as const;
 const TONES = { due: 'danger', soon: 'accent', fine: 'success' } as const;
 
-export function UrgencyBadge({ item, urgency }: ItemStanding): ReactElement {
+export function UrgencyBadge({ item, urgency }: ItemDue): ReactElement {
   if (item.archived) return <Badge label={t('maintenance.archived')} />;
   return <Badge label={t(`maintenance.urgency.${urgency}`)} tone={TONES[urgency]} />;
 }
 
 interface Props {
-  standing: ItemStanding;
+  standing: ItemDue;
   selected?: boolean;
   onPress: () => void;
 }

@@ -3,13 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { SplitPage } from '../../components/Page';
-import { Empty, type Pending } from '../../components/States';
-import type { ItemStanding } from '../../domain/maintenance/maintenanceDue';
+import { Empty, type ReadState } from '../../components/States';
+import type { ItemDue } from '../../domain/maintenance/maintenanceDue';
 import { t } from '../../i18n';
 import { MaintenanceRow } from './MaintenanceRow';
 
 interface Props {
-  standings: Pending<ItemStanding[]>;
+  standings: ReadState<ItemDue[]>;
   selectedId: number | undefined;
   detail: ReactNode;
   onOpen: (id: number) => void;
@@ -40,5 +40,5 @@ export function MaintenanceScreen({ standings, selectedId, detail, onOpen, onAdd
       />
     </>
   );
-  return <SplitPage title={t('common.places.maintenance')} list={list} detail={detail} fixed />;
+  return <SplitPage title={t('common.screens.maintenance')} list={list} detail={detail} fixed />;
 }

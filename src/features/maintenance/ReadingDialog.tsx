@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { useCommand } from '../../context/useCommand';
 import { countsFromReading, currentReading, metersOf } from '../../domain/maintenance/maintenanceDue';
 import type { MaintenanceItem } from '../../domain/records';
@@ -26,7 +26,7 @@ export function ReadingDialog({
     update.run({ itemId: item.id, ...readReadings(typed, meters) }, onClose),
   );
   return (
-    <Ask
+    <ConfirmDialog
       title={t('maintenance.updateReading')}
       action={t('common.save')}
       command={update}
@@ -39,6 +39,6 @@ export function ReadingDialog({
         meters={meters}
         leastOf={(meter) => countsFromReading(item, meter)}
       />
-    </Ask>
+    </ConfirmDialog>
   );
 }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { FormDate, FormPeso, FormText, FormToggle } from '../../components/fields/FormFields';
 import { LoadedPage } from '../../components/LoadedPage';
 import { RecordPage } from '../../components/RecordPage';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/navigation';
 import { useSaveKey, useToday } from '../../context/session';
@@ -16,8 +16,7 @@ import { readPesos, typedPesos } from '../../domain/pesos';
 import type { MaintenanceItem, MaintenanceLog } from '../../domain/records';
 import { t } from '../../i18n';
 import { deleteService, saveService, serviceToEdit } from '../../services/maintenance/maintenance';
-import { ReceiptField } from '../expenses/receipt/ReceiptField';
-import { useFormReceipt } from '../expenses/receipt/useFormReceipt';
+import { ReceiptField, useFormReceipt } from '../expenses';
 import { ReadingFields, readReadings, typedReadings, type TypedReadings } from './ReadingFields';
 
 interface ServiceValues extends TypedReadings {
@@ -81,7 +80,7 @@ function ServiceEditor({ title, item, log, asExpense }: EditorProps): ReactEleme
       deletion={deletion}
       testID="service-save"
     >
-      <Words look="heading">{item.name}</Words>
+      <Text look="heading">{item.name}</Text>
       <FormDate control={control} name="date" label={t('common.date')} latest={today} />
       <ReadingFields
         control={control}

@@ -13,7 +13,7 @@ import { measureText } from './maintenanceText';
 
 function detailOf(log: MaintenanceLog): string {
   const readings = METER_NAMES.map((meter) => log[meter] !== undefined && measureText(meter, log[meter]));
-  return joined(...readings, log.note, log.receiptId !== undefined && t('receipts.receipt'));
+  return joined(...readings, log.note, log.receiptId !== undefined && t('expenses.receipts.receipt'));
 }
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { checks } from '../../components/fields/checks';
 import { FormDate, FormPeso, FormPills } from '../../components/fields/FormFields';
 import { Peso } from '../../components/Peso';
@@ -27,8 +27,8 @@ interface PaymentDialogProps {
 function settledText({ paidCentavos, changeCentavos }: Settled): string {
   const amount = pesos(paidCentavos);
   return changeCentavos > 0
-    ? t('orders.payment.savedWithChange', { amount, change: pesos(changeCentavos) })
-    : t('orders.payment.saved', { amount });
+    ? t('money.payment.savedWithChange', { amount, change: pesos(changeCentavos) })
+    : t('money.payment.saved', { amount });
 }
 
 /** Takes money at the counter, and shows the change before it is saved. */
@@ -49,27 +49,27 @@ export function PaymentDialog({ title, towards, owedCentavos, onClose }: Payment
     }),
   );
   return (
-    <Ask
+    <ConfirmDialog
       title={title}
-      action={t('orders.payment.save')}
+      action={t('money.payment.save')}
       disabled={!formState.isValid}
       command={command}
       onAction={() => void save()}
       onClose={onClose}
       testID="payment-save"
     >
-      <Fact label={t('orders.payment.owed')}>
+      <Fact label={t('money.payment.owed')}>
         <Peso centavos={owedCentavos} />
       </Fact>
       <FormPeso
         control={control}
         name="amount"
-        label={t('orders.payment.amount')}
-        hint={'customerId' in towards ? t('orders.payment.oldestFirst') : undefined}
+        label={t('money.payment.amount')}
+        hint={'customerId' in towards ? t('money.payment.oldestFirst') : undefined}
         check={checks.positiveAmount}
         testID="payment-amount"
       />
-      <Fact label={t(change > 0 ? 'orders.payment.change' : 'orders.payment.left')}>
+      <Fact label={t(change > 0 ? 'money.payment.change' : 'money.payment.left')}>
         <Peso
           centavos={Math.abs(change)}
           look="heading"
@@ -80,16 +80,16 @@ export function PaymentDialog({ title, towards, owedCentavos, onClose }: Payment
       <FormPills
         control={control}
         name="method"
-        label={t('orders.payment.method')}
+        label={t('money.payment.method')}
         options={PAYMENT_METHODS.map((value) => ({ value, label: t(`common.method.${value}`) }))}
       />
       <FormDate
         control={control}
         name="day"
-        label={t('orders.payment.day')}
+        label={t('money.payment.day')}
         latest={today}
         testID="payment-day"
       />
-    </Ask>
+    </ConfirmDialog>
   );
 }

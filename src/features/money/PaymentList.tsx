@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Rows, Section } from '../../components/Card';
-import { Across } from '../../components/Layout';
+import { Inline } from '../../components/Layout';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { pesos } from '../../domain/pesos';
 import { t } from '../../i18n';
 import { dayText, joined } from '../../i18n/format';
@@ -33,7 +33,7 @@ function PaymentRow({
       )}
       testID="payment-row"
     >
-      <Across gap="md">
+      <Inline gap="md">
         <Peso
           centavos={amountCentavos}
           flagged={payment.flagged}
@@ -49,7 +49,7 @@ function PaymentRow({
             testID="payment-void"
           />
         )}
-      </Across>
+      </Inline>
     </Row>
   );
 }
@@ -58,7 +58,7 @@ export function PaymentList({ payments, onVoid }: PaymentListProps): ReactElemen
   return (
     <Section title={t('orders.payments')}>
       {payments.length === 0 ? (
-        <Words tone="quiet">{t('orders.noPayments')}</Words>
+        <Text tone="quiet">{t('orders.noPayments')}</Text>
       ) : (
         <Rows>
           {payments.map((payment) => (

@@ -5,7 +5,7 @@ import { List } from '../../components/List';
 import { SplitPage } from '../../components/Page';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
-import { Empty, type Pending } from '../../components/States';
+import { Empty, type ReadState } from '../../components/States';
 import { Tile } from '../../components/Tile';
 import type { Selection } from '../../context/useSelection';
 import { sumOf } from '../../domain/quantity';
@@ -14,7 +14,7 @@ import { dayText, joined } from '../../i18n/format';
 import type { Debtor } from '../../services/customers/customers';
 
 interface ReceivablesScreenProps {
-  debtors: Pending<Debtor[]>;
+  debtors: ReadState<Debtor[]>;
   selection: Selection;
   detail: ReactNode;
 }
@@ -67,5 +67,5 @@ export function ReceivablesScreen({ debtors, selection, detail }: ReceivablesScr
       />
     </>
   );
-  return <SplitPage title={t('common.places.receivables')} list={list} detail={detail} />;
+  return <SplitPage title={t('common.screens.receivables')} list={list} detail={detail} />;
 }

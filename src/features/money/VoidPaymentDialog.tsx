@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { byRule } from '../../components/fields/checks';
 import { FormText } from '../../components/fields/FormFields';
 import { Notice } from '../../components/Notice';
@@ -13,7 +13,7 @@ import type { Customer, Order, Payment } from '../../domain/records';
 import { MAX_NOTE_LENGTH, requiredText } from '../../domain/text';
 import { t } from '../../i18n';
 import { voidPayment } from '../../services/money/payments';
-import { CustomerPicker } from '../customers/CustomerPicker';
+import { CustomerPicker } from '../customers';
 
 const checkReason = byRule((typed) => requiredText(typed, MAX_NOTE_LENGTH));
 
@@ -40,7 +40,7 @@ export function VoidPaymentDialog({ order, payment, onClose }: VoidPaymentDialog
     setPicking(false);
   };
   return (
-    <Ask
+    <ConfirmDialog
       title={t('orders.void.title', { amount: pesos(payment.amountCentavos) })}
       text={t('orders.void.text')}
       action={t(nameless && !debtor ? 'orders.void.confirmAndCancel' : 'orders.void.confirm')}
@@ -68,6 +68,6 @@ export function VoidPaymentDialog({ order, payment, onClose }: VoidPaymentDialog
         </>
       )}
       {picking && <CustomerPicker onPick={pick} onClose={() => setPicking(false)} />}
-    </Ask>
+    </ConfirmDialog>
   );
 }

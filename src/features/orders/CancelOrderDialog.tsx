@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { announce } from '../../components/Toasts';
 import { useCommand } from '../../context/useCommand';
 import { isHandedOver } from '../../domain/orders/orderState';
@@ -27,7 +27,7 @@ export function CancelOrderDialog({ order, onClose }: { order: Order; onClose: (
       onClose();
     });
   return (
-    <Ask
+    <ConfirmDialog
       title={t('orders.cancel.title', { number: order.number })}
       text={paid ? refusalText('orderHasPayments') : consequences(order)}
       action={t('orders.cancel.action')}

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { checks } from '../../components/fields/checks';
 import { DateField } from '../../components/fields/DateField';
-import { Across } from '../../components/Layout';
+import { Inline } from '../../components/Layout';
 import { Chip } from '../../components/Pills';
 import { useToday } from '../../context/session';
 import type { DayRange } from '../../domain/days';
@@ -32,21 +32,21 @@ export function DateFilterDialog({ range, onPick, onClose }: DateFilterDialogPro
     />
   );
   return (
-    <Ask
+    <ConfirmDialog
       title={t('orders.filter.date')}
       action={t('orders.filter.apply')}
       disabled={Boolean(fromError ?? toError)}
       onAction={() => onPick({ from, to })}
       onClose={onClose}
     >
-      <Across wrap>
+      <Inline wrap>
         {chip(t('orders.filter.anyDate'), { from: undefined, to: undefined })}
         {(Object.keys(quick) as (keyof typeof quick)[]).map((name) =>
           chip(t(`orders.filter.quick.${name}`), quick[name]),
         )}
-      </Across>
+      </Inline>
       <DateField label={t('common.from')} value={from} onChange={setFrom} error={fromError} />
       <DateField label={t('common.to')} value={to} onChange={setTo} error={toError} />
-    </Ask>
+    </ConfirmDialog>
   );
 }

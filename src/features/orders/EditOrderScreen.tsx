@@ -8,16 +8,16 @@ import { FormDate } from '../../components/fields/FormFields';
 import { FormPage } from '../../components/FormPage';
 import { Peso } from '../../components/Peso';
 import { Fact, Row } from '../../components/Row';
-import type { CommandState } from '../../context/useCommand';
+import type { CommandState } from '../../components/States';
 import type { Day } from '../../domain/days';
 import type { OrderEdit } from '../../domain/orders/corrections';
-import { readItems, typedItems, type TypedItem } from '../../domain/orders/lines';
 import { editedTotal } from '../../domain/orders/orderEdit';
 import { isHandedOver } from '../../domain/orders/orderState';
 import type { Customer } from '../../domain/records';
+import { readItems, typedItems, type TypedItem } from '../../forms/orders/typedItems';
 import { t } from '../../i18n';
 import type { OrderDetail } from '../../services/orders/orders';
-import { CustomerPicker } from '../customers/CustomerPicker';
+import { CustomerPicker } from '../customers';
 import { ItemsEditor } from './ItemsEditor';
 
 interface Values {

@@ -5,10 +5,10 @@ import { Button } from '../../components/Button';
 import { checks } from '../../components/fields/checks';
 import { Field } from '../../components/fields/Field';
 import { Stepper } from '../../components/fields/Stepper';
-import { Across, Stack } from '../../components/Layout';
-import { Words } from '../../components/Text';
-import { setQuantity, stepQuantity, type TypedItem } from '../../domain/orders/lines';
+import { Inline, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
 import type { Product } from '../../domain/records';
+import { setQuantity, stepQuantity, type TypedItem } from '../../forms/orders/typedItems';
 import { t } from '../../i18n';
 
 interface ItemsProps {
@@ -26,9 +26,9 @@ export function ItemLines({ items, products, onChange, detailOf }: ItemsProps): 
     const error = checks.quantity(qty);
     return (
       <Field key={productId} label={name} bare error={error}>
-        <Across wrap spread>
+        <Inline wrap spread>
           <Stack gap="none" style={styles.name}>
-            <Words look="strong">{name}</Words>
+            <Text look="strong">{name}</Text>
             {detailOf?.(productId)}
           </Stack>
           <Stepper
@@ -39,7 +39,7 @@ export function ItemLines({ items, products, onChange, detailOf }: ItemsProps): 
             onStep={(step) => onChange(stepQuantity(items, productId, step), productId)}
             testID="line-quantity"
           />
-        </Across>
+        </Inline>
       </Field>
     );
   });
@@ -52,7 +52,7 @@ export function ItemsEditor(props: ItemsProps): ReactElement {
   return (
     <Stack>
       <ItemLines {...props} />
-      <Across wrap>
+      <Inline wrap>
         {others.map(({ id, name }) => (
           <Button
             key={id}
@@ -64,7 +64,7 @@ export function ItemsEditor(props: ItemsProps): ReactElement {
             testID="line-add"
           />
         ))}
-      </Across>
+      </Inline>
     </Stack>
   );
 }

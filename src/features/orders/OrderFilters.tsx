@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
-import { Across } from '../../components/Layout';
+import { Inline } from '../../components/Layout';
 import { Chip } from '../../components/Pills';
 import { Row } from '../../components/Row';
 import { useLive } from '../../context/useLive';
@@ -12,7 +12,7 @@ import { ORDER_STATUSES } from '../../domain/records';
 import { t } from '../../i18n';
 import { dayText } from '../../i18n/format';
 import { customerCard } from '../../services/customers/customers';
-import { CustomerPicker } from '../customers/CustomerPicker';
+import { CustomerPicker } from '../customers';
 import { DateFilterDialog } from './DateFilterDialog';
 
 function rangeText({ from, to }: OrderFilter): string {
@@ -36,7 +36,7 @@ export function OrderFilters({ filter, onChange }: OrderFiltersProps): ReactElem
     onChange({ ...filter, ...part });
   };
   return (
-    <Across wrap>
+    <Inline wrap>
       <Chip
         label={rangeText(filter)}
         on={from !== undefined}
@@ -91,6 +91,6 @@ export function OrderFilters({ filter, onChange }: OrderFiltersProps): ReactElem
           </Rows>
         </Dialog>
       )}
-    </Across>
+    </Inline>
   );
 }

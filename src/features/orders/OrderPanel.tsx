@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Across } from '../../components/Layout';
+import { Inline } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Empty, Loaded } from '../../components/States';
 import { useGo } from '../../context/navigation';
@@ -10,9 +10,7 @@ import { useLive } from '../../context/useLive';
 import { balanceOf } from '../../domain/orders/orderState';
 import { t } from '../../i18n';
 import { orderDetail, type OrderDetail, type PaymentEntry } from '../../services/orders/orders';
-import { PaymentDialog } from '../money/PaymentDialog';
-import { PaymentList } from '../money/PaymentList';
-import { VoidPaymentDialog } from '../money/VoidPaymentDialog';
+import { PaymentDialog, PaymentList, VoidPaymentDialog } from '../money';
 import { CancelOrderDialog } from './CancelOrderDialog';
 import { OrderLinks, OrderSummary } from './OrderSummary';
 
@@ -43,7 +41,7 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
           <>
             {balance > 0 && (
               <Button
-                label={t('orders.payment.add')}
+                label={t('money.payment.add')}
                 kind="solid"
                 icon="plus"
                 onPress={() => ask('payment')}
@@ -51,7 +49,7 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
               />
             )}
             {!(final && locked) && (
-              <Across wrap>
+              <Inline wrap>
                 {!order.opening && !locked && (
                   <Button
                     label={t('common.edit')}
@@ -70,7 +68,7 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
                     testID="order-cancel"
                   />
                 )}
-              </Across>
+              </Inline>
             )}
             <Notice tone="quiet" text={locked ? t('orders.locked') : undefined} />
           </>
@@ -85,7 +83,7 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
 
       {asking === 'payment' && (
         <PaymentDialog
-          title={t('orders.payment.add')}
+          title={t('money.payment.add')}
           towards={{ orderId: order.id }}
           owedCentavos={balance}
           onClose={close}

@@ -4,7 +4,7 @@ import { Badge } from '../../components/Badge';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
 import type { Tone } from '../../design/tokens';
-import { standingOf, type Standing } from '../../domain/orders/orderFilter';
+import { shownStatusOf, type ShownStatus } from '../../domain/orders/orderFilter';
 import { balanceOf } from '../../domain/orders/orderState';
 import { pesos } from '../../domain/pesos';
 import type { Order, Product } from '../../domain/records';
@@ -12,7 +12,7 @@ import { t } from '../../i18n';
 import { dayText, joined, orderText } from '../../i18n/format';
 import type { OrderEntry } from '../../services/orders/orders';
 
-const TONES: Record<Standing, Tone> = {
+const TONES: Record<ShownStatus, Tone> = {
   unassigned: 'primary',
   assigned: 'primary',
   unpaid: 'accent',
@@ -23,7 +23,7 @@ const TONES: Record<Standing, Tone> = {
 };
 
 export function OrderBadge({ order, testID }: { order: Order; testID?: string }): ReactElement {
-  const standing = standingOf(order);
+  const standing = shownStatusOf(order);
   return <Badge label={t(`orders.status.${standing}`)} tone={TONES[standing]} testID={testID} />;
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Card, Divider, Rows } from '../../components/Card';
-import { Across, Stack } from '../../components/Layout';
+import { Inline, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Peso } from '../../components/Peso';
 import { Fact, Row } from '../../components/Row';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { totalOf } from '../../domain/orders/lines';
 import { balanceOf, isWaiting } from '../../domain/orders/orderState';
 import { pesos } from '../../domain/pesos';
@@ -28,32 +28,32 @@ export function OrderSummary({
   return (
     <Card>
       <Stack gap="none">
-        <Across spread>
-          <Words look="title" role="heading" aria-level={2}>
+        <Inline spread>
+          <Text look="title" role="heading" aria-level={2}>
             {t('common.orderNumber', { number: order.number })}
-          </Words>
+          </Text>
           <OrderBadge order={order} testID="order-status" />
-        </Across>
-        <Words tone="quiet">
+        </Inline>
+        <Text tone="quiet">
           {joined(!order.opening && t(`common.orderType.${order.type}`), fullDayText(order.day))}
-        </Words>
-        <Words look="caption" tone="quiet">
+        </Text>
+        <Text look="caption" tone="quiet">
           {t('orders.entered', { time: timeText(order.createdAt), name: authorName })}
-        </Words>
+        </Text>
       </Stack>
       <Notice text={reason && t('orders.failedBecause', { reason })} />
       <Divider />
-      {order.lines.length === 0 && <Words>{orderText(order, products)}</Words>}
+      {order.lines.length === 0 && <Text>{orderText(order, products)}</Text>}
       {order.lines.map((line, index) => (
-        <Across key={index} top>
+        <Inline key={index} top>
           <Stack gap="none" fill>
-            <Words>{itemsText([line], products)}</Words>
-            <Words look="caption" tone="quiet">
+            <Text>{itemsText([line], products)}</Text>
+            <Text look="caption" tone="quiet">
               {t('orders.each', { amount: pesos(line.unitPriceCentavos) })}
-            </Words>
+            </Text>
           </Stack>
           <Peso centavos={totalOf([line])} look="body" />
-        </Across>
+        </Inline>
       ))}
       <Divider />
       <Fact label={t('common.total')}>

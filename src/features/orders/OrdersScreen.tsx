@@ -38,7 +38,7 @@ export function OrdersScreen({
     </Empty>
   ) : (
     <Empty icon="file-text" title={t('orders.empty')} hint={t('orders.emptyHint')}>
-      <Button label={t('common.places.quickOrder')} icon="shopping-cart" kind="solid" onPress={onSell} />
+      <Button label={t('common.screens.quickOrder')} icon="shopping-cart" kind="solid" onPress={onSell} />
     </Empty>
   );
   const list = (
@@ -61,5 +61,5 @@ export function OrdersScreen({
       />
     </>
   );
-  return <SplitPage title={t('common.places.orders')} list={list} detail={detail} />;
+  return <SplitPage title={t('common.screens.orders')} list={list} detail={detail} />;
 }

@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Text';
-import { useFrontDoor, useProfile } from '../../context/session';
+import { Text } from '../../components/Text';
+import { useProfile, useStation } from '../../context/session';
 import { useGateAction } from '../../context/useCommand';
 import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
@@ -17,7 +17,7 @@ import { roleIcon } from './roleIcon';
 
 /** The active profiles. A tap signs in, after the PIN if there is one. `askFirst` opens on that profile's PIN. */
 export function ProfileChooser({ askFirst }: { askFirst?: number }): ReactElement {
-  const profiles = useFrontDoor().profiles.filter((profile) => profile.active);
+  const profiles = useStation().profiles.filter((profile) => profile.active);
   const current = useProfile();
   const signIn = useGateAction((gate, credentials: Credentials) => gate.signIn(credentials));
   const [asked, setAsked] = useState(profiles.find(({ id, hasPin }) => id === askFirst && hasPin));
@@ -58,9 +58,9 @@ export function ProfileChooser({ askFirst }: { askFirst?: number }): ReactElemen
           {asked.role === 'owner' ? (
             <Button label={t('people.forgot')} kind="plain" onPress={() => setForgot(true)} />
           ) : (
-            <Words look="caption" tone="quiet">
+            <Text look="caption" tone="quiet">
               {t('people.askOwner')}
-            </Words>
+            </Text>
           )}
         </PinDialog>
       )}

@@ -8,7 +8,7 @@ import { Page } from '../../components/Page';
 import { NotFound } from '../../components/States';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/navigation';
-import { showRecoveryCode, useFrontDoor } from '../../context/session';
+import { showRecoveryCode, useStation } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { ROLES, type Role } from '../../domain/records';
 import { t } from '../../i18n';
@@ -42,7 +42,7 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
 
   return (
     <FormPage
-      title={t(profile ? 'settings.profile.edit' : 'settings.profile.add')}
+      title={t(profile ? 'station.settings.profile.edit' : 'station.settings.profile.add')}
       form={form}
       command={save}
       onSave={onSave}
@@ -56,12 +56,17 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
         autoFocus={!profile}
         testID="profile-name"
       />
-      <FormPills control={control} name="role" label={t('settings.profile.role')} options={ROLE_OPTIONS} />
-      <Notice tone="quiet" text={t(`settings.profile.can.${chosenRole}`)} />
+      <FormPills
+        control={control}
+        name="role"
+        label={t('station.settings.profile.role')}
+        options={ROLE_OPTIONS}
+      />
+      <Notice tone="quiet" text={t(`station.settings.profile.can.${chosenRole}`)} />
       <FormToggle
         control={control}
         name="hasPin"
-        label={t('settings.profile.askPin')}
+        label={t('station.settings.profile.askPin')}
         testID="profile-has-pin"
       />
       {hasPin && (
@@ -71,15 +76,15 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
           name="pin"
           label={t('people.newPin')}
           optional={mayKeepPin}
-          hint={mayKeepPin ? t('settings.profile.keepPin') : undefined}
+          hint={mayKeepPin ? t('station.settings.profile.keepPin') : undefined}
         />
       )}
       {profile && (
         <FormToggle
           control={control}
           name="active"
-          label={t('settings.profile.active')}
-          hint={t('settings.profile.activeHint')}
+          label={t('station.settings.profile.active')}
+          hint={t('station.settings.profile.activeHint')}
         />
       )}
     </FormPage>
@@ -87,10 +92,10 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
 }
 
 export function ProfileFormContainer({ id, role }: { id?: number; role?: Role }): ReactElement {
-  const profile = useFrontDoor().profiles.find((each) => each.id === id);
+  const profile = useStation().profiles.find((each) => each.id === id);
   if (id !== undefined && !profile) {
     return (
-      <Page title={t('settings.profile.edit')}>
+      <Page title={t('station.settings.profile.edit')}>
         <NotFound />
       </Page>
     );

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Icon } from '../../components/Icon';
 import { Tap } from '../../components/Tap';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { useGate, useProfile } from '../../context/session';
 import { themed } from '../../design/theme';
 import { radius, size, space } from '../../design/tokens';
@@ -26,9 +26,9 @@ export function ProfilePill(): ReactElement {
         style={styles.pill}
         testID="profile-pill"
       >
-        <Words look="label" tone="onBar" numberOfLines={2}>
+        <Text look="label" tone="onBar" numberOfLines={2}>
           {name}
-        </Words>
+        </Text>
         <Icon name="chevron-down" tone="onBar" size={18} />
       </Tap>
       {open && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { FormPin, FormText } from '../../components/fields/FormFields';
 import { showRecoveryCode } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
@@ -18,7 +18,7 @@ export function RecoverDialog({
   const { control, formState, getValues } = useForm({ mode: 'all', defaultValues: { code: '', pin: '' } });
   const recover = useCommand(recoverOwner);
   return (
-    <Ask
+    <ConfirmDialog
       title={t('people.recoverTitle')}
       action={t('common.save')}
       disabled={!formState.isValid}
@@ -34,6 +34,6 @@ export function RecoverDialog({
         autoCapitalize="characters"
       />
       <FormPin control={control} name="pin" label={t('people.newPin')} />
-    </Ask>
+    </ConfirmDialog>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { showRecoveryCode, useSession } from '../../context/session';
 import { t } from '../../i18n';
 
@@ -13,10 +13,10 @@ export function RecoveryCodeDialog(): ReactElement | null {
   const done = <Button label={t('people.codeDone')} kind="solid" onPress={close} testID="recovery-done" />;
   return (
     <Dialog title={t('people.codeTitle')} onClose={close} footer={done}>
-      <Words look="title" tone="primary" center selectable testID="recovery-code">
+      <Text look="title" tone="primary" center selectable testID="recovery-code">
         {code}
-      </Words>
-      <Words>{t('people.codeText')}</Words>
+      </Text>
+      <Text>{t('people.codeText')}</Text>
     </Dialog>
   );
 }

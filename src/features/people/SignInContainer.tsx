@@ -4,9 +4,9 @@ import { Section } from '../../components/Card';
 import { FrameSlots } from '../../components/Frame';
 import { Page } from '../../components/Page';
 import { useDeviceSettings } from '../../context/deviceSettings';
-import { useFrontDoor } from '../../context/session';
+import { useStation } from '../../context/session';
 import { t } from '../../i18n';
-import { SampleBanner } from '../station/SampleBanner';
+import { SampleBanner } from '../station';
 import { ProfileChooser } from './ProfileChooser';
 
 const SLOTS = { banner: <SampleBanner /> };
@@ -15,7 +15,7 @@ export function SignInContainer(): ReactElement {
   const lastProfileId = useDeviceSettings((settings) => settings.lastProfileId);
   return (
     <FrameSlots value={SLOTS}>
-      <Page title={useFrontDoor().station?.name ?? t('common.appName')} narrow>
+      <Page title={useStation().station?.name ?? t('common.appName')} narrow>
         <Section title={t('people.who')}>
           <ProfileChooser askFirst={lastProfileId} />
         </Section>

@@ -11,9 +11,8 @@ import { Page } from '../../components/Page';
 import { Pills } from '../../components/Pills';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
-import type { Pending } from '../../components/States';
-import { Words } from '../../components/Text';
-import type { CommandState } from '../../context/useCommand';
+import type { CommandState, ReadState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { useWindowSize } from '../../design/windowSize';
 import type { Day, DayRange } from '../../domain/days';
 import { checkRange, MAX_REPORT_ORDERS, usualRanges } from '../../domain/reports/reportRange';
@@ -26,7 +25,7 @@ interface ReportsScreenProps {
   today: Day;
   range: DayRange;
   /** The number of orders in the range. It fails for a range that cannot be exported. */
-  size: Pending<number>;
+  size: ReadState<number>;
   progress: ReportProgress | undefined;
   command: CommandState;
   onRange: (range: DayRange) => void;
@@ -48,9 +47,9 @@ function Working({ ordersRead, orders }: ReportProgress): ReactElement {
       : t('reports.writing');
   return (
     <>
-      <Words look="caption" tone="quiet">
+      <Text look="caption" tone="quiet">
         {label}
-      </Words>
+      </Text>
       {/* Reading is the first half of the work. Writing is one call, which tells nothing until it ends. */}
       <ProgressBar label={label} done={ordersRead} total={2 * orders} />
     </>
@@ -88,7 +87,7 @@ export function ReportsScreen({
     </>
   );
   return (
-    <Page title={t('common.places.reports')} narrow footer={footer}>
+    <Page title={t('common.screens.reports')} narrow footer={footer}>
       <Pills
         label={t('reports.quick')}
         options={usual.map(({ name }) => ({ value: name, label: t(`reports.${name}`) }))}
@@ -110,11 +109,11 @@ export function ReportsScreen({
         />
       </Grid>
       <Notice text={sizeError} />
-      <Words look="caption" tone="quiet">
+      <Text look="caption" tone="quiet">
         {t('reports.limit', { most: numberText(MAX_REPORT_ORDERS) })}
         {size.data !== undefined && !size.error && ` ${t('reports.size', { orders: numberText(size.data) })}`}
-      </Words>
-      <Words>{t('reports.intro')}</Words>
+      </Text>
+      <Text>{t('reports.intro')}</Text>
       <Rows>
         {TABS.map(([tab, icon]) => (
           <Row key={tab} icon={icon} title={reportWords.tabs[tab]} detail={t(`reports.holds.${tab}`)} />

@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import { Ask } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/Dialog';
 import { checks } from '../../components/fields/checks';
 import { TextField } from '../../components/fields/TextField';
-import { Across } from '../../components/Layout';
+import { Inline } from '../../components/Layout';
 import { Chip } from '../../components/Pills';
-import type { CommandState } from '../../context/useCommand';
-import { NO_CONTAINERS, readContainers, typedContainers } from '../../domain/containers/containers';
+import type { CommandState } from '../../components/States';
+import { NO_CONTAINERS } from '../../domain/containers/containers';
 import type { Containers } from '../../domain/records';
+import { readContainers, typedContainers } from '../../forms/containers/typedContainers';
 import { t } from '../../i18n';
-import { ContainerCounts } from '../containers/ContainerCounts';
+import { ContainerCounts } from '../containers';
 
 const STOP_REASONS = ['closed', 'out', 'refused', 'lost'] as const;
 const RUN_REASONS = ['vehicle', 'stock', 'weather'] as const;
@@ -27,7 +28,7 @@ function Reason({
 }): ReactElement {
   return (
     <>
-      <Across wrap>
+      <Inline wrap>
         {quick.map((reason) => (
           <Chip
             key={reason}
@@ -37,9 +38,9 @@ function Reason({
             testID="fail-quick"
           />
         ))}
-      </Across>
+      </Inline>
       <TextField
-        label={t('drive.fail.reason')}
+        label={t('runs.drive.fail.reason')}
         value={value}
         onChange={onChange}
         error={checks.note(value)}
@@ -64,22 +65,27 @@ export function FailDialog({ name, onSave, ...asking }: FailDialogProps): ReactE
   const [typed, setTyped] = useState(typedContainers(NO_CONTAINERS));
   const returned = readContainers(typed);
   return (
-    <Ask
+    <ConfirmDialog
       {...asking}
-      title={t('drive.fail.title', { name })}
-      action={t('drive.fail.save')}
+      title={t('runs.drive.fail.title', { name })}
+      action={t('runs.drive.fail.save')}
       tone="danger"
       disabled={!returned || !isReason(reason)}
       onAction={() => returned && onSave(reason, returned)}
       testID="fail-save"
     >
       <Reason
-        quick={STOP_REASONS.map((key) => t(`drive.fail.reasons.${key}`))}
+        quick={STOP_REASONS.map((key) => t(`runs.drive.fail.reasons.${key}`))}
         value={reason}
         onChange={setReason}
       />
-      <ContainerCounts label={t('drive.door.returned')} value={typed} onChange={setTyped} testID="returned" />
-    </Ask>
+      <ContainerCounts
+        label={t('runs.drive.door.returned')}
+        value={typed}
+        onChange={setTyped}
+        testID="returned"
+      />
+    </ConfirmDialog>
   );
 }
 
@@ -91,20 +97,20 @@ interface EndDialogProps extends Asking {
 export function EndDialog({ pending, onSave, ...asking }: EndDialogProps): ReactElement {
   const [reason, setReason] = useState('');
   return (
-    <Ask
+    <ConfirmDialog
       {...asking}
-      title={t('drive.end.open')}
-      text={t('drive.end.text', { count: pending })}
-      action={t('drive.end.save')}
+      title={t('runs.drive.end.open')}
+      text={t('runs.drive.end.text', { count: pending })}
+      action={t('runs.drive.end.save')}
       tone="danger"
       disabled={!isReason(reason)}
       onAction={() => onSave(reason)}
     >
       <Reason
-        quick={RUN_REASONS.map((key) => t(`drive.end.reasons.${key}`))}
+        quick={RUN_REASONS.map((key) => t(`runs.drive.end.reasons.${key}`))}
         value={reason}
         onChange={setReason}
       />
-    </Ask>
+    </ConfirmDialog>
   );
 }

@@ -25,7 +25,7 @@ export function PastRunRow({ detail, onPress }: { detail: RunDetail; onPress: ()
         progressText(progress),
         containersText(containers.delivered),
         missing.gallon + missing.slim > 0 &&
-          t('remit.record.missing', { containers: containersText(missing) }),
+          t('runs.remit.record.missing', { containers: containersText(missing) }),
       )}
       onPress={onPress}
       testID="past-run"
@@ -36,7 +36,7 @@ export function PastRunRow({ detail, onPress }: { detail: RunDetail; onPress: ()
       />
       {remittance ? (
         <Badge
-          label={remittance.diffCentavos === 0 ? t('remit.exact') : signedPesos(remittance.diffCentavos)}
+          label={remittance.diffCentavos === 0 ? t('runs.remit.exact') : signedPesos(remittance.diffCentavos)}
           tone={differenceTone(remittance.diffCentavos)}
         />
       ) : (

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Across } from '../../components/Layout';
+import { Inline } from '../../components/Layout';
 import { Peso } from '../../components/Peso';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Words } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { useToday } from '../../context/session';
 import type { Tone } from '../../design/tokens';
 import { dayOf } from '../../domain/days';
@@ -24,13 +24,15 @@ const STATUS_TONES: Record<Run['status'], Tone> = {
 
 export function RunBadge({ run }: { run: Run }): ReactElement {
   const label =
-    run.handIn && run.status === 'done' ? t('dashboard.run.toConfirm') : t(`common.runStatus.${run.status}`);
+    run.handIn && run.status === 'done'
+      ? t('insights.dashboard.run.toConfirm')
+      : t(`common.runStatus.${run.status}`);
   return <Badge label={label} tone={STATUS_TONES[run.status]} />;
 }
 
 /** "3/4 · 1 failed". */
 export function progressText({ delivered, total, failed }: RunProgress): string {
-  return joined(`${delivered}/${total}`, failed > 0 && t('dashboard.run.failed', { failed }));
+  return joined(`${delivered}/${total}`, failed > 0 && t('insights.dashboard.run.failed', { failed }));
 }
 
 interface RunProgressCardProps {
@@ -47,42 +49,43 @@ export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): React
   const quiet = { look: 'caption', tone: 'quiet' } as const;
   return (
     <Card {...card} style={{ gap: 6 }}>
-      <Across spread wrap>
-        <Across wrap style={{ flexShrink: 1 }}>
-          <Words look="heading">{driverName}</Words>
+      <Inline spread wrap>
+        <Inline wrap style={{ flexShrink: 1 }}>
+          <Text look="heading">{driverName}</Text>
           <RunBadge run={run} />
-        </Across>
-        <Words look="strong">{progressText(progress)}</Words>
-      </Across>
+        </Inline>
+        <Text look="strong">{progressText(progress)}</Text>
+      </Inline>
       <ProgressBar
-        label={t('dashboard.run.bar', { name: driverName })}
+        label={t('insights.dashboard.run.bar', { name: driverName })}
         done={progress.delivered}
         failed={progress.failed}
         total={progress.total}
       />
-      <Across spread top gap="md">
-        <Words {...quiet} fill>
+      <Inline spread top gap="md">
+        <Text {...quiet} fill>
           {joined(
             run.date !== today &&
               (!progress.lastMovedAt || dayOf(new Date(progress.lastMovedAt)) !== run.date) &&
               dayText(run.date, today),
-            next && t('dashboard.run.next', { name: next.name }),
-            progress.lastMovedAt && t('dashboard.run.moved', { time: timeText(progress.lastMovedAt) }),
+            next && t('insights.dashboard.run.next', { name: next.name }),
+            progress.lastMovedAt &&
+              t('insights.dashboard.run.moved', { time: timeText(progress.lastMovedAt) }),
           )}
-        </Words>
-        <Across gap="xs">
-          <Words {...quiet}>{t('dashboard.run.cash')}</Words>
+        </Text>
+        <Inline gap="xs">
+          <Text {...quiet}>{t('insights.dashboard.run.cash')}</Text>
           <Peso centavos={progress.cashCentavos} flagged={run.flagged} look="label" />
-        </Across>
-      </Across>
-      <Words {...quiet}>
+        </Inline>
+      </Inline>
+      <Text {...quiet}>
         {run.status === 'planned'
-          ? t('dashboard.run.toLoad', { load: containersText(containers.loaded) })
-          : t('dashboard.run.containers', {
+          ? t('insights.dashboard.run.toLoad', { load: containersText(containers.loaded) })
+          : t('insights.dashboard.run.containers', {
               out: containersText(containers.delivered),
               back: containersText(containers.empties),
             })}
-      </Words>
+      </Text>
     </Card>
   );
 }

@@ -31,15 +31,15 @@ const GROUPS = {
 function Group({ group }: { group: keyof typeof GROUPS }): ReactElement {
   const go = useGo();
   return (
-    <Section title={t(`dashboard.hub.${group}`)}>
+    <Section title={t(`insights.dashboard.hub.${group}`)}>
       <Rows>
-        {GROUPS[group].map(([name, place, icon]) => (
+        {GROUPS[group].map(([name, screen, icon]) => (
           <Row
             key={name}
             icon={icon}
-            title={t(`common.places.${name}`)}
-            detail={t(`dashboard.hub.${name}`)}
-            onPress={() => go.to(place)}
+            title={t(`common.screens.${name}`)}
+            detail={t(`insights.dashboard.hub.${name}`)}
+            onPress={() => go.to(screen)}
           />
         ))}
       </Rows>
@@ -48,9 +48,9 @@ function Group({ group }: { group: keyof typeof GROUPS }): ReactElement {
 }
 
 /** The screens that have no tab. */
-export function HubContainer(): ReactElement {
+export function MoreContainer(): ReactElement {
   return (
-    <Page title={t('common.places.more')}>
+    <Page title={t('common.screens.more')}>
       <Columns>
         <Group group="business" />
         <>

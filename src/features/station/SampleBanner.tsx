@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Across } from '../../components/Layout';
-import { Words } from '../../components/Text';
-import { useFrontDoor } from '../../context/session';
+import { Inline } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useStation } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useColors } from '../../design/theme';
 import { useWindowSize } from '../../design/windowSize';
@@ -14,20 +14,20 @@ import { leaveSample } from '../../services/station/sample';
 export function SampleBanner(): ReactElement | null {
   const leave = useCommand(leaveSample);
   const style = { backgroundColor: useColors().accentTint, paddingLeft: useWindowSize().gutter };
-  if (!useFrontDoor().station?.sample) return null;
+  if (!useStation().station?.sample) return null;
   return (
-    <Across style={style}>
-      <Words look="label" tone="accent" fill>
-        {leave.error ?? t('setup.sampleMark')}
-      </Words>
+    <Inline style={style}>
+      <Text look="label" tone="accent" fill>
+        {leave.error ?? t('station.setup.sampleMark')}
+      </Text>
       <Button
-        label={t('setup.leaveSample')}
+        label={t('station.setup.leaveSample')}
         kind="plain"
         tone="accent"
         busy={leave.busy}
         onPress={() => leave.run()}
         testID="sample-leave"
       />
-    </Across>
+    </Inline>
   );
 }

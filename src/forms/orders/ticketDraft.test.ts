@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { stepQuantity } from '../../domain/orders/lines';
-import { emptyDraft, viewTicket, withItems, withMethod, withPaid, type Draft } from './ticketDraft';
+import { emptyDraft, viewTicket, withItems, withMethod, withPaid, type TicketDraft } from './ticketDraft';
+import { stepQuantity } from './typedItems';
 
 const REFILL = {
   id: 1,
@@ -11,9 +11,9 @@ const REFILL = {
   priceCentavos: 2500,
   active: true,
 } as const;
-const add = (draft: Draft, step: number) => withItems(draft, stepQuantity(draft.items, 1, step), 1);
+const add = (draft: TicketDraft, step: number) => withItems(draft, stepQuantity(draft.items, 1, step), 1);
 const four = add(emptyDraft('key'), 4);
-const view = (draft: Draft, customer: { id: number } | null = { id: 7 }) =>
+const view = (draft: TicketDraft, customer: { id: number } | null = { id: 7 }) =>
   viewTicket(draft, [REFILL], customer ?? undefined, '2027-01-15');
 
 describe('Paid', () => {

@@ -1,13 +1,14 @@
 import { isDay, type Day } from '../../domain/days';
-import { priceFor, totalOf, type TypedItem } from '../../domain/orders/lines';
+import { priceFor, totalOf } from '../../domain/orders/lines';
 import type { Ticket } from '../../domain/orders/orders';
 import { MAX_CENTAVOS, readPesos, typedPesos } from '../../domain/pesos';
 import { readCount } from '../../domain/quantity';
 import type { Customer, Line, Order, PaymentMethod, Product } from '../../domain/records';
-import type { RefusalName } from '../../domain/refusals';
+import type { RefusalName } from '../../domain/refusal';
+import type { TypedItem } from './typedItems';
 
 /** A Quick Order as it stands on screen. Typed figures stay as text, so that nothing typed is lost. */
-export interface Draft {
+export interface TicketDraft {
   key: string;
   type: Order['type'];
   items: TypedItem[];
@@ -19,22 +20,22 @@ export interface Draft {
   day?: Day;
 }
 
-export function emptyDraft(key: string): Draft {
+export function emptyDraft(key: string): TicketDraft {
   return { key, type: 'walkin', items: [], method: 'cash' };
 }
 
 /** The product just touched becomes the one that the quantity shortcuts change. */
-export function withItems(draft: Draft, items: TypedItem[], touchedId?: number): Draft {
+export function withItems(draft: TicketDraft, items: TypedItem[], touchedId?: number): TicketDraft {
   const active = items.find((item) => item.productId === touchedId) ?? items.at(-1);
   return { ...draft, items, activeProductId: active?.productId };
 }
 
-export function withMethod(draft: Draft, method: Draft['method']): Draft {
+export function withMethod(draft: TicketDraft, method: TicketDraft['method']): TicketDraft {
   return { ...draft, method, paid: method === 'credit' ? undefined : draft.paid };
 }
 
 /** Typing an amount on a credit ticket makes it a cash payment. */
-export function withPaid(draft: Draft, paid: string): Draft {
+export function withPaid(draft: TicketDraft, paid: string): TicketDraft {
   return { ...draft, paid, method: draft.method === 'credit' ? 'cash' : draft.method };
 }
 
@@ -51,7 +52,7 @@ export interface TicketView {
 }
 
 export function viewTicket(
-  draft: Draft,
+  draft: TicketDraft,
   products: readonly Product[],
   customer: Pick<Customer, 'id' | 'prices'> | undefined,
   today: Day,

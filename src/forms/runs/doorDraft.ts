@@ -1,10 +1,12 @@
-import { containersIn, NO_CONTAINERS, readContainers, typedContainers, usualReturn, type TypedContainers } from '../../domain/containers/containers';
-import { linesBeyond, priceItems, readItems, totalOf, typedItems, type TypedItem } from '../../domain/orders/lines';
+import { containersIn, NO_CONTAINERS, usualReturn } from '../../domain/containers/containers';
+import { linesBeyond, priceItems, totalOf } from '../../domain/orders/lines';
 import { isVisit } from '../../domain/orders/orderState';
 import { readPesos, typedPesos } from '../../domain/pesos';
 import type { PaymentMethod, Product } from '../../domain/records';
 import type { StopSheet } from '../../domain/runs/runSheet';
 import type { Delivery } from '../../domain/runs/stops';
+import { readContainers, typedContainers, type TypedContainers } from '../containers/typedContainers';
+import { readItems, typedItems, type TypedItem } from '../orders/typedItems';
 
 export type TypedMoney = Record<PaymentMethod, string>;
 

@@ -1,11 +1,11 @@
-import { readContainers, typedContainers, type TypedContainers } from '../../domain/containers/containers';
 import { readPesos, typedPesos } from '../../domain/pesos';
 import type { Run } from '../../domain/records';
 import { ROAD_CATEGORY, type HandIn } from '../../domain/runs/remittance';
 import type { RunSheet } from '../../domain/runs/runSheet';
+import { readContainers, typedContainers, type TypedContainers } from '../containers/typedContainers';
 
 /** A remittance as it is typed. */
-export interface HandInForm {
+export interface HandInDraft {
   cash: string;
   spent: string;
   spentCategory: string;
@@ -15,7 +15,7 @@ export interface HandInForm {
 }
 
 /** The cash starts blank, so that it is counted and not copied from what is expected. */
-export function handInForm({ handIn }: Run): HandInForm {
+export function handInDraft({ handIn }: Run): HandInDraft {
   return {
     cash: handIn ? typedPesos(handIn.cashCentavos) : '',
     spent: handIn?.spentCentavos ? typedPesos(handIn.spentCentavos) : '',
@@ -24,12 +24,12 @@ export function handInForm({ handIn }: Run): HandInForm {
   };
 }
 
-export function countedBack({ run, containers }: RunSheet, form: HandInForm): TypedContainers {
+export function countedBack({ run, containers }: RunSheet, form: HandInDraft): TypedContainers {
   return form.broughtBack ?? typedContainers(run.broughtBack ?? containers.onBoard);
 }
 
 /** Undefined while an amount or a count is wrong. */
-export function readHandIn(sheet: RunSheet, form: HandInForm): HandIn | undefined {
+export function readHandIn(sheet: RunSheet, form: HandInDraft): HandIn | undefined {
   const cashCentavos = readPesos(form.cash);
   const spentCentavos = form.spent.trim() === '' ? 0 : readPesos(form.spent);
   const broughtBack = readContainers(countedBack(sheet, form));
@@ -39,8 +39,8 @@ export function readHandIn(sheet: RunSheet, form: HandInForm): HandIn | undefine
 }
 
 /** Whether the form says anything that the run does not already hold. */
-export function isUnsaved(sheet: RunSheet, form: HandInForm): boolean {
-  const [typed, saved] = [readHandIn(sheet, form), readHandIn(sheet, handInForm(sheet.run))];
+export function isUnsaved(sheet: RunSheet, form: HandInDraft): boolean {
+  const [typed, saved] = [readHandIn(sheet, form), readHandIn(sheet, handInDraft(sheet.run))];
   if (typed || saved) return JSON.stringify(typed) !== JSON.stringify(saved);
   return form.cash + form.spent + form.note !== '' || form.broughtBack !== undefined;
 }

@@ -1,3 +1,5 @@
+import type { CommonRefusal } from '../../domain/refusal';
+
 export const common = {
   appName: 'Water Station Ledger',
   add: 'Add',
@@ -60,7 +62,7 @@ export const common = {
     noMatch: 'Nobody matches',
     emptyHint: 'Type a name to add the first one.',
   },
-  places: {
+  screens: {
     dashboard: 'Dashboard',
     quickOrder: 'Quick Order',
     orders: 'Orders',
@@ -82,3 +84,17 @@ export const common = {
     settings: 'Settings',
   },
 } as const;
+
+export const commonRefusals = {
+  invalidAmount: 'Enter a valid amount',
+  zeroAmount: 'Enter an amount above ₱0',
+  invalidQuantity: 'Enter a whole number from 1 to 99,999',
+  invalidCount: 'Enter a whole number from 0 to 99,999',
+  invalidNumber: 'Enter a number, such as 250 or 18.9',
+  invalidDay: 'Enter a valid date',
+  futureDay: 'Pick today or an earlier day',
+  textRequired: 'Fill this in',
+  textTooLong: 'Keep this to {{max}} characters',
+  notFound: 'That record does not exist. It may have been deleted.',
+  nameTaken: 'The name “{{name}}” is already in use.',
+} as const satisfies Record<CommonRefusal, string>;

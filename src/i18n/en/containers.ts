@@ -1,3 +1,5 @@
+import type { ContainersRefusal } from '../../domain/containers/refusals';
+
 export const containers = {
   withCustomers: 'with customers',
   fullOnRoad: 'Full, on the road',
@@ -11,3 +13,7 @@ export const containers = {
   lastOrder: 'Last order: {{day}}',
   neverOrdered: 'No order yet',
 } as const;
+
+export const containersRefusals = {
+  nothingToRecord: 'These counts change nothing.',
+} as const satisfies Record<ContainersRefusal, string>;

@@ -1,3 +1,5 @@
+import type { CustomersRefusal } from '../../domain/customers/refusals';
+
 export const customers = {
   title: 'Customer',
   add: 'Add customer',
@@ -99,3 +101,10 @@ export const customers = {
     emptyHint: 'A customer shows here while any order of theirs is not paid in full.',
   },
 } as const;
+
+export const customersRefusals = {
+  customerOwes: 'This customer still owes {{balanceCentavos}}. Archive them instead.',
+  customerAwaitsDelivery: 'This customer has an order still to deliver. Deliver or cancel it first.',
+  customerHoldsContainers:
+    'This customer still holds containers. Record their return, or archive the customer.',
+} as const satisfies Record<CustomersRefusal, string>;

@@ -1,4 +1,8 @@
+import type { ExpensesRefusal } from '../../domain/expenses/refusals';
+import { receipts } from './expenses/receipts';
+
 export const expenses = {
+  receipts,
   add: 'Add expense',
   edit: 'Edit expense',
   earlier: 'Earlier month',
@@ -17,3 +21,7 @@ export const expenses = {
   fromService: 'This is the cost of a service. Changing it here changes the service too.',
   fromPurchase: 'This is the cost of a stock purchase. A new date moves the purchase too.',
 } as const;
+
+export const expensesRefusals = {
+  expenseOnRun: 'This was spent on a run that is remitted, so its amount and date cannot change.',
+} as const satisfies Record<ExpensesRefusal, string>;

@@ -1,52 +1,46 @@
-import { backup } from './backup';
-import { common } from './common';
-import { containers } from './containers';
-import { customers } from './customers';
-import { expenses } from './expenses';
-import { receipts } from './expenses/receipts';
+import { backup, backupRefusals } from './backup';
+import { common, commonRefusals } from './common';
+import { containers, containersRefusals } from './containers';
+import { customers, customersRefusals } from './customers';
+import { expenses, expensesRefusals } from './expenses';
 import { insights } from './insights';
-import { dashboard } from './insights/dashboard';
-import { inventory } from './inventory';
-import { products } from './inventory/products';
-import { maintenance } from './maintenance';
-import { orders } from './orders';
-import { quickOrder } from './orders/quickOrder';
-import { people } from './people';
-import { ledger } from './refusals/ledger';
-import { spending } from './refusals/spending';
-import { stock } from './refusals/stock';
-import { storage } from './refusals/storage';
-import { reports } from './reports';
-import { deliveries } from './runs';
-import { drive } from './runs/drive';
-import { remit } from './runs/remit';
-import { routes } from './runs/routes';
-import { checkData } from './station/checkData';
-import { settings } from './station/settings';
-import { setup } from './station/setup';
+import { inventory, inventoryRefusals } from './inventory';
+import { maintenance, maintenanceRefusals } from './maintenance';
+import { money, moneyRefusals } from './money';
+import { orders, ordersRefusals } from './orders';
+import { people, peopleRefusals } from './people';
+import { reports, reportsRefusals } from './reports';
+import { runs, runsRefusals } from './runs';
+import { station, stationRefusals } from './station';
 
 export const en = {
   backup,
-  checkData,
   common,
   containers,
   customers,
-  dashboard,
-  deliveries,
-  drive,
   expenses,
   insights,
   inventory,
   maintenance,
+  money,
   orders,
   people,
-  products,
-  quickOrder,
-  receipts,
-  remit,
   reports,
-  routes,
-  settings,
-  setup,
-  refusals: { ...ledger, ...spending, ...stock, ...storage },
+  runs,
+  station,
+  refusals: {
+    ...backupRefusals,
+    ...commonRefusals,
+    ...containersRefusals,
+    ...customersRefusals,
+    ...expensesRefusals,
+    ...inventoryRefusals,
+    ...maintenanceRefusals,
+    ...moneyRefusals,
+    ...ordersRefusals,
+    ...peopleRefusals,
+    ...reportsRefusals,
+    ...runsRefusals,
+    ...stationRefusals,
+  },
 } as const;

@@ -1,4 +1,7 @@
+import { dashboard } from './insights/dashboard';
+
 export const insights = {
+  dashboard,
   monthToDate: '{{month}} revenue so far',
   monthToDateNote: 'All orders this month, paid or not',
   projected: 'Projected month-end revenue',

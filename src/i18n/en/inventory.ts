@@ -1,4 +1,8 @@
+import type { InventoryRefusal } from '../../domain/inventory/refusals';
+import { products } from './inventory/products';
+
 export const inventory = {
+  products,
   title: 'Supplies',
   supply: 'Supply',
   add: 'Add supply',
@@ -59,3 +63,8 @@ export const inventory = {
     now: 'The ledger has {{quantity}}.',
   },
 } as const;
+
+export const inventoryRefusals = {
+  zeroStock: 'Enter a number above 0, such as 250 or 18.9',
+  notAPurchase: 'Only a purchase can be changed. Adjust the stock to correct anything else.',
+} as const satisfies Record<InventoryRefusal, string>;

@@ -1,3 +1,5 @@
+import type { MaintenanceRefusal } from '../../domain/maintenance/refusals';
+
 export const maintenance = {
   add: 'Add item',
   edit: 'Edit item',
@@ -43,3 +45,11 @@ export const maintenance = {
   deleteServiceTitle: 'Delete this service?',
   deleteServiceHint: 'Its expense and its receipt are deleted with it. This cannot be undone.',
 } as const;
+
+export const maintenanceRefusals = {
+  intervalRequired: 'Enter at least one interval: days, km or litres',
+  invalidInterval: 'Enter a whole number from 1 to {{max}}',
+  invalidReading: 'Enter the reading as a whole number, such as 12,000',
+  readingBelowService: 'Enter {{least}} or more, the reading that this item counts from',
+  itemHasServices: 'This item has services on record. Archive it instead.',
+} as const satisfies Record<MaintenanceRefusal, string>;

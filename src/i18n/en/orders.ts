@@ -1,4 +1,8 @@
+import type { OrdersRefusal } from '../../domain/orders/refusals';
+import { quickOrder } from './orders/quickOrder';
+
 export const orders = {
+  quickOrder,
   title: 'Order',
   number: '#{{number}}',
   empty: 'No orders yet',
@@ -66,19 +70,6 @@ export const orders = {
     pricesKept: 'Products already on the order keep their price.',
     newTotal: 'New total',
   },
-  payment: {
-    add: 'Add payment',
-    owed: 'Owed',
-    amount: 'Amount received',
-    method: 'Paid by',
-    day: 'Day paid',
-    change: 'Change',
-    left: 'Still owed',
-    oldestFirst: 'It pays off the oldest orders first.',
-    save: 'Save payment',
-    saved: '{{amount}} paid',
-    savedWithChange: '{{amount}} paid. Give {{change}} change.',
-  },
   void: {
     action: 'Void',
     spoken: 'Void the payment of {{amount}}',
@@ -94,3 +85,17 @@ export const orders = {
     because: 'Void: {{reason}}',
   },
 } as const;
+
+export const ordersRefusals = {
+  noLines: 'Add at least one product',
+  productInactive: '{{name}} is no longer on sale.',
+  totalTooLarge: 'One order can be at most ₱1,000,000. Split it in two.',
+  customerRequired: 'Pick a customer for a delivery or an unpaid balance',
+  orderCancelled: 'This order is cancelled.',
+  orderHasPayments: 'This order has payments. The owner can void them, and then it can be cancelled.',
+  totalBelowPaid:
+    '{{paidCentavos}} is already paid, which is more than the new total. The owner can void a payment first.',
+  undoTooLate: 'It is too late to undo this order. Open it in Orders to change or cancel it.',
+  openingHasNoLines: 'An opening balance has no products. Cancel it and enter it again on the customer.',
+  customerFixed: 'This order was delivered to its customer. Undo the stop to change who it is for.',
+} as const satisfies Record<OrdersRefusal, string>;

@@ -1,3 +1,5 @@
+import type { PeopleRefusal } from '../../domain/people/refusals';
+
 export const people = {
   who: 'Who is using the tablet?',
   switch: '{{name}}. Switch profile',
@@ -17,3 +19,13 @@ export const people = {
     'It is the only way back in if you forget your PIN, and it is shown only now. Keep it away from the tablet.',
   codeDone: 'I wrote it down',
 } as const;
+
+export const peopleRefusals = {
+  notAllowed: 'This profile may not do that. Ask the owner.',
+  invalidPin: 'Enter all 4 digits',
+  wrongPin: 'Wrong PIN. Try again.',
+  pinDelay: 'Too many wrong PINs. Try again in {{seconds}} seconds.',
+  wrongRecoveryCode: 'That is not the recovery code for this profile.',
+  lastOwner: 'The station needs one active owner. Make another profile an owner first.',
+  driverHasRuns: '{{name}} has a run that is not remitted. Remit it, or give it to another driver, first.',
+} as const satisfies Record<PeopleRefusal, string>;

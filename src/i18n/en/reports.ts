@@ -1,3 +1,4 @@
+import type { ReportsRefusal } from '../../domain/reports/refusals';
 import { common } from './common';
 import { orders } from './orders';
 
@@ -30,7 +31,7 @@ export const reportWords = {
     products: 'Product Breakdown',
     orders: 'Orders Ledger',
     expenses: 'Expenses Ledger',
-    receivables: common.places.receivables,
+    receivables: common.screens.receivables,
   },
   summary: {
     from: common.from,
@@ -62,3 +63,8 @@ export const reportWords = {
   flagged: common.flagged,
   everyoneWhoOwes: 'Every customer who owes now, however old the debt, whatever the dates of this report.',
 } as const;
+
+export const reportsRefusals = {
+  rangeBackwards: 'The last day cannot be before the first',
+  reportTooLong: 'These dates hold more orders than one report can. Pick a shorter range.',
+} as const satisfies Record<ReportsRefusal, string>;

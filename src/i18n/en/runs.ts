@@ -1,4 +1,12 @@
-export const deliveries = {
+import type { RunsRefusal } from '../../domain/runs/refusals';
+import { drive } from './runs/drive';
+import { remit } from './runs/remit';
+import { routes } from './runs/routes';
+
+export const runs = {
+  drive,
+  remit,
+  routes,
   runs: 'Runs',
   noRuns: 'No runs are out',
   noRunsHint: 'Plan one from a route, or from the unassigned orders.',
@@ -113,3 +121,22 @@ export const deliveries = {
     holds: 'Holds {{containers}}',
   },
 } as const;
+
+export const runsRefusals = {
+  notADriver: '{{name}} is not an active driver.',
+  noStops: 'Pick at least one stop',
+  tooManyStops: 'A run can have at most {{max}} stops. Plan a second run.',
+  orderNotWaiting: 'Order #{{number}} is no longer waiting for a run.',
+  orderAlreadyOnRun:
+    'Order #{{number}} already failed on this run. Undo that stop, or put it on another run.',
+  runRemitted: 'That run is remitted, so its record cannot change.',
+  runStarted: 'This run has started. Pass its stops to another run, or end it early.',
+  runNotDone: 'Some stops are not marked yet. Mark them, or end the run early.',
+  stopAlreadyMarked: 'This stop is already marked.',
+  stopNotMarked: 'This stop is not marked yet.',
+  stopsChanged: 'The stops on this run have changed. Look at them again.',
+  nothingDelivered: 'Nothing was taken. Mark the stop as failed instead.',
+  orderMovedOn: 'Order #{{number}} has since gone on another run, so this stop cannot be undone.',
+  remainderMovedOn:
+    'The rest of this order, #{{number}}, has since gone on another run or to another customer.',
+} as const satisfies Record<RunsRefusal, string>;

@@ -16,8 +16,8 @@ async function completeStops(
   products: readonly Product[],
   swaps: Map<number, Swap[]>,
 ): Promise<void> {
-  const runs = await store.bundle.relink.runs(range);
-  const orders = new Map((await store.bundle.relink.stopOrders(range)).map((order) => [order.id, order]));
+  const runs = await store.backup.relink.runs(range);
+  const orders = new Map((await store.backup.relink.stopOrders(range)).map((order) => [order.id, order]));
   for (const run of runs) {
     for (const stop of run.stops) {
       const order = orders.get(stop.orderId);
@@ -42,7 +42,7 @@ async function completeStops(
 
 /** Works out what follows from the restored records. A bundle that this app wrote comes out unchanged. */
 export async function derive(store: Store, manifest: Manifest, pace: Pace): Promise<void> {
-  const { relink } = store.bundle;
+  const { relink } = store.backup;
   const steps: (() => Promise<void>)[] = [];
   const over = (ranges: readonly IdRange[], work: (range: IdRange) => Promise<void>): void => {
     for (const range of ranges) steps.push(() => work(range));

@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { altered, contents, exported, restore, type Loose, type Unpacked } from '../../../test/support/bundles';
+import {
+  altered,
+  contents,
+  exported,
+  restore,
+  type Loose,
+  type Unpacked,
+} from '../../../test/support/bundles';
 import { busyStation } from '../../../test/support/busyStation';
 import { freshInstall } from '../../../test/support/station';
 import { STATION_DEFAULTS } from '../../domain/people/profiles';

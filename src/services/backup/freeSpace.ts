@@ -5,7 +5,7 @@ import { MEGABYTE } from './format';
 /** Left free, so that a backup never fills the device and stops the next sale. */
 const SPARE_BYTES = 20 * MEGABYTE;
 
-export async function demandRoom(files: FileStore, bytes: number): Promise<void> {
+export async function demandFreeSpace(files: FileStore, bytes: number): Promise<void> {
   const short = bytes + SPARE_BYTES - (await files.freeBytes());
   demand(short <= 0, 'noSpace', { megabytes: Math.ceil(short / MEGABYTE) });
 }

@@ -52,10 +52,10 @@ export async function stageImages(files: FileStore, { source, images }: Bundle, 
  * and run again, and launch runs it.
  */
 export async function settleImages(repository: Repository, files: FileStore): Promise<void> {
-  if (!(await repository.read((store) => store.bundle.imagesWaiting()))) return emptyFolder(files, INCOMING);
+  if (!(await repository.read((store) => store.backup.imagesWaiting()))) return emptyFolder(files, INCOMING);
   await repository.write(async (store) => {
     for (const name of await files.list(INCOMING)) await files.move(`${INCOMING}/${name}`, receiptPath(name));
-    await emptyFolder(files, RECEIPTS_FOLDER, await store.bundle.imageNames());
-    await store.bundle.markImagesWaiting(false);
+    await emptyFolder(files, RECEIPTS_FOLDER, await store.backup.imageNames());
+    await store.backup.markImagesWaiting(false);
   });
 }

@@ -1,6 +1,15 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { altered, contents, entriesOf, exported, restore, unpack, zipOf, type Unpacked } from '../../../test/support/bundles';
+import {
+  altered,
+  contents,
+  entriesOf,
+  exported,
+  restore,
+  unpack,
+  zipOf,
+  type Unpacked,
+} from '../../../test/support/bundles';
 import { busyStation } from '../../../test/support/busyStation';
 import { bytesSource } from '../../../test/support/nodeFiles';
 import { freshInstall, refusal } from '../../../test/support/station';

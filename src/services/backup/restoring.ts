@@ -39,7 +39,7 @@ export const previewRestore = task(
     const sameStation = station.id === bundle.station.id;
     const lost = await noticingDamage(context.repository, context.devices.files, () =>
       context.repository.read((store) =>
-        store.bundle.newerThan(bundle.manifest.exportedAt, sameStation ? bundle.lastIds : {}),
+        store.backup.newerThan(bundle.manifest.exportedAt, sameStation ? bundle.lastIds : {}),
       ),
     );
     return { bundle, current: { stationName: station.name, sameStation, lost } };

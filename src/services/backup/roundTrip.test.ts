@@ -1,7 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
-import { addReceipt, altered, contents, entriesOf, exported, restore, unpack, zipOf } from '../../../test/support/bundles';
+import {
+  addReceipt,
+  altered,
+  contents,
+  entriesOf,
+  exported,
+  restore,
+  unpack,
+  zipOf,
+} from '../../../test/support/bundles';
 import { busyStation, photo } from '../../../test/support/busyStation';
 import { bytesSource } from '../../../test/support/nodeFiles';
 import { freshInstall, OWNER, refusal, STAFF, testStation } from '../../../test/support/station';

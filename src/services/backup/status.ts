@@ -2,7 +2,7 @@ import { dayOf, daysBetween } from '../../domain/days';
 import { read } from '../useCase';
 import { listCopies, type DailyCopy } from './ledgerFile/dailyCopies';
 import { damageMark } from './ledgerFile/damage';
-import { readShelf, type Shelf } from './storedBackups';
+import { listStoredBackups, type StoredBackups } from './storedBackups';
 
 export const BACKUP_WARNING_DAYS = 7;
 
@@ -28,11 +28,11 @@ export const backupStatus = read('manage', async ({ store, devices, today }): Pr
   };
 });
 
-export interface BackupsOnDevice extends Shelf {
+export interface BackupsOnDevice extends StoredBackups {
   dailyCopies: DailyCopy[];
 }
 
 export const backupsOnDevice = read('manage', async ({ devices }): Promise<BackupsOnDevice> => ({
-  ...(await readShelf(devices.files)),
+  ...(await listStoredBackups(devices.files)),
   dailyCopies: await listCopies(devices.files),
 }));

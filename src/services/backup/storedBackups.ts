@@ -8,7 +8,7 @@ const BEFORE_RESTORE_FOLDER = 'before-restore';
 const KEPT_BEFORE_RESTORE = 3;
 
 /** A backup on this device. */
-export interface ShelvedBackup {
+export interface StoredBackup {
   path: string;
   bytes: number;
   exportedAt: string;
@@ -34,8 +34,8 @@ export async function pruneBeforeRestore(files: FileStore): Promise<void> {
 }
 
 /** A file that cannot be read is left out, as it could not be restored. */
-async function describe(files: FileStore, paths: readonly string[]): Promise<ShelvedBackup[]> {
-  const found: ShelvedBackup[] = [];
+async function describe(files: FileStore, paths: readonly string[]): Promise<StoredBackup[]> {
+  const found: StoredBackup[] = [];
   for (const path of paths) {
     const bundle = await withFile(files, path, openBundle).catch(() => undefined);
     if (!bundle) continue;
@@ -45,12 +45,12 @@ async function describe(files: FileStore, paths: readonly string[]): Promise<She
   return found;
 }
 
-export interface Shelf {
-  exported: ShelvedBackup[];
-  beforeRestore: ShelvedBackup[];
+export interface StoredBackups {
+  exported: StoredBackup[];
+  beforeRestore: StoredBackup[];
 }
 
-export async function readShelf(files: FileStore): Promise<Shelf> {
+export async function listStoredBackups(files: FileStore): Promise<StoredBackups> {
   const exported = (await files.list(EXPORTS_FOLDER)).map((name) => `${EXPORTS_FOLDER}/${name}`);
   return {
     exported: await describe(files, exported),

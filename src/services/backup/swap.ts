@@ -3,7 +3,7 @@ import type { Store } from '../../data/store';
 import { SCHEMA_VERSION, type Collection, type Profile } from '../../domain/records';
 import type { Devices } from '../devices';
 import { derive } from './derive';
-import { blameFullDisk, demandRoom } from './freeSpace';
+import { blameFullDisk, demandFreeSpace } from './freeSpace';
 import { imageBytes, newImages, settleImages, stageImages } from './images';
 import { recordsShare, type CheckedBundle } from './inspect';
 import { between, paceOf, type Pace, type Watch } from './pace';
@@ -29,7 +29,7 @@ async function replaceRecords(
   const lastBackupAt = manifest.automatic ? station.lastBackupAt : manifest.exportedAt;
   await store.records.save('stations', [{ ...station, schemaVersion: SCHEMA_VERSION, lastBackupAt }]);
   await store.records.save('profiles', [owner]);
-  await store.bundle.markImagesWaiting(true);
+  await store.backup.markImagesWaiting(true);
 }
 
 /**
@@ -56,8 +56,8 @@ export async function swapIn(
       );
       // The new rows are held twice for a while: in SQLite's log, and in the database.
       const rows = bundle.data.size * STORED_PER_BYTE;
-      const growth = Math.max(0, rows - (await store.bundle.databaseBytes()));
-      await demandRoom(files, (plan?.bytes ?? 0) + imageBytes(images) + rows + growth);
+      const growth = Math.max(0, rows - (await store.backup.databaseBytes()));
+      await demandFreeSpace(files, (plan?.bytes ?? 0) + imageBytes(images) + rows + growth);
       if (plan) {
         await writeBundle(store, files, plan, keptPath, [
           between(keeping, 0.1, 0.55),

@@ -5,7 +5,7 @@ import { demand, Refusal, refuse } from '../../domain/refusal';
 import type { Devices, FileStore } from '../devices';
 import { closing, receiptPath, RECEIPTS_FOLDER, sizeOf, withFile } from '../files';
 import { APP_NAME, DATA_ENTRY, MANIFEST_ENTRY, type Manifest } from './format';
-import { blameFullDisk, demandRoom } from './freeSpace';
+import { blameFullDisk, demandFreeSpace } from './freeSpace';
 import { inspect } from './inspect';
 import { counting, type Pace } from './pace';
 import type { Take } from './zip/bytes';
@@ -34,12 +34,12 @@ export async function planBundle(store: Store, devices: Devices, automatic: bool
   demand(station, 'notFound');
   const imageSizes = new Map<string, number>();
   const missingImages: string[] = [];
-  for (const name of await store.bundle.imageNames()) {
+  for (const name of await store.backup.imageNames()) {
     const size = await sizeOf(devices.files, receiptPath(name));
     if (size === undefined) missingImages.push(name);
     else imageSizes.set(name, size);
   }
-  const counts = await store.bundle.counts();
+  const counts = await store.backup.counts();
   const records = sumOf(Object.values(counts), Number);
   return {
     // A restore takes the last backup's time from the manifest, unless that backup never left the device.
@@ -67,7 +67,7 @@ async function writeData(store: Store, station: Station, write: Take, advance: A
   for (const collection of COLLECTIONS) {
     if (collection === 'stations') continue;
     await put(`\n],\n"${collection}":[`);
-    for (let after: number | undefined, page; (page = await store.bundle.linesAfter(collection, after));) {
+    for (let after: number | undefined, page; (page = await store.backup.linesAfter(collection, after));) {
       await put(`${after === undefined ? '' : ','}\n${page.lines}`);
       await advance(page.count * RECORD_WORK);
       after = page.lastId;
@@ -113,7 +113,7 @@ export async function writeBundle(
 ): Promise<void> {
   try {
     await files.remove(UNFINISHED);
-    await demandRoom(files, plan.bytes);
+    await demandFreeSpace(files, plan.bytes);
     const entries = entriesOf(store, files, plan, writing);
     await closing(await files.create(UNFINISHED), (sink) =>
       writeZip(sink, entries, new Date(plan.manifest.exportedAt)),

@@ -3,14 +3,14 @@ import { describe, expect, it } from 'vitest';
 import { testStation } from '../../../test/support/station';
 import { deliverStop } from '../runs/driving';
 import { enterRemittance } from '../runs/remitting';
-import { containerStanding } from './containers';
+import { containerTotals } from './containers';
 
 const holding = (gallon: number, slim = 0) => ({ openingContainers: { gallon, slim } });
 
 describe('where the containers are', () => {
   it('counts those with customers, and those on the road from the first stop until the hand-in', async () => {
     const station = await testStation();
-    const standing = () => station.call(containerStanding, undefined);
+    const standing = () => station.call(containerTotals, undefined);
     const small = await station.addCustomer('Small', holding(1));
     const large = await station.addCustomer('Large', holding(4, 2));
     await station.addCustomer('None');
@@ -38,7 +38,7 @@ describe('where the containers are', () => {
     const station = await testStation();
     const idleOn = async (day: string) => {
       station.setClock(`${day}T09:00`);
-      return (await station.call(containerStanding, undefined)).idle.map(({ name }) => name);
+      return (await station.call(containerTotals, undefined)).idle.map(({ name }) => name);
     };
     await station.addCustomer('Never ordered', holding(2));
     const customerId = await station.addCustomer('Ordered a day later', holding(5));

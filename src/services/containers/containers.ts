@@ -10,7 +10,7 @@ export type { Holder };
 export const IDLE_DAYS = 30;
 const TOP_HOLDERS = 20;
 
-export interface ContainerStanding {
+export interface ContainerTotals {
   withCustomers: Containers;
   onTheRoad: ReturnType<typeof onTheRoad>;
   mostHeld: Holder[];
@@ -18,7 +18,7 @@ export interface ContainerStanding {
 }
 
 /** Where the station's containers are, when they are not at the station. */
-export const containerStanding = read('counter', async ({ store, today }): Promise<ContainerStanding> => ({
+export const containerTotals = read('counter', async ({ store, today }): Promise<ContainerTotals> => ({
   withCustomers: await store.containers.withCustomers(),
   onTheRoad: onTheRoad(await sheetsOf(store, await store.runs.unremitted())),
   mostHeld: await store.containers.mostHeld(TOP_HOLDERS),

@@ -7,7 +7,17 @@ import { voidPayment } from '../money/payments';
 import { cancelOrder, listOrders } from '../orders/orders';
 import { PAGE_SIZE } from '../paging';
 import { deliverStop, undoStop } from '../runs/driving';
-import { archiveCustomer, customerCard, customerDeleteBlock, customerMoves, deleteCustomer, recordContainers, saveCustomer, searchCustomers, setOwnPrices } from './customers';
+import {
+  archiveCustomer,
+  customerCard,
+  customerDeleteBlock,
+  customerMoves,
+  deleteCustomer,
+  recordContainers,
+  saveCustomer,
+  searchCustomers,
+  setOwnPrices,
+} from './customers';
 
 let station: TestStation;
 let id: number;

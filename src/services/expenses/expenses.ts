@@ -1,4 +1,4 @@
-import type { DatedCursor } from '../../data/queries/expenses';
+import type { DatedCursor } from '../../data/sql';
 import { monthOf, type Day } from '../../domain/days';
 import * as rules from '../../domain/expenses/expenses';
 import type { Figure } from '../../domain/pesos';

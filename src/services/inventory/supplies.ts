@@ -1,4 +1,4 @@
-import type { DatedCursor } from '../../data/queries/expenses';
+import type { DatedCursor } from '../../data/sql';
 import { windowEnding } from '../../domain/days';
 import { historyDays, stockOutlook, type StockOutlook } from '../../domain/insights/forecast';
 import * as rules from '../../domain/inventory/supplies';

@@ -4,7 +4,16 @@ import { key, refusal, testStation, type TestStation } from '../../../test/suppo
 import type { ItemForm, ServiceForm } from '../../domain/maintenance/maintenance';
 import { lastServiceDay } from '../../domain/maintenance/maintenanceDue';
 import { deleteExpense, listExpenses, saveExpense } from '../expenses/expenses';
-import { archiveMaintenanceItem, deleteMaintenanceItem, deleteService, listMaintenance, listServices, saveMaintenanceItem, saveService, updateReadings } from './maintenance';
+import {
+  archiveMaintenanceItem,
+  deleteMaintenanceItem,
+  deleteService,
+  listMaintenance,
+  listServices,
+  saveMaintenanceItem,
+  saveService,
+  updateReadings,
+} from './maintenance';
 
 let station: TestStation;
 beforeEach(async () => void (station = await testStation()));

@@ -1,6 +1,6 @@
-import type { DatedCursor } from '../../data/queries/expenses';
+import type { DatedCursor } from '../../data/sql';
 import * as rules from '../../domain/maintenance/maintenance';
-import { standingsOf, type Readings } from '../../domain/maintenance/maintenanceDue';
+import { dueOfAll, type Readings } from '../../domain/maintenance/maintenanceDue';
 import { demand } from '../../domain/refusal';
 import { withReceipt, type ReceiptChoice } from '../expenses/receipts';
 import { PAGE_SIZE, pageOf } from '../paging';
@@ -22,7 +22,7 @@ export async function loadService(context: Context, id: number): Promise<void> {
 }
 
 export const listMaintenance = read('manage', async ({ store, today }) =>
-  standingsOf(await store.records.all('maintenanceItems'), today),
+  dueOfAll(await store.records.all('maintenanceItems'), today),
 );
 
 export const listServices = read(

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { GALLON, key, refusal, SLIM, testStation, type TestStation } from '../../../test/support/station';
 import { watchedConnection } from '../../../test/support/watchedConnection';
-import { standingOf, type OrderFilter } from '../../domain/orders/orderFilter';
+import { shownStatusOf, type OrderFilter } from '../../domain/orders/orderFilter';
 import { ORDER_STATUSES } from '../../domain/records';
 import { saveProduct } from '../inventory/products';
 import { takePayment } from '../money/payments';
@@ -44,12 +44,12 @@ describe('the list of orders', () => {
     expect(await numbers({ status: 'completed' })).toEqual([1, 2]);
     expect(await numbers({ unpaidOnly: true })).toEqual([5, 3]);
     expect(await numbers({ unpaidOnly: true, customerId, status: 'open' })).toEqual([3]);
-    expect((await found({ status: 'open' })).map((order) => [order.customerName, standingOf(order)])).toEqual(
-      [
-        ['Ben', 'unassigned'],
-        ['Ana', 'unpaid'],
-      ],
-    );
+    expect(
+      (await found({ status: 'open' })).map((order) => [order.customerName, shownStatusOf(order)]),
+    ).toEqual([
+      ['Ben', 'unassigned'],
+      ['Ana', 'unpaid'],
+    ]);
   });
 
   it('finds a failed delivery until it goes on another run', async () => {
@@ -58,7 +58,7 @@ describe('the list of orders', () => {
     await station.call(failStop, { runId: await station.plan([order]), orderId: order.id, reason: 'closed' });
     const failed = await found({ status: 'failed' });
     expect(failed).toMatchObject([{ id: order.id, status: 'open', failReason: 'closed' }]);
-    expect(failed.map(standingOf)).toEqual(['failed']);
+    expect(failed.map(shownStatusOf)).toEqual(['failed']);
     await station.plan([order]);
     expect(await found({ status: 'failed' })).toEqual([]);
   });

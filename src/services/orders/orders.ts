@@ -39,7 +39,7 @@ const AROUND_AN_ORDER = ['orders', 'customers', 'profiles', 'products', 'payment
 
 /** Null for an order that does not exist. */
 export const orderDetail = read('counter', async ({ store }, id: number): Promise<OrderDetail | null> => {
-  const near = await store.surroundings.of({ orderIds: [id] }, AROUND_AN_ORDER);
+  const near = await store.related.of({ orderIds: [id] }, AROUND_AN_ORDER);
   const order = near.orders.find((candidate) => candidate.id === id);
   if (!order) return null;
   const nameOf = (profileId: number): string =>

@@ -1,5 +1,11 @@
 import type { Repository } from '../../data/repository';
-import { isPin, pinWaitMs, plainRecoveryCode, RECOVERY_CODE_BYTES, recoveryCodeFrom } from '../../domain/people/pins';
+import {
+  isPin,
+  pinWaitMs,
+  plainRecoveryCode,
+  RECOVERY_CODE_BYTES,
+  recoveryCodeFrom,
+} from '../../domain/people/pins';
 import type { Profile } from '../../domain/records';
 import { demand, refuse } from '../../domain/refusal';
 import { randomHex, type Devices } from '../devices';

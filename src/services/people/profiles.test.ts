@@ -1,10 +1,18 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { DRIVER, freshInstall, OWNER, refusal, STAFF, testStation, type TestStation } from '../../../test/support/station';
+import {
+  DRIVER,
+  freshInstall,
+  OWNER,
+  refusal,
+  STAFF,
+  testStation,
+  type TestStation,
+} from '../../../test/support/station';
 import { Gate } from '../gate';
 import { overview } from '../insights/dashboard';
 import { readSettings, saveSettings } from '../station/settings';
-import { frontDoor, setUpStation } from '../station/station';
+import { setUpStation, stationAndProfiles } from '../station/station';
 import { recoverOwner, saveProfile } from './profiles';
 
 let station: TestStation;
@@ -21,7 +29,7 @@ describe('first launch', () => {
       refusal('invalidPin'),
     );
     await app.call(setUpStation, { name: ' Agos  Station ' });
-    expect(await app.call(frontDoor, undefined)).toEqual({
+    expect(await app.call(stationAndProfiles, undefined)).toEqual({
       station: { name: 'Agos Station', sample: false },
       profiles: [{ id: 1, name: 'Owner', role: 'owner', active: true, hasPin: false }],
     });

@@ -3,7 +3,7 @@ import type { CategoryTotal } from '../../data/queries/expenses';
 import type { PeriodFigures } from '../../data/queries/figures';
 import type { LedgerOrder, ProductSales } from '../../data/queries/reports';
 import type { Day, DayRange } from '../../domain/days';
-import { standingOf } from '../../domain/orders/orderFilter';
+import { shownStatusOf } from '../../domain/orders/orderFilter';
 import { balanceOf } from '../../domain/orders/orderState';
 import { figureLess, type Figure } from '../../domain/pesos';
 import { sumOf } from '../../domain/quantity';
@@ -41,7 +41,7 @@ export function orderRow(
     date(order.day),
     text(customerName ?? words.type.walkin),
     order.opening ? undefined : text(words.type[order.type]),
-    text(words.status[standingOf(order)]),
+    text(words.status[shownStatusOf(order)]),
     text(order.opening ? words.opening : items.join(', ')),
     money(order.totalCentavos),
     money(isSale ? order.totalCentavos : 0),

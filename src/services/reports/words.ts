@@ -1,4 +1,4 @@
-import type { Standing } from '../../domain/orders/orderFilter';
+import type { ShownStatus } from '../../domain/orders/orderFilter';
 import type { Order } from '../../domain/records';
 
 type Named<Key extends string> = Readonly<Record<Key, string>>;
@@ -22,7 +22,7 @@ export interface ReportWords {
   meaning: Named<'sales' | 'collected' | 'netProfit' | 'unpaid'>;
   titles: Readonly<Record<'products' | 'orders' | 'expenses' | 'receivables', readonly string[]>>;
   type: Named<Order['type']>;
-  status: Named<Standing>;
+  status: Named<ShownStatus>;
   opening: string;
   flagged: string;
   everyoneWhoOwes: string;

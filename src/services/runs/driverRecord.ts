@@ -1,4 +1,4 @@
-import type { DatedCursor } from '../../data/queries/expenses';
+import type { DatedCursor } from '../../data/sql';
 import { checkDay, type DayRange } from '../../domain/days';
 import { maySeeRun } from '../../domain/people/permissions';
 import { demand } from '../../domain/refusal';

@@ -1,6 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { GALLON, key, OTHER_DRIVER, refusal, testStation, type TestStation } from '../../../test/support/station';
+import {
+  GALLON,
+  key,
+  OTHER_DRIVER,
+  refusal,
+  testStation,
+  type TestStation,
+} from '../../../test/support/station';
 import { extraEmpties } from '../../domain/containers/containers';
 import { addRoadStop, deliverRest, deliverStop, endRunEarly, failStop, undoStop } from './driving';
 import { waitingOrders } from './planning';

@@ -1,11 +1,39 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { DRIVER, GALLON, key, OTHER_DRIVER, refusal, STAFF, testStation, type TestStation } from '../../../test/support/station';
-import { draftLoad, draftStops, plannedStop, tick, UNTOUCHED, withDraftItems, type ConfirmedPlan } from '../../domain/runs/planCandidates';
+import {
+  DRIVER,
+  GALLON,
+  key,
+  OTHER_DRIVER,
+  refusal,
+  STAFF,
+  testStation,
+  type TestStation,
+} from '../../../test/support/station';
+import type { ConfirmedPlan } from '../../domain/runs/planCandidates';
+import {
+  draftLoad,
+  draftStops,
+  plannedStop,
+  tick,
+  UNTOUCHED,
+  withDraftItems,
+} from '../../forms/runs/planDraft';
 import { setOwnPrices } from '../customers/customers';
 import { cancelOrder } from '../orders/orders';
 import { deliverRest, deliverStop, failStop } from './driving';
-import { addStops, confirmPlan, deleteRun, dropStop, editRun, passStops, planningBoard, recentRuns, reorderStops, waitingOrders } from './planning';
+import {
+  addStops,
+  confirmPlan,
+  deleteRun,
+  dropStop,
+  editRun,
+  passStops,
+  planningBoard,
+  recentRuns,
+  reorderStops,
+  waitingOrders,
+} from './planning';
 import { confirmRemittance } from './remitting';
 import { deleteRoute, listRoutes, saveRoute, todaysRoutes } from './routes';
 import { openRuns, runDetail } from './sheets';

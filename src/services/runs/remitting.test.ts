@@ -1,6 +1,16 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { DRIVER, GALLON, key, OTHER_DRIVER, OWNER, refusal, STAFF, testStation, type TestStation } from '../../../test/support/station';
+import {
+  DRIVER,
+  GALLON,
+  key,
+  OTHER_DRIVER,
+  OWNER,
+  refusal,
+  STAFF,
+  testStation,
+  type TestStation,
+} from '../../../test/support/station';
 import { PAGE_SIZE } from '../paging';
 import { saveProfile } from '../people/profiles';
 import { driverRuns, driverTotals } from './driverRecord';

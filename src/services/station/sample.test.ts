@@ -8,7 +8,7 @@ import { listMaintenance } from '../maintenance/maintenance';
 import { waitingOrders } from '../runs/planning';
 import { openRuns } from '../runs/sheets';
 import { leaveSample, openSample } from './sample';
-import { frontDoor, setUpStation } from './station';
+import { setUpStation, stationAndProfiles } from './station';
 
 async function sampleAt(time: string) {
   const app = await freshInstall();
@@ -22,7 +22,7 @@ describe('the sample station', () => {
     'opens as the owner with work under way, and nothing in the future, at %s',
     async (time) => {
       const { call, connection, devices, repository } = await sampleAt(time);
-      expect((await call(frontDoor, undefined)).station?.sample).toBe(true);
+      expect((await call(stationAndProfiles, undefined)).station?.sample).toBe(true);
       expect((await call(overview, undefined)).salesToday.centavos).toBeGreaterThan(0);
       const runs = await call(openRuns, undefined);
       expect(runs.map(({ run }) => run.status).sort()).toEqual(['active', 'done', 'planned']);
@@ -50,7 +50,7 @@ describe('the sample station', () => {
     await call(leaveSample, undefined);
     for (const table of COLLECTIONS) expect(await connection.query(`SELECT id FROM ${table}`)).toEqual([]);
     await call(setUpStation, { name: 'Real' });
-    expect((await call(frontDoor, undefined)).station).toEqual({ name: 'Real', sample: false });
+    expect((await call(stationAndProfiles, undefined)).station).toEqual({ name: 'Real', sample: false });
   });
 
   it('signs out when it is left', async () => {
@@ -63,6 +63,6 @@ describe('the sample station', () => {
     const { call } = await testStation();
     await expect(call(openSample, undefined)).rejects.toMatchObject(refusal('alreadySetUp'));
     await expect(call(leaveSample, undefined)).rejects.toMatchObject(refusal('notASample'));
-    expect((await call(frontDoor, undefined)).station?.name).toBe('Test Station');
+    expect((await call(stationAndProfiles, undefined)).station?.name).toBe('Test Station');
   });
 });

@@ -14,13 +14,13 @@ export interface ProfileCard {
   hasPin: boolean;
 }
 
-export interface FrontDoor {
+export interface StationAndProfiles {
   station?: { name: string; sample: boolean };
   profiles: ProfileCard[];
 }
 
 /** All that can be seen before signing in. */
-export const frontDoor = read('public', async ({ store }): Promise<FrontDoor> => {
+export const stationAndProfiles = read('public', async ({ store }): Promise<StationAndProfiles> => {
   const station = await store.records.station();
   const profiles = await store.records.all('profiles');
   return {

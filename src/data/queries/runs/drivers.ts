@@ -1,7 +1,6 @@
 import type { DayRange } from '../../../domain/days';
 import type { Containers, Remittance, Run } from '../../../domain/records';
-import { Queries } from '../../sql';
-import type { DatedCursor } from '../expenses';
+import { Queries, type DatedCursor } from '../../sql';
 
 /** What one driver did over a range of days. Shortages and overages are kept apart, so neither hides the other. */
 export interface DriverTotals {

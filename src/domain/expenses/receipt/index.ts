@@ -1,7 +1,7 @@
 import type { Day } from '../../days';
 import { saleDaysOf } from './dates';
 import { rowsOf, type TextLine } from './rows';
-import { totalOf } from './total';
+import { receiptTotal } from './total';
 
 export type { TextLine } from './rows';
 
@@ -19,5 +19,5 @@ export interface ReceiptReading {
 export function readReceipt(lines: readonly TextLine[], today?: Day): ReceiptReading {
   const rows = rowsOf(lines);
   const [date, otherDate] = saleDaysOf(rows, today);
-  return { text: rows.join('\n'), totalCentavos: totalOf(rows), date, otherDate };
+  return { text: rows.join('\n'), totalCentavos: receiptTotal(rows), date, otherDate };
 }

@@ -18,7 +18,7 @@ function printed(rows: string[], slope = 0): TextLine[] {
   return [...column(0), ...column(1)];
 }
 
-const totalOf = (...rows: string[]) => readReceipt(printed(rows)).totalCentavos;
+const receiptTotal = (...rows: string[]) => readReceipt(printed(rows)).totalCentavos;
 const daysOf = (...rows: string[]) => {
   const { date, otherDate } = readReceipt(printed(rows));
   return [date, otherDate].filter(Boolean);
@@ -61,11 +61,11 @@ describe('the total', () => {
     ],
     ['is left blank with only prices', ['Gallon|25.00', 'Slim|30.00'], undefined],
     ['is left blank above the limit', ['TOTAL|1,000,000.01'], undefined],
-  ])('%s', (_, rows, centavos) => expect(totalOf(...rows)).toBe(centavos));
+  ])('%s', (_, rows, centavos) => expect(receiptTotal(...rows)).toBe(centavos));
 
   it.each(['£1,240.50', 'P1240.50', 'Php 1,240,50', '1.240.50', '1,240. 50', '1,24O.5O', '1,240.50V'])(
     'is read from %s',
-    (amount) => expect(totalOf(`TOTAL|${amount}`)).toBe(124_050),
+    (amount) => expect(receiptTotal(`TOTAL|${amount}`)).toBe(124_050),
   );
 
   it.each([-0.04, 0.04])('keeps its row on a page with a slope of %d', (slope) => {

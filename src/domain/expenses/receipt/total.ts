@@ -76,7 +76,7 @@ function sumsOf(entries: readonly Entry[]): Record<keyof typeof SUM_WEIGHTS, num
 }
 
 /** Every amount is weighed by its label, by how often it is printed, and by the sums that lead to it. */
-export function totalOf(rows: readonly string[]): number | undefined {
+export function receiptTotal(rows: readonly string[]): number | undefined {
   const entries = entriesOf(rows.map((row) => row.toUpperCase()));
   const sums = sumsOf(entries);
   const weightOf = (centavos: number): number => {

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
 import { Rows, Section } from '../../../components/Card';
-import { Ask } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
-import { Words } from '../../../components/Text';
-import type { CommandState } from '../../../context/useCommand';
+import type { CommandState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import type { DailyCopy } from '../../../services/backup/ledgerFile/dailyCopies';
 import type { RecoveryChoices } from '../../../services/backup/ledgerFile/recovery';
-import { momentText, shelvedText } from '../restore/backupText';
+import { momentText, storedBackupText } from '../restore/backupText';
 import { RestoreControls } from '../restore/RestoreControls';
 import type { RestoreFlow } from '../restore/useRestore';
 
@@ -25,12 +25,12 @@ export interface WaysOutProps {
 export function WaysOut({ choices, restoring, work, ...on }: WaysOutProps): ReactElement {
   const [asking, setAsking] = useState<DailyCopy | 'empty'>();
   const question = { command: work, onClose: () => work.busy || setAsking(undefined) };
-  const kept = <Words tone="quiet">{t('backup.recovery.setAside')}</Words>;
+  const kept = <Text tone="quiet">{t('backup.recovery.setAside')}</Text>;
   return (
     <>
       <Section title={t('backup.recovery.copies')}>
         {choices.copies.length === 0 ? (
-          <Words tone="quiet">{t('backup.recovery.noCopies')}</Words>
+          <Text tone="quiet">{t('backup.recovery.noCopies')}</Text>
         ) : (
           <Rows>
             {choices.copies.map((copy) => (
@@ -53,7 +53,7 @@ export function WaysOut({ choices, restoring, work, ...on }: WaysOutProps): Reac
                 key={backup.path}
                 icon="archive"
                 title={t('backup.recovery.backup', { time: momentText(backup.exportedAt) })}
-                detail={shelvedText(backup)}
+                detail={storedBackupText(backup)}
                 onPress={() => restoring.choose(backup.path)}
                 testID="recovery-backup"
               />
@@ -85,7 +85,7 @@ export function WaysOut({ choices, restoring, work, ...on }: WaysOutProps): Reac
         {!asking && <Notice text={work.error} />}
       </Section>
       {asking === 'empty' && (
-        <Ask
+        <ConfirmDialog
           {...question}
           title={t('backup.recovery.emptyTitle')}
           text={t('backup.recovery.emptyHint')}
@@ -94,10 +94,10 @@ export function WaysOut({ choices, restoring, work, ...on }: WaysOutProps): Reac
           onAction={on.onStartEmpty}
         >
           {kept}
-        </Ask>
+        </ConfirmDialog>
       )}
       {typeof asking === 'object' && (
-        <Ask
+        <ConfirmDialog
           {...question}
           title={t('backup.recovery.copyTitle')}
           text={t('backup.recovery.copyHint', { time: momentText(asking.madeAt) })}
@@ -105,7 +105,7 @@ export function WaysOut({ choices, restoring, work, ...on }: WaysOutProps): Reac
           onAction={() => on.onGoBackTo(asking)}
         >
           {kept}
-        </Ask>
+        </ConfirmDialog>
       )}
     </>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { IconSquare } from '../../../components/Icon';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Fact } from '../../../components/Row';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { sumOf } from '../../../domain/quantity';
 import { t } from '../../../i18n';
 import { joined, numberText } from '../../../i18n/format';
@@ -30,9 +30,9 @@ function Losses({ stationName, sameStation, lost }: NonNullable<RestorePreview['
         text={sameStation ? newer : t('backup.preview.losesOther', { name: stationName })}
         testID="restore-losses"
       />
-      <Words look="caption" tone="quiet">
+      <Text look="caption" tone="quiet">
         {t('backup.preview.keptFirst')}
-      </Words>
+      </Text>
     </>
   );
 }
@@ -42,21 +42,21 @@ export function PreviewFacts({ bundle, current }: RestorePreview): ReactElement 
     bundle[kind] > 0 ? t(`backup.preview.${kind}`, { number: numberText(bundle[kind]) }) : undefined;
   return (
     <Stack testID="restore-preview">
-      <Across gap="md">
+      <Inline gap="md">
         <IconSquare name="archive" />
         <Stack gap="none" fill>
-          <Words look="strong">{bundle.station.name}</Words>
-          <Words look="caption" tone="quiet">
+          <Text look="strong">{bundle.station.name}</Text>
+          <Text look="caption" tone="quiet">
             {t('backup.preview.madeAt', { time: momentText(bundle.manifest.exportedAt) })}
-          </Words>
+          </Text>
         </Stack>
-      </Across>
+      </Inline>
       <Stack gap="xs">
         {SHOWN.map((kind) => (
           <Fact key={kind} label={t(`backup.records.${kind}`)}>
-            <Words look="strong" testID={`restore-count-${kind}`}>
+            <Text look="strong" testID={`restore-count-${kind}`}>
               {numberText(bundle.counts[kind])}
-            </Words>
+            </Text>
           </Fact>
         ))}
       </Stack>

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { PinField } from '../../../components/fields/PinField';
 import { Toggle } from '../../../components/fields/Toggle';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { isPin } from '../../../domain/people/pins';
 import { t } from '../../../i18n';
@@ -24,7 +24,7 @@ function RestoreDialog({ flow, offersPin }: Props): ReactElement {
   const preview = progress ? undefined : flow.preview;
   const [newPin, setNewPin] = useState<string>();
   const footer = (
-    <Across wrap>
+    <Inline wrap>
       <Button label={t('common.cancel')} tone="quiet" fill onPress={flow.cancel} testID="restore-cancel" />
       {preview && (
         <Button
@@ -38,7 +38,7 @@ function RestoreDialog({ flow, offersPin }: Props): ReactElement {
           testID="restore-confirm"
         />
       )}
-    </Across>
+    </Inline>
   );
   return (
     <Dialog

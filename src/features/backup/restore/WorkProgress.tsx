@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import type { Progress } from '../../../services/backup/pace';
 
@@ -11,14 +11,14 @@ export function WorkProgress({ stage, fraction }: Progress): ReactElement {
   const percent = Math.floor(fraction * 100);
   return (
     <Stack gap="sm" testID="backup-progress">
-      <Across spread>
-        <Words look="strong">{label}</Words>
-        <Words look="strong">{t('backup.percent', { number: percent })}</Words>
-      </Across>
+      <Inline spread>
+        <Text look="strong">{label}</Text>
+        <Text look="strong">{t('backup.percent', { number: percent })}</Text>
+      </Inline>
       <ProgressBar label={label} done={percent} total={100} />
-      <Words look="caption" tone="quiet">
+      <Text look="caption" tone="quiet">
         {t('backup.keepOpen')}
-      </Words>
+      </Text>
     </Stack>
   );
 }

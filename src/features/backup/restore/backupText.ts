@@ -3,14 +3,14 @@ import dayjs from 'dayjs';
 import { t } from '../../../i18n';
 import { joined, numberText } from '../../../i18n/format';
 import { MEGABYTE } from '../../../services/backup/format';
-import type { ShelvedBackup } from '../../../services/backup/storedBackups';
+import type { StoredBackup } from '../../../services/backup/storedBackups';
 
 /** Always with its day and year, since choosing the wrong backup loses records. */
 export function momentText(instant: string): string {
   return dayjs(instant).format('MMM D, YYYY, h:mm A');
 }
 
-export function shelvedText({ stationName, orders, bytes }: ShelvedBackup): string {
+export function storedBackupText({ stationName, orders, bytes }: StoredBackup): string {
   return joined(
     stationName,
     t('backup.counted', { name: t('backup.records.orders'), number: numberText(orders) }),

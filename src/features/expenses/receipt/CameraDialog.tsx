@@ -20,7 +20,7 @@ export function CameraDialog({ onPhoto, onFailure, onClose }: Props): ReactEleme
   };
   const footer = (
     <Button
-      label={t('receipts.shutter')}
+      label={t('expenses.receipts.shutter')}
       icon="camera"
       kind="solid"
       large
@@ -30,7 +30,7 @@ export function CameraDialog({ onPhoto, onFailure, onClose }: Props): ReactEleme
     />
   );
   return (
-    <Dialog title={t('receipts.camera')} fixed footer={footer} onClose={onClose}>
+    <Dialog title={t('expenses.receipts.camera')} fixed footer={footer} onClose={onClose}>
       <Viewfinder ref={shutter} onReady={() => setReady(true)} onFailure={onFailure} />
     </Dialog>
   );

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import type { Tone } from '../../../design/tokens';
 import { pesos } from '../../../domain/pesos';
 import { t } from '../../../i18n';
@@ -30,11 +30,11 @@ function OpenSettings(): ReactElement {
   return (
     <>
       <Button
-        label={t('receipts.openSettings')}
+        label={t('expenses.receipts.openSettings')}
         icon="settings"
         onPress={() => void openAppSettings().then(setOpened)}
       />
-      {!opened && <Notice tone="quiet" text={t('receipts.settingsHint')} />}
+      {!opened && <Notice tone="quiet" text={t('expenses.receipts.settingsHint')} />}
     </>
   );
 }
@@ -46,36 +46,38 @@ export function ReceiptField({ receipt }: { receipt: FormReceipt }): ReactElemen
   const attached = photo !== undefined || receiptId !== undefined;
   return (
     <Card>
-      <Across gap="lg" wrap>
+      <Inline gap="lg" wrap>
         {photo ? (
           <ReceiptPhoto uri={photo.uri} />
         ) : (
           receiptId !== undefined && <StoredReceiptPhoto id={receiptId} />
         )}
         <Stack gap="none" style={{ flexGrow: 1, flexBasis: 160 }}>
-          <Words look="strong">
-            {attached ? t('receipts.receipt') : t('common.optional', { label: t('receipts.receipt') })}
-          </Words>
-          <Words look="caption" tone="quiet">
-            {t(attached ? 'receipts.viewHint' : 'receipts.hint')}
-          </Words>
+          <Text look="strong">
+            {attached
+              ? t('expenses.receipts.receipt')
+              : t('common.optional', { label: t('expenses.receipts.receipt') })}
+          </Text>
+          <Text look="caption" tone="quiet">
+            {t(attached ? 'expenses.receipts.viewHint' : 'expenses.receipts.hint')}
+          </Text>
           {attached && (
-            <Across>
+            <Inline>
               <Button
-                label={t('receipts.remove')}
+                label={t('expenses.receipts.remove')}
                 kind="plain"
                 tone="danger"
                 icon="x"
                 onPress={receipt.remove}
               />
-            </Across>
+            </Inline>
           )}
         </Stack>
-      </Across>
+      </Inline>
       {!attached && (
-        <Across wrap>
+        <Inline wrap>
           <Button
-            label={t('receipts.camera')}
+            label={t('expenses.receipts.camera')}
             icon="camera"
             fill
             busy={receipt.preparing}
@@ -83,29 +85,29 @@ export function ReceiptField({ receipt }: { receipt: FormReceipt }): ReactElemen
             testID="receipt-camera"
           />
           <Button
-            label={t('receipts.gallery')}
+            label={t('expenses.receipts.gallery')}
             icon="image"
             fill
             busy={receipt.preparing}
             onPress={receipt.pick}
             testID="receipt-gallery"
           />
-        </Across>
+        </Inline>
       )}
       {status && (
         <Notice
           tone={TONES[status]}
-          text={t(`receipts.status.${status}`, { found })}
+          text={t(`expenses.receipts.status.${status}`, { found })}
           testID="receipt-status"
         />
       )}
       {status === 'denied' && <OpenSettings />}
       {offers.length > 0 && (
-        <Across wrap>
+        <Inline wrap>
           {offers.map(({ label, accept }) => (
             <Button key={label} label={label} onPress={accept} />
           ))}
-        </Across>
+        </Inline>
       )}
       {filming && (
         <CameraDialog

@@ -3,7 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
-import { Across } from '../../../components/Layout';
+import { Inline } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Tap } from '../../../components/Tap';
 import { useLive } from '../../../context/useLive';
@@ -18,16 +18,18 @@ export function ReceiptPhoto({ uri }: { uri: string }): ReactElement {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const header = (
-    <Across style={[styles.header, { marginTop: useSafeAreaInsets().top }]}>
+    <Inline style={[styles.header, { marginTop: useSafeAreaInsets().top }]}>
       <Button label={t('common.close')} icon="x" tone="quiet" onPress={close} />
-    </Across>
+    </Inline>
   );
   return (
     <>
-      <Tap label={t('receipts.view')} onPress={() => setOpen(true)} testID="receipt-photo">
+      <Tap label={t('expenses.receipts.view')} onPress={() => setOpen(true)} testID="receipt-photo">
         <Image aria-hidden source={{ uri }} style={styles.thumbnail} />
       </Tap>
-      {open && <ImageViewer uri={uri} label={t('receipts.receipt')} header={header} onClose={close} />}
+      {open && (
+        <ImageViewer uri={uri} label={t('expenses.receipts.receipt')} header={header} onClose={close} />
+      )}
     </>
   );
 }
@@ -41,7 +43,7 @@ export function StoredReceiptPhoto({ id }: { id: number }): ReactElement | null 
     void opened.then((image) => setUri(image?.uri ?? null));
     return () => void opened.then((image) => image?.release());
   }, [path]);
-  if (uri === null) return <Notice tone="accent" text={t('receipts.missing')} />;
+  if (uri === null) return <Notice tone="accent" text={t('expenses.receipts.missing')} />;
   return uri ? <ReceiptPhoto uri={uri} /> : null;
 }
 

@@ -67,11 +67,11 @@ export function useFormReceipt<Values extends Scannable>(
     preparing: receipt.status === 'preparing',
     offers: [
       ...amounts.map((centavos) => ({
-        label: t('receipts.useAmount', { amount: pesos(centavos) }),
+        label: t('expenses.receipts.useAmount', { amount: pesos(centavos) }),
         accept: () => fill('amount', typedPesos(centavos)),
       })),
       ...dates.map((day) => ({
-        label: t('receipts.useDate', { date: fullDayText(day) }),
+        label: t('expenses.receipts.useDate', { date: fullDayText(day) }),
         accept: () => fill('date', day),
       })),
     ],

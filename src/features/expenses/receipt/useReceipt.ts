@@ -30,7 +30,10 @@ export interface ReceiptCapture extends State {
 }
 
 async function readPhoto(uri: string): Promise<ReceiptReading> {
-  const [lines, { readReceipt }] = await Promise.all([recogniseText(uri), import('../../../domain/expenses/receipt')]);
+  const [lines, { readReceipt }] = await Promise.all([
+    recogniseText(uri),
+    import('../../../domain/expenses/receipt'),
+  ]);
   return readReceipt(lines, dayOf(new Date()));
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Page } from '../../../components/Page';
 import { Loaded } from '../../../components/States';
 import { useGo } from '../../../context/navigation';
-import { useFrontDoor } from '../../../context/session';
+import { useStation } from '../../../context/session';
 import { together, useLive } from '../../../context/useLive';
 import { t } from '../../../i18n';
 import { overview } from '../../../services/insights/dashboard';
@@ -14,7 +14,7 @@ export function DashboardContainer(): ReactElement {
   const go = useGo();
   const state = together({ figures: useLive(overview), runs: useLive(openRuns) });
   return (
-    <Page title={useFrontDoor().station?.name ?? t('common.places.dashboard')}>
+    <Page title={useStation().station?.name ?? t('common.screens.dashboard')}>
       <Loaded state={state}>{(data) => <DashboardScreen {...data} go={go} />}</Loaded>
     </Page>
   );

@@ -9,10 +9,10 @@ import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
 import { fullDayText } from '../../../i18n/format';
 import type { Overview } from '../../../services/insights/dashboard';
-import { BackupAge } from '../../backup/BackupAge';
-import { StockAlerts } from '../../inventory/StockAlerts';
-import { MaintenanceAlerts } from '../../maintenance/MaintenanceAlerts';
-import { RunProgressCard } from '../../runs/RunProgressCard';
+import { BackupAge } from '../../backup';
+import { StockAlerts } from '../../inventory';
+import { MaintenanceAlerts } from '../../maintenance';
+import { RunProgressCard } from '../../runs';
 import { FigureTiles } from './FigureTiles';
 import { FirstSteps } from './FirstSteps';
 
@@ -23,7 +23,9 @@ interface DashboardScreenProps {
 }
 
 export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): ReactElement {
-  const plan = <Button label={t('dashboard.planRun')} kind="plain" onPress={() => go.to('Deliveries')} />;
+  const plan = (
+    <Button label={t('insights.dashboard.planRun')} kind="plain" onPress={() => go.to('Deliveries')} />
+  );
   return (
     <>
       {!figures.hasSales && <FirstSteps hasProducts={figures.hasProducts} go={go} />}
@@ -31,7 +33,7 @@ export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): Re
         <FigureTiles figures={figures} go={go} />
       </Section>
       <Columns>
-        <Section title={t('dashboard.runs')} action={plan}>
+        <Section title={t('insights.dashboard.runs')} action={plan}>
           {runs.map((sheet) => (
             <RunProgressCard
               key={sheet.run.id}
@@ -42,11 +44,15 @@ export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): Re
           ))}
           {runs.length === 0 && (
             <Card flush>
-              <Empty icon="truck" title={t('dashboard.noRuns')} hint={t('dashboard.noRunsHint')} />
+              <Empty
+                icon="truck"
+                title={t('insights.dashboard.noRuns')}
+                hint={t('insights.dashboard.noRunsHint')}
+              />
             </Card>
           )}
         </Section>
-        <Section title={t('dashboard.attention')}>
+        <Section title={t('insights.dashboard.attention')}>
           <StockAlerts />
           <MaintenanceAlerts />
           <Rows>

@@ -15,41 +15,41 @@ export function FigureTiles({ figures, go }: { figures: Overview; go: Go }): Rea
   return (
     <Grid columns={useWindowSize().rail ? 4 : 2}>
       <Tile
-        label={t('dashboard.salesToday')}
+        label={t('insights.dashboard.salesToday')}
         icon="shopping-cart"
         figure={figures.salesToday}
-        notes={[t('dashboard.salesNote')]}
+        notes={[t('insights.dashboard.salesNote')]}
         onPress={todaysOrders}
         testID="sales-today"
       />
       <Tile
-        label={t('dashboard.cashToday')}
+        label={t('insights.dashboard.cashToday')}
         icon="inbox"
         figure={figures.cashToday}
         notes={[
-          t('dashboard.withDrivers', amountOf(figures.cashWithDrivers)),
-          t('dashboard.ewallet', amountOf(figures.ewalletToday)),
+          t('insights.dashboard.withDrivers', amountOf(figures.cashWithDrivers)),
+          t('insights.dashboard.ewallet', amountOf(figures.ewalletToday)),
         ]}
         onPress={todaysOrders}
         testID="cash-today"
       />
       <Tile
-        label={t('dashboard.receivables')}
+        label={t('insights.dashboard.receivables')}
         icon="clock"
         tone="accent"
         figure={figures.receivables}
-        notes={[t('dashboard.receivablesNote')]}
+        notes={[t('insights.dashboard.receivablesNote')]}
         onPress={() => go.to('Receivables')}
         testID="receivables"
       />
       <Tile
-        label={t('dashboard.netProfit')}
+        label={t('insights.dashboard.netProfit')}
         icon="trending-up"
         tone="success"
         figure={figures.netProfit}
         notes={[
-          t('dashboard.collected', amountOf(figures.monthCollected)),
-          t('dashboard.spent', amountOf(figures.monthExpenses)),
+          t('insights.dashboard.collected', amountOf(figures.monthCollected)),
+          t('insights.dashboard.spent', amountOf(figures.monthExpenses)),
         ]}
         onPress={() => go.to('Expenses')}
         testID="net-profit"

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconSquare } from '../../../components/Icon';
-import { Across, Stack } from '../../../components/Layout';
-import { Words } from '../../../components/Text';
+import { Inline, Stack } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
 import type { Go } from '../../../context/navigation';
 import { t } from '../../../i18n';
 
@@ -13,20 +13,20 @@ export function FirstSteps({ hasProducts, go }: { hasProducts: boolean; go: Go }
   const step = hasProducts ? 'sale' : 'product';
   return (
     <Card accent>
-      <Across wrap gap="lg">
+      <Inline wrap gap="lg">
         <IconSquare name={hasProducts ? 'shopping-cart' : 'gallon'} tone="accent" size={56} />
         <Stack gap="none" style={{ flexGrow: 4, flexBasis: 200 }}>
-          <Words look="heading">{t('dashboard.start.step', { step: hasProducts ? 2 : 1 })}</Words>
-          <Words tone="quiet">{t(`dashboard.start.${step}Hint`)}</Words>
+          <Text look="heading">{t('insights.dashboard.start.step', { step: hasProducts ? 2 : 1 })}</Text>
+          <Text tone="quiet">{t(`insights.dashboard.start.${step}Hint`)}</Text>
         </Stack>
         <Button
-          label={t(`dashboard.start.${step}`)}
+          label={t(`insights.dashboard.start.${step}`)}
           kind="solid"
           tone="accent"
           fill
           onPress={() => (hasProducts ? go.to('QuickOrder') : go.to('NewProduct'))}
         />
-      </Across>
+      </Inline>
     </Card>
   );
 }

@@ -3,15 +3,16 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { containerIcon, Icon } from '../../../components/Icon';
-import { Across, Grid, Stack } from '../../../components/Layout';
+import { Grid, Inline, Stack } from '../../../components/Layout';
 import { Peso } from '../../../components/Peso';
 import { Tap } from '../../../components/Tap';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { themed } from '../../../design/theme';
 import { radius, space } from '../../../design/tokens';
 import { useWindowSize } from '../../../design/windowSize';
-import { priceFor, setQuantity, stepQuantity } from '../../../domain/orders/lines';
+import { priceFor } from '../../../domain/orders/lines';
 import { withItems } from '../../../forms/orders/ticketDraft';
+import { setQuantity, stepQuantity } from '../../../forms/orders/typedItems';
 import { t } from '../../../i18n';
 import type { TicketProps } from './ticketProps';
 
@@ -39,26 +40,26 @@ export function ProductTiles({ products, draft, customer, onChange }: TicketProp
             >
               <Icon name={containerIcon(product.containerType)} tone="primary" size={wide ? 48 : 30} />
               <Stack gap="none" fill={!wide}>
-                <Words look={rail ? 'heading' : 'strong'}>{name}</Words>
+                <Text look={rail ? 'heading' : 'strong'}>{name}</Text>
                 <Peso centavos={centavos} flagged={product.flagged} look="body" tone="quiet" />
               </Stack>
               {qty ? (
                 <View style={[styles.count, wide && styles.countInside]}>
-                  <Words look={wide ? 'heading' : 'label'} tone="onSolid" center>
+                  <Text look={wide ? 'heading' : 'label'} tone="onSolid" center>
                     {qty}
-                  </Words>
+                  </Text>
                 </View>
               ) : null}
             </Tap>
           );
         })}
       </Grid>
-      <Across>
+      <Inline>
         {SHORTCUTS.map((qty) => (
           <Button
             key={qty}
             label={qty}
-            spoken={t('quickOrder.shortcut', { qty })}
+            spoken={t('orders.quickOrder.shortcut', { qty })}
             kind={active?.qty === qty ? 'solid' : 'tinted'}
             large
             fill
@@ -70,7 +71,7 @@ export function ProductTiles({ products, draft, customer, onChange }: TicketProp
             testID={`quantity-${qty}`}
           />
         ))}
-      </Across>
+      </Inline>
     </Stack>
   );
 }

@@ -15,7 +15,7 @@ import { buzzSaved } from '../../../native/haptics';
 import { customerCard } from '../../../services/customers/customers';
 import { listProducts } from '../../../services/inventory/products';
 import { saveSale, undoSale } from '../../../services/orders/sales';
-import { CustomerPicker } from '../../customers/CustomerPicker';
+import { CustomerPicker } from '../../customers';
 import { QuickOrderScreen } from './QuickOrderScreen';
 import { clearDraft, useDraft } from './useDraft';
 
@@ -25,11 +25,15 @@ function NoProducts(): ReactElement {
   return (
     <Empty
       icon="gallon"
-      title={t('quickOrder.noProducts')}
-      hint={owner ? undefined : t('quickOrder.askOwner')}
+      title={t('orders.quickOrder.noProducts')}
+      hint={owner ? undefined : t('orders.quickOrder.askOwner')}
     >
       {owner && (
-        <Button label={t('dashboard.start.product')} kind="solid" onPress={() => go.to('NewProduct')} />
+        <Button
+          label={t('insights.dashboard.start.product')}
+          kind="solid"
+          onPress={() => go.to('NewProduct')}
+        />
       )}
     </Empty>
   );
@@ -56,7 +60,7 @@ export function QuickOrderContainer({ customerId }: { customerId?: number }): Re
   const onSale = products.data?.filter((product) => product.active) ?? [];
   if (onSale.length === 0) {
     return (
-      <Page title={t('common.places.quickOrder')}>
+      <Page title={t('common.screens.quickOrder')}>
         <Loaded state={products}>{() => <NoProducts />}</Loaded>
       </Page>
     );
@@ -75,7 +79,7 @@ export function QuickOrderContainer({ customerId }: { customerId?: number }): Re
   };
   const undone = ({ number }: Sale['order']): void => {
     setLastSale(undefined);
-    announce(t('quickOrder.undone', { number }));
+    announce(t('orders.quickOrder.undone', { number }));
   };
 
   return (

@@ -18,7 +18,7 @@ import type { TicketProps } from './ticketProps';
 /** Products on the left and the ticket on the right. Save stays in one place whatever the ticket holds. */
 export function QuickOrderScreen(props: TicketProps): ReactElement {
   const { wide, gutter } = useWindowSize();
-  const title = t('common.places.quickOrder');
+  const title = t('common.screens.quickOrder');
   if (!wide) {
     return (
       <Page title={title} narrow footer={<TicketFoot {...props} />}>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Button, IconButton } from '../../../components/Button';
-import { Across, Stack } from '../../../components/Layout';
-import { Words } from '../../../components/Text';
-import { typedItems } from '../../../domain/orders/lines';
+import { Inline, Stack } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
 import { pesos } from '../../../domain/pesos';
 import { withItems } from '../../../forms/orders/ticketDraft';
+import { typedItems } from '../../../forms/orders/typedItems';
 import { t } from '../../../i18n';
 import { itemsText, joined } from '../../../i18n/format';
 import type { TicketProps } from './ticketProps';
@@ -21,7 +21,7 @@ export function TicketCustomer({
   if (!customer) {
     return (
       <Button
-        label={t('quickOrder.pickCustomer')}
+        label={t('orders.quickOrder.pickCustomer')}
         icon="user"
         onPress={onPickCustomer}
         testID="order-customer"
@@ -33,10 +33,10 @@ export function TicketCustomer({
   const about = joined(area, balanceCentavos > 0 && t('common.owes', { amount: pesos(balanceCentavos) }));
   return (
     <Stack gap="sm">
-      <Across>
+      <Inline>
         <Button
           label={name}
-          spoken={t('quickOrder.changeCustomer', { name })}
+          spoken={t('orders.quickOrder.changeCustomer', { name })}
           icon="user"
           fill
           onPress={onPickCustomer}
@@ -45,19 +45,19 @@ export function TicketCustomer({
         <IconButton
           icon="x"
           tone="quiet"
-          label={t('quickOrder.removeCustomer')}
+          label={t('orders.quickOrder.removeCustomer')}
           onPress={() => onChange((open) => ({ ...open, customerId: undefined }))}
         />
-      </Across>
+      </Inline>
       {about !== '' && (
-        <Words look="label" tone={balanceCentavos > 0 ? 'accent' : 'quiet'}>
+        <Text look="label" tone={balanceCentavos > 0 ? 'accent' : 'quiet'}>
           {about}
-        </Words>
+        </Text>
       )}
       {view.lines.length === 0 && usual.length > 0 && (
         <Button
           label={joined(
-            t('quickOrder.usual', { items: itemsText(usual, products) }),
+            t('orders.quickOrder.usual', { items: itemsText(usual, products) }),
             habit.usualType && t(`common.orderType.${habit.usualType}`),
           )}
           icon="repeat"

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { isDay } from '../../../domain/days';
 import type { Sale } from '../../../domain/orders/orders';
 import { pesos } from '../../../domain/pesos';
@@ -14,9 +14,9 @@ import type { TicketProps } from './ticketProps';
 
 function savedText({ order, changeCentavos }: Sale): string {
   return joined(
-    t('quickOrder.saved', { number: order.number, total: pesos(order.totalCentavos) }),
-    changeCentavos > 0 && t('quickOrder.savedChange', { change: pesos(changeCentavos) }),
-    order.type === 'delivery' && t('quickOrder.savedDelivery'),
+    t('orders.quickOrder.saved', { number: order.number, total: pesos(order.totalCentavos) }),
+    changeCentavos > 0 && t('orders.quickOrder.savedChange', { change: pesos(changeCentavos) }),
+    order.type === 'delivery' && t('orders.quickOrder.savedDelivery'),
   );
 }
 
@@ -49,22 +49,26 @@ export function TicketFoot({
       )}
       {view.problem === 'customerRequired' && (
         <Notice tone="accent" text={refusalText(view.problem)}>
-          <Button label={t('quickOrder.pick')} kind="plain" tone="accent" onPress={onPickCustomer} />
+          <Button label={t('orders.quickOrder.pick')} kind="plain" tone="accent" onPress={onPickCustomer} />
         </Notice>
       )}
       <Notice
         text={view.problem === 'totalTooLarge' ? refusalText(view.problem) : error}
         testID="order-error"
       />
-      <Across gap="lg" wrap>
+      <Inline gap="lg" wrap>
         <Stack gap="none" style={{ minWidth: 120 }}>
-          <Words look="label" tone="quiet">
+          <Text look="label" tone="quiet">
             {t('common.total')}
-          </Words>
+          </Text>
           <Peso centavos={view.totalCentavos} look="figure" testID="order-total" />
         </Stack>
         <Button
-          label={day && isDay(day) ? t('quickOrder.saveFor', { day: dayText(day, today) }) : t('common.save')}
+          label={
+            day && isDay(day)
+              ? t('orders.quickOrder.saveFor', { day: dayText(day, today) })
+              : t('common.save')
+          }
           icon="check"
           kind="solid"
           large
@@ -74,7 +78,7 @@ export function TicketFoot({
           onPress={() => onSave?.()}
           testID="order-save"
         />
-      </Across>
+      </Inline>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Peso } from '../../../components/Peso';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { totalOf } from '../../../domain/orders/lines';
 import { withItems } from '../../../forms/orders/ticketDraft';
 import { t } from '../../../i18n';
@@ -13,9 +13,9 @@ export function TicketLines({ products, draft, view, onChange }: TicketProps): R
     view.lines.filter((line) => line.productId === productId);
   if (view.lines.length === 0) {
     return (
-      <Words tone="quiet" center style={{ paddingVertical: 21 }}>
-        {t('quickOrder.empty')}
-      </Words>
+      <Text tone="quiet" center style={{ paddingVertical: 21 }}>
+        {t('orders.quickOrder.empty')}
+      </Text>
     );
   }
   return (

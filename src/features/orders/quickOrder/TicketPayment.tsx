@@ -4,10 +4,10 @@ import { Button } from '../../../components/Button';
 import { checks } from '../../../components/fields/checks';
 import { DateField } from '../../../components/fields/DateField';
 import { PesoField } from '../../../components/fields/TextField';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Peso } from '../../../components/Peso';
 import { Pills } from '../../../components/Pills';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { addDays } from '../../../domain/days';
 import { withMethod, withPaid } from '../../../forms/orders/ticketDraft';
 import { t } from '../../../i18n';
@@ -31,21 +31,21 @@ export function TicketPayment({ draft, view, today, onChange, onClear }: TicketP
   return (
     <>
       <Pills
-        label={t('quickOrder.type')}
+        label={t('orders.quickOrder.type')}
         options={TYPES}
         value={draft.type}
         onChange={(type) => onChange((open) => ({ ...open, type }))}
       />
       <Pills
-        label={t('quickOrder.method')}
+        label={t('orders.quickOrder.method')}
         options={METHODS}
         value={draft.method}
         onChange={(method) => onChange((open) => withMethod(open, method))}
       />
-      <Across top gap="lg">
+      <Inline top gap="lg">
         <Stack fill>
           <PesoField
-            label={t('quickOrder.paid')}
+            label={t('orders.quickOrder.paid')}
             value={view.paidText}
             error={checks.amount(view.paidText)}
             onChange={(paid) => onChange((open) => withPaid(open, paid))}
@@ -53,9 +53,9 @@ export function TicketPayment({ draft, view, today, onChange, onClear }: TicketP
           />
         </Stack>
         <Stack gap="md" style={{ alignItems: 'flex-end', minWidth: 110 }}>
-          <Words look="label" tone="quiet">
-            {t(owing ? 'quickOrder.balance' : 'quickOrder.change')}
-          </Words>
+          <Text look="label" tone="quiet">
+            {t(owing ? 'orders.quickOrder.balance' : 'orders.quickOrder.change')}
+          </Text>
           <Peso
             centavos={owing ? view.balanceCentavos : view.changeCentavos}
             look="title"
@@ -63,7 +63,7 @@ export function TicketPayment({ draft, view, today, onChange, onClear }: TicketP
             testID={owing ? 'order-balance' : 'order-change'}
           />
         </Stack>
-      </Across>
+      </Inline>
       {draft.day !== undefined && (
         <DateField
           label={t('common.date')}
@@ -74,18 +74,18 @@ export function TicketPayment({ draft, view, today, onChange, onClear }: TicketP
           testID="order-day"
         />
       )}
-      <Across spread wrap>
+      <Inline spread wrap>
         <Button
-          label={t(draft.day === undefined ? 'quickOrder.earlier' : 'quickOrder.backToToday')}
+          label={t(draft.day === undefined ? 'orders.quickOrder.earlier' : 'orders.quickOrder.backToToday')}
           icon="calendar"
           kind="plain"
           onPress={() => setDay(draft.day === undefined ? addDays(today, -1) : undefined)}
           testID="order-earlier"
         />
         {draft.key !== '' && (
-          <Button label={t('quickOrder.clear')} kind="plain" tone="danger" onPress={onClear} />
+          <Button label={t('orders.quickOrder.clear')} kind="plain" tone="danger" onPress={onClear} />
         )}
-      </Across>
+      </Inline>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { Day } from '../../../domain/days';
 import type { Sale } from '../../../domain/orders/orders';
 import type { Product } from '../../../domain/records';
-import type { Draft, TicketView } from '../../../forms/orders/ticketDraft';
+import type { TicketDraft, TicketView } from '../../../forms/orders/ticketDraft';
 import type { CustomerCard } from '../../../services/customers/customers';
 import type { ChangeDraft } from './useDraft';
 
@@ -9,7 +9,7 @@ import type { ChangeDraft } from './useDraft';
 export interface TicketProps {
   /** Those on sale. */
   products: readonly Product[];
-  draft: Draft;
+  draft: TicketDraft;
   view: TicketView;
   customer: CustomerCard | undefined;
   today: Day;

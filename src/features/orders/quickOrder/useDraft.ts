@@ -2,13 +2,13 @@ import { useCallback, useEffect } from 'react';
 
 import { useDeviceSettings } from '../../../context/deviceSettings';
 import { useGate } from '../../../context/session';
-import { emptyDraft, type Draft } from '../../../forms/orders/ticketDraft';
+import { emptyDraft, type TicketDraft } from '../../../forms/orders/ticketDraft';
 import { randomHex } from '../../../services/devices';
 import { isTicketSaved } from '../../../services/orders/sales';
 
 const EMPTY = emptyDraft('');
 
-export type ChangeDraft = (change: (draft: Draft) => Draft) => void;
+export type ChangeDraft = (change: (draft: TicketDraft) => TicketDraft) => void;
 
 /** Clears the ticket, unless it has changed since it had this key. */
 export function clearDraft(key: string): void {
@@ -16,7 +16,7 @@ export function clearDraft(key: string): void {
 }
 
 /** The open ticket, which survives a restart. */
-export function useDraft(): [Draft, ChangeDraft] {
+export function useDraft(): [TicketDraft, ChangeDraft] {
   const gate = useGate();
   const draft = useDeviceSettings((settings) => settings.draft) ?? EMPTY;
 

@@ -5,13 +5,13 @@ import { Divider } from '../../../components/Card';
 import { Dialog } from '../../../components/Dialog';
 import { checks } from '../../../components/fields/checks';
 import { PesoField } from '../../../components/fields/TextField';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
 import { Chip, Pills } from '../../../components/Pills';
 import { RecordButton } from '../../../components/RecordButton';
 import { Fact } from '../../../components/Row';
-import type { CommandState } from '../../../context/useCommand';
+import type { CommandState } from '../../../components/States';
 import { isVisit } from '../../../domain/orders/orderState';
 import { pesos } from '../../../domain/pesos';
 import { PAYMENT_METHODS, type Product } from '../../../domain/records';
@@ -19,8 +19,8 @@ import type { StopSheet } from '../../../domain/runs/runSheet';
 import { asPlanned, viewDoor, type DoorDraft, type DoorOutcome } from '../../../forms/runs/doorDraft';
 import { refusalText, t } from '../../../i18n';
 import { stopName, takingsText } from '../../../i18n/stopText';
-import { ContainerCounts } from '../../containers/ContainerCounts';
-import { ItemLines, ItemsEditor } from '../../orders/ItemsEditor';
+import { ContainerCounts } from '../../containers';
+import { ItemLines, ItemsEditor } from '../../orders';
 
 interface DoorDialogProps {
   stop: StopSheet;
@@ -33,13 +33,13 @@ interface DoorDialogProps {
 function Balance({ owingCentavos, changeCentavos }: DoorOutcome): ReactElement {
   if (changeCentavos > 0) {
     return (
-      <Fact label={t('drive.door.change')}>
+      <Fact label={t('runs.drive.door.change')}>
         <Peso centavos={changeCentavos} look="heading" tone="primary" testID="door-change" />
       </Fact>
     );
   }
   return (
-    <Fact label={t('drive.door.owing')}>
+    <Fact label={t('runs.drive.door.owing')}>
       <Peso
         centavos={owingCentavos}
         look="heading"
@@ -63,7 +63,7 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
   const [adding, setAdding] = useState(false);
   const Items = adding || nothingTaken ? ItemsEditor : ItemLines;
   const visit = isVisit(stop.order);
-  const label = t(visit ? 'drive.door.record' : 'drive.card.delivered');
+  const label = t(visit ? 'runs.drive.door.record' : 'runs.drive.card.delivered');
   const methods = [...PAYMENT_METHODS, ...(visit ? [] : (['credit'] as const))];
   const paysOld = draft.paysOldBalance && !draft.money;
 
@@ -94,7 +94,7 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
           <Items items={draft.items} products={products} onChange={(items) => edit({ items })} />
           {Items === ItemLines && (
             <Button
-              label={t('drive.door.addProduct')}
+              label={t('runs.drive.door.addProduct')}
               icon="plus"
               kind="plain"
               onPress={() => setAdding(true)}
@@ -103,17 +103,17 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
           )}
           <Notice text={nothingTaken ? refusalText('nothingDelivered') : undefined} />
           {!nothingTaken && carriedCentavos > 0 && (
-            <Notice tone="primary" text={t('drive.door.carried', { amount: pesos(carriedCentavos) })} />
+            <Notice tone="primary" text={t('runs.drive.door.carried', { amount: pesos(carriedCentavos) })} />
           )}
           <Divider />
-          <Fact label={t('drive.door.due')}>
+          <Fact label={t('runs.drive.door.due')}>
             <Peso centavos={dueCentavos} />
           </Fact>
         </Stack>
       )}
       <Stack gap="sm">
         <Pills
-          label={t('drive.door.payment')}
+          label={t('runs.drive.door.payment')}
           options={methods.map((value) => ({
             value,
             label: t(`common.method.${value}`),
@@ -126,7 +126,7 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
         />
         {stop.oldBalanceCentavos > 0 && (
           <Chip
-            label={t('drive.door.paysOld', { amount: pesos(stop.oldBalanceCentavos) })}
+            label={t('runs.drive.door.paysOld', { amount: pesos(stop.oldBalanceCentavos) })}
             icon={paysOld ? 'check-square' : 'square'}
             on={paysOld}
             onPress={() =>
@@ -139,7 +139,7 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
             testID="door-old"
           />
         )}
-        <Across top>
+        <Inline top>
           {PAYMENT_METHODS.map((method) => (
             <Stack key={method} fill>
               <PesoField
@@ -151,10 +151,10 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
               />
             </Stack>
           ))}
-        </Across>
+        </Inline>
       </Stack>
       <ContainerCounts
-        label={t('drive.door.returned')}
+        label={t('runs.drive.door.returned')}
         value={returned}
         onChange={(typed) => edit({ returned: typed })}
         testID="returned"

@@ -30,7 +30,7 @@ export function DriveContainer({ id }: { id: number }): ReactElement {
   const state = together({ sheet: useLive(runDetail, id), products: useLive(listProducts) });
   if (state.data && !state.error) return <OnTheRoad {...state.data} />;
   return (
-    <Page title={t('drive.title')}>
+    <Page title={t('runs.drive.title')}>
       <Loaded state={state}>{() => null}</Loaded>
     </Page>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Ask } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/Dialog';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { sumContainers, usualReturns } from '../../../domain/containers/containers';
 import type { Product } from '../../../domain/records';
 import type { RunSheet } from '../../../domain/runs/runSheet';
@@ -11,7 +11,7 @@ import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
 import { containersText } from '../../../i18n/format';
 import { outcomeText, stopName } from '../../../i18n/stopText';
-import { CustomerPicker } from '../../customers/CustomerPicker';
+import { CustomerPicker } from '../../customers';
 import { EndDialog, FailDialog } from '../FailDialogs';
 import { DoorDialog } from './DoorDialog';
 import { RoadSaleDialog } from './RoadSaleDialog';
@@ -59,21 +59,23 @@ export function DriveQuestion({ sheet, products, driving }: DriveQuestionProps):
       return <EndDialog {...asking} pending={pending.length} onSave={driving.endEarly} />;
     case 'rest':
       return (
-        <Ask
+        <ConfirmDialog
           {...asking}
-          title={t('drive.rest.title', { count: pending.length })}
-          text={t('drive.rest.text')}
-          action={t('drive.rest.save')}
+          title={t('runs.drive.rest.title', { count: pending.length })}
+          text={t('runs.drive.rest.text')}
+          action={t('runs.drive.rest.save')}
           onAction={driving.deliverRest}
         >
-          <Fact label={t('drive.rest.cash')}>
+          <Fact label={t('runs.drive.rest.cash')}>
             <Peso centavos={sheet.toCollectCentavos} />
           </Fact>
-          <Fact label={t('drive.rest.full')}>
+          <Fact label={t('runs.drive.rest.full')}>
             {containersText(sumContainers(pending.map((stop) => stop.full)))}
           </Fact>
-          <Fact label={t('drive.rest.empties')}>{containersText(sumContainers(usualReturns(pending)))}</Fact>
-        </Ask>
+          <Fact label={t('runs.drive.rest.empties')}>
+            {containersText(sumContainers(usualReturns(pending)))}
+          </Fact>
+        </ConfirmDialog>
       );
   }
 
@@ -101,15 +103,15 @@ export function DriveQuestion({ sheet, products, driving }: DriveQuestionProps):
       );
     case 'undo':
       return (
-        <Ask
+        <ConfirmDialog
           {...asking}
-          title={t('drive.undo.title', { name })}
-          text={t('drive.undo.text')}
+          title={t('runs.drive.undo.title', { name })}
+          text={t('runs.drive.undo.text')}
           action={t('common.undo')}
           onAction={() => driving.undo(orderId)}
         >
-          <Words look="strong">{outcomeText(stop)}</Words>
-        </Ask>
+          <Text look="strong">{outcomeText(stop)}</Text>
+        </ConfirmDialog>
       );
   }
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
 import { Field } from '../../../components/fields/Field';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { List } from '../../../components/List';
 import { Notice } from '../../../components/Notice';
 import { Page, SplitPage } from '../../../components/Page';
@@ -11,7 +11,7 @@ import { Peso } from '../../../components/Peso';
 import { Pills } from '../../../components/Pills';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Empty } from '../../../components/States';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { useWindowSize } from '../../../design/windowSize';
 import type { Day } from '../../../domain/days';
 import type { Product } from '../../../domain/records';
@@ -36,25 +36,25 @@ interface DriveScreenProps {
 function Progress({ sheet: { run, progress, containers } }: { sheet: RunSheet }): ReactElement {
   return (
     <Stack gap="xs">
-      <Across spread wrap>
-        <Words look="heading" testID="drive-progress">
+      <Inline spread wrap>
+        <Text look="heading" testID="drive-progress">
           {progressText(progress)}
-        </Words>
-        <Across gap="xs">
-          <Words tone="quiet">{t('drive.cashInHand')}</Words>
+        </Text>
+        <Inline gap="xs">
+          <Text tone="quiet">{t('runs.drive.cashInHand')}</Text>
           <Peso centavos={progress.cashCentavos} flagged={run.flagged} look="heading" testID="drive-cash" />
-        </Across>
-      </Across>
+        </Inline>
+      </Inline>
       <ProgressBar
-        label={t('drive.progress')}
+        label={t('runs.drive.progress')}
         done={progress.delivered}
         failed={progress.failed}
         total={progress.total}
       />
       {run.status !== 'remitted' && (
-        <Words look="caption" tone="quiet">
-          {t('drive.onBoard', { containers: containersText(containers.onBoard) })}
-        </Words>
+        <Text look="caption" tone="quiet">
+          {t('runs.drive.onBoard', { containers: containersText(containers.onBoard) })}
+        </Text>
       )}
     </Stack>
   );
@@ -67,11 +67,11 @@ function Finished({ sheet, driving, onRemit }: DriveScreenProps): ReactElement {
       <Empty
         icon={locked ? 'lock' : 'check'}
         tone="success"
-        title={t(locked ? 'drive.done.locked' : 'drive.done.title')}
-        hint={t(locked ? 'drive.done.lockedHint' : 'drive.done.hint')}
+        title={t(locked ? 'runs.drive.done.locked' : 'runs.drive.done.title')}
+        hint={t(locked ? 'runs.drive.done.lockedHint' : 'runs.drive.done.hint')}
       />
       <Button
-        label={t(locked ? 'drive.done.see' : 'drive.done.remit')}
+        label={t(locked ? 'runs.drive.done.see' : 'runs.drive.done.remit')}
         kind={locked ? 'tinted' : 'solid'}
         large
         busy={driving.command.busy}
@@ -91,7 +91,7 @@ function LastStop({ sheet, driving }: DriveScreenProps): ReactElement | null {
   return (
     <Notice
       tone={tone}
-      text={joined(t('drive.undo.last', { name: stopName(stop) }), outcomeText(stop))}
+      text={joined(t('runs.drive.undo.last', { name: stopName(stop) }), outcomeText(stop))}
       testID="last-stop"
     >
       <Button
@@ -110,28 +110,28 @@ function RunActions({ driving }: { driving: Driving }): ReactElement {
   const ask = (kind: 'pickForSale' | 'pickForVisit' | 'rest' | 'end') => () => driving.ask({ kind });
   return (
     <Stack gap="sm">
-      <Across wrap>
+      <Inline wrap>
         <Button
           {...button}
           icon="plus"
-          label={t('drive.road.sale')}
+          label={t('runs.drive.road.sale')}
           onPress={ask('pickForSale')}
           testID="road-sale"
         />
         <Button
           {...button}
           icon="plus"
-          label={t('drive.road.visit')}
+          label={t('runs.drive.road.visit')}
           onPress={ask('pickForVisit')}
           testID="road-visit"
         />
-      </Across>
+      </Inline>
       {driving.current && (
-        <Across wrap>
+        <Inline wrap>
           <Button
             {...button}
             kind="plain"
-            label={t('drive.rest.open')}
+            label={t('runs.drive.rest.open')}
             onPress={ask('rest')}
             testID="drive-rest"
           />
@@ -139,11 +139,11 @@ function RunActions({ driving }: { driving: Driving }): ReactElement {
             {...button}
             kind="plain"
             tone="danger"
-            label={t('drive.end.open')}
+            label={t('runs.drive.end.open')}
             onPress={ask('end')}
             testID="drive-end"
           />
-        </Across>
+        </Inline>
       )}
     </Stack>
   );
@@ -152,8 +152,13 @@ function RunActions({ driving }: { driving: Driving }): ReactElement {
 function DayChoice({ sheet, driving, today }: DriveScreenProps): ReactElement {
   const options = [sheet.run.date, today].map((value) => ({ value, label: dayText(value, today) }));
   return (
-    <Field label={t('drive.recordOn')}>
-      <Pills label={t('drive.recordOn')} options={options} value={driving.day} onChange={driving.setDay} />
+    <Field label={t('runs.drive.recordOn')}>
+      <Pills
+        label={t('runs.drive.recordOn')}
+        options={options}
+        value={driving.day}
+        onChange={driving.setDay}
+      />
     </Field>
   );
 }
@@ -164,8 +169,8 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
   const { current, command, question } = driving;
   const { wide } = useWindowSize();
   const locked = run.status === 'remitted';
-  const title = t('drive.titleFor', { name: sheet.driverName });
-  const empty = <Empty icon="truck" title={t('drive.noStops')} hint={t('drive.noStopsHint')} />;
+  const title = t('runs.drive.titleFor', { name: sheet.driverName });
+  const empty = <Empty icon="truck" title={t('runs.drive.noStops')} hint={t('runs.drive.noStopsHint')} />;
   const row = (stop: StopSheet): ReactElement => (
     <StopRow
       key={stop.orderId}
@@ -210,7 +215,9 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
     <Page key={driving.chosenId} title={title} narrow>
       <Progress sheet={sheet} />
       {atHand}
-      <Section title={t('drive.stops')}>{stops.length > 0 ? <Rows>{stops.map(row)}</Rows> : empty}</Section>
+      <Section title={t('runs.drive.stops')}>
+        {stops.length > 0 ? <Rows>{stops.map(row)}</Rows> : empty}
+      </Section>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useGo } from '../../../context/navigation';
-import { useFrontDoor, useMay, useProfile, useToday } from '../../../context/session';
+import { useMay, useProfile, useStation, useToday } from '../../../context/session';
 import { useLive, usePaged } from '../../../context/useLive';
 import { addDays } from '../../../domain/days';
 import { driverRuns } from '../../../services/runs/driverRecord';
@@ -19,7 +19,7 @@ export function MyRunsContainer(): ReactElement {
   const [pickedId, setPickedId] = useState<number>();
 
   // An owner is listed too while they have a run of their own.
-  const drivers = useFrontDoor().profiles.filter(
+  const drivers = useStation().profiles.filter(
     ({ id, role, active }) =>
       (active && role === 'driver') || open.data?.some(({ run }) => run.driverId === id),
   );

@@ -5,8 +5,8 @@ import { Card, Rows, Section } from '../../../components/Card';
 import { Columns, Stack } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
 import { Pills } from '../../../components/Pills';
-import { Empty, Loaded, type Pending } from '../../../components/States';
-import { Words } from '../../../components/Text';
+import { Empty, Loaded, type ReadState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
 import type { RunDetail } from '../../../services/runs/sheets';
@@ -17,8 +17,8 @@ import { RunProgressCard } from '../RunProgressCard';
 interface MyRunsScreenProps {
   /** For the owner, who may open any driver's runs. */
   picker?: { drivers: ProfileCard[]; driverId: number; onPick: (id: number) => void; onAdd: () => void };
-  open: Pending<RunSheet[]>;
-  remitted: Pending<RunDetail[]>;
+  open: ReadState<RunSheet[]>;
+  remitted: ReadState<RunDetail[]>;
   onDrive: (runId: number) => void;
   onRemit: (runId: number) => void;
 }
@@ -41,7 +41,7 @@ function OpenRun({
     <Stack gap="sm">
       <RunProgressCard sheet={sheet} onPress={() => onDrive(id)} testID="my-run" />
       <Button
-        label={t(`drive.mine.${step}`)}
+        label={t(`runs.drive.mine.${step}`)}
         kind={first ? 'solid' : 'tinted'}
         large={first}
         onPress={open}
@@ -52,12 +52,12 @@ function OpenRun({
 }
 
 export function MyRunsScreen({ picker, open, remitted, ...moves }: MyRunsScreenProps): ReactElement {
-  const title = t(picker ? 'drive.mine.pickerTitle' : 'common.places.myRuns');
+  const title = t(picker ? 'runs.drive.mine.pickerTitle' : 'common.screens.myRuns');
   if (picker?.drivers.length === 0) {
     return (
       <Page title={title}>
-        <Empty icon="truck" title={t('drive.mine.noDrivers')}>
-          <Button label={t('drive.mine.addDriver')} kind="solid" onPress={picker.onAdd} />
+        <Empty icon="truck" title={t('runs.drive.mine.noDrivers')}>
+          <Button label={t('runs.drive.mine.addDriver')} kind="solid" onPress={picker.onAdd} />
         </Empty>
       </Page>
     );
@@ -68,7 +68,7 @@ export function MyRunsScreen({ picker, open, remitted, ...moves }: MyRunsScreenP
     <Page title={title}>
       {picker && (
         <Pills
-          label={t('drive.mine.driver')}
+          label={t('runs.drive.mine.driver')}
           options={picker.drivers.map(({ id, name }) => ({
             value: id,
             label: name,
@@ -79,12 +79,16 @@ export function MyRunsScreen({ picker, open, remitted, ...moves }: MyRunsScreenP
         />
       )}
       <Columns>
-        <Section title={t('drive.mine.open')}>
+        <Section title={t('runs.drive.mine.open')}>
           <Loaded state={open}>
             {(sheets) =>
               sheets.length === 0 ? (
                 <Card>
-                  <Empty icon="truck" title={t('drive.mine.empty')} hint={t('drive.mine.emptyHint')} />
+                  <Empty
+                    icon="truck"
+                    title={t('runs.drive.mine.empty')}
+                    hint={t('runs.drive.mine.emptyHint')}
+                  />
                 </Card>
               ) : (
                 <Stack gap="xl">
@@ -102,11 +106,11 @@ export function MyRunsScreen({ picker, open, remitted, ...moves }: MyRunsScreenP
             }
           </Loaded>
         </Section>
-        <Section title={t('drive.mine.recent')}>
+        <Section title={t('runs.drive.mine.recent')}>
           <Loaded state={remitted}>
             {(details) =>
               details.length === 0 ? (
-                <Words tone="quiet">{t('drive.mine.noneRecent')}</Words>
+                <Text tone="quiet">{t('runs.drive.mine.noneRecent')}</Text>
               ) : (
                 <Rows>
                   {details.map((detail) => (

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { Ask } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/Dialog';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
-import type { CommandState } from '../../../context/useCommand';
-import { priceItems, readItems, totalOf, type Item, type TypedItem } from '../../../domain/orders/lines';
+import type { CommandState } from '../../../components/States';
+import { priceItems, totalOf, type Item } from '../../../domain/orders/lines';
 import type { Customer, Product } from '../../../domain/records';
+import { readItems, type TypedItem } from '../../../forms/orders/typedItems';
 import { t } from '../../../i18n';
-import { ItemsEditor } from '../../orders/ItemsEditor';
+import { ItemsEditor } from '../../orders';
 
 interface RoadSaleDialogProps {
   customer: Customer;
@@ -21,10 +22,10 @@ export function RoadSaleDialog({ customer, products, onSave, ...asking }: RoadSa
   const [typed, setTyped] = useState<TypedItem[]>([]);
   const items = readItems(typed) ?? [];
   return (
-    <Ask
+    <ConfirmDialog
       {...asking}
-      title={t('drive.road.saleTo', { name: customer.name })}
-      action={t('drive.road.add')}
+      title={t('runs.drive.road.saleTo', { name: customer.name })}
+      action={t('runs.drive.road.add')}
       disabled={items.length === 0}
       onAction={() => onSave(items)}
     >
@@ -32,6 +33,6 @@ export function RoadSaleDialog({ customer, products, onSave, ...asking }: RoadSa
       <Fact label={t('common.total')}>
         <Peso centavos={totalOf(priceItems(items, products, customer))} look="heading" />
       </Fact>
-    </Ask>
+    </ConfirmDialog>
   );
 }

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
 import { RecordButton } from '../../../components/RecordButton';
 import { Fact } from '../../../components/Row';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { NO_CONTAINERS } from '../../../domain/containers/containers';
 import { isVisit } from '../../../domain/orders/orderState';
 import { pesos } from '../../../domain/pesos';
@@ -34,30 +34,30 @@ function Whereabouts({ stop, sheet, driving }: Omit<StopCardProps, 'products'>):
   const inTurn = sheet.stops.find(isPending) === stop;
   return (
     <>
-      <Across top>
+      <Inline top>
         <Stack gap="none" fill>
-          <Words look="label" tone="accent">
-            {t(inTurn ? 'drive.card.next' : 'drive.card.chosen', {
+          <Text look="label" tone="accent">
+            {t(inTurn ? 'runs.drive.card.next' : 'runs.drive.card.chosen', {
               seq: stop.seq,
               total: sheet.stops.length,
             })}
-          </Words>
-          <Words look="title" testID="stop-name">
+          </Text>
+          <Text look="title" testID="stop-name">
             {stopName(stop)}
-          </Words>
-          {place ? <Words tone="quiet">{place}</Words> : null}
+          </Text>
+          {place ? <Text tone="quiet">{place}</Text> : null}
         </Stack>
         {phone ? (
           <Button
-            label={t('drive.card.call')}
-            spoken={t('drive.card.callNamed', { name: stopName(stop) })}
+            label={t('runs.drive.card.call')}
+            spoken={t('runs.drive.card.callNamed', { name: stopName(stop) })}
             icon="phone"
             busy={driving.command.busy}
             onPress={() => void callPhone(phone).then((opened) => setNoDialler(!opened))}
           />
         ) : null}
-      </Across>
-      {noDialler && phone ? <Notice tone="quiet" text={t('drive.card.noDialler', { phone })} /> : null}
+      </Inline>
+      {noDialler && phone ? <Notice tone="quiet" text={t('runs.drive.card.noDialler', { phone })} /> : null}
     </>
   );
 }
@@ -71,7 +71,7 @@ function StopActions({ stop, driving }: Pick<StopCardProps, 'stop' | 'driving'>)
     <Stack gap="sm">
       {visit ? (
         <Button
-          label={t('drive.card.visit')}
+          label={t('runs.drive.card.visit')}
           kind="solid"
           large
           busy={busy}
@@ -80,18 +80,18 @@ function StopActions({ stop, driving }: Pick<StopCardProps, 'stop' | 'driving'>)
         />
       ) : (
         <RecordButton
-          label={t('drive.card.delivered')}
+          label={t('runs.drive.card.delivered')}
           detail={takingsText(stop.toCollectCentavos, 0, stop.usualReturn)}
           busy={busy}
           onPress={() => driving.deliver(orderId)}
           testID="stop-delivered"
         />
       )}
-      <Across wrap>
+      <Inline wrap>
         {!visit && (
           <Button
-            label={t('drive.card.change')}
-            spoken={t('drive.card.changeSpoken')}
+            label={t('runs.drive.card.change')}
+            spoken={t('runs.drive.card.changeSpoken')}
             icon="edit-2"
             fill
             busy={busy}
@@ -100,7 +100,7 @@ function StopActions({ stop, driving }: Pick<StopCardProps, 'stop' | 'driving'>)
           />
         )}
         <Button
-          label={t('drive.card.failed')}
+          label={t('runs.drive.card.failed')}
           icon="x"
           tone="danger"
           fill
@@ -110,7 +110,7 @@ function StopActions({ stop, driving }: Pick<StopCardProps, 'stop' | 'driving'>)
         />
         {stop.onRoad && (
           <Button
-            label={t('drive.card.remove')}
+            label={t('runs.drive.card.remove')}
             tone="quiet"
             fill
             busy={busy}
@@ -118,7 +118,7 @@ function StopActions({ stop, driving }: Pick<StopCardProps, 'stop' | 'driving'>)
             testID="stop-remove"
           />
         )}
-      </Across>
+      </Inline>
     </Stack>
   );
 }
@@ -130,27 +130,29 @@ export function StopCard({ products, ...props }: StopCardProps): ReactElement {
     <Card accent testID="stop-card">
       <Whereabouts {...props} />
       <Divider />
-      <Across top wrap gap="md" style={{ justifyContent: 'flex-end' }}>
+      <Inline top wrap gap="md" style={{ justifyContent: 'flex-end' }}>
         <Stack gap="none" style={{ flexGrow: 1, flexBasis: 130 }}>
-          <Words look="heading">{orderText(order, products)}</Words>
+          <Text look="heading">{orderText(order, products)}</Text>
           {order.paidCentavos > 0 && (
-            <Words look="label" tone="success">
-              {t('drive.card.paidAhead', { amount: pesos(order.paidCentavos) })}
-            </Words>
+            <Text look="label" tone="success">
+              {t('runs.drive.card.paidAhead', { amount: pesos(order.paidCentavos) })}
+            </Text>
           )}
         </Stack>
         <Stack gap="none" style={{ alignItems: 'flex-end' }}>
-          <Words look="label" tone="quiet">
-            {t('drive.card.collect')}
-          </Words>
+          <Text look="label" tone="quiet">
+            {t('runs.drive.card.collect')}
+          </Text>
           <Peso centavos={toCollectCentavos} flagged={order.flagged} look="figure" testID="stop-collect" />
         </Stack>
-      </Across>
+      </Inline>
       <Stack gap="xs">
-        <Fact label={t('drive.card.oldBalance')}>
+        <Fact label={t('runs.drive.card.oldBalance')}>
           <Peso centavos={oldBalanceCentavos} tone={oldBalanceCentavos > 0 ? 'accent' : 'text'} />
         </Fact>
-        <Fact label={t('drive.card.holds')}>{containersText(customer?.containersHeld ?? NO_CONTAINERS)}</Fact>
+        <Fact label={t('runs.drive.card.holds')}>
+          {containersText(customer?.containersHeld ?? NO_CONTAINERS)}
+        </Fact>
       </Stack>
       <StopActions {...props} />
     </Card>

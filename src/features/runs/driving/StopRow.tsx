@@ -56,7 +56,7 @@ export const StopRow = memo(function StopRow({
       {!locked && (
         <Button
           label={t('common.undo')}
-          spoken={t('drive.undo.named', { name: stopName(stop) })}
+          spoken={t('runs.drive.undo.named', { name: stopName(stop) })}
           kind="plain"
           busy={busy}
           onPress={() => onOpen(stop)}

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import type { CommandState } from '../../../components/States';
 import { useToday } from '../../../context/session';
-import { useGateAction, type CommandState } from '../../../context/useCommand';
+import { useGateAction } from '../../../context/useCommand';
 import type { Day } from '../../../domain/days';
 import type { Item } from '../../../domain/orders/lines';
 import type { Containers, Customer } from '../../../domain/records';

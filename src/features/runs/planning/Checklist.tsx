@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { IconButton } from '../../../components/Button';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { List } from '../../../components/List';
 import { Row } from '../../../components/Row';
 import { themed } from '../../../design/theme';
@@ -22,7 +22,7 @@ export function areaGroups<Item>(
 ): CheckGroup<Item>[] {
   return byArea(items, areaOf).map(({ key, area, members }) => ({
     key: `area-${key}`,
-    title: area ?? t('deliveries.pick.noArea'),
+    title: area ?? t('runs.pick.noArea'),
     members,
   }));
 }
@@ -58,11 +58,11 @@ export function Checklist<Item extends { id: string | number }>(props: Checklist
     const counts = { ticked: group.members.filter(isTicked).length, total: group.members.length };
     const [all, open] = [counts.ticked === counts.total, isOpen(group)];
     return (
-      <Across gap="none" style={styles.group}>
+      <Inline gap="none" style={styles.group}>
         <Stack fill>
           <Row
             title={group.title}
-            detail={t('deliveries.pick.ticked', counts)}
+            detail={t('runs.pick.ticked', counts)}
             checked={all}
             onPress={() => onTick(group.members, !all)}
             testID="check-group"
@@ -71,18 +71,18 @@ export function Checklist<Item extends { id: string | number }>(props: Checklist
         {folded && (
           <IconButton
             icon={open ? 'chevron-up' : 'chevron-down'}
-            label={t(open ? 'deliveries.pick.close' : 'deliveries.pick.open', { area: group.title })}
+            label={t(open ? 'runs.pick.close' : 'runs.pick.open', { area: group.title })}
             onPress={() => setOpened(ticked(opened, [group.key], !open))}
           />
         )}
-      </Across>
+      </Inline>
     );
   }
 
   function itemRow(item: Item): ReactElement {
     const { end, button, ...words } = describe(item);
     return (
-      <Across gap="none" style={styles.item}>
+      <Inline gap="none" style={styles.item}>
         <Stack fill>
           <Row
             {...words}
@@ -94,7 +94,7 @@ export function Checklist<Item extends { id: string | number }>(props: Checklist
           </Row>
         </Stack>
         {button}
-      </Across>
+      </Inline>
     );
   }
 

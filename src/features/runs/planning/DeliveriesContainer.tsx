@@ -27,7 +27,7 @@ export function DeliveriesContainer(): ReactElement {
   const routes = useLive(todaysRoutes);
   const plan = (
     <Button
-      label={t('deliveries.planByHand')}
+      label={t('runs.planByHand')}
       icon="plus"
       kind="solid"
       onPress={() => go.to('PlanRun')}
@@ -35,7 +35,7 @@ export function DeliveriesContainer(): ReactElement {
     />
   );
   return (
-    <Page title={t('common.places.deliveries')} footer={plan}>
+    <Page title={t('common.screens.deliveries')} footer={plan}>
       <NoDriver />
       <Loaded state={routes.error ? { ...state, error: routes.error, retry: routes.retry } : state}>
         {(data) => <DeliveriesScreen {...data} routes={routes.data ?? []} {...viewer} go={go} />}

@@ -39,7 +39,7 @@ interface Props {
 function TodaysRoutes({ routes, runs, today, go }: Props): ReactElement | null {
   if (routes.length === 0) return null;
   return (
-    <Section title={t('deliveries.todaysRoutes')}>
+    <Section title={t('runs.todaysRoutes')}>
       <Rows>
         {routes.map(({ id, name, waiting, due }) => (
           <Row
@@ -48,15 +48,15 @@ function TodaysRoutes({ routes, runs, today, go }: Props): ReactElement | null {
             title={name}
             detail={
               joined(
-                waiting > 0 && t('deliveries.routeWaiting', { number: waiting }),
-                due > 0 && t('deliveries.routeDue', { number: due }),
-              ) || t('deliveries.routeQuiet')
+                waiting > 0 && t('runs.routeWaiting', { number: waiting }),
+                due > 0 && t('runs.routeDue', { number: due }),
+              ) || t('runs.routeQuiet')
             }
             onPress={() => go.to('PlanRun', { routeId: id })}
             testID="route-today"
           >
             {runs.some(({ run }) => run.routeId === id && run.date === today) && (
-              <Badge label={t('deliveries.routeOut')} />
+              <Badge label={t('runs.routeOut')} />
             )}
           </Row>
         ))}
@@ -67,7 +67,7 @@ function TodaysRoutes({ routes, runs, today, go }: Props): ReactElement | null {
 
 function OpenRuns({ runs, go }: Props): ReactElement {
   return (
-    <Section title={t('deliveries.runs')}>
+    <Section title={t('runs.runs')}>
       {runs.map((sheet) => (
         <RunProgressCard
           key={sheet.run.id}
@@ -78,7 +78,7 @@ function OpenRuns({ runs, go }: Props): ReactElement {
       ))}
       {runs.length === 0 && (
         <Card flush>
-          <Empty icon="truck" title={t('deliveries.noRuns')} hint={t('deliveries.noRunsHint')} />
+          <Empty icon="truck" title={t('runs.noRuns')} hint={t('runs.noRunsHint')} />
         </Card>
       )}
     </Section>
@@ -100,24 +100,20 @@ function Unassigned({ waiting, products, today, go }: Props): ReactElement {
     >
       <ToCollect order={order} />
       {order.failReason ? (
-        <Badge label={t('deliveries.failed', { reason: order.failReason })} tone="danger" />
+        <Badge label={t('runs.failed', { reason: order.failReason })} tone="danger" />
       ) : null}
     </Row>
   );
   return (
     <Section
       title={
-        waiting.length > 0
-          ? t('deliveries.unassignedCount', { number: waiting.length })
-          : t('deliveries.unassigned')
+        waiting.length > 0 ? t('runs.unassignedCount', { number: waiting.length }) : t('runs.unassigned')
       }
     >
       <FirstRows
         items={waiting}
         renderRow={row}
-        empty={
-          <Empty icon="inbox" title={t('deliveries.noneWaiting')} hint={t('deliveries.noneWaitingHint')} />
-        }
+        empty={<Empty icon="inbox" title={t('runs.noneWaiting')} hint={t('runs.noneWaitingHint')} />}
       />
     </Section>
   );
@@ -126,7 +122,7 @@ function Unassigned({ waiting, products, today, go }: Props): ReactElement {
 function Recent({ recent, today, go }: Props): ReactElement | null {
   if (recent.length === 0) return null;
   return (
-    <Section title={t('deliveries.recent')}>
+    <Section title={t('runs.recent')}>
       <Rows>
         {recent.map(({ run, driverName, diffCentavos }) => (
           <Row
@@ -153,31 +149,31 @@ function Ways({ mayDrive, mayManage, go }: Props): ReactElement {
       {mayDrive && (
         <Row
           icon="truck"
-          title={t('common.places.myRuns')}
-          detail={t('deliveries.asDriverHint')}
+          title={t('common.screens.myRuns')}
+          detail={t('runs.asDriverHint')}
           onPress={() => go.to('MyRuns')}
           testID="to-my-runs"
         />
       )}
       <Row
         icon="map"
-        title={t('common.places.routes')}
-        detail={t('dashboard.hub.routes')}
+        title={t('common.screens.routes')}
+        detail={t('insights.dashboard.hub.routes')}
         onPress={() => go.to('Routes')}
         testID="to-routes"
       />
       <Row
         icon="gallon"
-        title={t('common.places.containers')}
-        detail={t('dashboard.hub.containers')}
+        title={t('common.screens.containers')}
+        detail={t('insights.dashboard.hub.containers')}
         onPress={() => go.to('Containers')}
         testID="to-containers"
       />
       {mayManage && (
         <Row
           icon="user-check"
-          title={t('common.places.drivers')}
-          detail={t('dashboard.hub.drivers')}
+          title={t('common.screens.drivers')}
+          detail={t('insights.dashboard.hub.drivers')}
           onPress={() => go.to('DriverRecord')}
           testID="to-drivers"
         />

@@ -3,17 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Divider, Section } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
-import { Words, type WordsProps } from '../../../components/Text';
+import { Text, type TextProps } from '../../../components/Text';
 import { byType, NO_CONTAINERS } from '../../../domain/containers/containers';
 import { CONTAINER_TYPES, type Containers } from '../../../domain/records';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
 import { containersText, numberText } from '../../../i18n/format';
 
-interface CountsProps extends Pick<WordsProps, 'look' | 'tone'> {
+interface CountsProps extends Pick<TextProps, 'look' | 'tone'> {
   name:
     | 'forOrders'
     | 'spares'
@@ -29,23 +29,23 @@ interface CountsProps extends Pick<WordsProps, 'look' | 'tone'> {
 }
 
 function Counts({ name, counts, look = 'strong', tone }: CountsProps): ReactElement {
-  const label = t(`deliveries.run.${name}`);
+  const label = t(`runs.run.${name}`);
   return (
-    <Across
+    <Inline
       accessible
       role="group"
       aria-label={`${label}: ${containersText(counts)}`}
       testID={`count-${name}`}
     >
-      <Words tone={tone ?? 'quiet'} fill>
+      <Text tone={tone ?? 'quiet'} fill>
         {label}
-      </Words>
+      </Text>
       {CONTAINER_TYPES.map((type) => (
-        <Words key={type} look={look} tone={tone} center style={styles.cell}>
+        <Text key={type} look={look} tone={tone} center style={styles.cell}>
           {numberText(counts[type])}
-        </Words>
+        </Text>
       ))}
-    </Across>
+    </Inline>
   );
 }
 
@@ -86,23 +86,23 @@ function Reconciled({ run: { broughtBack }, containers }: RunSheet): ReactElemen
 export function LoadSheet({ sheet }: { sheet: RunSheet }): ReactElement {
   const planned = sheet.run.status === 'planned';
   return (
-    <Section title={t(planned ? 'deliveries.run.loadSheet' : 'deliveries.run.containers')}>
+    <Section title={t(planned ? 'runs.run.loadSheet' : 'runs.run.containers')}>
       <Card>
-        <Across top style={styles.head}>
+        <Inline top style={styles.head}>
           {CONTAINER_TYPES.map((type) => (
             <Stack key={type} gap="xs" style={[styles.cell, styles.type]}>
               <Icon name={type} tone="primary" size={26} />
-              <Words look="label" tone="quiet" center>
+              <Text look="label" tone="quiet" center>
                 {t(`common.container.${type}`)}
-              </Words>
+              </Text>
             </Stack>
           ))}
-        </Across>
+        </Inline>
         {planned ? <ToLoad {...sheet} /> : <Reconciled {...sheet} />}
         {sheet.progress.pending > 0 && (
           <>
             <Divider />
-            <Fact label={t(planned ? 'deliveries.run.toCollect' : 'deliveries.run.leftToCollect')}>
+            <Fact label={t(planned ? 'runs.run.toCollect' : 'runs.run.leftToCollect')}>
               <Peso centavos={sheet.toCollectCentavos} look="heading" testID="run-to-collect" />
             </Fact>
           </>

@@ -13,10 +13,10 @@ export function NoDriver(): ReactElement | null {
   const mayAdd = useMay('manage');
   if (useDrivers().hiredIds.length > 0) return null;
   return (
-    <Notice tone="accent" text={t(mayAdd ? 'deliveries.noDriverHint' : 'deliveries.noDriverStaff')}>
+    <Notice tone="accent" text={t(mayAdd ? 'runs.noDriverHint' : 'runs.noDriverStaff')}>
       {mayAdd && (
         <Button
-          label={t('deliveries.noDriver')}
+          label={t('runs.noDriver')}
           kind="plain"
           tone="accent"
           icon="user-plus"

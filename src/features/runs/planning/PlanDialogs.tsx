@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
-import { Ask } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/Dialog';
 import { byRule } from '../../../components/fields/checks';
 import { Notice } from '../../../components/Notice';
-import { NO_CONTAINERS, readContainers, typedContainers } from '../../../domain/containers/containers';
-import { checkedTotal, priceItems, readItems, typedItems, type Item } from '../../../domain/orders/lines';
+import { NO_CONTAINERS } from '../../../domain/containers/containers';
+import { checkedTotal, priceItems, type Item } from '../../../domain/orders/lines';
 import type { Containers, Product } from '../../../domain/records';
 import type { Candidate } from '../../../domain/runs/planCandidates';
+import { readContainers, typedContainers } from '../../../forms/containers/typedContainers';
+import { readItems, typedItems } from '../../../forms/orders/typedItems';
 import { t } from '../../../i18n';
-import { ContainerCounts } from '../../containers/ContainerCounts';
-import { ItemsEditor } from '../../orders/ItemsEditor';
+import { ContainerCounts } from '../../containers';
+import { ItemsEditor } from '../../orders';
 import { candidateName } from './wording';
 
 interface Closing<Value> {
@@ -25,15 +27,15 @@ export function SparesDialog({
   const [typed, setTyped] = useState(typedContainers(spares));
   const counts = readContainers(typed);
   return (
-    <Ask
-      title={t('deliveries.run.spares')}
+    <ConfirmDialog
+      title={t('runs.run.spares')}
       action={t('common.done')}
       disabled={!counts}
       onAction={() => counts && onDone(counts)}
       onClose={onClose}
     >
-      <ContainerCounts label={t('deliveries.spares')} value={typed} onChange={setTyped} testID="spares" />
-    </Ask>
+      <ContainerCounts label={t('runs.spares')} value={typed} onChange={setTyped} testID="spares" />
+    </ConfirmDialog>
   );
 }
 
@@ -48,7 +50,7 @@ export function SuggestionDialog({
   const items = readItems(typed);
   const error = items && byRule(() => checkedTotal(priceItems(items, products, candidate.customer)))('');
   return (
-    <Ask
+    <ConfirmDialog
       title={candidateName(candidate)}
       action={t('common.done')}
       disabled={!items?.length || !!error}
@@ -57,6 +59,6 @@ export function SuggestionDialog({
     >
       <ItemsEditor items={typed} onChange={setTyped} products={products} />
       <Notice text={error} />
-    </Ask>
+    </ConfirmDialog>
   );
 }

@@ -8,7 +8,7 @@ import { useSaveKey, useToday } from '../../../context/session';
 import { useCommand } from '../../../context/useCommand';
 import { useLive } from '../../../context/useLive';
 import { isDay } from '../../../domain/days';
-import { draftStops, plannedStop, UNTOUCHED, withDraftItems } from '../../../domain/runs/planCandidates';
+import { draftStops, plannedStop, UNTOUCHED, withDraftItems } from '../../../forms/runs/planDraft';
 import { t } from '../../../i18n';
 import { confirmPlan, planningBoard, type PlanningBoard } from '../../../services/runs/planning';
 import { PlanRunScreen, type PlanChoices } from './PlanRunScreen';
@@ -35,7 +35,7 @@ export function PlanRunContainer({ routeId }: { routeId?: number }): ReactElemen
     const driverId = choices.driverId ?? usual ?? (hiredIds.length === 1 ? hiredIds[0] : undefined);
     const save = (driver: number): void =>
       confirm.run({ ...plan, key, routeId, driverId: driver, stops: stops.map(plannedStop) }, ({ id }) => {
-        announce(t('deliveries.plan.saved'));
+        announce(t('runs.plan.saved'));
         go.instead('Run', { id });
       });
     return (
@@ -52,7 +52,7 @@ export function PlanRunContainer({ routeId }: { routeId?: number }): ReactElemen
 
   return (
     <>
-      <LoadedPage title={t('deliveries.plan.title')} state={board}>
+      <LoadedPage title={t('runs.plan.title')} state={board}>
         {screen}
       </LoadedPage>
       <LeaveGuard dirty={choices.draft !== UNTOUCHED} busy={confirm.busy} />

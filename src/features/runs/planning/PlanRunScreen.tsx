@@ -5,23 +5,23 @@ import { checks } from '../../../components/fields/checks';
 import { DateField } from '../../../components/fields/DateField';
 import { Field } from '../../../components/fields/Field';
 import { Toggle } from '../../../components/fields/Toggle';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Peso } from '../../../components/Peso';
 import { Pills, type Option } from '../../../components/Pills';
 import { ReorderList } from '../../../components/reorder/ReorderList';
-import { Empty } from '../../../components/States';
-import { Words } from '../../../components/Text';
+import { Empty, type CommandState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import { TwoPanes } from '../../../components/TwoPanes';
-import type { CommandState } from '../../../context/useCommand';
 import { space } from '../../../design/tokens';
 import { NO_CONTAINERS } from '../../../domain/containers/containers';
 import { isDay, type Day } from '../../../domain/days';
 import { pesos } from '../../../domain/pesos';
 import type { Containers } from '../../../domain/records';
-import { draftLoad, tick, toCollect, type Candidate, type Draft } from '../../../domain/runs/planCandidates';
+import type { Candidate } from '../../../domain/runs/planCandidates';
 import { moved } from '../../../domain/sorting';
+import { draftLoad, tick, toCollect, type PlanDraft } from '../../../forms/runs/planDraft';
 import { t } from '../../../i18n';
 import { containersText, joined, orderText } from '../../../i18n/format';
 import type { PlanningBoard } from '../../../services/runs/planning';
@@ -36,7 +36,7 @@ export interface PlanChoices {
   date: Day;
   spares?: Containers;
   keepForRoute: boolean;
-  draft: Draft;
+  draft: PlanDraft;
 }
 
 interface Props extends PlanningBoard {
@@ -53,7 +53,7 @@ function groupsOf(candidates: readonly Candidate[]): CheckGroup<Candidate>[] {
   const partOf = ({ order, preset }: Candidate): string => (order ? 'waiting' : preset ? 'due' : 'others');
   const [waiting, due, others] = (['waiting', 'due', 'others'] as const).map((key) => ({
     key,
-    title: t(`deliveries.plan.${key}`),
+    title: t(`runs.plan.${key}`),
     members: candidates.filter((candidate) => candidate.onRoute && partOf(candidate) === key),
   }));
   const elsewhere = areaGroups(
@@ -80,9 +80,9 @@ function Choosing({ route, candidates, stops, products, drivers, choices, onChan
   const header = (
     <Stack style={{ padding: space.lg }}>
       <NoDriver />
-      <Field label={t('deliveries.driver')}>
+      <Field label={t('runs.driver')}>
         <Pills
-          label={t('deliveries.driver')}
+          label={t('runs.driver')}
           options={drivers}
           value={choices.driverId}
           onChange={(driverId) => onChange({ driverId })}
@@ -94,9 +94,9 @@ function Choosing({ route, candidates, stops, products, drivers, choices, onChan
         error={checks.day(choices.date)}
         onChange={(date) => onChange({ date })}
       />
-      <Across wrap>
+      <Inline wrap>
         <Button
-          label={t('deliveries.sparesButton', { spares: containersText(choices.spares ?? NO_CONTAINERS) })}
+          label={t('runs.sparesButton', { spares: containersText(choices.spares ?? NO_CONTAINERS) })}
           icon="gallon"
           fill
           onPress={() => setOpen('spares')}
@@ -104,13 +104,13 @@ function Choosing({ route, candidates, stops, products, drivers, choices, onChan
         />
         {!route && orders.length > 0 && (
           <Button
-            label={t(all ? 'deliveries.pick.none' : 'deliveries.pick.all')}
+            label={t(all ? 'runs.pick.none' : 'runs.pick.all')}
             fill
             onPress={() => onTick(orders, !all)}
             testID="plan-select-all"
           />
         )}
-      </Across>
+      </Inline>
     </Stack>
   );
   return (
@@ -131,14 +131,12 @@ function Choosing({ route, candidates, stops, products, drivers, choices, onChan
           button: !candidate.order && (
             <IconButton
               icon="edit-2"
-              label={t('deliveries.plan.change', { name: candidateName(candidate) })}
+              label={t('runs.plan.change', { name: candidateName(candidate) })}
               onPress={() => setOpen(candidate)}
             />
           ),
         })}
-        empty={
-          <Empty icon="inbox" title={t('deliveries.noneWaiting')} hint={t('deliveries.noneWaitingHint')} />
-        }
+        empty={<Empty icon="inbox" title={t('runs.noneWaiting')} hint={t('runs.noneWaitingHint')} />}
       />
       {open === 'spares' && (
         <SparesDialog spares={choices.spares} onDone={(spares) => finish({ spares })} onClose={close} />
@@ -164,11 +162,7 @@ function Ordering({ route, stops, products, choices, onChange }: Props): ReactEl
   const items = stops.map((stop) => ({
     id: stop.id,
     title: candidateName(stop),
-    detail: joined(
-      !stop.order && t('deliveries.plan.suggested'),
-      orderText(stop, products),
-      stop.customer?.area,
-    ),
+    detail: joined(!stop.order && t('runs.plan.suggested'), orderText(stop, products), stop.customer?.area),
   }));
   return (
     <>
@@ -177,17 +171,11 @@ function Ordering({ route, stops, products, choices, onChange }: Props): ReactEl
         onMove={(from, to) =>
           onChange({ draft: { ...draft, sequence: moved(stops, from, to).map(({ id }) => id) } })
         }
-        empty={
-          <Empty
-            icon="map-pin"
-            title={t('deliveries.plan.noStops')}
-            hint={t('deliveries.plan.noStopsHint')}
-          />
-        }
+        empty={<Empty icon="map-pin" title={t('runs.plan.noStops')} hint={t('runs.plan.noStopsHint')} />}
       />
       {route && (
         <Toggle
-          label={t('deliveries.keepOrder')}
+          label={t('runs.keepOrder')}
           value={keepForRoute}
           onChange={(keep) => onChange({ keepForRoute: keep })}
           testID="keep-order"
@@ -208,25 +196,25 @@ function Confirming({
   return (
     <>
       <Notice text={command.error} testID="form-error" />
-      <Across wrap gap="md">
+      <Inline wrap gap="md">
         <Stack gap="none" style={{ flexGrow: 3, flexBasis: 280, flexShrink: 1 }}>
-          <Words look="label" testID="plan-summary">
+          <Text look="label" testID="plan-summary">
             {stops.length === 0
               ? t('refusals.noStops')
               : joined(
-                  t('deliveries.plan.stops', { number: stops.length }),
-                  t('deliveries.plan.load', { load: containersText(containers) }),
-                  t('deliveries.plan.collect', { amount: pesos(toCollectCentavos) }),
+                  t('runs.plan.stops', { number: stops.length }),
+                  t('runs.plan.load', { load: containersText(containers) }),
+                  t('runs.plan.collect', { amount: pesos(toCollectCentavos) }),
                 )}
-          </Words>
+          </Text>
           {newOrders > 0 && (
-            <Words look="caption" tone="quiet">
-              {t('deliveries.plan.newOrders', { number: newOrders })}
-            </Words>
+            <Text look="caption" tone="quiet">
+              {t('runs.plan.newOrders', { number: newOrders })}
+            </Text>
           )}
         </Stack>
         <Button
-          label={t(driverId === undefined ? 'deliveries.plan.pickDriver' : 'deliveries.plan.save')}
+          label={t(driverId === undefined ? 'runs.plan.pickDriver' : 'runs.plan.save')}
           kind="solid"
           fill
           disabled={driverId === undefined || stops.length === 0 || !isDay(date)}
@@ -234,7 +222,7 @@ function Confirming({
           onPress={() => driverId !== undefined && onSave(driverId)}
           testID="plan-save"
         />
-      </Across>
+      </Inline>
     </>
   );
 }
@@ -243,15 +231,15 @@ export function PlanRunScreen(props: Props): ReactElement {
   const { route, stops } = props;
   return (
     <Page
-      title={route ? t('deliveries.plan.fromRoute', { name: route.name }) : t('deliveries.plan.title')}
+      title={route ? t('runs.plan.fromRoute', { name: route.name }) : t('runs.plan.title')}
       fixed
       footer={<Confirming {...props} />}
     >
       <TwoPanes
-        label={t('deliveries.order.panes')}
+        label={t('runs.order.panes')}
         panes={[
-          { label: t('deliveries.order.choose'), content: <Choosing {...props} /> },
-          { label: t('deliveries.order.tab', { number: stops.length }), content: <Ordering {...props} /> },
+          { label: t('runs.order.choose'), content: <Choosing {...props} /> },
+          { label: t('runs.order.tab', { number: stops.length }), content: <Ordering {...props} /> },
         ]}
       />
     </Page>

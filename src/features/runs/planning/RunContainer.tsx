@@ -37,13 +37,13 @@ export function RunContainer({ id }: { id: number }): ReactElement {
   function share(text: string): void {
     setShareError(undefined);
     shareText(text).then(
-      (way) => way === 'clipboard' && announce(t('deliveries.run.copied')),
-      () => setShareError(t('deliveries.run.notShared')),
+      (way) => way === 'clipboard' && announce(t('runs.run.copied')),
+      () => setShareError(t('runs.run.notShared')),
     );
   }
 
   return (
-    <Page title={name ? t('deliveries.run.titled', { name }) : t('deliveries.run.title')}>
+    <Page title={name ? t('runs.run.titled', { name }) : t('runs.run.title')}>
       <Loaded state={state}>
         {(data) => (
           <>

@@ -1,26 +1,27 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
-import { Ask } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/Dialog';
 import { checks } from '../../../components/fields/checks';
 import { DateField } from '../../../components/fields/DateField';
 import { Field } from '../../../components/fields/Field';
 import { Pills } from '../../../components/Pills';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { announce } from '../../../components/Toasts';
 import { useGo } from '../../../context/navigation';
 import { useCommand } from '../../../context/useCommand';
-import { NO_CONTAINERS, readContainers, typedContainers } from '../../../domain/containers/containers';
+import { NO_CONTAINERS } from '../../../domain/containers/containers';
 import { isDay } from '../../../domain/days';
 import { isVisit } from '../../../domain/orders/orderState';
 import type { Product } from '../../../domain/records';
 import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
+import { readContainers, typedContainers } from '../../../forms/containers/typedContainers';
 import { t } from '../../../i18n';
 import { joined, orderText } from '../../../i18n/format';
 import { stopName } from '../../../i18n/stopText';
 import { endRunEarly } from '../../../services/runs/driving';
 import { deleteRun, dropStop, editRun } from '../../../services/runs/planning';
-import { ContainerCounts } from '../../containers/ContainerCounts';
+import { ContainerCounts } from '../../containers';
 import { EndDialog } from '../FailDialogs';
 import { useDrivers } from './useDrivers';
 
@@ -39,8 +40,8 @@ export function EditRunDialog({ sheet: { run }, onClose }: RunDialogProps): Reac
   const spares = readContainers(typed);
   const planned = run.status === 'planned';
   return (
-    <Ask
-      title={t(planned ? 'deliveries.run.edit' : 'deliveries.run.editStarted')}
+    <ConfirmDialog
+      title={t(planned ? 'runs.run.edit' : 'runs.run.editStarted')}
       action={t('common.save')}
       command={edit}
       disabled={!spares || !isDay(date)}
@@ -48,13 +49,13 @@ export function EditRunDialog({ sheet: { run }, onClose }: RunDialogProps): Reac
       onClose={onClose}
     >
       {planned && (
-        <Field label={t('deliveries.driver')}>
-          <Pills label={t('deliveries.driver')} options={options} value={driverId} onChange={setDriverId} />
+        <Field label={t('runs.driver')}>
+          <Pills label={t('runs.driver')} options={options} value={driverId} onChange={setDriverId} />
         </Field>
       )}
       <DateField label={t('common.date')} value={date} error={checks.day(date)} onChange={setDate} />
-      <ContainerCounts label={t('deliveries.spares')} value={typed} onChange={setTyped} testID="spares" />
-    </Ask>
+      <ContainerCounts label={t('runs.spares')} value={typed} onChange={setTyped} testID="spares" />
+    </ConfirmDialog>
   );
 }
 
@@ -62,13 +63,13 @@ export function DeleteRunDialog({ sheet, onClose }: RunDialogProps): ReactElemen
   const go = useGo();
   const remove = useCommand(deleteRun);
   const leave = (): void => {
-    announce(t('deliveries.run.deleted'));
+    announce(t('runs.run.deleted'));
     go.to('Deliveries');
   };
   return (
-    <Ask
-      title={t('deliveries.run.deleteTitle')}
-      text={t('deliveries.run.deleteText')}
+    <ConfirmDialog
+      title={t('runs.run.deleteTitle')}
+      text={t('runs.run.deleteText')}
       action={t('common.delete')}
       tone="danger"
       command={remove}
@@ -92,21 +93,21 @@ export function StopDialog({
     go.to('Order', { id: orderId });
   };
   return (
-    <Ask
+    <ConfirmDialog
       title={stopName(stop)}
       text={joined(orderText(order, products), customer?.area, customer?.addressNote, customer?.phone)}
-      action={t('deliveries.run.drop')}
+      action={t('runs.run.drop')}
       closeLabel={t('common.close')}
       tone="danger"
       command={drop}
       onAction={() => drop.run({ runId: sheet.run.id, orderId }, onClose)}
       onClose={onClose}
     >
-      <Button label={t('deliveries.run.openOrder')} icon="file-text" onPress={openOrder} />
-      <Words look="caption" tone="quiet">
-        {t(isVisit(order) ? 'deliveries.run.dropVisit' : 'deliveries.run.dropText')}
-      </Words>
-    </Ask>
+      <Button label={t('runs.run.openOrder')} icon="file-text" onPress={openOrder} />
+      <Text look="caption" tone="quiet">
+        {t(isVisit(order) ? 'runs.run.dropVisit' : 'runs.run.dropText')}
+      </Text>
+    </ConfirmDialog>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
-import { Across, Columns, Stack } from '../../../components/Layout';
+import { Columns, Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Empty } from '../../../components/States';
@@ -37,10 +37,10 @@ function Onward({ sheet: { run }, mayDrive, go, onShare }: Props): ReactElement 
   const { id, status } = run;
   const finished = status === 'done' || status === 'remitted';
   return (
-    <Across wrap>
+    <Inline wrap>
       {mayDrive && finished && (
         <Button
-          label={t(status === 'done' ? 'deliveries.run.remit' : 'deliveries.run.remittance')}
+          label={t(status === 'done' ? 'runs.run.remit' : 'runs.run.remittance')}
           icon="check-circle"
           kind={status === 'done' ? 'solid' : 'tinted'}
           fill
@@ -50,7 +50,7 @@ function Onward({ sheet: { run }, mayDrive, go, onShare }: Props): ReactElement 
       )}
       {mayDrive && status !== 'remitted' && (
         <Button
-          label={t('deliveries.run.drive')}
+          label={t('runs.run.drive')}
           icon="truck"
           kind={finished ? 'tinted' : 'solid'}
           fill
@@ -58,8 +58,8 @@ function Onward({ sheet: { run }, mayDrive, go, onShare }: Props): ReactElement 
           testID="run-drive"
         />
       )}
-      <Button label={t('deliveries.run.share')} icon="share-2" fill onPress={onShare} testID="run-share" />
-    </Across>
+      <Button label={t('runs.run.share')} icon="share-2" fill onPress={onShare} testID="run-share" />
+    </Inline>
   );
 }
 
@@ -67,7 +67,7 @@ function Stops({ sheet: { stops }, products, go, onTask }: Props): ReactElement 
   if (stops.length === 0) {
     return (
       <Card flush>
-        <Empty icon="map-pin" title={t('deliveries.run.noStops')} hint={t('deliveries.run.noStopsHint')} />
+        <Empty icon="map-pin" title={t('runs.run.noStops')} hint={t('runs.run.noStopsHint')} />
       </Card>
     );
   }
@@ -88,7 +88,7 @@ function Stops({ sheet: { stops }, products, go, onTask }: Props): ReactElement 
             <ToCollect order={stop.order} />
           ) : (
             <Badge
-              label={t(`deliveries.run.${stop.outcome}`)}
+              label={t(`runs.run.${stop.outcome}`)}
               tone={stop.outcome === 'failed' ? 'danger' : 'success'}
             />
           )}
@@ -105,7 +105,7 @@ export function RunScreen(props: Props): ReactElement {
   const [planned, unlocked] = [sheet.run.status === 'planned', sheet.run.status !== 'remitted'];
   const change = (task: Change, look: Partial<ButtonProps>): ReactElement => (
     <Button
-      label={t(`deliveries.run.${task}`)}
+      label={t(`runs.run.${task}`)}
       fill
       {...look}
       onPress={() => onTask(task)}
@@ -113,14 +113,14 @@ export function RunScreen(props: Props): ReactElement {
     />
   );
   const settings = unlocked && (
-    <Across wrap>
+    <Inline wrap>
       {change('edit', {
         icon: 'edit-2',
-        label: t(planned ? 'deliveries.run.edit' : 'deliveries.run.editStarted'),
+        label: t(planned ? 'runs.run.edit' : 'runs.run.editStarted'),
       })}
       {planned && change('delete', { icon: 'trash-2', tone: 'danger' })}
       {pending > 0 && !planned && change('endEarly', { icon: 'x-octagon', tone: 'danger' })}
-    </Across>
+    </Inline>
   );
   return (
     <Columns>
@@ -133,13 +133,13 @@ export function RunScreen(props: Props): ReactElement {
         <LoadSheet sheet={sheet} />
         {wide && settings}
       </>
-      <Section title={t('deliveries.run.stops')}>
+      <Section title={t('runs.run.stops')}>
         {unlocked && (
-          <Across wrap>
+          <Inline wrap>
             {change('add', { icon: 'plus' })}
             {pending > 1 && change('reorder', { icon: 'menu' })}
             {pending > 0 && change('pass', { icon: 'corner-up-right' })}
-          </Across>
+          </Inline>
         )}
         <Stops {...props} />
         {!wide && settings}

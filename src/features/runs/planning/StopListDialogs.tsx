@@ -6,8 +6,8 @@ import { PickerField } from '../../../components/fields/PickerField';
 import { Toggle } from '../../../components/fields/Toggle';
 import { Notice } from '../../../components/Notice';
 import { ReorderList } from '../../../components/reorder/ReorderList';
-import { Empty, Loaded } from '../../../components/States';
-import { useCommand, type CommandState } from '../../../context/useCommand';
+import { Empty, Loaded, type CommandState } from '../../../components/States';
+import { useCommand } from '../../../context/useCommand';
 import { useLive } from '../../../context/useLive';
 import type { Product } from '../../../domain/records';
 import { waitingCandidate } from '../../../domain/runs/planCandidates';
@@ -16,7 +16,13 @@ import { moved, ticked } from '../../../domain/sorting';
 import { t } from '../../../i18n';
 import { joined, orderText } from '../../../i18n/format';
 import { stopName } from '../../../i18n/stopText';
-import { addStops, passStops, reorderStops, waitingOrders, type WaitingOrder } from '../../../services/runs/planning';
+import {
+  addStops,
+  passStops,
+  reorderStops,
+  waitingOrders,
+  type WaitingOrder,
+} from '../../../services/runs/planning';
 import { listRoutes } from '../../../services/runs/routes';
 import { openRuns } from '../../../services/runs/sheets';
 import { areaGroups, Checklist } from './Checklist';
@@ -73,9 +79,7 @@ function OrderChecklist({ orders, products, orderIds, onChange }: OrderChecklist
         title: candidateName(candidate),
         detail: candidateDetail(candidate, products),
       })}
-      empty={
-        <Empty icon="inbox" title={t('deliveries.noneWaiting')} hint={t('deliveries.noneWaitingHint')} />
-      }
+      empty={<Empty icon="inbox" title={t('runs.noneWaiting')} hint={t('runs.noneWaitingHint')} />}
     />
   );
 }
@@ -88,7 +92,7 @@ export function AddStopsDialog({ sheet: { run }, products, onClose }: RunDialogP
   const isNew = ({ order }: WaitingOrder): boolean => !run.stops.some((stop) => stop.orderId === order.id);
   return (
     <ListDialog
-      title={t('deliveries.run.add')}
+      title={t('runs.run.add')}
       label={t('common.add')}
       command={add}
       disabled={orderIds.length === 0}
@@ -116,8 +120,8 @@ export function PassStopsDialog({ sheet: { run, stops }, products, onClose }: Ru
   const inDrivingOrder = stops.map((stop) => stop.orderId).filter((id) => orderIds.includes(id));
   return (
     <ListDialog
-      title={t('deliveries.run.pass')}
-      label={t('deliveries.run.passAction')}
+      title={t('runs.run.pass')}
+      label={t('runs.run.passAction')}
       command={pass}
       disabled={orderIds.length === 0 || toRunId === undefined}
       onPress={() =>
@@ -128,15 +132,11 @@ export function PassStopsDialog({ sheet: { run, stops }, products, onClose }: Ru
       <Loaded state={runs}>
         {() =>
           options.length === 0 ? (
-            <Empty
-              icon="truck"
-              title={t('deliveries.run.noOtherRun')}
-              hint={t('deliveries.run.noOtherRunHint')}
-            />
+            <Empty icon="truck" title={t('runs.run.noOtherRun')} hint={t('runs.run.noOtherRunHint')} />
           ) : (
             <>
               <PickerField
-                label={t('deliveries.run.passTo')}
+                label={t('runs.run.passTo')}
                 options={options}
                 value={toRunId}
                 onChange={setPicked}
@@ -168,7 +168,7 @@ export function ReorderDialog({ sheet: { run, stops }, products, onClose }: RunD
   );
   return (
     <ListDialog
-      title={t('deliveries.order.title')}
+      title={t('runs.order.title')}
       label={t('common.save')}
       command={reorder}
       onPress={() =>
@@ -179,7 +179,7 @@ export function ReorderDialog({ sheet: { run, stops }, products, onClose }: RunD
       <ReorderList items={items} onMove={(from, to) => setItems(moved(items, from, to))} />
       {hasRoute && (
         <Toggle
-          label={t('deliveries.keepOrder')}
+          label={t('runs.keepOrder')}
           value={keepForRoute}
           onChange={setKeepForRoute}
           testID="keep-order"

@@ -9,6 +9,6 @@ import { t } from '../../../i18n';
 /** What is left to pay on an order, or that it was paid ahead. */
 export function ToCollect({ order }: { order: Order }): ReactElement {
   const centavos = balanceOf(order);
-  if (centavos === 0 && order.totalCentavos > 0) return <Badge label={t('deliveries.paid')} tone="success" />;
+  if (centavos === 0 && order.totalCentavos > 0) return <Badge label={t('runs.paid')} tone="success" />;
   return <Peso centavos={centavos} flagged={order.flagged} />;
 }

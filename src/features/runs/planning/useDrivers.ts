@@ -1,5 +1,5 @@
 import type { Option } from '../../../components/Pills';
-import { useFrontDoor } from '../../../context/session';
+import { useStation } from '../../../context/session';
 
 export interface Drivers {
   /** Who can take a run: the drivers, then the owners. */
@@ -9,7 +9,7 @@ export interface Drivers {
 }
 
 export function useDrivers(): Drivers {
-  const active = useFrontDoor().profiles.filter((profile) => profile.active);
+  const active = useStation().profiles.filter((profile) => profile.active);
   const hired = active.filter(({ role }) => role === 'driver');
   const owners = active.filter(({ role }) => role === 'owner');
   return {

@@ -17,22 +17,22 @@ export function candidateDetail(candidate: Candidate, products: readonly Product
   const expected = candidate.order ? undefined : candidate.nextDay;
   return joined(
     orderText(candidate, products),
-    reason && t('deliveries.failed', { reason }),
-    expected && t('deliveries.plan.expected', { day: dayText(expected) }),
+    reason && t('runs.failed', { reason }),
+    expected && t('runs.plan.expected', { day: dayText(expected) }),
   );
 }
 
 export function runName({ driverName, run, progress }: RunSheet): string {
-  return joined(driverName, dayText(run.date), t('deliveries.plan.stops', { number: progress.total }));
+  return joined(driverName, dayText(run.date), t('runs.plan.stops', { number: progress.total }));
 }
 
 function stopLines(stop: StopSheet, index: number, products: readonly Product[]): string {
   const { customer, toCollectCentavos: due, oldBalanceCentavos: old } = stop;
   const held = customer?.containersHeld;
   const atTheDoor = joined(
-    due > 0 ? t('deliveries.text.collect', { amount: pesos(due) }) : t('deliveries.text.nothing'),
-    old > 0 && t('deliveries.text.oldBalance', { amount: pesos(old) }),
-    held && held.gallon + held.slim > 0 && t('deliveries.text.holds', { containers: containersText(held) }),
+    due > 0 ? t('runs.text.collect', { amount: pesos(due) }) : t('runs.text.nothing'),
+    old > 0 && t('runs.text.oldBalance', { amount: pesos(old) }),
+    held && held.gallon + held.slim > 0 && t('runs.text.holds', { containers: containersText(held) }),
   );
   return [
     `${index + 1}. ${stopName(stop)}`,
@@ -40,7 +40,7 @@ function stopLines(stop: StopSheet, index: number, products: readonly Product[])
     orderText(stop.order, products),
     isPending(stop)
       ? atTheDoor
-      : joined(stop.outcome === 'delivered' && t('deliveries.run.delivered'), outcomeText(stop)),
+      : joined(stop.outcome === 'delivered' && t('runs.run.delivered'), outcomeText(stop)),
   ]
     .filter(Boolean)
     .join('\n');
@@ -49,10 +49,10 @@ function stopLines(stop: StopSheet, index: number, products: readonly Product[])
 /** The whole run as a message, for a driver who leaves the tablet at the counter. */
 export function runText(sheet: RunSheet, products: readonly Product[]): string {
   const head = [
-    joined(t('deliveries.run.titled', { name: sheet.driverName }), fullDayText(sheet.run.date)),
-    t('deliveries.plan.load', { load: containersText(sheet.containers.loaded) }),
-    sheet.run.spares && t('deliveries.sparesIncluded', { spares: containersText(sheet.run.spares) }),
-    t('deliveries.plan.collect', { amount: pesos(sheet.toCollectCentavos) }),
+    joined(t('runs.run.titled', { name: sheet.driverName }), fullDayText(sheet.run.date)),
+    t('runs.plan.load', { load: containersText(sheet.containers.loaded) }),
+    sheet.run.spares && t('runs.sparesIncluded', { spares: containersText(sheet.run.spares) }),
+    t('runs.plan.collect', { amount: pesos(sheet.toCollectCentavos) }),
   ];
   return [
     head.filter(Boolean).join('\n'),

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '../../../components/Badge';
-import { Across } from '../../../components/Layout';
+import { Inline } from '../../../components/Layout';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { differenceTone } from '../PastRunRow';
 
-const VERDICTS = { danger: 'remit.short', accent: 'remit.over', success: 'remit.exact' } as const;
+const VERDICTS = {
+  danger: 'runs.remit.short',
+  accent: 'runs.remit.over',
+  success: 'runs.remit.exact',
+} as const;
 
 /** A dash until there is a valid amount to compare. */
 export function Difference({
@@ -20,16 +24,16 @@ export function Difference({
 }): ReactElement {
   const tone = differenceTone(centavos ?? 0);
   return (
-    <Fact label={t('remit.difference')}>
+    <Fact label={t('runs.remit.difference')}>
       {centavos === undefined ? (
-        <Words look="title" tone="quiet" testID={testID}>
-          {t('remit.unknown')}
-        </Words>
+        <Text look="title" tone="quiet" testID={testID}>
+          {t('runs.remit.unknown')}
+        </Text>
       ) : (
-        <Across>
+        <Inline>
           <Badge label={t(VERDICTS[tone])} tone={tone} />
           <Peso centavos={centavos} signed look="title" tone={tone} testID={testID} />
-        </Across>
+        </Inline>
       )}
     </Fact>
   );
@@ -45,11 +49,11 @@ export function HandedOver({
 }): ReactElement {
   return (
     <>
-      <Fact label={t('remit.cash')}>
+      <Fact label={t('runs.remit.cash')}>
         <Peso centavos={cashCentavos} />
       </Fact>
       {spentCentavos > 0 && (
-        <Fact label={t('remit.spent')}>
+        <Fact label={t('runs.remit.spent')}>
           <Peso centavos={spentCentavos} />
         </Fact>
       )}

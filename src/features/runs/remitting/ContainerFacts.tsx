@@ -25,13 +25,13 @@ export function MissingNotice({
   };
   const [missing, extra] = [beyond(onBoard, broughtBack), beyond(broughtBack, onBoard)];
   const text = joined(
-    missing && t('remit.containers.missingSome', { containers: missing }),
-    extra && t('remit.containers.extraSome', { containers: extra }),
+    missing && t('runs.remit.containers.missingSome', { containers: missing }),
+    extra && t('runs.remit.containers.extraSome', { containers: extra }),
   );
   return (
     <Notice
       tone={missing ? 'danger' : extra ? 'accent' : 'success'}
-      text={text || t('remit.containers.noneMissing')}
+      text={text || t('runs.remit.containers.noneMissing')}
       testID="remit-missing"
     />
   );
@@ -41,7 +41,7 @@ export function ContainerFacts({ sheet: { containers } }: { sheet: RunSheet }): 
   return (
     <Stack gap="xs">
       {(['loaded', 'delivered', 'empties'] as const).map((count) => (
-        <Fact key={count} label={t(`remit.containers.${count}`)}>
+        <Fact key={count} label={t(`runs.remit.containers.${count}`)}>
           {containersText(containers[count])}
         </Fact>
       ))}

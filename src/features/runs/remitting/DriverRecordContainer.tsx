@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useGo } from '../../../context/navigation';
-import { useFrontDoor, useToday } from '../../../context/session';
+import { useStation, useToday } from '../../../context/session';
 import { useLive, usePaged } from '../../../context/useLive';
 import { isDay, monthOf, type DayRange } from '../../../domain/days';
 import { driverRuns, driverTotals } from '../../../services/runs/driverRecord';
@@ -16,7 +16,7 @@ export function DriverRecordContainer(): ReactElement {
   const [pickedId, setPickedId] = useState<number>();
   const totals = useLive(driverTotals, range, { smooth: true });
 
-  const drivers = useFrontDoor().profiles.filter(
+  const drivers = useStation().profiles.filter(
     ({ id, role, active }) =>
       (active && role === 'driver') ||
       id === pickedId ||

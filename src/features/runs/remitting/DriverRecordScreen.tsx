@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Card, Divider } from '../../../components/Card';
 import { checks } from '../../../components/fields/checks';
 import { DateField } from '../../../components/fields/DateField';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { List } from '../../../components/List';
 import { Scroll, SplitPage } from '../../../components/Page';
 import { Peso } from '../../../components/Peso';
 import { Pills } from '../../../components/Pills';
 import { Fact } from '../../../components/Row';
-import { Empty, Loaded, type Pending } from '../../../components/States';
+import { Empty, Loaded, type ReadState } from '../../../components/States';
 import type { Paged } from '../../../context/useLive';
 import { space } from '../../../design/tokens';
 import { useWindowSize } from '../../../design/windowSize';
@@ -27,7 +27,7 @@ interface DriverRecordScreenProps {
   drivers: readonly ProfileCard[];
   driverId: number;
   onPick: (driverId: number) => void;
-  totals: Pending<DriverTotals[]>;
+  totals: ReadState<DriverTotals[]>;
   runs: Paged<RunDetail>;
   onOpen: (runId: number) => void;
 }
@@ -36,24 +36,24 @@ function Totals({ totals }: { totals: DriverTotals }): ReactElement {
   const { unremitted, failedStops, shortCentavos, overCentavos, flagged } = totals;
   return (
     <Card testID="record-totals">
-      <Fact label={t('remit.record.runs')}>
+      <Fact label={t('runs.remit.record.runs')}>
         {joined(
           numberText(totals.runs),
-          unremitted > 0 && t('remit.record.unremitted', { count: unremitted }),
+          unremitted > 0 && t('runs.remit.record.unremitted', { count: unremitted }),
         )}
       </Fact>
-      <Fact label={t('remit.record.stops')}>
+      <Fact label={t('runs.remit.record.stops')}>
         {joined(
-          t('remit.record.stopCount', { count: totals.deliveredStops }),
-          failedStops > 0 && t('remit.record.failedCount', { count: failedStops }),
+          t('runs.remit.record.stopCount', { count: totals.deliveredStops }),
+          failedStops > 0 && t('runs.remit.record.failedCount', { count: failedStops }),
         )}
       </Fact>
-      <Fact label={t('remit.record.delivered')}>{containersText(totals.delivered)}</Fact>
+      <Fact label={t('runs.remit.record.delivered')}>{containersText(totals.delivered)}</Fact>
       <Divider />
-      <Fact label={t('remit.record.expected')}>
+      <Fact label={t('runs.remit.record.expected')}>
         <Peso centavos={totals.expectedCentavos} flagged={flagged} testID="record-expected" />
       </Fact>
-      <Fact label={t('remit.record.shortages')}>
+      <Fact label={t('runs.remit.record.shortages')}>
         <Peso
           centavos={shortCentavos}
           flagged={flagged}
@@ -62,7 +62,7 @@ function Totals({ totals }: { totals: DriverTotals }): ReactElement {
           testID="record-short"
         />
       </Fact>
-      <Fact label={t('remit.record.overages')}>
+      <Fact label={t('runs.remit.record.overages')}>
         <Peso
           centavos={overCentavos}
           flagged={flagged}
@@ -84,16 +84,16 @@ function Summary({
   onPick,
   totals,
 }: DriverRecordScreenProps): ReactElement {
-  const backwards = range.to < range.from ? t('remit.record.backwards') : undefined;
+  const backwards = range.to < range.from ? t('runs.remit.record.backwards') : undefined;
   return (
     <Stack gap="lg">
       <Pills
-        label={t('remit.record.driver')}
+        label={t('runs.remit.record.driver')}
         options={drivers.map(({ id, name }) => ({ value: id, label: name, testID: 'driver-choice' }))}
         value={driverId}
         onChange={onPick}
       />
-      <Across top>
+      <Inline top>
         {(['from', 'to'] as const).map((end) => (
           <Stack key={end} fill>
             <DateField
@@ -105,7 +105,7 @@ function Summary({
             />
           </Stack>
         ))}
-      </Across>
+      </Inline>
       <Loaded state={totals}>
         {(all) => {
           const own = all.find((each) => each.driverId === driverId);
@@ -125,12 +125,14 @@ export function DriverRecordScreen(props: DriverRecordScreenProps): ReactElement
       keyOf={({ run }) => run.id}
       renderRow={(detail) => <PastRunRow detail={detail} onPress={() => props.onOpen(detail.run.id)} />}
       header={wide ? undefined : <Stack style={{ padding: space.md }}>{summary}</Stack>}
-      empty={<Empty icon="truck" title={t('remit.record.empty')} hint={t('remit.record.emptyHint')} />}
+      empty={
+        <Empty icon="truck" title={t('runs.remit.record.empty')} hint={t('runs.remit.record.emptyHint')} />
+      }
     />
   );
   return (
     <SplitPage
-      title={t('common.places.drivers')}
+      title={t('common.screens.drivers')}
       list={wide ? <Scroll>{summary}</Scroll> : runs}
       detail={runs}
       fixed

@@ -4,7 +4,7 @@ import { Card, Divider } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import type { Remittance } from '../../../domain/records';
 import { t } from '../../../i18n';
 import { containersText, timeText } from '../../../i18n/format';
@@ -25,12 +25,12 @@ function Received({
       {spentCentavos > 0 && (
         <HandedOver cashCentavos={receivedCentavos - spentCentavos} spentCentavos={spentCentavos} />
       )}
-      <Fact label={t('remit.received')}>
+      <Fact label={t('runs.remit.received')}>
         <Peso centavos={receivedCentavos} flagged={flagged} testID="remit-received" />
       </Fact>
       <Divider />
       <Difference centavos={diffCentavos} />
-      {note ? <Words tone="quiet">{note}</Words> : null}
+      {note ? <Text tone="quiet">{note}</Text> : null}
     </Card>
   );
 }
@@ -46,15 +46,15 @@ export function LockedScreen({
   const { remittance } = sheet;
   const { broughtBack } = sheet.run;
   const text = remittance
-    ? t('remit.locked', { name: confirmedBy, time: timeText(remittance.at) })
-    : t('remit.lockedPlain');
+    ? t('runs.remit.locked', { name: confirmedBy, time: timeText(remittance.at) })
+    : t('runs.remit.lockedPlain');
   return (
     <RemitPage sheet={sheet} notice={<Notice tone="success" text={text} testID="run-locked" />}>
       {remittance && <Received {...remittance} />}
       <Card>
-        <Words look="heading">{t('remit.containers.title')}</Words>
+        <Text look="heading">{t('runs.remit.containers.title')}</Text>
         <ContainerFacts sheet={sheet} />
-        {broughtBack && <Fact label={t('remit.containers.back')}>{containersText(broughtBack)}</Fact>}
+        {broughtBack && <Fact label={t('runs.remit.containers.back')}>{containersText(broughtBack)}</Fact>}
         <MissingNotice sheet={sheet} broughtBack={broughtBack} />
       </Card>
     </RemitPage>

@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
 import { Rows } from '../../../components/Card';
-import { Ask, Dialog } from '../../../components/Dialog';
+import { ConfirmDialog, Dialog } from '../../../components/Dialog';
 import { Stack } from '../../../components/Layout';
 import { Peso } from '../../../components/Peso';
 import { Fact, Row } from '../../../components/Row';
-import { Words } from '../../../components/Text';
-import type { CommandState } from '../../../context/useCommand';
+import type { CommandState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import { differenceOf, type HandIn } from '../../../domain/runs/remittance';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
 import type { Credentials } from '../../../services/people/identity';
 import type { ProfileCard } from '../../../services/station/station';
-import { PinDialog } from '../../people/PinDialog';
-import { roleIcon } from '../../people/roleIcon';
+import { PinDialog, roleIcon } from '../../people';
 import { Difference, HandedOver } from './CashFacts';
 import { MissingNotice } from './ContainerFacts';
 
@@ -38,7 +37,7 @@ export function OwnerConfirms({
   const [owner, setOwner] = useState(owners.length === 1 ? owners[0] : undefined);
   if (!owner) {
     return (
-      <Dialog title={t('remit.whichOwner')} onClose={onClose}>
+      <Dialog title={t('runs.remit.whichOwner')} onClose={onClose}>
         <Rows>
           {owners.map((each) => (
             <Row key={each.id} title={each.name} icon={roleIcon(each.role)} onPress={() => setOwner(each)} />
@@ -51,15 +50,15 @@ export function OwnerConfirms({
   const expectedCentavos = sheet.progress.cashCentavos;
   const figures = (
     <Stack gap="sm">
-      <Fact label={t('remit.expected')}>
+      <Fact label={t('runs.remit.expected')}>
         <Peso centavos={expectedCentavos} flagged={sheet.run.flagged} />
       </Fact>
       <HandedOver {...entry} />
       <Difference centavos={differenceOf(expectedCentavos, entry)} testID="owner-difference" />
       <MissingNotice sheet={sheet} broughtBack={entry.broughtBack} />
-      <Words look="caption" tone="quiet">
-        {t('remit.locks')}
-      </Words>
+      <Text look="caption" tone="quiet">
+        {t('runs.remit.locks')}
+      </Text>
     </Stack>
   );
   const profileId = owner.id;
@@ -76,14 +75,14 @@ export function OwnerConfirms({
     );
   }
   return (
-    <Ask
-      title={t('remit.confirmAs', { name: owner.name })}
-      action={t('remit.confirm')}
+    <ConfirmDialog
+      title={t('runs.remit.confirmAs', { name: owner.name })}
+      action={t('runs.remit.confirm')}
       command={command}
       onAction={() => onConfirm({ profileId })}
       onClose={onClose}
     >
       {figures}
-    </Ask>
+    </ConfirmDialog>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Page } from '../../../components/Page';
 import { Loaded } from '../../../components/States';
 import { useGo } from '../../../context/navigation';
-import { useFrontDoor, useMay } from '../../../context/session';
+import { useMay, useStation } from '../../../context/session';
 import { useCommand } from '../../../context/useCommand';
 import { together, useLive } from '../../../context/useLive';
 import type { HandIn } from '../../../domain/runs/remittance';
@@ -16,7 +16,7 @@ import { RemitScreen } from './RemitScreen';
 
 export function RemitContainer({ id }: { id: number }): ReactElement {
   const go = useGo();
-  const { profiles } = useFrontDoor();
+  const { profiles } = useStation();
   const confirms = useMay('manage');
   const state = together({ sheet: useLive(runDetail, id), categories: useLive(roadCategories) });
   const enter = useCommand(enterRemittance);
@@ -25,7 +25,7 @@ export function RemitContainer({ id }: { id: number }): ReactElement {
 
   if (!state.data || state.error) {
     return (
-      <Page title={t('remit.title')}>
+      <Page title={t('runs.remit.title')}>
         <Loaded state={state}>{() => null}</Loaded>
       </Page>
     );

@@ -43,7 +43,7 @@ export function RemitPage({ sheet, notice, footer, children }: RemitPageProps): 
   const expected = (
     <Stack>
       <Tile
-        label={t('remit.expected')}
+        label={t('runs.remit.expected')}
         icon="inbox"
         figure={{
           centavos: remittance?.expectedCentavos ?? progress.cashCentavos,
@@ -51,7 +51,7 @@ export function RemitPage({ sheet, notice, footer, children }: RemitPageProps): 
         }}
         notes={[
           joined(sheet.driverName, dayText(run.date), progressText(progress)),
-          ...(ewalletCentavos > 0 ? [t('remit.ewallet', { amount: pesos(ewalletCentavos) })] : []),
+          ...(ewalletCentavos > 0 ? [t('runs.remit.ewallet', { amount: pesos(ewalletCentavos) })] : []),
         ]}
         testID="remit-expected"
       />
@@ -59,7 +59,7 @@ export function RemitPage({ sheet, notice, footer, children }: RemitPageProps): 
     </Stack>
   );
   const stops = marked.length > 0 && (
-    <Section title={t('remit.stops')}>
+    <Section title={t('runs.remit.stops')}>
       <Rows>
         {marked.map((stop) => (
           <CashRow key={stop.orderId} stop={stop} />
@@ -70,7 +70,7 @@ export function RemitPage({ sheet, notice, footer, children }: RemitPageProps): 
   // On a phone the stops come last, so that the amount to enter is in view at once.
   const { wide } = useWindowSize();
   return (
-    <Page title={t('remit.title')} footer={footer}>
+    <Page title={t('runs.remit.title')} footer={footer}>
       <Columns>
         <>
           {expected}

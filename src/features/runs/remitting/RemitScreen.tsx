@@ -5,18 +5,24 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormPeso, FormPicker, FormText } from '../../../components/fields/FormFields';
 import { LeaveGuard } from '../../../components/FormPage';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { Words } from '../../../components/Text';
-import type { CommandState } from '../../../context/useCommand';
+import type { CommandState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import { useWindowSize } from '../../../design/windowSize';
-import { readContainers } from '../../../domain/containers/containers';
 import { differenceOf, type HandIn } from '../../../domain/runs/remittance';
 import type { RunSheet } from '../../../domain/runs/runSheet';
-import { countedBack, handInForm, isUnsaved, readHandIn, type HandInForm } from '../../../forms/runs/handInDraft';
+import { readContainers } from '../../../forms/containers/typedContainers';
+import {
+  countedBack,
+  handInDraft,
+  isUnsaved,
+  readHandIn,
+  type HandInDraft,
+} from '../../../forms/runs/handInDraft';
 import { t } from '../../../i18n';
 import { containersText, timeText } from '../../../i18n/format';
-import { ContainerCounts } from '../../containers/ContainerCounts';
+import { ContainerCounts } from '../../containers';
 import { Difference } from './CashFacts';
 import { ContainerFacts, MissingNotice } from './ContainerFacts';
 import { RemitPage } from './RemitPage';
@@ -34,15 +40,15 @@ interface RemitScreenProps {
 
 function RunNotice({ sheet, onOpenStops }: RemitScreenProps): ReactElement | null {
   const { run, progress } = sheet;
-  if (progress.total === 0) return <Notice tone="accent" text={t('drive.noStops')} />;
+  if (progress.total === 0) return <Notice tone="accent" text={t('runs.drive.noStops')} />;
   if (run.status !== 'done') {
     return (
-      <Notice tone="accent" text={t('remit.pending', { count: progress.pending })}>
-        <Button label={t('remit.toStops')} kind="plain" tone="accent" onPress={onOpenStops} />
+      <Notice tone="accent" text={t('runs.remit.pending', { count: progress.pending })}>
+        <Button label={t('runs.remit.toStops')} kind="plain" tone="accent" onPress={onOpenStops} />
       </Notice>
     );
   }
-  const waiting = run.handIn && t('remit.waiting', { time: timeText(run.handIn.at) });
+  const waiting = run.handIn && t('runs.remit.waiting', { time: timeText(run.handIn.at) });
   return <Notice tone="accent" text={waiting} testID="remit-waiting" />;
 }
 
@@ -50,11 +56,11 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
   const { sheet, confirms, command } = props;
   const { run, progress } = sheet;
   const { wide } = useWindowSize();
-  const { control, formState, setValue } = useForm<HandInForm>({
+  const { control, formState, setValue } = useForm<HandInDraft>({
     mode: 'all',
-    defaultValues: handInForm(run),
+    defaultValues: handInDraft(run),
   });
-  const form = useWatch({ control }) as HandInForm;
+  const form = useWatch({ control }) as HandInDraft;
   const entry = readHandIn(sheet, form);
   const typedBack = countedBack(sheet, form);
   const broughtBack = readContainers(typedBack);
@@ -62,11 +68,11 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
   const categories = [...new Set([...props.categories, form.spentCategory])];
 
   const waits = !confirms && run.handIn !== undefined && !unsaved;
-  const driversStep = run.handIn ? 'remit.saveChanges' : 'remit.handIn';
+  const driversStep = run.handIn ? 'runs.remit.saveChanges' : 'runs.remit.handIn';
   const difference = <Difference centavos={entry && differenceOf(progress.cashCentavos, entry)} />;
   const action = (
     <Button
-      label={t(confirms ? 'remit.confirm' : waits ? 'remit.ownerConfirms' : driversStep)}
+      label={t(confirms ? 'runs.remit.confirm' : waits ? 'runs.remit.ownerConfirms' : driversStep)}
       icon={confirms || waits ? 'lock' : 'check'}
       kind="solid"
       disabled={!entry || !formState.isValid || run.status !== 'done'}
@@ -79,17 +85,17 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
     <>
       <Notice text={command.error} testID="form-error" />
       {wide ? (
-        <Across gap="xl">
+        <Inline gap="xl">
           <Stack fill>{difference}</Stack>
           <Stack fill>{action}</Stack>
-        </Across>
+        </Inline>
       ) : (
         <>
           {/* The counts are below the fold on a phone, and must not be saved unseen. */}
           {broughtBack && (
-            <Words look="caption" tone="quiet">
-              {t('remit.containers.backLine', { containers: containersText(broughtBack) })}
-            </Words>
+            <Text look="caption" tone="quiet">
+              {t('runs.remit.containers.backLine', { containers: containersText(broughtBack) })}
+            </Text>
           )}
           {difference}
           {action}
@@ -101,20 +107,20 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
   return (
     <RemitPage sheet={sheet} notice={<RunNotice {...props} />} footer={footer}>
       <Card>
-        <FormPeso control={control} name="cash" label={t('remit.cash')} testID="remit-received" />
+        <FormPeso control={control} name="cash" label={t('runs.remit.cash')} testID="remit-received" />
         <FormPeso
           control={control}
           name="spent"
-          label={t('remit.spent')}
+          label={t('runs.remit.spent')}
           optional
-          hint={t('remit.spentHint')}
+          hint={t('runs.remit.spentHint')}
           testID="remit-spent"
         />
         {form.spent.trim() !== '' && (
           <FormPicker
             control={control}
             name="spentCategory"
-            label={t('remit.spentOn')}
+            label={t('runs.remit.spentOn')}
             options={categories.map((value) => ({ value, label: value }))}
             testID="remit-spent-on"
           />
@@ -123,7 +129,7 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
       </Card>
       <Card>
         <ContainerCounts
-          label={t('remit.containers.broughtBack')}
+          label={t('runs.remit.containers.broughtBack')}
           value={typedBack}
           onChange={(typed) => setValue('broughtBack', typed)}
           testID="remit-back"

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Ask } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/Dialog';
 import { LeaveGuard } from '../../../components/FormPage';
 import { LoadedPage } from '../../../components/LoadedPage';
 import { announce } from '../../../components/Toasts';
@@ -48,13 +48,13 @@ function RouteEditor({ route, customers, title }: RouteChoices & { title: string
       />
       <LeaveGuard dirty={form.formState.isDirty} busy={save.busy || remove.busy} />
       {route && deleting && (
-        <Ask
-          title={t('routes.deleteTitle', { name: route.name })}
-          text={t('routes.deleteText')}
+        <ConfirmDialog
+          title={t('runs.routes.deleteTitle', { name: route.name })}
+          text={t('runs.routes.deleteText')}
           action={t('common.delete')}
           tone="danger"
           command={remove}
-          onAction={() => remove.run(route.id, leave(t('routes.deleted')))}
+          onAction={() => remove.run(route.id, leave(t('runs.routes.deleted')))}
           onClose={() => setDeleting(false)}
         />
       )}
@@ -64,7 +64,7 @@ function RouteEditor({ route, customers, title }: RouteChoices & { title: string
 
 export function RouteFormContainer({ id }: { id?: number }): ReactElement {
   const choices = useOnce(routeChoices, id);
-  const title = t(id === undefined ? 'routes.add' : 'routes.edit');
+  const title = t(id === undefined ? 'runs.routes.add' : 'runs.routes.edit');
   return (
     <LoadedPage title={title} state={choices}>
       {(data) => <RouteEditor {...data} title={title} />}

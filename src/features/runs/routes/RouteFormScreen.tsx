@@ -6,14 +6,13 @@ import { byRule } from '../../../components/fields/checks';
 import { Field } from '../../../components/fields/Field';
 import { FormPicker, FormText } from '../../../components/fields/FormFields';
 import { SearchField } from '../../../components/fields/TextField';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Chip, type Option } from '../../../components/Pills';
 import { ReorderList } from '../../../components/reorder/ReorderList';
-import { Empty } from '../../../components/States';
+import { Empty, type CommandState } from '../../../components/States';
 import { TwoPanes } from '../../../components/TwoPanes';
-import type { CommandState } from '../../../context/useCommand';
 import { space } from '../../../design/tokens';
 import { checkRouteCustomers, WEEKDAYS } from '../../../domain/runs/routes';
 import { moved, ticked } from '../../../domain/sorting';
@@ -72,35 +71,35 @@ export function RouteFormScreen({
       <FormText
         control={control}
         name="name"
-        label={t('routes.name')}
+        label={t('runs.routes.name')}
         autoCapitalize="words"
         testID="route-name"
       />
-      <Field label={t('routes.weekdays')}>
-        <Across wrap gap="xs">
+      <Field label={t('runs.routes.weekdays')}>
+        <Inline wrap gap="xs">
           {WEEKDAYS.map((day) => {
             const on = weekdays.value.includes(day);
             return (
               <Chip
                 key={day}
-                label={t(`routes.weekday.${day}`)}
+                label={t(`runs.routes.weekday.${day}`)}
                 on={on}
                 onPress={() => weekdays.onChange(ticked(weekdays.value, [day], !on).sort())}
               />
             );
           })}
-        </Across>
+        </Inline>
       </Field>
       <FormPicker
         control={control}
         name="driverId"
-        label={t('routes.driver')}
-        options={[{ value: NO_DRIVER, label: t('routes.anyDriver') }, ...drivers]}
+        label={t('runs.routes.driver')}
+        options={[{ value: NO_DRIVER, label: t('runs.routes.anyDriver') }, ...drivers]}
         testID="route-driver"
       />
       <SearchField
         label={t('common.picker.search')}
-        hint={t('routes.pickHint')}
+        hint={t('runs.routes.pickHint')}
         value={text}
         onChange={setText}
       />
@@ -126,7 +125,7 @@ export function RouteFormScreen({
         <Empty
           icon="users"
           title={t(text ? 'common.picker.noMatch' : 'common.picker.empty')}
-          hint={t('routes.noMatchHint')}
+          hint={t('runs.routes.noMatchHint')}
         />
       }
     />
@@ -137,13 +136,13 @@ export function RouteFormScreen({
         .flatMap((id) => byId.get(id) ?? [])
         .map(({ id, name, area, addressNote }) => ({ id, title: name, detail: joined(area, addressNote) }))}
       onMove={(from, to) => members.onChange(moved(members.value, from, to))}
-      empty={<Empty icon="map" title={t('routes.noneYet')} hint={t('routes.noneYetHint')} />}
+      empty={<Empty icon="map" title={t('runs.routes.noneYet')} hint={t('runs.routes.noneYetHint')} />}
     />
   );
   const footer = (
     <>
       <Notice text={command.error ?? errors.customerIds?.message} testID="form-error" />
-      <Across wrap>
+      <Inline wrap>
         {onDelete && (
           <Button
             label={t('common.delete')}
@@ -162,16 +161,16 @@ export function RouteFormScreen({
           onPress={onSave}
           testID="route-save"
         />
-      </Across>
+      </Inline>
     </>
   );
   return (
     <Page title={title} fixed footer={footer}>
       <TwoPanes
-        label={t('deliveries.order.panes')}
+        label={t('runs.order.panes')}
         panes={[
-          { label: t('deliveries.order.choose'), content: choosing },
-          { label: t('deliveries.order.tab', { number: members.value.length }), content: ordering },
+          { label: t('runs.order.choose'), content: choosing },
+          { label: t('runs.order.tab', { number: members.value.length }), content: ordering },
         ]}
       />
     </Page>

@@ -19,7 +19,7 @@ export function CheckDataContainer(): ReactElement {
       checkup={checkup}
       state={check}
       onCheck={start}
-      onOpen={(place, id) => go.to(place, { id })}
+      onOpen={(screen, id) => go.to(screen, { id })}
     />
   );
 }

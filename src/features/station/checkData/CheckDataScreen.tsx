@@ -4,8 +4,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
-import { Busy, Empty } from '../../../components/States';
-import type { CommandState } from '../../../context/useCommand';
+import { Busy, Empty, type CommandState } from '../../../components/States';
 import { sumOf } from '../../../domain/quantity';
 import { t } from '../../../i18n';
 import { numberText, timeText } from '../../../i18n/format';
@@ -22,12 +21,13 @@ interface CheckDataScreenProps {
 function Verdict({ checkup, busy }: { checkup: Checkup | undefined; busy: boolean }): ReactElement {
   if (busy) {
     return (
-      <Empty icon="search" title={t('checkData.checking')}>
+      <Empty icon="search" title={t('station.checkData.checking')}>
         <Busy />
       </Empty>
     );
   }
-  if (!checkup) return <Empty icon="search" title={t('checkData.invite')} hint={t('checkData.intro')} />;
+  if (!checkup)
+    return <Empty icon="search" title={t('station.checkData.invite')} hint={t('station.checkData.intro')} />;
   const time = timeText(checkup.at);
   const count = sumOf(checkup.failed, (check) => check.count);
   if (count === 0) {
@@ -35,14 +35,19 @@ function Verdict({ checkup, busy }: { checkup: Checkup | undefined; busy: boolea
       <Empty
         icon="check-circle"
         tone="success"
-        title={t('checkData.sound')}
-        hint={t('checkData.soundHint', { time })}
+        title={t('station.checkData.sound')}
+        hint={t('station.checkData.soundHint', { time })}
       />
     );
   }
-  const title = t('checkData.unsound', { number: numberText(count) });
+  const title = t('station.checkData.unsound', { number: numberText(count) });
   return (
-    <Empty icon="alert-triangle" tone="accent" title={title} hint={t('checkData.unsoundHint', { time })} />
+    <Empty
+      icon="alert-triangle"
+      tone="accent"
+      title={title}
+      hint={t('station.checkData.unsoundHint', { time })}
+    />
   );
 }
 
@@ -51,7 +56,7 @@ export function CheckDataScreen({ checkup, state, onCheck, onOpen }: CheckDataSc
     <>
       <Notice text={state.error} />
       <Button
-        label={t(checkup ? 'checkData.again' : 'checkData.start')}
+        label={t(checkup ? 'station.checkData.again' : 'station.checkData.start')}
         kind="solid"
         onPress={onCheck}
         disabled={state.busy}
@@ -60,7 +65,7 @@ export function CheckDataScreen({ checkup, state, onCheck, onOpen }: CheckDataSc
     </>
   );
   return (
-    <Page title={t('common.places.checkData')} narrow footer={footer}>
+    <Page title={t('common.screens.checkData')} narrow footer={footer}>
       <Card testID="check-verdict">
         <Verdict checkup={checkup} busy={state.busy} />
       </Card>

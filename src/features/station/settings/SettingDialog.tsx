@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Ask } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/Dialog';
 import { FormNumber, FormText } from '../../../components/fields/FormFields';
 import { useCommand } from '../../../context/useCommand';
 import { readMeasure } from '../../../domain/quantity';
@@ -18,14 +18,14 @@ interface Editor {
 }
 
 const EDITORS: Record<Setting, Editor> = {
-  name: { label: t('setup.name'), start: ({ name }) => name, change: (name) => ({ name }) },
+  name: { label: t('station.setup.name'), start: ({ name }) => name, change: (name) => ({ name }) },
   reorder: {
-    label: t('settings.reorder'),
+    label: t('station.settings.reorder'),
     start: ({ defaultReorderLevel }) => String(defaultReorderLevel),
     change: (text) => ({ defaultReorderLevel: readMeasure(text) ?? NaN }),
   },
   category: {
-    label: t('settings.category'),
+    label: t('station.settings.category'),
     start: () => '',
     change: (text, { expenseCategories }) => ({ expenseCategories: [...expenseCategories, text] }),
   },
@@ -53,7 +53,7 @@ export function SettingDialog({ setting, settings, onClose }: SettingDialogProps
     testID: 'setting-value',
   } as const;
   return (
-    <Ask
+    <ConfirmDialog
       title={label}
       action={t('common.save')}
       disabled={!formState.isValid}
@@ -62,6 +62,6 @@ export function SettingDialog({ setting, settings, onClose }: SettingDialogProps
       onClose={onClose}
     >
       {setting === 'reorder' ? <FormNumber {...field} decimals /> : <FormText {...field} />}
-    </Ask>
+    </ConfirmDialog>
   );
 }

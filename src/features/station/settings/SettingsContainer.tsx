@@ -4,7 +4,7 @@ import { Page } from '../../../components/Page';
 import { Loaded } from '../../../components/States';
 import { useDeviceSettings } from '../../../context/deviceSettings';
 import { useGo } from '../../../context/navigation';
-import { useFrontDoor } from '../../../context/session';
+import { useStation } from '../../../context/session';
 import { useCommand } from '../../../context/useCommand';
 import { useLive } from '../../../context/useLive';
 import { t } from '../../../i18n';
@@ -14,12 +14,12 @@ import { SettingsScreen } from './SettingsScreen';
 
 export function SettingsContainer(): ReactElement {
   const go = useGo();
-  const { profiles } = useFrontDoor();
+  const { profiles } = useStation();
   const appearance = useDeviceSettings((device) => device.appearance);
   const remove = useCommand(saveSettings);
   const [editing, setEditing] = useState<Setting>();
   return (
-    <Page title={t('common.places.settings')}>
+    <Page title={t('common.screens.settings')}>
       <Loaded state={useLive(readSettings)}>
         {(settings) => (
           <>

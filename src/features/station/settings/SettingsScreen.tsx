@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
-import { Across, Columns } from '../../../components/Layout';
+import { Columns, Inline } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Pills } from '../../../components/Pills';
 import { Row } from '../../../components/Row';
@@ -13,7 +13,7 @@ import type { Settings } from '../../../domain/station/settings';
 import { t } from '../../../i18n';
 import { joined, numberText } from '../../../i18n/format';
 import type { ProfileCard } from '../../../services/station/station';
-import { roleIcon } from '../../people/roleIcon';
+import { roleIcon } from '../../people';
 import type { Setting } from './SettingDialog';
 
 interface SettingsScreenProps {
@@ -28,7 +28,7 @@ interface SettingsScreenProps {
   onRemoveCategory: (name: string) => void;
 }
 
-const LOOKS = APPEARANCES.map((value) => ({ value, label: t(`settings.look.${value}`) }));
+const LOOKS = APPEARANCES.map((value) => ({ value, label: t(`station.settings.look.${value}`) }));
 
 function ProfileRows({
   profiles,
@@ -40,12 +40,12 @@ function ProfileRows({
         <Row
           key={id}
           title={name}
-          detail={joined(t(`common.role.${role}`), t(hasPin ? 'people.hasPin' : 'settings.noPin'))}
+          detail={joined(t(`common.role.${role}`), t(hasPin ? 'people.hasPin' : 'station.settings.noPin'))}
           icon={roleIcon(role)}
           onPress={() => onOpenProfile(id)}
           testID="profile-row"
         >
-          {!active && <Badge label={t('settings.inactive')} />}
+          {!active && <Badge label={t('station.settings.inactive')} />}
         </Row>
       ))}
     </Rows>
@@ -69,56 +69,64 @@ export function SettingsScreen({
     <Columns>
       <>
         <Section
-          title={t('settings.people')}
-          action={add(t('settings.addStaff'), () => onAddProfile('staff'))}
+          title={t('station.settings.people')}
+          action={add(t('station.settings.addStaff'), () => onAddProfile('staff'))}
         >
           <ProfileRows {...props} profiles={profiles.filter(({ role }) => role !== 'driver')} />
-          {ownerOpen && <Notice tone="accent" text={t('settings.ownerOpen')} />}
+          {ownerOpen && <Notice tone="accent" text={t('station.settings.ownerOpen')} />}
         </Section>
         <Section
-          title={t('settings.drivers')}
-          action={add(t('settings.addDriver'), () => onAddProfile('driver'))}
+          title={t('station.settings.drivers')}
+          action={add(t('station.settings.addDriver'), () => onAddProfile('driver'))}
         >
           {drivers.length > 0 ? (
             <ProfileRows {...props} profiles={drivers} />
           ) : (
-            <Notice tone="quiet" text={t('settings.noDrivers')} />
+            <Notice tone="quiet" text={t('station.settings.noDrivers')} />
           )}
         </Section>
       </>
       <>
-        <Section title={t('settings.station')}>
+        <Section title={t('station.settings.station')}>
           <Rows>
-            <Row icon="home" title={t('setup.name')} detail={settings.name} onPress={() => onEdit('name')} />
+            <Row
+              icon="home"
+              title={t('station.setup.name')}
+              detail={settings.name}
+              onPress={() => onEdit('name')}
+            />
             <Row
               icon="package"
-              title={t('settings.reorder')}
-              detail={joined(numberText(settings.defaultReorderLevel), t('settings.reorderHint'))}
+              title={t('station.settings.reorder')}
+              detail={joined(numberText(settings.defaultReorderLevel), t('station.settings.reorderHint'))}
               onPress={() => onEdit('reorder')}
             />
           </Rows>
         </Section>
-        <Section title={t('settings.categories')} action={add(t('common.add'), () => onEdit('category'))}>
+        <Section
+          title={t('station.settings.categories')}
+          action={add(t('common.add'), () => onEdit('category'))}
+        >
           <Card>
-            <Across wrap>
+            <Inline wrap>
               {settings.expenseCategories.map((name, _, all) => (
                 <Button
                   key={name}
                   label={name}
-                  spoken={t('settings.removeCategory', { name })}
+                  spoken={t('station.settings.removeCategory', { name })}
                   icon="x"
                   tone="quiet"
                   disabled={all.length === 1}
                   onPress={() => props.onRemoveCategory(name)}
                 />
               ))}
-            </Across>
+            </Inline>
             <Notice text={props.error} />
           </Card>
         </Section>
-        <Section title={t('settings.appearance')}>
+        <Section title={t('station.settings.appearance')}>
           <Pills
-            label={t('settings.appearance')}
+            label={t('station.settings.appearance')}
             options={LOOKS}
             value={props.appearance}
             onChange={props.onAppearance}

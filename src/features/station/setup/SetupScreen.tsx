@@ -5,13 +5,13 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormPin, FormText } from '../../../components/fields/FormFields';
 import { IconSquare } from '../../../components/Icon';
-import { Across, Stack } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Fact } from '../../../components/Row';
-import { Words } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { RestorePanel } from '../../backup/restore/RestorePanel';
+import { RestorePanel } from '../../backup';
 
 export interface SetupValues {
   name: string;
@@ -37,26 +37,32 @@ export function SetupScreen({
 }: SetupScreenProps): ReactElement {
   return (
     <Page title={t('common.appName')} narrow>
-      <Across gap="lg">
+      <Inline gap="lg">
         <IconSquare name="gallon" size={64} />
         <Stack gap="xs" fill>
-          <Words look="title">{t('setup.welcome')}</Words>
-          <Words tone="quiet">{t('setup.intro')}</Words>
+          <Text look="title">{t('station.setup.welcome')}</Text>
+          <Text tone="quiet">{t('station.setup.intro')}</Text>
         </Stack>
-      </Across>
+      </Inline>
       <Card>
         <FormText
           control={control}
           name="name"
-          label={t('setup.name')}
+          label={t('station.setup.name')}
           autoCapitalize="words"
           testID="station-name"
         />
-        <Fact label={t('setup.currency')}>{t('setup.peso')}</Fact>
-        <FormPin control={control} name="pin" label={t('setup.pin')} hint={t('setup.pinHint')} optional />
+        <Fact label={t('station.setup.currency')}>{t('station.setup.peso')}</Fact>
+        <FormPin
+          control={control}
+          name="pin"
+          label={t('station.setup.pin')}
+          hint={t('station.setup.pinHint')}
+          optional
+        />
         <Notice text={error} />
         <Button
-          label={t('setup.save')}
+          label={t('station.setup.save')}
           kind="solid"
           large
           disabled={!valid}
@@ -65,10 +71,16 @@ export function SetupScreen({
           testID="setup-save"
         />
       </Card>
-      <Words look="label" tone="quiet">
-        {t('setup.others')}
-      </Words>
-      <Button label={t('setup.sample')} icon="eye" busy={busy} onPress={onSample} testID="sample-open" />
+      <Text look="label" tone="quiet">
+        {t('station.setup.others')}
+      </Text>
+      <Button
+        label={t('station.setup.sample')}
+        icon="eye"
+        busy={busy}
+        onPress={onSample}
+        testID="sample-open"
+      />
       <RestorePanel />
     </Page>
   );

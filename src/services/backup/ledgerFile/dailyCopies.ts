@@ -5,7 +5,7 @@ import { isSound } from '../../../data/soundness';
 import { dayOf } from '../../../domain/days';
 import type { FileStore } from '../../devices';
 import { writeWhole } from '../../files';
-import { demandRoom } from '../freeSpace';
+import { demandFreeSpace } from '../freeSpace';
 import { markDamage } from './damage';
 import type { Databases, Storage } from './databases';
 
@@ -76,7 +76,7 @@ export async function keepDailyCopy(
   const name = databaseOf(copy);
   await dropOldCopies(storage);
   await databases.remove(name);
-  await demandRoom(devices.files, await repository.read((store) => store.bundle.databaseBytes()));
+  await demandFreeSpace(devices.files, await repository.read((store) => store.backup.databaseBytes()));
   const made = await repository
     .read(() => databases.copy(ledger, name))
     .then(() => withDatabase(databases, name, holdsLedger))
@@ -86,6 +86,6 @@ export async function keepDailyCopy(
     return dropOldCopies(storage);
   }
   await databases.remove(name);
-  if (!(await repository.read((store) => store.bundle.isSound()))) await markDamage(devices.files, 'found');
+  if (!(await repository.read((store) => store.backup.isSound()))) await markDamage(devices.files, 'found');
   throw new Error('The daily copy could not be made.');
 }

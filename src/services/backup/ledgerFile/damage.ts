@@ -34,7 +34,7 @@ export async function noticingDamage<T>(
     return await work();
   } catch (error) {
     const explained = error instanceof Refusal && error.reason !== 'backupUnverified';
-    if (explained || (await repository.read((store) => store.bundle.isSound()))) throw error;
+    if (explained || (await repository.read((store) => store.backup.isSound()))) throw error;
     await markDamage(files, 'found');
     refuse('damageFound');
   }

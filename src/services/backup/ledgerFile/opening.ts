@@ -3,7 +3,7 @@ import { storedVersion } from '../../../data/migrations';
 import { openRepository, type Repository } from '../../../data/repository';
 import { isSound } from '../../../data/soundness';
 import { demand, Refusal, refuse } from '../../../domain/refusal';
-import { demandRoom } from '../freeSpace';
+import { demandFreeSpace } from '../freeSpace';
 import { settleImages } from '../images';
 import { listCopies } from './dailyCopies';
 import { damageMark } from './damage';
@@ -40,7 +40,7 @@ export async function openLedger({ databases, devices }: Storage): Promise<OpenL
     const damaged = !(error instanceof Refusal) && !(await isSound(connection));
     await connection.close();
     if (damaged) {
-      await demandRoom(files, 0);
+      await demandFreeSpace(files, 0);
       refuse('databaseDamaged');
     }
     throw error;

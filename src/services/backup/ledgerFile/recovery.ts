@@ -5,7 +5,7 @@ import { demand } from '../../../domain/refusal';
 import type { FileSource } from '../../devices';
 import { inspect, type CheckedBundle } from '../inspect';
 import { paceOf, type Watch } from '../pace';
-import { readShelf, type ShelvedBackup } from '../storedBackups';
+import { listStoredBackups, type StoredBackup } from '../storedBackups';
 import { swapIn } from '../swap';
 import { databaseOf, holdsLedger, listCopies, withDatabase, type DailyCopy } from './dailyCopies';
 import { clearDamage, damageMark, markDamage } from './damage';
@@ -15,7 +15,7 @@ const SET_ASIDE_FOLDER = 'set-aside';
 
 export interface RecoveryChoices {
   copies: DailyCopy[];
-  backups: ShelvedBackup[];
+  backups: StoredBackup[];
   /** The damage was found by a check, and the ledger itself may still open. */
   mayOpen: boolean;
 }
@@ -31,7 +31,7 @@ export class Recovery {
       const version = await withDatabase(databases, databaseOf(copy), storedVersion).catch(() => 0);
       if (version > 0 && version <= SCHEMA_VERSION) copies.push(copy);
     }
-    const { exported, beforeRestore } = await readShelf(devices.files);
+    const { exported, beforeRestore } = await listStoredBackups(devices.files);
     const mayOpen = (await damageMark(devices.files)) === 'found';
     return { copies, backups: [...exported, ...beforeRestore], mayOpen };
   }

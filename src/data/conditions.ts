@@ -1,0 +1,11 @@
+// SQLite uses a partial index only for a query that repeats its condition, so each is written once.
+export const UNPAID = "paidCentavos < totalCentavos AND status <> 'cancelled'";
+export const UNREMITTED = "status <> 'remitted'";
+
+/** Goes after FROM. Reading through this index costs the same in year ten as in week one. */
+export const UNPAID_ORDERS = `orders INDEXED BY orders_unpaid WHERE ${UNPAID}`;
+/** An order that counts in sales and habits: not cancelled, not an opening balance, not a visit. */
+export const SALE = "status <> 'cancelled' AND lines <> '[]'";
+
+/** What is left to pay on a row of UNPAID_ORDERS. */
+export const BALANCE = 'totalCentavos - paidCentavos';

@@ -1,0 +1,1 @@
+export type CustomersRefusal = 'customerOwes' | 'customerAwaitsDelivery' | 'customerHoldsContainers';

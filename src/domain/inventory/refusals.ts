@@ -1,0 +1,1 @@
+export type InventoryRefusal = 'zeroStock' | 'notAPurchase';

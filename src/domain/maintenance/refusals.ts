@@ -1,0 +1,2 @@
+export type MaintenanceRefusal =
+  'intervalRequired' | 'invalidInterval' | 'invalidReading' | 'readingBelowService' | 'itemHasServices';

@@ -1,0 +1,1 @@
+export type MoneyRefusal = 'nothingOwed' | 'paidBeforeOrder' | 'paymentVoided';

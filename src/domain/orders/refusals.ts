@@ -1,0 +1,11 @@
+export type OrdersRefusal =
+  | 'noLines'
+  | 'productInactive'
+  | 'totalTooLarge'
+  | 'customerRequired'
+  | 'orderCancelled'
+  | 'orderHasPayments'
+  | 'totalBelowPaid'
+  | 'undoTooLate'
+  | 'openingHasNoLines'
+  | 'customerFixed';

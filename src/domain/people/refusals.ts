@@ -1,0 +1,2 @@
+export type PeopleRefusal =
+  'notAllowed' | 'invalidPin' | 'wrongPin' | 'pinDelay' | 'wrongRecoveryCode' | 'lastOwner' | 'driverHasRuns';

@@ -1,0 +1,20 @@
+import { boolean, group, instant, list, money, optional, reference, text } from '../fields';
+import { containers, flagged, id, key, note } from './common';
+
+export const CUSTOMERS_RECORDS = {
+  customers: {
+    id,
+    name: text,
+    phone: note,
+    area: note,
+    addressNote: note,
+    containersHeld: containers,
+    archived: boolean,
+    createdAt: instant,
+    /** Deleted, but kept by name because old records refer to them. */
+    deleted: optional(boolean),
+    prices: optional(list(group({ productId: reference('products'), priceCentavos: money }))),
+    key,
+    flagged,
+  },
+};

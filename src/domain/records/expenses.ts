@@ -1,0 +1,19 @@
+import { day, instant, money, optional, reference, text } from '../fields';
+import { flagged, id, key, note } from './common';
+
+export const EXPENSES_RECORDS = {
+  receipts: { id, imageUri: text, ocrText: note, capturedAt: instant },
+  expenses: {
+    id,
+    date: day,
+    category: text,
+    amountCentavos: money,
+    note,
+    receiptId: optional(reference('receipts')),
+    maintenanceLogId: optional(reference('maintenanceLogs')),
+    stockMoveId: optional(reference('stockMoves')),
+    remittanceId: optional(reference('remittances')),
+    key,
+    flagged,
+  },
+};

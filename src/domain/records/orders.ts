@@ -1,0 +1,28 @@
+import { boolean, choice, count, day, instant, money, optional, reference } from '../fields';
+import { flagged, id, key, lines, note } from './common';
+
+export const ORDER_STATUSES = ['open', 'assigned', 'delivered', 'failed', 'cancelled', 'completed'] as const;
+
+export const ORDERS_RECORDS = {
+  orders: {
+    id,
+    number: count,
+    customerId: optional(reference('customers')),
+    type: choice(['walkin', 'delivery']),
+    status: choice(ORDER_STATUSES),
+    lines,
+    totalCentavos: money,
+    createdAt: instant,
+    createdBy: reference('profiles'),
+    day,
+    /** The sum of its payments that are not void. */
+    paidCentavos: money,
+    /** The run that it is on, was delivered on or last failed on. */
+    runId: optional(reference('runs')),
+    failReason: note,
+    /** A debt from before the app. It has no lines and is not a sale. */
+    opening: optional(boolean),
+    key,
+    flagged,
+  },
+};

@@ -1,7 +1,0 @@
-export type SpendingRefusal =
-  | 'expenseOnRun'
-  | 'intervalRequired'
-  | 'invalidInterval'
-  | 'invalidReading'
-  | 'readingBelowService'
-  | 'itemHasServices';

@@ -1,1 +1,0 @@
-export type StockRefusal = 'zeroStock' | 'notAPurchase' | 'rangeBackwards' | 'reportTooLong';

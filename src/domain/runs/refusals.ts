@@ -1,0 +1,15 @@
+export type RunsRefusal =
+  | 'notADriver'
+  | 'noStops'
+  | 'tooManyStops'
+  | 'orderNotWaiting'
+  | 'orderAlreadyOnRun'
+  | 'runRemitted'
+  | 'runStarted'
+  | 'runNotDone'
+  | 'stopAlreadyMarked'
+  | 'stopNotMarked'
+  | 'stopsChanged'
+  | 'nothingDelivered'
+  | 'orderMovedOn'
+  | 'remainderMovedOn';

@@ -1,0 +1,3 @@
+export { BackupAge } from './BackupAge';
+export { RecoveryContainer } from './recovery/RecoveryContainer';
+export { RestorePanel } from './restore/RestorePanel';

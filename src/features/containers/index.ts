@@ -1,0 +1,2 @@
+export { ContainerCounts } from './ContainerCounts';
+export { HeldContainers } from './HeldContainers';

@@ -1,0 +1,12 @@
+import type { ScreenTable } from '../../context/navigation';
+import { CustomerContainer } from './CustomerContainer';
+import { CustomerFormContainer } from './CustomerFormContainer';
+import { CustomersContainer } from './CustomersContainer';
+
+// prettier-ignore
+export const CUSTOMERS_SCREENS = {
+  Customers: { path: 'customers', permission: 'counter', container: () => CustomersContainer, icon: 'users', label: 'common.screens.customers' },
+  NewCustomer: { path: 'customers/new', permission: 'counter', container: () => CustomerFormContainer, under: 'Customers' },
+  Customer: { path: 'customers/:id', permission: 'counter', container: () => CustomerContainer, under: 'Customers' },
+  EditCustomer: { path: 'customers/:id/edit', permission: 'counter', container: () => CustomerFormContainer, under: 'Customers' },
+} as const satisfies ScreenTable;

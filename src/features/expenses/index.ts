@@ -1,0 +1,2 @@
+export { ReceiptField } from './receipt/ReceiptField';
+export { useFormReceipt } from './receipt/useFormReceipt';

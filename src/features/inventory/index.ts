@@ -1,0 +1,3 @@
+export { StockAlerts } from './StockAlerts';
+export { SupplyList } from './SupplyList';
+export { quantityText } from './SupplyRow';

@@ -1,0 +1,1 @@
+export { MaintenanceAlerts } from './MaintenanceAlerts';

@@ -1,0 +1,3 @@
+export { PaymentDialog } from './PaymentDialog';
+export { PaymentList } from './PaymentList';
+export { VoidPaymentDialog } from './VoidPaymentDialog';

@@ -1,0 +1,2 @@
+export { ItemLines, ItemsEditor } from './ItemsEditor';
+export { OrderRow } from './OrderRow';

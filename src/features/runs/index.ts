@@ -1,0 +1,1 @@
+export { RunProgressCard } from './RunProgressCard';

@@ -1,0 +1,2 @@
+export { SampleBanner } from './SampleBanner';
+export { SetupContainer } from './setup/SetupContainer';
