@@ -4,10 +4,10 @@ import type { Connection } from '../src/data/connection';
 import { saveProduct } from '../src/services/inventory/products';
 import { saveSale } from '../src/services/orders/sales';
 import { deliverStop } from '../src/services/runs/driving';
-import { planRun } from '../src/services/runs/planning';
+import { confirmPlan } from '../src/services/runs/planning';
 import { catalogue } from './catalogue';
 import { smallStage } from './catalogue/stage';
-import { key } from './support/station';
+import { key, withStops } from './support/station';
 import { watchedConnection, type Statement } from './support/watchedConnection';
 
 /** The tables that grow with every day of trade. */
@@ -83,7 +83,7 @@ describe('the number of statements', () => {
     }
     const walkIn = { ...ticket(), items, type: 'walkin', tenderedCentavos: 10000 } as const;
     const { order } = await call(saveSale, { ...ticket(), items });
-    const run = await call(planRun, { ...(await plan()), orderIds: [order.id] });
+    const run = await call(confirmPlan, withStops({ ...(await plan()), orderIds: [order.id] }));
     const sale = await statementsOf(() => call(saveSale, walkIn));
     const stop = await statementsOf(() => call(deliverStop, { runId: run.id, orderId: order.id }));
     return [sale.length, stop.length];

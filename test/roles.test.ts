@@ -10,50 +10,12 @@ import { refusal } from './support/station';
 import { fingerprint } from './support/watchedConnection';
 
 const CALLERS = { ...PEOPLE, nobody: undefined };
-type Caller = keyof typeof CALLERS;
-
-/** Who may call what. The examples' runs belong to "driver", and not to "otherDriver". */
-const EXPECTED: [Caller[], string][] = [
-  [['owner', 'staff', 'driver', 'otherDriver', 'nobody'], 'stationAndProfiles recoverOwner leaveSample'],
-  [['owner', 'staff', 'driver', 'otherDriver'], 'searchCustomers customerCard listProducts openRuns'],
-  [['owner', 'staff', 'driver'], 'runDetail reorderStops endRunEarly'],
-  [
-    ['owner', 'driver'],
-    'deliverStop failStop undoStop deliverRest addRoadStop removeRoadStop enterRemittance driverRuns',
-  ],
-  [['owner', 'driver', 'otherDriver'], 'roadCategories'],
-  [
-    ['owner', 'staff'],
-    `saveSale isTicketSaved editOrder cancelOrder takePayment listDebtors saveCustomer
-     listOrders orderDetail customerMoves customerDeleteBlock archiveCustomer deleteCustomer recordContainers
-     recentRuns planningBoard confirmPlan listRoutes todaysRoutes routeChoices saveRoute deleteRoute containerTotals
-     waitingOrders planRun addStops dropStop passStops editRun deleteRun`,
-  ],
-  // Only whoever saved an order may undo it, and the owner saved the example's.
-  [['owner'], 'undoSale'],
-  [
-    ['owner'],
-    `overview voidPayment setOwnPrices confirmRemittance saveProduct saveProfile
-     listExpenses monthSpending saveExpense deleteExpense receiptImage releaseReceipt
-     listMaintenance listServices saveMaintenanceItem archiveMaintenanceItem deleteMaintenanceItem
-     updateReadings saveService deleteService expenseToEdit itemToEdit serviceToEdit
-     removeProduct listSupplies supplyChoices stockLog saveSupply adjustStock savePurchase deletePurchase
-     salesOutlook usageTrend reportSize exportReport driverTotals readSettings saveSettings
-     checkMyData backupStatus backupsOnDevice exportBackup previewRestore restoreBackup`,
-  ],
-  // These are for first launch. Once there is a station, nobody may.
-  [[], 'setUpStation openSample'],
-];
-const allowed = new Map(
-  EXPECTED.flatMap(([callers, names]) => names.split(/\s+/).map((name) => [name, callers] as const)),
-);
 
 const { entries, missing } = await catalogue();
 
 describe('every use case', () => {
-  it('has an example in test/catalogue, and a row in the table of who may call it', () => {
+  it('has an example in test/catalogue, which says who may call it', () => {
     expect(missing).toEqual([]);
-    expect(entries.map(({ name }) => name).sort()).toEqual([...allowed.keys()].sort());
   });
 
   it.each(entries)(
@@ -77,7 +39,7 @@ describe('every use case', () => {
           expect(stage.gate.profileId).toBe(profileId);
         }
       }
-      expect(admitted).toEqual(allowed.get(entry.name));
+      expect(admitted).toEqual(entry.callers);
     },
   );
 });

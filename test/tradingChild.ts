@@ -3,9 +3,9 @@ import { writeSync } from 'node:fs';
 import { Refusal } from '../src/domain/refusal';
 import { saveSale } from '../src/services/orders/sales';
 import { deliverStop } from '../src/services/runs/driving';
-import { planRun } from '../src/services/runs/planning';
+import { confirmPlan } from '../src/services/runs/planning';
 import { nodeConnection } from './support/nodeConnection';
-import { DRIVER, freshInstall, GALLON, OWNER } from './support/station';
+import { DRIVER, freshInstall, GALLON, OWNER, withStops } from './support/station';
 
 /**
  * Repeats four steps until it is killed: a paid walk-in for 2, a delivery order for 3, its run, its stop.
@@ -29,7 +29,7 @@ async function tradeForever(path: string, first: number): Promise<never> {
     const steps = [
       () => sell('walkin', 2, 5000),
       () => sell('delivery', 3, 0),
-      () => call(planRun, { key, driverId: DRIVER, date: '2027-01-15', orderIds: [orderId] }),
+      () => call(confirmPlan, withStops({ key, driverId: DRIVER, date: '2027-01-15', orderIds: [orderId] })),
       () => call(deliverStop, { runId, orderId, returned: { gallon: 1, slim: 0 } }),
     ];
     await steps[step % 4]!().catch((error: unknown) => {

@@ -1,12 +1,34 @@
-import { DELIVERING } from './delivering';
+import { BACKUP } from './areas/backup';
+import { CONTAINERS } from './areas/containers';
+import { CUSTOMERS } from './areas/customers';
+import { EXPENSES } from './areas/expenses';
+import { INSIGHTS } from './areas/insights';
+import { INVENTORY } from './areas/inventory';
+import { MAINTENANCE } from './areas/maintenance';
+import { MONEY } from './areas/money';
+import { ORDERS } from './areas/orders';
+import { PEOPLE } from './areas/people';
+import { REPORTS } from './areas/reports';
+import { RUNS } from './areas/runs';
+import { STATION } from './areas/station';
 import type { Example } from './example';
-import { KEEPING } from './keeping';
-import { MANAGING } from './managing';
-import { SELLING } from './selling';
-import { STOCKING } from './stocking';
 import { findUseCases } from './useCases';
 
-export const EXAMPLES = [...SELLING, ...DELIVERING, ...STOCKING, ...MANAGING, ...KEEPING];
+export const EXAMPLES = [
+  BACKUP,
+  CONTAINERS,
+  CUSTOMERS,
+  EXPENSES,
+  INSIGHTS,
+  INVENTORY,
+  MAINTENANCE,
+  MONEY,
+  ORDERS,
+  PEOPLE,
+  REPORTS,
+  RUNS,
+  STATION,
+].flat();
 
 export interface Entry extends Example {
   name: string;

@@ -4,9 +4,9 @@ import type { SamplePlan } from '../../src/domain/station/sample/history';
 import { saveCustomer } from '../../src/services/customers/customers';
 import { saveSale } from '../../src/services/orders/sales';
 import { deliverStop } from '../../src/services/runs/driving';
-import { planRun } from '../../src/services/runs/planning';
+import { confirmPlan } from '../../src/services/runs/planning';
 import { writeSample } from '../../src/services/station/sample';
-import { freshInstall, key } from '../support/station';
+import { freshInstall, key, withStops } from '../support/station';
 
 /** The sample station's profiles. */
 export const PEOPLE = { owner: 1, staff: 2, driver: 3, otherDriver: 4 } as const;
@@ -42,7 +42,7 @@ export async function openStage(connection?: Connection, customers = SMALL.custo
   });
   /** The first of two pending stops, on a new run for the driver. */
   const pendingStop = async () => {
-    const run = await call(planRun, await plan());
+    const run = await call(confirmPlan, withStops(await plan()));
     return { runId: run.id, orderId: run.stops[0]!.orderId };
   };
   return {
@@ -54,7 +54,7 @@ export async function openStage(connection?: Connection, customers = SMALL.custo
     pendingStop,
     customer: async () => (await call(saveCustomer, { name: `Customer ${key()}` })).id,
     doneRun: async () => {
-      const run = await call(planRun, await plan());
+      const run = await call(confirmPlan, withStops(await plan()));
       for (const { orderId } of run.stops) await call(deliverStop, { runId: run.id, orderId });
       return run.id;
     },

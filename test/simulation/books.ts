@@ -1,8 +1,10 @@
-// The auditor's own books. Nothing in this file or in auditor.ts comes from the app: they follow the
+// The auditor's own books. Nothing in this file or in the areas' entries comes from the app: they follow the
 // rules as the owner would on paper, so that a fault in the app's arithmetic cannot hide in both.
 
 export type Pair = { gallon: number; slim: number };
 export type Line = { productId: number; qty: number; unitPriceCentavos: number };
+export type Stop = { runId: number; orderId: number };
+export type Made = { id: number };
 export type Wanted = { productId: number; qty: number };
 
 export interface Bill {
@@ -79,6 +81,15 @@ export class Books {
   cashOn = (run: Trip) =>
     sum(this.money, (money) => (money.door?.run === run && money.method === 'cash' ? money.amount : 0));
 
+  doorOf = ({ runId, orderId }: Stop) =>
+    this.trips.get(runId)!.doors.find((door) => door.bill.id === orderId)!;
+  pending = (runId: number) =>
+    this.trips
+      .get(runId)!
+      .doors.filter((door) => door.outcome === 'pending')
+      .map((door) => ({ runId, orderId: door.bill.id }));
+  leave = (door: Door) => door.run.doors.splice(door.run.doors.indexOf(door), 1);
+
   open(bill: Omit<Bill, 'id' | 'used' | 'day'> & { day?: string }): Bill {
     this.bills.push({ ...bill, id: this.bills.length + 1, day: bill.day ?? this.now.day, used: new Map() });
     return this.bills.at(-1)!;
@@ -152,3 +163,7 @@ export class Books {
     door.applied = none();
   }
 }
+
+/** How the auditor enters each piece of work that the app accepted, under its use case's name. */
+export const entries = <T>(methods: T & ThisType<Books & Record<string, (...input: unknown[]) => unknown>>) =>
+  methods;

@@ -9,9 +9,9 @@ import { overview } from '../../src/services/insights/dashboard';
 import { checkMyData } from '../../src/services/station/checkData';
 import { findUseCases } from '../catalogue/useCases';
 import { freshInstall } from '../support/station';
-import { Auditor } from './auditor';
+import { DRIVERS, GOODS, OWNER, STAFF, SUPPLIES } from './picker';
 import { expectedFigures, expectedRows, storedRows } from './statement';
-import { DRIVERS, GOODS, OWNER, STAFF, SUPPLIES, workload } from './workload';
+import { newAuditor, workload } from './workload';
 
 const STEPS = 800;
 /** Set SIMULATION_SEEDS to a larger number for a longer search. */
@@ -23,7 +23,7 @@ const MANILA_MS = 8 * 3_600_000;
 const useCases = await findUseCases();
 
 class Simulation {
-  readonly auditor = new Auditor();
+  readonly auditor = newAuditor();
   readonly accepted = new Set<string>();
   private time = Date.parse('2027-01-29T08:00:00+08:00');
 
@@ -40,7 +40,7 @@ class Simulation {
       { changeCentavos?: number } | undefined;
     this.accepted.add(name);
     if (NO_ENTRY.includes(name)) return;
-    const enter = this.auditor[name as keyof Auditor] as (input: unknown, output: unknown) => unknown;
+    const enter = this.auditor[name as never] as (input: unknown, output: unknown) => unknown;
     expect(output?.changeCentavos, 'change').toBe(enter.call(this.auditor, input, output));
   }
 

@@ -10,7 +10,7 @@ import { overview } from '../../src/services/insights/dashboard';
 import { saveProduct } from '../../src/services/inventory/products';
 import { saveSale } from '../../src/services/orders/sales';
 import { saveProfile } from '../../src/services/people/profiles';
-import { planRun } from '../../src/services/runs/planning';
+import { confirmPlan } from '../../src/services/runs/planning';
 import { setUpStation } from '../../src/services/station/station';
 import type { UseCase } from '../../src/services/useCase';
 import { nodeConnection } from './nodeConnection';
@@ -19,6 +19,12 @@ import { nodeDevices } from './nodeDevices';
 export const [OWNER, STAFF, DRIVER, OTHER_DRIVER] = [1, 2, 3, 4] as const;
 export const [GALLON, SLIM] = [1, 2] as const;
 export const CAPS = 1;
+
+/** A plan, as confirmPlan takes it, for orders that are already waiting. */
+export const withStops = <Plan extends { orderIds: number[] }>({ orderIds, ...plan }: Plan) => ({
+  ...plan,
+  stops: orderIds.map((orderId) => ({ orderId })),
+});
 
 export const key = () => randomUUID();
 
@@ -99,12 +105,15 @@ export async function testStation(connection?: Connection) {
       sell(qty, { type: 'delivery', customerId, tenderedCentavos }),
     plan: async (orders: { id: number }[], driverId: number = DRIVER) =>
       (
-        await call(planRun, {
-          key: key(),
-          driverId,
-          date: '2027-01-15',
-          orderIds: orders.map(({ id }) => id),
-        })
+        await call(
+          confirmPlan,
+          withStops({
+            key: key(),
+            driverId,
+            date: '2027-01-15',
+            orderIds: orders.map(({ id }) => id),
+          }),
+        )
       ).id,
     customer: async (id: number) => (await call(customerCard, id))!,
     caps: async () => (await app.get('supplies', CAPS)).onHand,

@@ -1,15 +1,19 @@
 import { useState, type ReactElement } from 'react';
 
-import { useGo, type TabParams } from '../../context/navigation';
+import { useGo } from '../../context/navigation';
 import { together, useLive, usePaged } from '../../context/useLive';
 import { useSelection } from '../../context/useSelection';
+import type { Day } from '../../domain/days';
 import type { OrderFilter } from '../../domain/orders/orderFilter';
 import { listProducts } from '../../services/inventory/products';
 import { listOrders } from '../../services/orders/orders';
 import { OrderPanel } from './OrderPanel';
 import { OrdersScreen } from './OrdersScreen';
 
-type Params = NonNullable<TabParams['Orders']>;
+interface Params {
+  day?: Day;
+  customerId?: number;
+}
 
 const filterFor = ({ day, customerId }: Params): OrderFilter => ({ from: day, to: day, customerId });
 

@@ -90,13 +90,6 @@ export const recentRuns = read('counter', ({ store, today }) =>
   store.runs.remittedSince(addDays(today, -RECENT.days), RECENT.runs),
 );
 
-export const planRun = command('counter', async ({ store, book, load }, plan: rules.RunPlan) => {
-  const [saved] = await store.records.withKey('runs', plan.key);
-  if (saved) return saved;
-  await load({ orderIds: plan.orderIds });
-  return rules.planRun(book, plan);
-});
-
 interface RunStops {
   runId: number;
   orderIds: number[];

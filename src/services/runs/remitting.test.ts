@@ -9,13 +9,14 @@ import {
   refusal,
   STAFF,
   testStation,
+  withStops,
   type TestStation,
 } from '../../../test/support/station';
 import { PAGE_SIZE } from '../paging';
 import { saveProfile } from '../people/profiles';
 import { driverRuns, driverTotals } from './driverRecord';
 import { addRoadStop, deliverRest, deliverStop, failStop, removeRoadStop, undoStop } from './driving';
-import { addStops, dropStop, editRun, planRun, waitingOrders } from './planning';
+import { addStops, confirmPlan, dropStop, editRun, waitingOrders } from './planning';
 import { confirmRemittance, enterRemittance } from './remitting';
 import { openRuns, runDetail } from './sheets';
 
@@ -31,7 +32,7 @@ const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 /** A run of one stop, delivered and paid in cash at ₱25 a refill. */
 async function doneRun(qty: number, driverId: number = DRIVER, date = '2027-01-15') {
   const orderIds = [(await station.order(customerId, qty)).id];
-  const { id: runId } = await station.call(planRun, { key: key(), driverId, date, orderIds });
+  const { id: runId } = await station.call(confirmPlan, withStops({ key: key(), driverId, date, orderIds }));
   await station.call(deliverRest, { runId });
   return runId;
 }

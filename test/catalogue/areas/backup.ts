@@ -1,0 +1,23 @@
+import { exportBackup } from '../../../src/services/backup/exporting';
+import { previewRestore, restoreBackup } from '../../../src/services/backup/restoring';
+import { backupsOnDevice, backupStatus } from '../../../src/services/backup/status';
+import { example, noInput, OWNER_ONLY } from '../example';
+import type { Stage } from '../stage';
+
+async function backupFile({ call, devices }: Stage) {
+  const { path } = await call(exportBackup, {});
+  return { source: (await devices.files.open(path))! };
+}
+
+export const BACKUP = [
+  example(OWNER_ONLY, backupStatus, noInput),
+  example(OWNER_ONLY, backupsOnDevice, noInput),
+  example(OWNER_ONLY, exportBackup, () => ({})),
+  example(OWNER_ONLY, previewRestore, backupFile),
+  example(
+    OWNER_ONLY,
+    restoreBackup,
+    async (stage) => ({ bundle: (await stage.call(previewRestore, await backupFile(stage))).bundle }),
+    'replaces',
+  ),
+];

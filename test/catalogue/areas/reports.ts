@@ -1,0 +1,12 @@
+import { windowEnding } from '../../../src/domain/days';
+import { reportWords } from '../../../src/i18n/en/reports';
+import * as reports from '../../../src/services/reports/reports';
+import { example, OWNER_ONLY } from '../example';
+
+export const REPORTS = [
+  example(OWNER_ONLY, reports.reportSize, ({ today }) => windowEnding(today())),
+  example(OWNER_ONLY, reports.exportReport, ({ today }) => ({
+    range: windowEnding(today()),
+    words: reportWords,
+  })),
+];
