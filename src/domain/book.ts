@@ -1,5 +1,5 @@
 import type { Day } from './days';
-import type { Collection, IdOf, Numbered, Records } from './records';
+import { COLLECTIONS, type Collection, type IdOf, type Numbered, type Records } from './records';
 import { demand } from './refusal';
 
 /** When a change is made, and by which profile. */
@@ -9,7 +9,7 @@ export interface Stamp {
   by: number;
 }
 
-/** The highest id in each collection, and the highest order number. */
+/** The highest id ever given in each collection, and the highest order number. */
 export type Counters = Record<Numbered | 'orderNumber', number>;
 
 export interface Changes {
@@ -25,6 +25,7 @@ type AnyRecord = Records[Collection];
  */
 export class Book {
   private readonly pages = new Map<Collection, Map<AnyRecord['id'], AnyRecord>>();
+  private readonly loaded = new Set<Collection>();
   private readonly touched = new Map<Collection, Set<AnyRecord['id']>>();
 
   constructor(
@@ -32,15 +33,24 @@ export class Book {
     private readonly counters: Counters,
   ) {}
 
+  /** A book for a ledger that is held wholly in memory, and starts empty. */
+  static empty(stamp: Stamp, counters: Counters): Book {
+    const book = new Book(stamp, counters);
+    for (const collection of COLLECTIONS) book.load(collection, []);
+    return book;
+  }
+
   /** Adds stored records. One that this book has already changed keeps its change. */
   load<C extends Collection>(collection: C, records: readonly Records[C][]): void {
+    this.loaded.add(collection);
     const page = this.page(collection);
     const touched = this.touched.get(collection);
     for (const record of records) if (!touched?.has(record.id)) page.set(record.id, record);
   }
 
   find<C extends Collection>(collection: C, id: IdOf<C> | undefined): Records[C] | undefined {
-    return id === undefined ? undefined : this.page(collection).get(id);
+    if (id === undefined) return undefined;
+    return this.page(collection).get(id) ?? void this.checkLoaded(collection);
   }
 
   get<C extends Collection>(collection: C, id: IdOf<C> | undefined): Records[C] {
@@ -49,8 +59,9 @@ export class Book {
     return record;
   }
 
-  /** Looks among the loaded records only. */
+  /** Looks among the loaded records. It throws if the use case never loaded this collection. */
   where<C extends Collection>(collection: C, test: (record: Records[C]) => unknown = Boolean): Records[C][] {
+    this.checkLoaded(collection);
     return [...this.page(collection).values()].filter(test);
   }
 
@@ -90,6 +101,11 @@ export class Book {
     }
     this.touched.clear();
     return { saved, removed };
+  }
+
+  /** A rule that saw no records, because none were loaded, would give a wrong answer without a sign. */
+  private checkLoaded(collection: Collection): void {
+    if (!this.loaded.has(collection)) throw new Error(`The use case never loaded ${collection}.`);
   }
 
   private page<C extends Collection>(collection: C): Map<IdOf<C>, Records[C]> {

@@ -4,7 +4,7 @@ import type { Store } from '../data/store';
 import type { Book } from '../domain/book';
 import type { Day } from '../domain/days';
 import type { Permission } from '../domain/people/permissions';
-import type { Profile } from '../domain/records';
+import type { Keyed, Profile, Records } from '../domain/records';
 import type { Devices } from './devices';
 
 interface Context<P extends Permission> {
@@ -57,11 +57,29 @@ export function read<P extends Permission, Output, Input = void>(
   return { kind: 'read', id: ++lastId, permission, run } as Read<Input, Output>;
 }
 
-/** Changes the ledger, in one transaction. */
-export function command<P extends Permission, Output, Input = void>(
+/** Where a form's key is stored, and what to answer when a record with that key is already there. */
+interface SavedOnce<C extends Keyed, Input, Output> {
+  keyIn: C;
+  repeat(saved: Records[C], input: Input, store: Store): Output | Promise<Output>;
+}
+
+/** For a command that answers with the record that it saved. */
+export function keyIn<C extends Keyed>(collection: C): SavedOnce<C, unknown, Records[C]> {
+  return { keyIn: collection, repeat: (saved) => saved };
+}
+
+/** Changes the ledger, in one transaction. With `once`, a second call with the same `key` changes nothing. */
+export function command<P extends Permission, Output, Input = void, C extends Keyed = never>(
   permission: P,
-  run: (context: CommandContext<P>, input: Input) => Promise<Output>,
+  work: (context: CommandContext<P>, input: Input) => Promise<Output>,
+  once?: SavedOnce<C, NoInfer<Input>, NoInfer<Output>>,
 ): Command<Input, Output> {
+  const run: typeof work = async (context, input) => {
+    if (!once) return work(context, input);
+    const { store } = context;
+    const saved = await store.records.withKey(once.keyIn, (input as { key?: string }).key);
+    return saved ? once.repeat(saved, input, store) : work(context, input);
+  };
   return { kind: 'command', id: ++lastId, permission, run } as Command<Input, Output>;
 }
 

@@ -6,4 +6,9 @@ export class MoneyQueries extends Queries {
     'CREATE INDEX payments_day ON payments (day, method, amountCentavos, flagged, voided);',
     sparseIndex('payments', 'runId'),
   ];
+
+  async paidWithKey(key: string): Promise<number> {
+    return (await this.figure('SELECT sum(amountCentavos) AS centavos FROM payments WHERE "key" = ?1', [key]))
+      .centavos;
+  }
 }

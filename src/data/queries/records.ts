@@ -1,9 +1,14 @@
 import type { Changes, Counters } from '../../domain/book';
-import { COLLECTIONS, type Collection, type IdOf, type Records, type Station } from '../../domain/records';
+import {
+  COLLECTIONS,
+  type Collection,
+  type IdOf,
+  type Keyed,
+  type Records,
+  type Station,
+} from '../../domain/records';
 import { Queries } from '../sql';
 import { TABLES, toValues } from '../tables';
-
-type Keyed = { [C in Collection]: 'key' extends keyof Records[C] ? C : never }[Collection];
 
 /** Collections that stay small however old the station is. */
 type Short = 'profiles' | 'products' | 'supplies' | 'routes' | 'maintenanceItems';
@@ -48,9 +53,9 @@ export class RecordQueries extends Queries {
   }
 
   /** What a form with this key has already saved. */
-  withKey<C extends Keyed>(collection: C, key: string | undefined): Promise<Records[C][]> {
-    if (key === undefined) return Promise.resolve([]);
-    return this.select(collection, `${collection} WHERE "key" = ?1`, [key]);
+  async withKey<C extends Keyed>(collection: C, key: string | undefined): Promise<Records[C] | undefined> {
+    if (key === undefined) return undefined;
+    return (await this.select(collection, `${collection} WHERE "key" = ?1 LIMIT 1`, [key]))[0];
   }
 
   async counters(): Promise<Counters> {

@@ -76,3 +76,6 @@ export type Line = Order['lines'][number];
 export type PaymentMethod = Payment['method'];
 export type ContainerType = (typeof CONTAINER_TYPES)[number];
 export type Containers = Customer['containersHeld'];
+
+/** The collections whose records carry the key of the form that saved them. */
+export type Keyed = { [C in Collection]: 'key' extends keyof Records[C] ? C : never }[Collection];

@@ -9,7 +9,7 @@ import type { Customer } from '../../domain/records';
 import { demand } from '../../domain/refusal';
 import { searchTerms } from '../../domain/text';
 import { PAGE_SIZE, pageOf } from '../paging';
-import { command, read } from '../useCase';
+import { command, keyIn, read } from '../useCase';
 
 export type { CustomerEntry, Debtor, MoveEntry } from '../../data/queries/customers';
 
@@ -52,14 +52,13 @@ export const listDebtors = read('counter', ({ store }) => store.customers.debtor
 
 export const saveCustomer = command(
   'signedIn',
-  async ({ actor, store, book, load }, form: rules.CustomerForm) => {
+  async ({ actor, book, load }, form: rules.CustomerForm) => {
     const byNameOnly = form.id === undefined && !form.openingCentavos && !form.openingContainers;
     demand(byNameOnly || may(actor.role, 'counter'), 'notAllowed');
-    const [saved] = await store.records.withKey('customers', form.key);
-    if (saved) return saved;
     await load({ customerIds: [form.id] });
     return rules.saveCustomer(book, form);
   },
+  keyIn('customers'),
 );
 
 export const setOwnPrices = command(
@@ -99,10 +98,10 @@ export const customerMoves = read(
 /** A return, loan, loss or recount at the counter. */
 export const recordContainers = command(
   'counter',
-  async ({ store, book, load }, move: CounterMove & { key: string }) => {
-    if ((await store.records.withKey('containerMoves', move.key)).length > 0) return;
+  async ({ book, load }, move: CounterMove & { key: string }) => {
     await load({ customerIds: [move.customerId] });
     liveCustomer(book, move.customerId);
     moveAtCounter(book, move);
   },
+  { keyIn: 'containerMoves', repeat: () => undefined },
 );

@@ -6,7 +6,7 @@ import { sumOf } from '../../domain/quantity';
 import { demand } from '../../domain/refusal';
 import { loadService } from '../maintenance/maintenance';
 import { PAGE_SIZE, pageOf } from '../paging';
-import { command, read, type CommandContext } from '../useCase';
+import { command, keyIn, read, type CommandContext } from '../useCase';
 import { withReceipt, type ReceiptChoice } from './receipts';
 
 export type { CategoryTotal } from '../../data/queries/expenses';
@@ -36,12 +36,14 @@ export const monthSpending = read('manage', async ({ store }, month: Day) => {
   return { total, categories };
 });
 
-export const saveExpense = command('manage', async (context, form: rules.ExpenseForm & ReceiptChoice) => {
-  const [saved] = await context.store.records.withKey('expenses', form.key);
-  if (saved) return saved;
-  if (form.id !== undefined) await loadExpense(context, form.id);
-  return withReceipt(context, form, (receiptId) => rules.saveExpense(context.book, { ...form, receiptId }));
-});
+export const saveExpense = command(
+  'manage',
+  async (context, form: rules.ExpenseForm & ReceiptChoice) => {
+    if (form.id !== undefined) await loadExpense(context, form.id);
+    return withReceipt(context, form, (receiptId) => rules.saveExpense(context.book, { ...form, receiptId }));
+  },
+  keyIn('expenses'),
+);
 
 export const deleteExpense = command('manage', async (context, id: number) => {
   await loadExpense(context, id);

@@ -4,7 +4,7 @@ import { historyDays, stockOutlook, type StockOutlook } from '../../domain/insig
 import * as rules from '../../domain/inventory/supplies';
 import type { Supply } from '../../domain/records';
 import { PAGE_SIZE, pageOf } from '../paging';
-import { command, read, type CommandContext } from '../useCase';
+import { command, keyIn, read, type CommandContext } from '../useCase';
 
 export type { LoggedMove } from '../../data/queries/inventory';
 
@@ -41,12 +41,14 @@ export const saveSupply = command('manage', async ({ book, load }, form: rules.S
   return rules.saveSupply(book, form);
 });
 
-export const adjustStock = command('manage', async ({ book, load, store }, form: rules.Adjustment) => {
-  const [saved] = await store.records.withKey('stockMoves', form.key);
-  if (saved) return saved;
-  await load();
-  return rules.adjustStock(book, form);
-});
+export const adjustStock = command(
+  'manage',
+  async ({ book, load }, form: rules.Adjustment) => {
+    await load();
+    return rules.adjustStock(book, form);
+  },
+  keyIn('stockMoves'),
+);
 
 async function loadPurchase({ book, load, store }: CommandContext<'manage'>, id?: number): Promise<void> {
   await load();
@@ -55,12 +57,14 @@ async function loadPurchase({ book, load, store }: CommandContext<'manage'>, id?
   book.load('expenses', await store.expenses.linkedTo({ stockMoveId: id }));
 }
 
-export const savePurchase = command('manage', async (context, form: rules.PurchaseForm) => {
-  const [saved] = await context.store.records.withKey('stockMoves', form.key);
-  if (saved) return saved;
-  await loadPurchase(context, form.id);
-  return rules.savePurchase(context.book, form);
-});
+export const savePurchase = command(
+  'manage',
+  async (context, form: rules.PurchaseForm) => {
+    await loadPurchase(context, form.id);
+    return rules.savePurchase(context.book, form);
+  },
+  keyIn('stockMoves'),
+);
 
 export const deletePurchase = command('manage', async (context, id: number) => {
   await loadPurchase(context, id);

@@ -4,7 +4,7 @@ import { dueOfAll, type Readings } from '../../domain/maintenance/maintenanceDue
 import { demand } from '../../domain/refusal';
 import { withReceipt, type ReceiptChoice } from '../expenses/receipts';
 import { PAGE_SIZE, pageOf } from '../paging';
-import { command, read, type CommandContext } from '../useCase';
+import { command, keyIn, read, type CommandContext } from '../useCase';
 
 type Context = Pick<CommandContext, 'store' | 'book'>;
 
@@ -54,12 +54,14 @@ export const updateReadings = command('manage', async (context, form: { itemId: 
   return rules.updateReadings(context.book, form.itemId, form);
 });
 
-export const saveService = command('manage', async (context, form: rules.ServiceForm & ReceiptChoice) => {
-  const [saved] = await context.store.records.withKey('maintenanceLogs', form.key);
-  if (saved) return saved;
-  await (form.id === undefined ? loadItem(context, form.itemId) : loadService(context, form.id));
-  return withReceipt(context, form, (receiptId) => rules.saveService(context.book, { ...form, receiptId }));
-});
+export const saveService = command(
+  'manage',
+  async (context, form: rules.ServiceForm & ReceiptChoice) => {
+    await (form.id === undefined ? loadItem(context, form.itemId) : loadService(context, form.id));
+    return withReceipt(context, form, (receiptId) => rules.saveService(context.book, { ...form, receiptId }));
+  },
+  keyIn('maintenanceLogs'),
+);
 
 export const deleteService = command('manage', async (context, id: number) => {
   await loadService(context, id);

@@ -1,7 +1,7 @@
 import type { Day } from '../../domain/days';
 import * as roadStops from '../../domain/runs/roadStops';
 import * as rules from '../../domain/runs/stops';
-import { command } from '../useCase';
+import { command, keyIn } from '../useCase';
 import { loadOwnRun } from './access';
 
 export const deliverStop = command('drive', async (context, delivery: rules.Delivery) => {
@@ -29,11 +29,14 @@ export const endRunEarly = command('signedIn', async (context, end: { runId: num
   rules.endRunEarly(context.book, end.runId, end.reason);
 });
 
-export const addRoadStop = command('drive', async (context, stop: rules.RoadStop) => {
-  await loadOwnRun(context, stop.runId, stop.customerId);
-  const [saved] = await context.store.records.withKey('orders', stop.key);
-  return saved ?? rules.addRoadStop(context.book, stop);
-});
+export const addRoadStop = command(
+  'drive',
+  async (context, stop: rules.RoadStop) => {
+    await loadOwnRun(context, stop.runId, stop.customerId);
+    return rules.addRoadStop(context.book, stop);
+  },
+  keyIn('orders'),
+);
 
 export const removeRoadStop = command('drive', async (context, stop: rules.StopAddress) => {
   await loadOwnRun(context, stop.runId);

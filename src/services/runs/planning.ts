@@ -8,7 +8,7 @@ import * as drafts from '../../domain/runs/planCandidates';
 import { keepRunOrder } from '../../domain/runs/routes';
 import * as rules from '../../domain/runs/runPlan';
 import { inSequence } from '../../domain/sorting';
-import { command, read } from '../useCase';
+import { command, keyIn, read } from '../useCase';
 import { loadOwnRun } from './access';
 
 export type { RemittedRun } from '../../data/queries/runs';
@@ -73,16 +73,18 @@ export const planningBoard = read(
   },
 );
 
-export const confirmPlan = command('counter', async ({ store, book, load }, plan: drafts.ConfirmedPlan) => {
-  const [saved] = await store.records.withKey('runs', plan.key);
-  if (saved) return saved;
-  await load({
-    orderIds: plan.stops.flatMap((stop) => ('orderId' in stop ? stop.orderId : [])),
-    customerIds: plan.stops.flatMap((stop) => ('customerId' in stop ? stop.customerId : [])),
-  });
-  book.load('routes', await store.records.all('routes'));
-  return drafts.confirmPlan(book, plan, await store.runs.awaitingCustomers());
-});
+export const confirmPlan = command(
+  'counter',
+  async ({ store, book, load }, plan: drafts.ConfirmedPlan) => {
+    await load({
+      orderIds: plan.stops.flatMap((stop) => ('orderId' in stop ? stop.orderId : [])),
+      customerIds: plan.stops.flatMap((stop) => ('customerId' in stop ? stop.customerId : [])),
+    });
+    book.load('routes', await store.records.all('routes'));
+    return drafts.confirmPlan(book, plan, await store.runs.awaitingCustomers());
+  },
+  keyIn('runs'),
+);
 
 const RECENT = { days: 7, runs: 6 };
 

@@ -14,7 +14,7 @@ const KEPT = ['profiles', 'products', 'customers', 'supplies', 'maintenanceItems
 
 /** A book with only what a later day can still change, so that ten years need no more memory than a week. */
 function carriedOver(book: Book, counters: Counters): Book {
-  const next = new Book(book.stamp, counters);
+  const next = Book.empty(book.stamp, counters);
   for (const collection of KEPT) next.load(collection, book.where(collection));
   next.load(
     'orders',
@@ -30,7 +30,7 @@ function carriedOver(book: Book, counters: Counters): Book {
 export function* sampleHistory(plan: SamplePlan, now: Date, counters: Counters): Generator<Changes> {
   const firstDay = addDays(dayOf(now), 1 - plan.days);
   const at = new Date(`${firstDay}T00:00:00`).toISOString();
-  let book = new Book({ at, day: firstDay, by: 0 }, counters);
+  let book = Book.empty({ at, day: firstDay, by: 0 }, counters);
   const town = foundTown(book, plan, new Dice(plan.seed));
   equip(book, town);
 

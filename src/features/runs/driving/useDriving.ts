@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { CommandState } from '../../../components/States';
-import { useToday } from '../../../context/session';
+import { useSaveKey, useToday } from '../../../context/session';
 import { useGateAction } from '../../../context/useCommand';
 import type { Day } from '../../../domain/days';
 import type { Item } from '../../../domain/orders/lines';
@@ -10,7 +10,6 @@ import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
 import { isPending } from '../../../domain/runs/runState';
 import type { Delivery } from '../../../domain/runs/stops';
 import { buzzSaved } from '../../../native/haptics';
-import { randomHex } from '../../../services/devices';
 import type { Gate } from '../../../services/gate';
 import * as driving from '../../../services/runs/driving';
 
@@ -49,6 +48,7 @@ export function useDriving({ run, stops }: RunSheet): Driving {
   const runId = run.id;
   const today = useToday();
   const [earlierDay, setEarlierDay] = useState<Day>();
+  const [roadKey, renewRoadKey] = useSaveKey();
   const [chosenId, choose] = useState<number>();
   const [question, setQuestion] = useState<Question>();
   const command = useGateAction((gate, step: (gate: Gate) => Promise<unknown>) => step(gate));
@@ -101,8 +101,11 @@ export function useDriving({ run, stops }: RunSheet): Driving {
     endEarly: (reason) => perform((gate) => gate.call(driving.endRunEarly, { runId, reason })),
     addStop: (customerId, items) =>
       perform(
-        (gate) => gate.call(driving.addRoadStop, { key: randomHex(gate.devices), runId, customerId, items }),
-        ({ id }) => items.length === 0 && setQuestion({ kind: 'door', orderId: id }),
+        (gate) => gate.call(driving.addRoadStop, { key: roadKey, runId, customerId, items }),
+        ({ id }) => {
+          renewRoadKey();
+          if (items.length === 0) setQuestion({ kind: 'door', orderId: id });
+        },
       ),
   };
 }
