@@ -10,6 +10,7 @@ import { Page } from './src/components/Page';
 import { Busy } from './src/components/States';
 import { Toasts } from './src/components/Toasts';
 import { useDeviceSettings } from './src/context/deviceSettings';
+import { noteFault } from './src/context/faults';
 import { followGate, LedgerProvider } from './src/context/LedgerProvider';
 import { loadFonts } from './src/design/fonts';
 import { SchemeContext } from './src/design/theme';
@@ -31,7 +32,10 @@ async function launch(): Promise<Launch> {
     useDeviceSettings.persist.rehydrate(),
     loadFonts(),
   ]);
-  if (ledger.status === 'rejected') return { error: ledger.reason };
+  if (ledger.status === 'rejected') {
+    noteFault('opening the ledger', ledger.reason);
+    return { error: ledger.reason };
+  }
   const gate = ledger.value;
   const profileId = useDeviceSettings.getState().lastProfileId;
   followGate(gate);
@@ -71,7 +75,7 @@ export function App(): ReactElement {
         <StatusBar style="light" />
         <SafeAreaView edges={['left', 'right']} style={{ flex: 1, backgroundColor: PALETTES[scheme].page }}>
           <KeyboardRoom>
-            <ErrorBoundary>
+            <ErrorBoundary onFault={noteFault}>
               <Launcher />
             </ErrorBoundary>
           </KeyboardRoom>

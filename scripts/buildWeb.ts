@@ -17,4 +17,9 @@ expo(['export', '--platform', 'web']);
 for (const file of RECOGNITION_FILES) {
   cpSync(join(ROOT, 'node_modules', file), join(ROOT, 'dist', 'ocr', basename(file)));
 }
+// The browser's code scanner would fetch this from a CDN too.
+cpSync(
+  join(ROOT, 'node_modules/zxing-wasm/dist/reader/zxing_reader.wasm'),
+  join(ROOT, 'dist/scan/zxing_reader.wasm'),
+);
 markBuilt(sources);

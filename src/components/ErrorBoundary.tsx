@@ -5,12 +5,21 @@ import { Button } from './Button';
 import { Page } from './Page';
 import { Empty } from './States';
 
+interface Props {
+  onFault: (during: string, error: unknown) => void;
+  children: ReactNode;
+}
+
 /** A fault while drawing never touches the ledger, so drawing again is all that it offers. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+export class ErrorBoundary extends Component<Props, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError(): { failed: boolean } {
     return { failed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onFault('drawing a screen', error);
   }
 
   override render(): ReactNode {

@@ -1,10 +1,11 @@
-import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { addDays, dayOf } from '../domain/days';
 import type { Gate } from '../services/gate';
 import { useDeviceSettings } from './deviceSettings';
+import { noteFault } from './faults';
 import { GateContext, useSession, useToday } from './session';
 
 // By default each answer waits for a timer before it is drawn.
@@ -38,7 +39,8 @@ function ProfileCache({ gate, children }: { gate: Gate; children: ReactNode }): 
   const [{ client, refresh }] = useState(() => {
     // The ledger is on the device, so being offline must not pause a read, and only a commit makes one stale.
     const queries = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
-    const made = new QueryClient({ defaultOptions: { queries } });
+    const queryCache = new QueryCache({ onError: (error) => noteFault('reading', error) });
+    const made = new QueryClient({ queryCache, defaultOptions: { queries } });
     return { client: made, refresh: () => void made.invalidateQueries() };
   });
   useEffect(() => gate.onCommit(refresh), [gate, refresh]);

@@ -5,6 +5,7 @@ import { errorText, t } from '../i18n';
 import type { Gate } from '../services/gate';
 import type { Credentials } from '../services/people/identity';
 import type { UseCase } from '../services/useCase';
+import { noteFault } from './faults';
 import { useGate } from './session';
 
 /** A second tap this soon after the first is the same tap. */
@@ -40,8 +41,10 @@ export function useGateAction<Input, Output>(
     const pause = instant ? undefined : new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     const [outcome] = await Promise.allSettled([act(gate, input, as)]);
     try {
-      if (outcome.status === 'rejected')
+      if (outcome.status === 'rejected') {
+        noteFault('saving', outcome.reason);
         return setError(errorText(outcome.reason, faultText ?? t('common.notSaved')));
+      }
       onDone?.(outcome.value);
       await pause;
     } finally {

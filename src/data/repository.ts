@@ -3,6 +3,7 @@ import { migrate } from './migrations';
 import { Queue } from './queue';
 import { createStore, type Store } from './store';
 import { inTransaction } from './transaction';
+import type { OnProgress } from './upgrades/step';
 
 /** The only way to the stored records. All work takes its turn in one queue. */
 export interface Repository {
@@ -24,7 +25,8 @@ const SETTINGS = [
   'journal_mode = WAL',
   // A commit waits for the disk, so that an acknowledged sale survives a brownout.
   'synchronous = FULL',
-  'foreign_keys = ON',
+  // Off for an upgrade, which rebuilds tables that others refer to. The first write turns them on.
+  'foreign_keys = OFF',
   // Android may have no folder for SQLite's scratch files, and the browser allows six files in all.
   'temp_store = MEMORY',
   // A restore grows the log to the size of the ledger. This gives the space back.
@@ -33,13 +35,13 @@ const SETTINGS = [
   .map((setting) => `PRAGMA ${setting};`)
   .join(' ');
 
-export async function openRepository(connection: Connection): Promise<Repository> {
+export async function openRepository(connection: Connection, onUpgrade?: OnProgress): Promise<Repository> {
   await connection.execute(SETTINGS);
-  await migrate(connection);
+  await migrate(connection, undefined, undefined, onUpgrade);
   const store = createStore(connection);
   const queue = new Queue();
   const listeners = new Set<() => void>();
-  let keysOn = true;
+  let keysOn = false;
 
   // Keys go back on before the next write, not after the commit, where a failure would report a done write as lost.
   function commit<T>(withKeys: boolean, work: (store: Store) => Promise<T>): Promise<T> {

@@ -25,19 +25,25 @@ function columnType(column: string, field: Field): string {
   }
 }
 
-function createTable(collection: Collection): string {
+function definitionOf(collection: Collection): string {
   const columns = TABLES[collection].fields.map(([name, field]) => {
     const column = `"${name}"`;
     const rule = name === 'id' ? ' PRIMARY KEY' : field.optional ? '' : ' NOT NULL';
     return `${column} ${columnType(column, field)}${rule}`;
   });
   if (collection === 'customers') columns.push('search TEXT NOT NULL');
-  return `CREATE TABLE ${collection} (${columns.join(', ')}) STRICT;`;
+  return `(${columns.join(', ')}) STRICT`;
 }
 
-export const CREATE_TABLES = COLLECTIONS.map(createTable).join('\n');
+/** Every table, with all that follows its name in CREATE TABLE. */
+export const TABLE_DEFINITIONS: Record<string, string> = {
+  ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, definitionOf(collection)])),
+  // Has a row from the commit of a restore until its receipt images are in place.
+  imageSwap: '(waiting INTEGER) STRICT',
+  counters: '(name TEXT PRIMARY KEY, last INTEGER NOT NULL) STRICT, WITHOUT ROWID',
+};
 
-export const CREATE_INDEXES = [
+export const INDEX_DEFINITIONS = [
   ...COLLECTIONS.filter((table) => 'key' in RECORDS[table]).map((table) => sparseIndex(table, 'key')),
   ...AREA_INDEXES,
-].join('\n');
+].map((sql) => sql.replace(/;$/, ''));

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { FrameSlots } from '../components/Frame';
+import { noteFault } from '../context/faults';
 import { isTab, useGo, type ScreenName } from '../context/navigation';
 import { InViewContext, useCatchUp } from '../context/useLive';
 import { ProfilePill } from '../features/people';
@@ -30,7 +31,7 @@ export function Scene(): ReactElement {
     <View style={[styles.scene, !inView && styles.covered]}>
       <InViewContext value={isFocused}>
         <FrameSlots value={slots}>
-          <ErrorBoundary>{screen}</ErrorBoundary>
+          <ErrorBoundary onFault={noteFault}>{screen}</ErrorBoundary>
         </FrameSlots>
       </InViewContext>
     </View>

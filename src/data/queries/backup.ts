@@ -84,6 +84,11 @@ export class BackupQueries extends Queries {
     return pages * (await this.only<{ page_size: number }>('PRAGMA page_size')).page_size;
   }
 
+  /** For the steps of an upgrade. */
+  execute(sql: string): Promise<void> {
+    return this.connection.execute(sql);
+  }
+
   isSound(): Promise<boolean> {
     return isSound(this.connection);
   }

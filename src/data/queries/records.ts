@@ -13,12 +13,16 @@ import { TABLES, toValues } from '../tables';
 /** Collections that stay small however old the station is. */
 type Short = 'profiles' | 'products' | 'supplies' | 'routes' | 'maintenanceItems';
 
-const COUNTERS = [
-  ...COLLECTIONS.filter((name) => name !== 'stations').map(
-    (name) => `(SELECT coalesce(max(id), 0) FROM ${name}) AS ${name}`,
-  ),
-  '(SELECT coalesce(max(number), 0) FROM orders) AS orderNumber',
-].join(', ');
+const HIGHEST = [
+  ...COLLECTIONS.filter((name) => name !== 'stations').map((name) => [name, `max(id) FROM ${name}`]),
+  ['orderNumber', 'max(number) FROM orders'],
+];
+
+/** The counters table is written only before a delete, so a save costs no extra statement. */
+const COUNTERS = HIGHEST.map(
+  ([name, highest]) =>
+    `max(coalesce((SELECT ${highest}), 0), coalesce((SELECT last FROM counters WHERE name = '${name}'), 0)) AS ${name}`,
+).join(', ');
 
 /** Any number of rows in one statement, because each statement is a trip to native code. */
 function upsert(collection: Collection): string {
@@ -62,6 +66,24 @@ export class RecordQueries extends Queries {
     return (await this.connection.query<Counters>(`SELECT ${COUNTERS}`))[0] as Counters;
   }
 
+  /** The counters that the records themselves no longer show, because the newest were deleted. */
+  async countersPastRecords(): Promise<Partial<Counters>> {
+    const inUse = HIGHEST.map(([name, highest]) => `WHEN '${name}' THEN (SELECT ${highest})`).join(' ');
+    const rows = await this.connection.query<{ name: string; last: number }>(
+      `SELECT name, last FROM counters WHERE last > coalesce(CASE name ${inUse} END, 0)`,
+    );
+    return Object.fromEntries(rows.map(({ name, last }) => [name, last]));
+  }
+
+  /** Makes sure that no id up to these is given again. By default, up to the highest in use now. */
+  async raiseCounters(to?: Partial<Counters>): Promise<void> {
+    await this.connection.query(
+      `INSERT INTO counters SELECT key, value FROM json_each(?1) WHERE value > 0
+       ON CONFLICT (name) DO UPDATE SET last = max(last, excluded.last)`,
+      [JSON.stringify(to ?? (await this.counters()))],
+    );
+  }
+
   async save<C extends Collection>(collection: C, records: readonly Records[C][]): Promise<void> {
     const rows = records.map((record) => toValues(collection, record));
     await this.connection.query(upsert(collection), [JSON.stringify(rows)]);
@@ -69,6 +91,7 @@ export class RecordQueries extends Queries {
 
   /** One statement for each collection that changed. */
   async apply({ saved, removed }: Changes): Promise<void> {
+    if (Object.keys(removed).length > 0) await this.raiseCounters();
     for (const collection of COLLECTIONS) {
       const [records, ids] = [saved[collection], removed[collection]];
       if (records) await this.save<Collection>(collection, records);
@@ -80,7 +103,7 @@ export class RecordQueries extends Queries {
   }
 
   async clear(): Promise<void> {
-    const childrenFirst = [...COLLECTIONS].reverse();
+    const childrenFirst = [...COLLECTIONS, 'counters'].reverse();
     await this.connection.execute(childrenFirst.map((name) => `DELETE FROM ${name};`).join(' '));
   }
 }

@@ -18,7 +18,7 @@ export { PAYMENT_METHODS } from './money';
 export { ORDER_STATUSES } from './orders';
 export { ROLES } from './people';
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 /** Every collection with its fields. */
 export const RECORDS = {

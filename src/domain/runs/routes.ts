@@ -42,12 +42,9 @@ export function saveRoute(book: Book, form: RouteForm): Route {
   return form.id === undefined ? book.add('routes', fields) : book.update('routes', form.id, fields);
 }
 
-/** Its runs stay. The open ones forget it, because the next new route may be given the same id. */
+/** Its runs stay. */
 export function deleteRoute(book: Book, routeId: number): void {
   book.remove('routes', book.get('routes', routeId).id);
-  for (const run of book.where('runs', (each) => each.routeId === routeId && each.status !== 'remitted')) {
-    book.update('runs', run.id, { routeId: undefined });
-  }
 }
 
 /** Gives a run's route the run's driving order. Customers who are not on this run keep their places. */

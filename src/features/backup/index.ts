@@ -1,3 +1,4 @@
 export { BackupAge } from './BackupAge';
 export { RecoveryContainer } from './recovery/RecoveryContainer';
 export { RestorePanel } from './restore/RestorePanel';
+export { FaultLogButton } from './FaultLogButton';

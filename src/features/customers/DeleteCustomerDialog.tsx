@@ -5,7 +5,6 @@ import { ConfirmDialog, Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { Loaded, type CommandState } from '../../components/States';
 import { announce } from '../../components/Toasts';
-import { useDeviceSettings } from '../../context/deviceSettings';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
 import { holdsContainers } from '../../domain/customers/customerRemoval';
@@ -19,13 +18,6 @@ interface DeleteCustomerDialogProps {
   onArchive: () => void;
   onDeleted: () => void;
   onClose: () => void;
-}
-
-/** The next customer added may be given the same id, and must not inherit the open ticket. */
-function takeOffTicket(customerId: number): void {
-  const { draft } = useDeviceSettings.getState();
-  if (draft?.customerId === customerId)
-    useDeviceSettings.setState({ draft: { ...draft, customerId: undefined } });
 }
 
 /** Says what stands in the way or would be lost, and offers to archive in either case. */
@@ -42,7 +34,6 @@ export function DeleteCustomerDialog({
   const holds = holdsContainers(customer);
   const remove = (): void =>
     command.run({ id, writeOff: holds }, () => {
-      takeOffTicket(id);
       announce(t('customers.remove.done', { name }));
       onDeleted();
     });

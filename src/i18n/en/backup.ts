@@ -1,6 +1,11 @@
 import type { BackupRefusal } from '../../domain/backup/refusals';
 
 export const backup = {
+  faults: {
+    share: 'Share the fault log',
+    none: 'The app has recorded no faults.',
+    notShared: 'The log could not be shared. Try again.',
+  },
   age: {
     never: 'No backup file yet',
     today: 'Last backup file made today',

@@ -38,11 +38,13 @@ async function readManifest(source: FileSource, entry: ZipEntry): Promise<Manife
   await readEntry(source, entry, async (bytes) => void pieces.push(bytes));
   const manifest = parseJson(new TextDecoder().decode(joinBytes(pieces)));
   demand(isObject(manifest), 'backupDamaged');
-  const { app, schemaVersion, exportedAt, counts, missingImages = [] } = manifest;
+  const { app, schemaVersion, exportedAt, counts, counters = {}, missingImages = [] } = manifest;
   demand(app === APP_NAME, 'notABackup');
   demand(typeof schemaVersion === 'number' && Number.isInteger(schemaVersion), 'backupDamaged');
   demand(schemaVersion <= SCHEMA_VERSION, 'backupNewer');
-  const counted = isObject(counts) && Object.values(counts).every(Number.isSafeInteger);
+  const counted = [counts, counters].every(
+    (each) => isObject(each) && Object.values(each).every(Number.isSafeInteger),
+  );
   demand(
     schemaVersion >= 1 && isInstant(exportedAt) && counted && Array.isArray(missingImages),
     'backupDamaged',

@@ -1,3 +1,5 @@
+import type { Counters } from '../../domain/book';
+
 export const APP_NAME = 'water-station-ledger';
 export const MANIFEST_ENTRY = 'manifest.json';
 export const DATA_ENTRY = 'data.json';
@@ -20,6 +22,8 @@ export interface Manifest {
   schemaVersion: number;
   exportedAt: string;
   counts: Record<string, number>;
+  /** The highest id ever given, where that record has since been deleted. From version 2. */
+  counters?: Partial<Counters>;
   /** Images that the device had already lost. Any other that is absent means a damaged bundle. */
   missingImages?: string[];
   /** On the backup that is made before a restore, which never left the device. */

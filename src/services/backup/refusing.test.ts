@@ -50,7 +50,7 @@ const BAD: [what: string, reason: string, make: () => Promise<Uint8Array>][] = [
   ['a backup inside a zip', 'backupRepacked', () => zipOf({ 'station.akback': good })],
   ['half a file', 'backupCutShort', async () => good.subarray(0, good.length >> 1)],
   ['all but the last byte', 'backupCutShort', async () => good.subarray(0, -1)],
-  ['a newer version', 'backupNewer', changed(({ manifest }) => (manifest.schemaVersion = 2))],
+  ['a newer version', 'backupNewer', changed(({ manifest }) => (manifest.schemaVersion = 3))],
   ['no records', 'backupDamaged', withEntries((entries) => delete entries['data.json'])],
   ['a manifest that is not JSON', 'backupDamaged', withText('manifest.json', (text) => text.slice(1))],
   ['records that stop early', 'backupDamaged', withText('data.json', (text) => text.slice(0, -3))],

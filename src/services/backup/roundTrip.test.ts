@@ -44,7 +44,7 @@ describe('a backup', () => {
     const { manifest, data, images } = await unpack((await readWhole(app.devices.files, path))!);
     expect(manifest).toEqual({
       app: 'water-station-ledger',
-      schemaVersion: 1,
+      schemaVersion: 2,
       exportedAt: '2027-01-15T03:00:00.000Z',
       counts: Object.fromEntries(Object.entries(data).map(([name, records]) => [name, records.length])),
     });

@@ -1,3 +1,4 @@
+import { upgradeRecords } from '../../data/migrations';
 import type { Repository } from '../../data/repository';
 import type { Store } from '../../data/store';
 import { SCHEMA_VERSION, type Collection, type Profile } from '../../domain/records';
@@ -21,11 +22,15 @@ async function replaceRecords(
   pace: Pace,
 ): Promise<void> {
   const { station, manifest } = bundle;
+  const sameStation = (await store.records.station())?.id === station.id;
+  const given = sameStation ? await store.records.counters() : {};
   await store.records.clear();
   await readRecords(bundle, between(pace, 0, 0.85), ({ collection, records }) =>
     store.records.save<Collection>(collection, records),
   );
-  await derive(store, manifest, between(pace, 0.85, 1));
+  await derive(store, manifest, between(pace, 0.85, 0.93));
+  await upgradeRecords(store, manifest.schemaVersion, between(pace, 0.93, 1));
+  for (const counters of [given, manifest.counters ?? {}]) await store.records.raiseCounters(counters);
   const lastBackupAt = manifest.automatic ? station.lastBackupAt : manifest.exportedAt;
   await store.records.save('stations', [{ ...station, schemaVersion: SCHEMA_VERSION, lastBackupAt }]);
   await store.records.save('profiles', [owner]);

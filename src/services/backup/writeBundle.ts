@@ -40,6 +40,7 @@ export async function planBundle(store: Store, devices: Devices, automatic: bool
     else imageSizes.set(name, size);
   }
   const counts = await store.backup.counts();
+  const counters = await store.records.countersPastRecords();
   const records = sumOf(Object.values(counts), Number);
   return {
     // A restore takes the last backup's time from the manifest, unless that backup never left the device.
@@ -49,6 +50,7 @@ export async function planBundle(store: Store, devices: Devices, automatic: bool
       schemaVersion: SCHEMA_VERSION,
       exportedAt: devices.now().toISOString(),
       counts,
+      ...(Object.keys(counters).length > 0 && { counters }),
       ...(missingImages.length > 0 && { missingImages }),
       ...(automatic && { automatic: { stationName: station.name } }),
     },

@@ -36,6 +36,9 @@ export const receiptImage = read('manage', async ({ store }, id: number | undefi
 
 /** Removes a receipt that no expense or service has any more. The image goes last, so no record is left without one. */
 export const releaseReceipt = task('manage', async ({ repository, devices }, id: number) => {
-  const imageUri = await repository.write((store) => store.expenses.removeUnusedReceipt(id));
+  const imageUri = await repository.write(async (store) => {
+    await store.records.raiseCounters();
+    return store.expenses.removeUnusedReceipt(id);
+  });
   if (imageUri) await devices.files.remove(receiptPath(imageUri));
 });

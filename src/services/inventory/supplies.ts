@@ -52,7 +52,7 @@ export const adjustStock = command(
 
 async function loadPurchase({ book, load, store }: CommandContext<'manage'>, id?: number): Promise<void> {
   await load();
-  if (id === undefined) return;
+  if (id === undefined) return book.load('expenses', []);
   book.load('stockMoves', await store.records.findMany('stockMoves', [id]));
   book.load('expenses', await store.expenses.linkedTo({ stockMoveId: id }));
 }

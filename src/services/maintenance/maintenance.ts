@@ -57,6 +57,7 @@ export const updateReadings = command('manage', async (context, form: { itemId: 
 export const saveService = command(
   'manage',
   async (context, form: rules.ServiceForm & ReceiptChoice) => {
+    context.book.load('expenses', []);
     await (form.id === undefined ? loadItem(context, form.itemId) : loadService(context, form.id));
     return withReceipt(context, form, (receiptId) => rules.saveService(context.book, { ...form, receiptId }));
   },

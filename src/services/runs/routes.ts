@@ -62,6 +62,5 @@ export const saveRoute = command('counter', async ({ store, book }, form: rules.
 
 export const deleteRoute = command('counter', async ({ store, book }, routeId: number) => {
   book.load('routes', await store.records.all('routes'));
-  book.load('runs', await store.runs.unremitted());
   rules.deleteRoute(book, routeId);
 });

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Page';
 import { Empty } from '../../../components/States';
 import { refusalText, t } from '../../../i18n';
+import { FaultLogButton } from '../FaultLogButton';
 import { WaysOut, type WaysOutProps } from './WaysOut';
 
 const LOOKS = {
@@ -32,6 +33,7 @@ export function RecoveryScreen({ trouble, onRetry, ways }: Props): ReactElement 
         )}
       </Empty>
       {ways && <WaysOut {...ways} />}
+      {trouble !== 'openElsewhere' && <FaultLogButton />}
     </Page>
   );
 }

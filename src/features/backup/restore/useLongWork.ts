@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { noteFault } from '../../../context/faults';
 import { Refusal } from '../../../domain/refusal';
 import { errorText } from '../../../i18n';
 import type { Progress, Watch } from '../../../services/backup/pace';
@@ -29,6 +30,7 @@ export function useLongWork(): LongWork {
       });
       setState({ busy: false });
     } catch (error) {
+      noteFault('backing up or restoring', error);
       const cancelled = error instanceof Refusal && error.reason === 'cancelled';
       setState({ busy: false, error: cancelled ? undefined : errorText(error, faultText) });
     }

@@ -13,6 +13,7 @@ import type { Settings } from '../../../domain/station/settings';
 import { t } from '../../../i18n';
 import { joined, numberText } from '../../../i18n/format';
 import type { ProfileCard } from '../../../services/station/station';
+import { FaultLogButton } from '../../backup';
 import { roleIcon } from '../../people';
 import type { Setting } from './SettingDialog';
 
@@ -132,6 +133,7 @@ export function SettingsScreen({
             onChange={props.onAppearance}
           />
         </Section>
+        <FaultLogButton />
       </>
     </Columns>
   );
