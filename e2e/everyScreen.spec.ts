@@ -5,10 +5,9 @@ import { byId, openSample } from './support/app';
 import { expect, test } from './support/test';
 
 // The screen tables import React Native, which Node cannot load, so their paths are read from their text.
-const PATHS = readdirSync('src/features')
-  .flatMap((area) => [
-    ...readFileSync(`src/features/${area}/screens.ts`, 'utf8').matchAll(/path: '([^']+)'/g),
-  ])
+const PATHS = readdirSync('src/features', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('screens.ts'))
+  .flatMap((file) => [...readFileSync(`src/features/${file}`, 'utf8').matchAll(/path: '([^']+)'/g)])
   .map(([, path]) => `/${path}`);
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 

@@ -14,6 +14,10 @@ export const CUSTOMERS_RECORDS = {
     /** Deleted, but kept by name because old records refer to them. */
     deleted: optional(boolean),
     prices: optional(list(group({ productId: reference('products'), priceCentavos: money }))),
+    /** Money kept beyond their debts, which later orders use. */
+    advanceCentavos: optional(money),
+    /** Held against their containers. It is in the drawer, and is not the station's. */
+    depositCentavos: optional(money),
     key,
     flagged,
   },

@@ -1,2 +1,1 @@
-export { CustomerPanel } from './CustomerPanel';
 export { CustomerPicker } from './CustomerPicker';

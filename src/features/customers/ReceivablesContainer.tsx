@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useLive } from '../../context/useLive';
 import { useSelection } from '../../context/useSelection';
 import { listDebtors } from '../../services/customers/customers';
-import { CustomerPanel } from '../customers';
+import { CustomerPanel } from './CustomerPanel';
 import { ReceivablesScreen } from './ReceivablesScreen';
 
 export function ReceivablesContainer(): ReactElement {
