@@ -69,7 +69,8 @@ export function sell(book: Book, ticket: Ticket): Sale {
 }
 
 /** A debt from before the app. */
-export function openBalance(book: Book, customerId: number, centavos: number): Order {
+export function openBalance(book: Book, customerId: number, centavos: number, since?: Day): Order {
   const totalCentavos = checkPositiveAmount(centavos);
-  return openOrder(book, [], { customerId, type: 'walkin', opening: true, totalCentavos });
+  const day = checkPastDay(since, book.stamp.day);
+  return openOrder(book, [], { customerId, type: 'walkin', opening: true, totalCentavos, day });
 }
