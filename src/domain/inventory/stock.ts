@@ -54,3 +54,8 @@ export function adjustSupplies(book: Book, order: Order, lines: readonly Line[])
     return Math.max(difference, -recordedUse(moves, supply));
   });
 }
+
+/** Moves all that an order used, and its corrections, to another day. */
+export function redateSupplies(book: Book, orderId: number, day: Day): void {
+  for (const { id } of usageMoves(book, orderId)) book.update('stockMoves', id, { day });
+}
