@@ -1,3 +1,4 @@
+export { OwnerApproval } from './OwnerApproval';
 export { PinDialog } from './PinDialog';
 export { ProfilePill } from './ProfilePill';
 export { RecoveryCodeDialog } from './RecoveryCodeDialog';
