@@ -1,0 +1,7 @@
+export const inventoryChecks = {
+  stock: { title: 'Stock on hand', hint: 'It is not the sum of its purchases, use and adjustments.' },
+  flaggedProduct: {
+    title: 'Unreadable prices',
+    hint: 'Its amount could not be read from a backup, so it counts as ₱0.00. Open the product and enter it again.',
+  },
+} as const;
