@@ -18,6 +18,7 @@ import { deleteExpense, expenseToEdit, saveExpense } from '../../services/expens
 import { ExpenseFields, type ExpenseValues } from './ExpenseFields';
 import { ReceiptField } from './receipt/ReceiptField';
 import { useFormReceipt } from './receipt/useFormReceipt';
+import { showMonthOf } from './shownMonth';
 
 interface EditorProps {
   title: string;
@@ -48,13 +49,14 @@ function ExpenseEditor({ title, expense, categories }: EditorProps): ReactElemen
   const save = ({ amount, ...values }: ExpenseValues): void =>
     saving.run(
       { ...values, ...receipt.choice, id: expense?.id, key, amountCentavos: readPesos(amount) ?? NaN },
-      ({ date }) =>
-        // A scanned date can put it in a month that the list is not showing.
+      ({ date }) => {
+        showMonthOf(date);
         finish(
           date < monthOf(today).from
             ? t('expenses.savedIn', { month: monthText(date) })
             : t('expenses.saved'),
-        ),
+        );
+      },
     );
   const deletion = expense && {
     title: t('expenses.deleteTitle'),

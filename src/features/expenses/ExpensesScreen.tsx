@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '../../components/Button';
@@ -9,7 +9,6 @@ import { SplitPage } from '../../components/Page';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
 import { Empty, Loaded, type ReadState } from '../../components/States';
-import { Text } from '../../components/Text';
 import type { Paged } from '../../context/useLive';
 import { space } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';
@@ -17,6 +16,7 @@ import { addDays, monthOf, type Day } from '../../domain/days';
 import type { Expense } from '../../domain/records';
 import { t } from '../../i18n';
 import { dayText, joined, monthText } from '../../i18n/format';
+import { MonthDialog } from './MonthDialog';
 import { MonthTotals, type Spending } from './MonthTotals';
 
 interface Props {
@@ -40,6 +40,7 @@ export function ExpensesScreen({
   onOpen,
 }: Props): ReactElement {
   const { wide } = useWindowSize();
+  const [picking, setPicking] = useState(false);
   const { from, to } = monthOf(month);
   const totals = <Loaded state={spending}>{(figures) => <MonthTotals {...figures} />}</Loaded>;
   const totalsAbove = (
@@ -75,9 +76,13 @@ export function ExpensesScreen({
           label={t('expenses.earlier')}
           onPress={() => onMonth(addDays(from, -1))}
         />
-        <Text look="heading" center fill>
-          {monthText(month)}
-        </Text>
+        <Button
+          label={monthText(month)}
+          icon="calendar"
+          fill
+          onPress={() => setPicking(true)}
+          testID="expenses-month"
+        />
         <IconButton
           icon="chevron-right"
           kind="tinted"
@@ -101,6 +106,17 @@ export function ExpensesScreen({
         }
       />
       <Button label={t('expenses.add')} icon="plus" kind="solid" onPress={onAdd} testID="expense-add" />
+      {picking && (
+        <MonthDialog
+          today={today}
+          month={month}
+          onPick={(picked) => {
+            setPicking(false);
+            onMonth(picked);
+          }}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
   return <SplitPage title={t('common.screens.expenses')} list={list} detail={<Card>{totals}</Card>} />;

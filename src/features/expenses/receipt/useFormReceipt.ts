@@ -9,11 +9,7 @@ import { fullDayText } from '../../../i18n/format';
 import { releaseReceipt } from '../../../services/expenses/receipts';
 import { pickKeeping, resumePick } from './interruptedPick';
 import { useReceipt, type ReceiptCapture } from './useReceipt';
-
-interface Scannable {
-  amount: string;
-  date: Day;
-}
+import { useScannedFields, type Scannable } from './useScannedFields';
 
 interface Options {
   /** Tells this form from others, such as "expense-12". */
@@ -43,20 +39,19 @@ export function useFormReceipt<Values extends Scannable>(
   // react-hook-form's types do not let a form stand for a part of itself.
   const form = whole as unknown as UseFormReturn<Scannable>;
   const [amount, date] = useWatch({ control: form.control, name: ['amount', 'date'] });
-  const fill = (name: keyof Scannable, value: string): void =>
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const fields = useScannedFields(form);
   const releasing = useCommand(releaseReceipt);
 
-  const receipt = useReceipt(storedId, (found) => {
-    if (!isNew) return;
-    if (found.totalCentavos && !form.getValues('amount').trim())
-      fill('amount', typedPesos(found.totalCentavos));
-    if (found.date && form.getValues('date') === form.formState.defaultValues?.date) fill('date', found.date);
+  const receipt = useReceipt(storedId, {
+    onPhoto: fields.withdraw,
+    onRead(found) {
+      if (!isNew) return;
+      if (found.totalCentavos) fields.suggest('amount', typedPesos(found.totalCentavos));
+      if (found.date) fields.suggest('date', found.date);
+    },
   });
 
-  const resume = useEffectEvent(() =>
-    receipt.attach(() => resumePick(formName, (values) => form.reset(values, { keepDefaultValues: true }))),
-  );
+  const resume = useEffectEvent(() => receipt.attach(() => resumePick(formName, fields.restore)));
   useEffect(() => void resume(), []);
 
   const { totalCentavos, date: firstDate, otherDate } = (!locked && receipt.reading) || {};
@@ -68,14 +63,14 @@ export function useFormReceipt<Values extends Scannable>(
     offers: [
       ...amounts.map((centavos) => ({
         label: t('expenses.receipts.useAmount', { amount: pesos(centavos) }),
-        accept: () => fill('amount', typedPesos(centavos)),
+        accept: () => fields.fill('amount', typedPesos(centavos)),
       })),
       ...dates.map((day) => ({
         label: t('expenses.receipts.useDate', { date: fullDayText(day) }),
-        accept: () => fill('date', day),
+        accept: () => fields.fill('date', day),
       })),
     ],
-    pick: () => void receipt.attach(() => pickKeeping(formName, form.getValues())),
+    pick: () => void receipt.attach(() => pickKeeping(formName, fields.keep())),
     release: () => void (storedId !== undefined && releasing.run(storedId)),
   };
 }

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { noteFault } from '../../../context/faults';
 import { dayOf } from '../../../domain/days';
 import type { ReceiptReading } from '../../../domain/expenses/receipt';
 import { askForCamera } from '../../../native/camera';
@@ -29,6 +30,12 @@ export interface ReceiptCapture extends State {
   remove(): void;
 }
 
+interface Listeners {
+  /** A photo has taken the place of any earlier one, and is about to be read. */
+  onPhoto(): void;
+  onRead(reading: ReceiptReading): void;
+}
+
 async function readPhoto(uri: string): Promise<ReceiptReading> {
   const [lines, { readReceipt }] = await Promise.all([
     recogniseText(uri),
@@ -38,10 +45,7 @@ async function readPhoto(uri: string): Promise<ReceiptReading> {
 }
 
 /** A form's receipt, from the camera or the gallery to what was read on it. */
-export function useReceipt(
-  storedId: number | undefined,
-  onRead: (reading: ReceiptReading) => void,
-): ReceiptCapture {
+export function useReceipt(storedId: number | undefined, { onPhoto, onRead }: Listeners): ReceiptCapture {
   const [state, setState] = useState<State>({ receiptId: storedId });
   // A slow scan must not fill the form after its photo was removed or replaced.
   const shown = useRef<PreparedPhoto>(undefined);
@@ -61,11 +65,15 @@ export function useReceipt(
     changed: photo !== undefined || receiptId !== storedId,
     report,
     async attach(source) {
-      const taken = await prepare(source).catch(() => report('notAnImage'));
+      const taken = await prepare(source).catch((error: unknown) => {
+        noteFault('preparePhoto', error);
+        report('notAnImage');
+      });
       if (!taken) return;
       shown.current = taken;
+      onPhoto();
       setState({ photo: taken, status: 'reading' });
-      const found = await readPhoto(taken.uri).catch(() => undefined);
+      const found = await readPhoto(taken.uri).catch((error: unknown) => void noteFault('readPhoto', error));
       if (shown.current !== taken) return;
       setState({ photo: taken, reading: found, status: found?.totalCentavos ? 'read' : 'unread' });
       if (found) onRead(found);
