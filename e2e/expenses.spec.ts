@@ -14,21 +14,27 @@ async function startExpense(page: Page, category: string) {
   await byId(page, 'expense-category').selectOption({ label: category });
 }
 
-/** Draws rows of "label|amount" as a till would print them. */
-async function drawReceipt(page: Page, rows: string[]) {
-  const url = await page.evaluate((printed) => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 800, height: 900 });
-    const pen = canvas.getContext('2d')!;
-    pen.fillStyle = 'white';
-    pen.fillRect(0, 0, canvas.width, canvas.height);
-    Object.assign(pen, { fillStyle: 'black', font: '34px Inter-Regular' });
-    printed.forEach((row, index) => {
-      const [label = '', amount = ''] = row.split('|');
-      pen.fillText(label, 50, 90 + index * 64);
-      pen.fillText(amount, 750 - pen.measureText(amount).width, 90 + index * 64);
-    });
-    return canvas.toDataURL();
-  }, rows);
+/** Draws rows of "label|amount" as a till would print them, turned clockwise by `degrees`. */
+async function drawReceipt(page: Page, rows: string[], { degrees = 0, paper = 'white' } = {}) {
+  const url = await page.evaluate(
+    ({ printed, angle, ground }) => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 800, height: 900 });
+      const pen = canvas.getContext('2d')!;
+      pen.fillStyle = ground;
+      pen.fillRect(0, 0, canvas.width, canvas.height);
+      pen.translate(400, 450);
+      pen.rotate(angle);
+      pen.translate(-400, -300);
+      Object.assign(pen, { fillStyle: 'black', font: '34px Inter-Regular' });
+      printed.forEach((row, index) => {
+        const [label = '', amount = ''] = row.split('|');
+        pen.fillText(label, 50, 90 + index * 64);
+        pen.fillText(amount, 750 - pen.measureText(amount).width, 90 + index * 64);
+      });
+      return canvas.toDataURL();
+    },
+    { printed: rows, angle: (degrees * Math.PI) / 180, ground: paper },
+  );
   return Buffer.from(url.split(',')[1]!, 'base64');
 }
 
@@ -104,6 +110,52 @@ test('a scan offers its amount without replacing one that was typed', async ({ p
   await expect(byId(page, 'expense-amount')).toHaveValue('900');
   await offer.click();
   await expect(byId(page, 'expense-amount')).toHaveValue('1248.50');
+});
+
+test('a new photo takes back what the last one filled in, however it is held', async ({ page }) => {
+  const [amount, date] = [byId(page, 'expense-amount'), byId(page, 'expense-date')];
+  const replace = async (...photo: [rows: string[], look?: Parameters<typeof drawReceipt>[2]]) => {
+    await page.getByRole('button', { name: 'Remove' }).click();
+    await choosePhoto(page, await drawReceipt(page, ...photo));
+    await expect(byId(page, 'receipt-status')).toContainText(/Check|No amount/, { timeout: 90_000 });
+  };
+  await startExpense(page, 'Fuel');
+  await choosePhoto(page, await drawReceipt(page, FUEL, { degrees: 9 }));
+  await expect(amount).toHaveValue('1248.50', { timeout: 90_000 });
+
+  await replace(['SUNRISE HARDWARE', 'Nov 18, 2025', 'TOTAL|365.75'], { degrees: -90 });
+  await expect(amount).toHaveValue('365.75');
+  await expect(date).toHaveValue('2025-11-18');
+  await replace(['THANK YOU FOR COMING']);
+  await expect(amount).toHaveValue('');
+  await expect(date).toHaveValue('2027-03-20');
+
+  await date.fill('2027-03-19');
+  await date.fill('2027-03-20');
+  await replace(FUEL, { paper: 'transparent' });
+  await expect(amount).toHaveValue('1248.50');
+  await expect(date).toHaveValue('2027-03-20');
+});
+
+test('the list turns to the month of what was saved, and any month can be picked', async ({ page }) => {
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  await startExpense(page, 'Fuel');
+  await byId(page, 'expense-amount').fill('120');
+  await byId(page, 'expense-date').fill('2026-04-09');
+  await byId(page, 'expense-save').click();
+  await expect(byId(page, 'expenses-month')).toContainText('April 2026');
+  await expect(byId(page, 'expense-row')).toContainText('₱120.00');
+
+  await byId(page, 'expenses-month').click();
+  await press('This month');
+  await expect(page.getByText('No expenses in March 2027')).toBeVisible();
+  await byId(page, 'expenses-month').click();
+  await press('Earlier year');
+  await press('April 2026');
+  await byId(page, 'expense-row').click();
+  await byId(page, 'expense-date').fill('2027-01-05');
+  await byId(page, 'expense-save').click();
+  await expect(byId(page, 'expenses-month')).toContainText('January 2027');
 });
 
 test('when recognition fails, the amount stays blank and the photo is kept', async ({ page, context }) => {

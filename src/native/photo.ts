@@ -1,4 +1,6 @@
-import type { ImageRef } from 'expo-image-manipulator';
+import type { ImageManipulatorContext, ImageRef } from 'expo-image-manipulator';
+
+import { onWhite } from './photoGround';
 
 /** Small print needs more pixels to be recognised than to be read by eye. */
 const READING_PIXELS = 4_000_000;
@@ -19,21 +21,24 @@ export interface PreparedPhoto {
   uri: string;
 }
 
-async function render(source: string | ImageRef, size?: { width: number }): Promise<ImageRef> {
+async function render(
+  source: string | ImageRef,
+  edit = (context: ImageManipulatorContext) => context,
+): Promise<ImageRef> {
   const { ImageManipulator } = await import('expo-image-manipulator');
   const context = ImageManipulator.manipulate(source);
   try {
-    return await (size ? context.resize(size) : context).renderAsync();
+    return await edit(context).renderAsync();
   } finally {
     context.release();
   }
 }
 
 async function encode(image: ImageRef, pixels: number, options: { compress: number; base64?: boolean }) {
-  const scale = Math.sqrt(pixels / (image.width * image.height));
-  if (scale >= 1) return image.saveAsync(options);
-  const smaller = await render(image, { width: Math.round(image.width * scale) });
-  return smaller.saveAsync(options).finally(() => smaller.release());
+  const scale = Math.min(1, Math.sqrt(pixels / (image.width * image.height)));
+  const size = { width: Math.round(image.width * scale), height: Math.round(image.height * scale) };
+  const sized = await render(image, (context) => onWhite(scale < 1 ? context.resize(size) : context, size));
+  return sized.saveAsync(options).finally(() => sized.release());
 }
 
 /** Encodes a photo afresh as an upright JPEG. The original may be HEIC, and its EXIF may say where it was taken. */
