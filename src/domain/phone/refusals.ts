@@ -1,0 +1,28 @@
+export type PhoneRefusal =
+  // A code or a text, on either device.
+  | 'codeForeign'
+  | 'codeCut'
+  | 'codeDamaged'
+  | 'codeTooLarge'
+  | 'codeOtherVersion'
+  | 'codeOtherStation'
+  // On the tablet.
+  | 'codeForPhone'
+  | 'phoneUnpaired'
+  | 'driverHasNoPhone'
+  | 'nothingToSend'
+  | 'runUnknown'
+  | 'reportRepeated'
+  | 'reportOutdated'
+  | 'reportNeedsOwner'
+  | 'reportChanged'
+  | 'progressRepeated'
+  // On the phone.
+  | 'codeForTablet'
+  | 'codeOtherPhone'
+  | 'pairFirst'
+  | 'pairingByText'
+  | 'alreadyPaired'
+  | 'passRepeated'
+  | 'regularsRepeated'
+  | 'runNotHandedBack';
