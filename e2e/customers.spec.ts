@@ -1,4 +1,4 @@
-import { addProduct, byId, byText, openTab, setUpStation } from './support/app';
+import { addProduct, byId, byText, openSample, openTab, setUpStation } from './support/app';
 import { expect, test } from './support/test';
 
 test('a customer comes from paper, pays up, returns containers and is deleted', async ({ page }) => {
@@ -46,4 +46,61 @@ test('a customer comes from paper, pays up, returns containers and is deleted', 
   await byId(page, 'customer-delete').click();
   await byId(page, 'dialog-action').click();
   await expect(byText(page, 'Nobody matches')).toBeVisible();
+});
+
+test('someone who is on record is offered before being added again', async ({ page }) => {
+  await setUpStation(page);
+  await addProduct(page);
+  await page.goto('/customers/new');
+  await byId(page, 'customer-name').fill('Nena’s Store');
+  await byId(page, 'customer-phone').fill('+63 917 000 0001');
+  await byId(page, 'customer-opening').fill('350');
+  await byId(page, 'customer-opening-day').fill('2025-03-04');
+  await byId(page, 'customer-more').click();
+  await byId(page, 'customer-pays-later').click();
+  await byId(page, 'customer-save').click();
+  await expect(byText(page, /Mar 4, 2025/)).toBeVisible();
+  await byId(page, 'customer-archive').click();
+  await expect(byId(page, 'customer-restore')).toBeVisible();
+
+  await page.goto('/customers/new');
+  await byId(page, 'customer-name').fill('Aling Nena');
+  await byId(page, 'customer-phone').fill('09170000001');
+  await byId(page, 'customer-save').click();
+  await expect(byId(page, 'customer-same')).toHaveText([/Nena’s Store.*Archived.*Owes ₱350.00/]);
+  await byId(page, 'customer-add-anyway').click();
+  await expect(byId(page, 'customer-balance')).toHaveText('₱0.00');
+
+  await openTab(page, 'quick-order');
+  await byId(page, 'order-customer').click();
+  await byId(page, 'customer-search').fill('nenas store');
+  await expect(byId(page, 'customer-row')).toHaveText([/Archived/]);
+  // All that an 8-inch tablet has left with its keyboard up.
+  await page.setViewportSize({ width: 1007, height: 300 });
+  await expect(byId(page, 'customer-row')).toBeInViewport({ ratio: 1 });
+  await byId(page, 'customer-row').click({ trial: true });
+  await byId(page, 'customer-add').click();
+  await byId(page, 'customer-same').click();
+  await expect(byId(page, 'order-customer')).toContainText('Nena’s Store');
+});
+
+test('the list filters by habit and area, and a renamed customer stays on show', async ({ page }, {
+  project,
+}) => {
+  test.skip(project.name === 'phone', 'A phone has no detail beside the list.');
+  await openSample(page);
+  await openTab(page, 'customers');
+  await byId(page, 'customer-edit').click();
+  await byId(page, 'customer-name').fill('Zeny Zamora');
+  await byId(page, 'customer-save').click();
+  await expect(page.getByRole('heading', { name: 'Zeny Zamora' })).toBeVisible();
+
+  await byId(page, 'customers-late').click();
+  await expect(byId(page, 'customer-row').first()).toContainText(/days? late/);
+  await byId(page, 'customers-late').click();
+  await byId(page, 'customers-area').click();
+  await byId(page, 'area-choice').last().click();
+  const area = (await byId(page, 'customers-area').getAttribute('aria-label'))!;
+  await expect(byId(page, 'customer-row').filter({ hasNotText: area })).toHaveCount(0);
+  await expect(byId(page, 'customer-text').nth(1)).toBeVisible();
 });

@@ -1,6 +1,6 @@
+import { searchText } from '../domain/customers/search';
 import type { Field, Fields } from '../domain/fields';
 import { COLLECTIONS, RECORDS, type Collection, type Customer, type Records } from '../domain/records';
-import { fold, localPhone } from '../domain/text';
 
 /** One table a collection and one column a field, under the same names. Groups and lists are JSON. */
 export interface Table {
@@ -16,11 +16,6 @@ export const TABLES = Object.fromEntries(
   }),
 ) as Record<Collection, Table>;
 
-/** The customers table has one more column, which a search looks in. It starts with the name, so it sorts too. */
-export function searchText({ name, area = '', addressNote = '', phone = '' }: Customer): string {
-  return fold(`${name}\n${area}\n${addressNote}\n${phone}\n${localPhone(phone)}`);
-}
-
 export function toRecord<C extends Collection>(collection: C, values: readonly unknown[]): Records[C] {
   const record: Record<string, unknown> = {};
   TABLES[collection].fields.forEach(([name, { kind }], index) => {
@@ -32,6 +27,7 @@ export function toRecord<C extends Collection>(collection: C, values: readonly u
   return record as Records[C];
 }
 
+/** The customers table has one more column, which a search looks in. */
 export function toValues<C extends Collection>(collection: C, record: Records[C]): unknown[] {
   const values = TABLES[collection].fields.map(([name]) => (record as Record<string, unknown>)[name]);
   return collection === 'customers' ? [...values, searchText(record as Customer)] : values;

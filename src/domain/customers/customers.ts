@@ -1,5 +1,6 @@
 import type { Book } from '../book';
 import { moveAtCounter, NO_CONTAINERS } from '../containers/containers';
+import type { Day } from '../days';
 import { liveCustomer, openBalance } from '../orders/orders';
 import { checkAmount } from '../pesos';
 import type { Containers, Customer } from '../records';
@@ -13,9 +14,13 @@ export interface CustomerForm {
   phone?: string;
   area?: string;
   addressNote?: string;
+  /** Left out, it stays as it is. */
+  paysLater?: boolean;
   /** What they owed and held before the app. Both add to what is recorded. */
   openingCentavos?: number;
   openingContainers?: Containers;
+  /** The day that the opening balance dates from. Left out, today. */
+  openingDay?: Day;
 }
 
 export function saveCustomer(book: Book, form: CustomerForm): Customer {
@@ -24,6 +29,7 @@ export function saveCustomer(book: Book, form: CustomerForm): Customer {
     phone: optionalText(form.phone, MAX_NAME_LENGTH),
     area: optionalText(form.area, MAX_NAME_LENGTH),
     addressNote: optionalText(form.addressNote),
+    ...(form.paysLater !== undefined && { paysLater: form.paysLater || undefined }),
   };
   const fresh = { containersHeld: NO_CONTAINERS, archived: false, createdAt: book.stamp.at, key: form.key };
   const { id } =
@@ -31,7 +37,7 @@ export function saveCustomer(book: Book, form: CustomerForm): Customer {
       ? book.add('customers', { ...contact, ...fresh })
       : book.update('customers', liveCustomer(book, form.id).id, { ...contact, key: form.key });
   const { openingCentavos = 0, openingContainers: counts = NO_CONTAINERS } = form;
-  if (checkAmount(openingCentavos) > 0) openBalance(book, id, openingCentavos);
+  if (checkAmount(openingCentavos) > 0) openBalance(book, id, openingCentavos, form.openingDay);
   if (counts.gallon !== 0 || counts.slim !== 0)
     moveAtCounter(book, { customerId: id, reason: 'opening', counts });
   return book.get('customers', id);

@@ -18,6 +18,27 @@ export interface Habit {
 
 export type PastSale = Pick<Order, 'day' | 'lines' | 'type'>;
 
+/** How many sales a habit is read from, and the days of the first and the last of them. */
+export interface Pace {
+  sales: number;
+  firstDay: Day;
+  lastDay: Day;
+}
+
+function gapOf({ sales, firstDay, lastDay }: Pace): number | undefined {
+  return sales < 3 ? undefined : daysBetween(firstDay, lastDay) / (sales - 1);
+}
+
+function daysToNext(gapDays: number): number {
+  return Math.max(1, Math.round(gapDays));
+}
+
+/** Days since the next order was expected: 0 on that day, and negative before it. Unknown without a habit. */
+export function daysLate(pace: Pace, today: Day): number | undefined {
+  const gapDays = gapOf(pace);
+  return gapDays === undefined ? undefined : daysBetween(pace.lastDay, today) - daysToNext(gapDays);
+}
+
 function median(values: readonly number[]): number {
   const sorted = [...values].sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;
@@ -45,13 +66,13 @@ export function habitOf(sales: readonly PastSale[]): Habit {
   if (!latest || !earliest) return { usualItems: [] };
   const usualSize = median(sales.map((sale) => quantityOf(sale.lines)));
   const usual = usualSale(sales, usualSize) ?? latest;
-  const gapDays = sales.length < 3 ? undefined : daysBetween(earliest.day, latest.day) / (sales.length - 1);
+  const gapDays = gapOf({ sales: sales.length, firstDay: earliest.day, lastDay: latest.day });
   return {
     lastDay: latest.day,
     usualSize,
     usualItems: usual.lines.map(({ productId, qty }) => ({ productId, qty })),
     usualType: usual.type,
     gapDays,
-    nextDay: gapDays === undefined ? undefined : addDays(latest.day, Math.max(1, Math.round(gapDays))),
+    nextDay: gapDays === undefined ? undefined : addDays(latest.day, daysToNext(gapDays)),
   };
 }

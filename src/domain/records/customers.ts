@@ -14,6 +14,8 @@ export const CUSTOMERS_RECORDS = {
     /** Deleted, but kept by name because old records refer to them. */
     deleted: optional(boolean),
     prices: optional(list(group({ productId: reference('products'), priceCentavos: money }))),
+    /** Their deliveries are on credit: the driver has nothing to collect. */
+    paysLater: optional(boolean),
     /** Money kept beyond their debts, which later orders use. */
     advanceCentavos: optional(money),
     /** Held against their containers. It is in the drawer, and is not the station's. */

@@ -11,28 +11,33 @@ import type { CustomerForm } from '../../domain/customers/customers';
 import { t } from '../../i18n';
 import { customerCard, saveCustomer } from '../../services/customers/customers';
 import { CustomerFormScreen } from './CustomerFormScreen';
+import { useAddCustomer } from './useAddCustomer';
 
 function NewCustomer(): ReactElement {
   const go = useGo();
   const [key, renewKey] = useSaveKey();
-  const command = useCommand(saveCustomer);
+  // The form stays underneath, with what was typed.
+  const command = useAddCustomer(({ id }) => go.to('Customer', { id }));
   // A paper list goes street by street, so the next form starts with the same area.
   const [area, setArea] = useState<string>();
   const add = (form: CustomerForm, another: boolean): void =>
-    command.run({ ...form, key }, (saved) => {
+    command.add({ ...form, key }, (saved) => {
       announce(t('customers.form.added', { name: saved.name }));
       if (!another) return go.instead('Customer', { id: saved.id });
       setArea(saved.area);
       renewKey();
     });
   return (
-    <CustomerFormScreen
-      key={key}
-      start={{ area }}
-      command={command}
-      onSave={(form) => add(form, false)}
-      onSaveAndAdd={(form) => add(form, true)}
-    />
+    <>
+      <CustomerFormScreen
+        key={key}
+        start={{ area }}
+        command={command}
+        onSave={(form) => add(form, false)}
+        onSaveAndAdd={(form) => add(form, true)}
+      />
+      {command.offer}
+    </>
   );
 }
 

@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { checks } from '../../components/fields/checks';
-import { FormPeso, FormText } from '../../components/fields/FormFields';
+import { FormDate, FormPeso, FormText, FormToggle } from '../../components/fields/FormFields';
 import { FormPage } from '../../components/FormPage';
 import type { CommandState } from '../../components/States';
+import { useToday } from '../../context/session';
 import { NO_CONTAINERS } from '../../domain/containers/containers';
 import type { CustomerForm } from '../../domain/customers/customers';
 import { readPesos } from '../../domain/pesos';
@@ -24,7 +25,9 @@ interface Values {
   phone: string;
   area: string;
   addressNote: string;
+  paysLater: boolean;
   opening: string;
+  openingDay: string;
   containers: TypedContainers;
 }
 
@@ -46,7 +49,9 @@ export function CustomerFormScreen({
   onSave,
   onSaveAndAdd,
 }: CustomerFormScreenProps): ReactElement {
-  const { name = '', phone = '', area = '', addressNote = '' } = start;
+  const { name = '', phone = '', area = '', addressNote = '', paysLater = false } = start;
+  const today = useToday();
+  const [unfolded, setUnfolded] = useState(paysLater);
   const isNew = start.id === undefined;
   const form = useForm<Values>({
     mode: 'all',
@@ -55,7 +60,9 @@ export function CustomerFormScreen({
       phone,
       area,
       addressNote,
+      paysLater,
       opening: '',
+      openingDay: today,
       containers: typedContainers(NO_CONTAINERS),
     },
   });
@@ -65,6 +72,7 @@ export function CustomerFormScreen({
     name: 'containers',
     rules: { validate: (typed) => readContainers(typed) !== undefined },
   });
+  const owesFromBefore = Boolean(readPesos(useWatch({ control, name: 'opening' })));
   const another = onSaveAndAdd && (
     <Button
       label={t('customers.form.another')}
@@ -128,6 +136,15 @@ export function CustomerFormScreen({
           optional
           testID="customer-opening"
         />
+        {owesFromBefore && (
+          <FormDate
+            control={control}
+            name="openingDay"
+            label={t('customers.form.openingDay')}
+            latest={today}
+            testID="customer-opening-day"
+          />
+        )}
         <ContainerCounts
           label={t(isNew ? 'customers.form.openingContainers' : 'customers.form.moreContainers')}
           value={containers.value}
@@ -135,6 +152,23 @@ export function CustomerFormScreen({
           testID="opening"
         />
       </Section>
+      {unfolded ? (
+        <FormToggle
+          control={control}
+          name="paysLater"
+          label={t('customers.paysLater')}
+          hint={t('customers.form.paysLaterHint')}
+          testID="customer-pays-later"
+        />
+      ) : (
+        <Button
+          label={t('customers.form.more')}
+          kind="plain"
+          icon="chevron-down"
+          onPress={() => setUnfolded(true)}
+          testID="customer-more"
+        />
+      )}
     </FormPage>
   );
 }

@@ -45,9 +45,9 @@ function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundPro
       close();
     });
   };
-  const pay = (): void => {
+  const act = (action: () => void) => (): void => {
     onAct?.();
-    setAsking('payment');
+    action();
   };
   const Halves = roomy ? Columns : Fragment;
   return (
@@ -67,9 +67,9 @@ function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundPro
         <>
           <CustomerSummary
             customer={customer}
-            onEdit={() => go.to('EditCustomer', { id })}
-            onPay={pay}
-            onOrder={() => go.to('QuickOrder', { customerId: id })}
+            onEdit={act(() => go.to('EditCustomer', { id }))}
+            onPay={act(() => setAsking('payment'))}
+            onOrder={act(() => go.to('QuickOrder', { customerId: id }))}
           />
           <HabitFacts habit={customer.habit} />
           <HeldContainers customer={customer} />

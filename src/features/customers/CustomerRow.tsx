@@ -4,21 +4,43 @@ import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { pesos } from '../../domain/pesos';
 import { t } from '../../i18n';
-import { joined } from '../../i18n/format';
-import type { CustomerEntry } from '../../services/customers/customers';
+import { dayText, joined } from '../../i18n/format';
+import type { ListedCustomer } from '../../services/customers/lists';
 
 interface CustomerRowProps {
-  customer: CustomerEntry;
+  customer: ListedCustomer;
   selected?: boolean;
+  /** Shows the phone beside the address, to tell namesakes apart. */
+  withPhone?: boolean;
   onPress: () => void;
+  testID?: string;
 }
 
-export function CustomerRow({ customer, ...row }: CustomerRowProps): ReactElement {
-  const { name, area, addressNote, phone, balanceCentavos } = customer;
+function detailOf(
+  { area, addressNote, phone, expected }: ListedCustomer,
+  withPhone?: boolean,
+): string | undefined {
+  if (!expected) return joined(area, addressNote, withPhone && phone) || phone;
+  const { daysLate, lastDay } = expected;
+  return joined(
+    daysLate > 0
+      ? t('customers.filter.daysLate', { count: daysLate })
+      : t('customers.filter.lastOrder', { day: dayText(lastDay) }),
+    area,
+  );
+}
+
+export function CustomerRow({ customer, withPhone, ...row }: CustomerRowProps): ReactElement {
+  const { name, archived, balanceCentavos } = customer;
   return (
-    <Row {...row} title={name} detail={joined(area, addressNote) || phone} testID="customer-row">
-      {balanceCentavos > 0 && (
-        <Badge tone="accent" label={t('common.owes', { amount: pesos(balanceCentavos) })} />
+    <Row testID="customer-row" {...row} title={name} detail={detailOf(customer, withPhone)}>
+      {(archived || balanceCentavos > 0) && (
+        <>
+          {archived && <Badge label={t('customers.archived')} />}
+          {balanceCentavos > 0 && (
+            <Badge tone="accent" label={t('common.owes', { amount: pesos(balanceCentavos) })} />
+          )}
+        </>
       )}
     </Row>
   );

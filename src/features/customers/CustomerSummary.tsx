@@ -10,8 +10,8 @@ import { Text } from '../../components/Text';
 import type { Habit } from '../../domain/customers/habits';
 import { t } from '../../i18n';
 import { dayText, joined, numberText } from '../../i18n/format';
-import { callPhone } from '../../native/phoneCall';
 import type { CustomerCard } from '../../services/customers/customers';
+import { ContactButtons } from './ContactButtons';
 
 interface CustomerSummaryProps {
   customer: CustomerCard;
@@ -23,7 +23,7 @@ interface CustomerSummaryProps {
 /** Who they are and what they owe. */
 export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSummaryProps): ReactElement {
   const { name, phone, balanceCentavos } = customer;
-  const [noDialler, setNoDialler] = useState(false);
+  const [contactProblem, setContactProblem] = useState<string>();
   const place = joined(customer.area, customer.addressNote);
   const owes = balanceCentavos > 0;
   return (
@@ -34,16 +34,7 @@ export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSu
             {name}
           </Text>
           {place || !phone ? <Text tone="quiet">{place || t('customers.noContact')}</Text> : null}
-          {phone ? <Text selectable>{phone}</Text> : null}
         </Stack>
-        {phone ? (
-          <IconButton
-            icon="phone"
-            kind="tinted"
-            label={t('customers.call', { name })}
-            onPress={() => void callPhone(phone).then((called) => setNoDialler(!called))}
-          />
-        ) : null}
         <IconButton
           icon="edit-2"
           kind="tinted"
@@ -52,7 +43,15 @@ export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSu
           testID="customer-edit"
         />
       </Inline>
-      <Notice tone="accent" text={noDialler && phone ? t('customers.noDialler', { phone }) : undefined} />
+      {phone ? (
+        <Inline>
+          <Text selectable fill>
+            {phone}
+          </Text>
+          <ContactButtons customer={customer} onTried={setContactProblem} />
+        </Inline>
+      ) : null}
+      <Notice tone="accent" text={contactProblem} />
       <Divider />
       <Fact label={t('customers.balance')}>
         <Peso

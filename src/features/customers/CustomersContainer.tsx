@@ -4,13 +4,17 @@ import { useGo } from '../../context/navigation';
 import { usePaged } from '../../context/useLive';
 import { useSelection } from '../../context/useSelection';
 import { searchCustomers } from '../../services/customers/customers';
+import { expectedCustomers } from '../../services/customers/lists';
+import type { Search } from './CustomerFilters';
 import { CustomerPanel } from './CustomerPanel';
-import { CustomersScreen, type Search } from './CustomersScreen';
+import { CustomersScreen } from './CustomersScreen';
 
 export function CustomersContainer(): ReactElement {
   const go = useGo();
-  const [search, setSearch] = useState<Search>({ text: '', archived: false });
-  const customers = usePaged(searchCustomers, search);
+  const [search, setSearch] = useState<Search>({ text: '' });
+  const { text, only, area } = search;
+  const filter = { text, areas: area?.spellings, archived: only === 'archived', late: only === 'late' };
+  const customers = usePaged(only === 'due' || only === 'late' ? expectedCustomers : searchCustomers, filter);
   const selection = useSelection('Customer', customers.data?.[0]?.id);
   const { id, reset } = selection;
   return (

@@ -1,27 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/fields/TextField';
 import { Inline, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
 import { SplitPage } from '../../components/Page';
-import { Chip } from '../../components/Pills';
 import { Empty } from '../../components/States';
 import type { Paged } from '../../context/useLive';
 import type { Selection } from '../../context/useSelection';
+import { space } from '../../design/tokens';
 import { t } from '../../i18n';
-import type { CustomerEntry } from '../../services/customers/customers';
+import type { ListedCustomer } from '../../services/customers/lists';
+import { ContactButtons } from './ContactButtons';
+import { CustomerFilters, type Search } from './CustomerFilters';
 import { CustomerRow } from './CustomerRow';
-
-export interface Search {
-  text: string;
-  archived: boolean;
-}
 
 interface CustomersScreenProps {
   search: Search;
   onSearch: (search: Search) => void;
-  customers: Paged<CustomerEntry>;
+  customers: Paged<ListedCustomer>;
   selection: Selection;
   onAdd: () => void;
   onReceivables: () => void;
@@ -29,16 +27,25 @@ interface CustomersScreenProps {
 }
 
 function Nobody({ search, onAdd }: Pick<CustomersScreenProps, 'search' | 'onAdd'>): ReactElement {
-  if (search.text.trim()) {
+  const { text, only, area } = search;
+  if (text.trim() || (area && !only)) {
     return (
       <Empty
         icon="search"
         title={t('common.picker.noMatch')}
-        hint={search.archived ? undefined : t('customers.noMatchHint')}
+        hint={only ? undefined : t('customers.noMatchHint')}
       />
     );
   }
-  if (search.archived) return <Empty icon="archive" title={t('customers.noneArchived')} />;
+  if (only === 'archived') return <Empty icon="archive" title={t('customers.noneArchived')} />;
+  if (only)
+    return (
+      <Empty
+        icon="check-circle"
+        title={t(`customers.filter.nobody.${only}`)}
+        hint={t('customers.filter.habitHint')}
+      />
+    );
   return (
     <Empty icon="users" title={t('customers.empty')} hint={t('customers.emptyHint')}>
       <Button label={t('customers.add')} icon="user-plus" onPress={onAdd} />
@@ -48,6 +55,9 @@ function Nobody({ search, onAdd }: Pick<CustomersScreenProps, 'search' | 'onAdd'
 
 export function CustomersScreen(props: CustomersScreenProps): ReactElement {
   const { search, onSearch, selection, onAdd } = props;
+  const [contactProblem, setContactProblem] = useState<string>();
+  // A filtered list is one to ring round.
+  const toReach = search.only ? search.only !== 'archived' : search.area !== undefined;
   const list = (
     <>
       <Inline>
@@ -67,29 +77,33 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
           testID="customer-new"
         />
       </Inline>
-      <Inline wrap spread>
-        <Chip
-          label={t('customers.archived')}
-          on={search.archived}
-          onPress={() => onSearch({ ...search, archived: !search.archived })}
-          testID="customers-archived"
-        />
+      <CustomerFilters search={search} onSearch={onSearch}>
         <Button
           label={t('common.screens.receivables')}
           tone="accent"
           onPress={props.onReceivables}
           testID="customers-receivables"
         />
-      </Inline>
+      </CustomerFilters>
+      <Notice tone="accent" text={contactProblem} />
       <List
         state={props.customers}
         keyOf={(customer) => customer.id}
         renderRow={(customer) => (
-          <CustomerRow
-            customer={customer}
-            selected={customer.id === selection.id}
-            onPress={() => selection.open(customer.id)}
-          />
+          <Inline gap="none">
+            <Stack fill>
+              <CustomerRow
+                customer={customer}
+                selected={customer.id === selection.id}
+                onPress={() => selection.open(customer.id)}
+              />
+            </Stack>
+            {toReach && customer.phone ? (
+              <Inline style={{ paddingHorizontal: space.sm }}>
+                <ContactButtons customer={customer} onTried={setContactProblem} />
+              </Inline>
+            ) : null}
+          </Inline>
         )}
         empty={<Nobody search={search} onAdd={onAdd} />}
       />

@@ -13,6 +13,7 @@ import {
   customerDeleteBlock,
   customerMoves,
   deleteCustomer,
+  listDebtors,
   recordContainers,
   saveCustomer,
   searchCustomers,
@@ -30,7 +31,7 @@ beforeEach(async () => {
   });
 });
 
-const names = async (text: string, archived = false) =>
+const names = async (text: string, archived: boolean | 'too' = false) =>
   (await station.call(searchCustomers, { text, archived })).items.map(({ name }) => name);
 const move = (reason: CounterMove['reason'], gallon: number, slim = 0, saveKey = key()) =>
   station.call(recordContainers, { key: saveKey, customerId: id, reason, counts: { gallon, slim } });
@@ -46,6 +47,32 @@ describe('searching for a customer', () => {
     },
   );
 
+  it.each([
+    ["nena's", { name: 'Nena’s Store' }],
+    ['nenas', { name: 'Nena’s Store' }],
+    ['store nena’s', { name: 'Nenas Store' }],
+    ['dela-cruz', { name: 'Jo Dela Cruz' }],
+    ['sta cruz', { area: 'Sta.Cruz' }],
+    ['09180000002', { phone: '0917 555 0001 / +63 918 000 0002' }],
+    ['+63 918 000 0002', { phone: '0917 555 0001 0918 000 0002' }],
+    ['639 1234', { phone: '+63 917 639 1234' }],
+    ['+63927', { phone: '+63 927 639 1234' }],
+    ['+63 927', { phone: '0927-639-1234' }],
+    ['jo 0927 639', { phone: '927 639 1234' }],
+    ['(02) 8123', { phone: '+63 2 8123 4567' }],
+    ['12-345', { addressNote: 'Blk 12-345' }],
+    ['345 blk 12', { addressNote: 'Blk 12, Lot 345' }],
+    ['???', { name: '???' }],
+  ])('takes "%s" to mean %o', async (text, contact) => {
+    const { name } = await station.call(saveCustomer, { name: 'Jo', ...contact });
+    expect(await names(text)).toEqual([name]);
+  });
+
+  it('does not piece a number together from parts of another', async () => {
+    await station.addCustomer('Ben', { phone: '0917 123 0001' });
+    expect(await names('0917 000 0001')).toEqual(['Ana Peña']);
+  });
+
   it.each(['%', '_', "' OR 1=1 --"])('takes "%s" as plain text', async (text) => {
     expect(await names(text)).toEqual([]);
   });
@@ -59,6 +86,7 @@ describe('searching for a customer', () => {
   it('finds the archived apart, until they are brought back', async () => {
     await station.call(archiveCustomer, { id, archived: true });
     expect([await names(''), await names('', true)]).toEqual([[], ['Ana Peña']]);
+    expect(await names('ana', 'too')).toEqual(['Ana Peña']);
     await station.call(archiveCustomer, { id, archived: false });
     expect([await names(''), await names('', true)]).toEqual([['Ana Peña'], []]);
   });
@@ -155,6 +183,27 @@ describe('the customer form', () => {
       balanceCentavos: 35000,
       containersHeld: { gallon: 2 },
     });
+  });
+
+  it('dates an opening balance from an earlier day, and never a later one', async () => {
+    const form = { name: 'Ben', openingCentavos: 35000 };
+    await expect(station.call(saveCustomer, { ...form, openingDay: '2099-01-01' })).rejects.toMatchObject(
+      refusal('futureDay'),
+    );
+    await station.call(saveCustomer, { ...form, openingDay: '2026-11-03' });
+    expect(await station.call(listDebtors)).toMatchObject([{ name: 'Ben', oldestDay: '2026-11-03' }]);
+  });
+
+  it('keeps Pays later until it is switched off', async () => {
+    const save = async (paysLater?: boolean) =>
+      (await station.call(saveCustomer, { id, name: 'Ana', paysLater })).paysLater;
+    expect([await save(true), await save(), await save(false)]).toEqual([true, true, undefined]);
+  });
+
+  it('drops what is not a character, and keeps an emoji', async () => {
+    expect((await station.call(saveCustomer, { name: 'A\uffffn\ud83da\ufffe 💧\udca7' })).name).toBe(
+      'Ana 💧',
+    );
   });
 
   it('leaves own prices to the owner', async () => {

@@ -19,20 +19,21 @@ export interface CustomerCard extends CustomerEntry {
   balanceFlagged: boolean;
 }
 
+export interface CustomerSearch {
+  text: string;
+  /** True finds only the archived, and "too" finds them among the others. */
+  archived?: boolean | 'too';
+  /** The spellings of one area. */
+  areas?: readonly string[];
+  after?: number;
+}
+
 /** Drivers search too, for a sale on the road. */
 export const searchCustomers = read(
   'signedIn',
-  async (
-    { store },
-    { text, archived = false, after }: { text: string; archived?: boolean; after?: number },
-  ) => {
-    const found = await store.customers.search({
-      terms: searchTerms(text),
-      archived,
-      limit: PAGE_SIZE,
-      after,
-    });
-    return pageOf(found, (customer) => customer.id);
+  async ({ store }, { text, archived = false, areas, after }: CustomerSearch) => {
+    const filter = { terms: searchTerms(text), archived: archived === 'too' ? undefined : archived, areas };
+    return pageOf(await store.customers.search(filter, PAGE_SIZE, after), (customer) => customer.id);
   },
 );
 
@@ -53,7 +54,8 @@ export const listDebtors = read('counter', ({ store }) => store.customers.debtor
 export const saveCustomer = command(
   'signedIn',
   async ({ actor, book, load }, form: rules.CustomerForm) => {
-    const byNameOnly = form.id === undefined && !form.openingCentavos && !form.openingContainers;
+    const byNameOnly =
+      form.id === undefined && !form.openingCentavos && !form.openingContainers && !form.paysLater;
     demand(byNameOnly || may(actor.role, 'counter'), 'notAllowed');
     await load({ customerIds: [form.id] });
     return rules.saveCustomer(book, form);

@@ -2,6 +2,7 @@ import type { CellObject, WorkSheet } from 'xlsx';
 
 import { daysBetween, type Day } from '../../domain/days';
 import { pesos } from '../../domain/pesos';
+import { replaceNonCharacters } from '../../domain/text';
 
 /** A cell, and how many characters wide it shows. Cells are given whole, so that xlsx guesses no type. */
 export type Cell = CellObject & { width: number };
@@ -30,7 +31,7 @@ export function text(value: string | null | undefined): Cell | undefined {
   if (!value) return undefined;
   // In this format "_x0041_" stands for "A", unless its first underscore is escaped.
   const literal = value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_').slice(0, MAX_TEXT);
-  return { t: 's', v: literal, z: '@', width: value.length };
+  return { t: 's', v: replaceNonCharacters(literal, '\ufffd'), z: '@', width: value.length };
 }
 
 export function whole(value: number): Cell {

@@ -1,10 +1,15 @@
 import * as customers from '../../../src/services/customers/customers';
+import * as lists from '../../../src/services/customers/lists';
 import { key } from '../../support/station';
 import { COUNTER, example, noInput, OWNER_ONLY, SIGNED_IN } from '../example';
 
 export const CUSTOMERS = [
   example(SIGNED_IN, customers.searchCustomers, () => ({ text: 'san' })),
   example(SIGNED_IN, customers.customerCard, () => 1),
+  example(SIGNED_IN, lists.sameCustomers, () => ({ name: 'Ana Santos', phone: '0917 000 0001' })),
+  example(COUNTER, lists.recentCustomers, noInput),
+  example(COUNTER, lists.expectedCustomers, () => ({ text: '', late: true })),
+  example(COUNTER, lists.customerAreas, () => ({ archived: false })),
   example(COUNTER, customers.listDebtors, noInput),
   example(COUNTER, customers.saveCustomer, () => ({
     key: key(),
