@@ -54,7 +54,10 @@ export function followGate(gate: Gate): void {
   useSession.setState({ signIns: 0, profileId: gate.profileId, today: dayOf(new Date()) });
   gate.onProfileChange(() => {
     useSession.setState(({ signIns }) => ({ signIns: signIns + 1, profileId: gate.profileId }));
-    useDeviceSettings.setState({ lastProfileId: gate.profileId });
+    useDeviceSettings.setState(({ entryDays }) => {
+      const someoneElse = gate.profileId !== undefined && gate.profileId !== entryDays?.profileId;
+      return { lastProfileId: gate.profileId, entryDays: someoneElse ? undefined : entryDays };
+    });
   });
 }
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { Day } from '../domain/days';
 import type { TicketDraft } from '../forms/orders/ticketDraft';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -11,6 +12,8 @@ export interface DeviceSettings {
   appearance: (typeof APPEARANCES)[number];
   lastProfileId?: number;
   draft?: TicketDraft;
+  /** Earlier days chosen for paper entries, by form. They last until midnight or a change of profile. */
+  entryDays?: { chosenOn: Day; profileId: number; days: Record<string, Day | undefined> };
 }
 
 export const useDeviceSettings = create(
