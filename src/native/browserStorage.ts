@@ -9,6 +9,15 @@ export async function placeOf(path: string): Promise<[folder: FileSystemDirector
   return [await browserFolder(folder), name];
 }
 
+/** Browsers can list a folder, but TypeScript's DOM types do not say so yet. */
+type Listable = FileSystemDirectoryHandle & { values(): AsyncIterable<FileSystemFileHandle> };
+
+export async function entriesOf(folder: FileSystemDirectoryHandle): Promise<FileSystemFileHandle[]> {
+  const entries: FileSystemFileHandle[] = [];
+  for await (const entry of (folder as Listable).values()) entries.push(entry);
+  return entries;
+}
+
 export function unlessMissing(error: unknown): undefined {
   if (error instanceof DOMException && error.name === 'NotFoundError') return undefined;
   throw error;

@@ -1,9 +1,8 @@
 import type { FileStore } from '../services/devices';
-import { blobSource, browserFolder, placeOf, storedBlob, unlessMissing } from './browserStorage';
+import { blobSource, browserFolder, entriesOf, placeOf, storedBlob, unlessMissing } from './browserStorage';
 
-/** Browsers have these for an origin's private files, but TypeScript's DOM types do not yet. */
+/** Browsers have this for an origin's private files, but TypeScript's DOM types do not yet. */
 type Movable = FileSystemFileHandle & { move(to: FileSystemDirectoryHandle, name: string): Promise<void> };
-type Listable = FileSystemDirectoryHandle & { keys(): AsyncIterable<string> };
 
 export const files: FileStore = {
   async open(path) {
@@ -15,11 +14,7 @@ export const files: FileStore = {
     const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
     return { write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>), close: () => stream.close() };
   },
-  async list(folder) {
-    const names: string[] = [];
-    for await (const name of ((await browserFolder(folder)) as Listable).keys()) names.push(name);
-    return names;
-  },
+  list: async (folder) => (await entriesOf(await browserFolder(folder))).map(({ name }) => name),
   async move(from, to) {
     const [folder, name] = await placeOf(from);
     await ((await folder.getFileHandle(name)) as Movable).move(...(await placeOf(to)));

@@ -109,7 +109,8 @@ export const backup = {
 } as const;
 
 export const backupRefusals = {
-  databaseNewer: 'This ledger was saved by a newer version of the app. Update the app to open it.',
+  databaseNewer:
+    'This ledger was saved by a newer version of the app. Update the app, or in a browser start Water Station Ledger on this computer, then try again.',
   databaseDamaged: 'Part of the ledger on this device cannot be read. Nothing has been erased.',
   damageFound: 'Part of the ledger on this device is damaged. Close the app and open it again to recover it.',
   copyDamaged: 'That copy is damaged too. Choose another, or a backup file.',

@@ -49,8 +49,8 @@ export function RecoveryContainer({
   return (
     <RecoveryScreen
       trouble={trouble}
-      // A browser's SQLite that failed to start stays failed until the page is loaded again.
-      onRetry={trouble === 'failed' ? () => void reloadAppAsync() : onRecovered}
+      // A browser's SQLite that failed to start stays failed until the page is loaded again, and a newer app may be there.
+      onRetry={() => void reloadAppAsync()}
       ways={
         choices && {
           choices,

@@ -28,7 +28,7 @@ export function RecoveryScreen({ trouble, onRetry, ways }: Props): ReactElement 
   return (
     <Page title={t('common.appName')} narrow>
       <Empty {...LOOKS[trouble]} title={t(`backup.recovery.${trouble}`)} hint={hint}>
-        {(trouble === 'failed' || trouble === 'openElsewhere') && (
+        {trouble !== 'databaseDamaged' && (
           <Button label={t('common.retry')} kind="solid" onPress={onRetry} testID="recovery-retry" />
         )}
       </Empty>
