@@ -9,12 +9,9 @@ export async function placeOf(path: string): Promise<[folder: FileSystemDirector
   return [await browserFolder(folder), name];
 }
 
-/** Browsers can list a folder, but TypeScript's DOM types do not say so yet. */
-type Listable = FileSystemDirectoryHandle & { values(): AsyncIterable<FileSystemFileHandle> };
-
 export async function entriesOf(folder: FileSystemDirectoryHandle): Promise<FileSystemFileHandle[]> {
   const entries: FileSystemFileHandle[] = [];
-  for await (const entry of (folder as Listable).values()) entries.push(entry);
+  for await (const entry of folder.values()) if (entry.kind === 'file') entries.push(entry);
   return entries;
 }
 

@@ -52,7 +52,8 @@ export async function copyFromPool(file: Blob, path: string): Promise<void> {
 
 /**
  * expo-sqlite empties a file whose header is damaged as soon as it starts, so this runs before. A file that can
- * only be the ledger gets its header back, and the recovery screen then takes over. Any other is set aside.
+ * only be the ledger gets its header back, and the recovery screen then takes over. If several could be,
+ * they are set aside.
  */
 export async function rescueDatabases(): Promise<void> {
   const pool = await Promise.all((await entriesOf(await browserFolder(POOL))).map(examine));
