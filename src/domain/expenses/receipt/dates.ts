@@ -7,7 +7,11 @@ const YEAR = '(20\\d\\d(?=\\D|$|\\d\\d?:)|\\d\\d(?=[^\\d:]|$|\\d\\d:))';
 
 /** Permits, cards, deadlines and billing periods have dates too. */
 const DECOY =
-  /ISSUED|VALID|UNTIL|EFFECTIV|EXPIR|\bEXP\b|\bDUE\b|PERIOD|PERMIT|ACCRED|\b(PTU|ATP)\b|PREVIOUS|NEXT|BEFORE|DISCONN/;
+  /ISSUED|VALID|UNTIL|EFFECTIV|EXPIR|\bEXP\b|\bDUE\b|PERIOD|PERMIT|\bACCR|\b(PTU|ATP)\b|PREVIOUS|NEXT|BEFORE|DISCONN/;
+
+/** Phones and scanning apps stamp a photo with the day it was taken. */
+const CAMERA_STAMP =
+  /\b(SHOT|TAKEN|CAPTURED|SCANNED) ([O0]N|BY|WITH)|\b(CAMERA|CAMSCANNER|REDMI|GALAXY [AMS]\d+|REALME|OPPO|VIVO|HUAWEI|INFINIX|TECNO)\b/;
 
 function dayFrom(year = '', month = '', day = ''): Day[] {
   const monthNumber = String(MONTHS.indexOf(month) + 1 || month);
@@ -35,29 +39,70 @@ const FORMS: { pattern: RegExp; read(parts: string[]): Day[]; doubtful?: true }[
   { pattern: new RegExp(`\\d(\\d\\d)([/-])(\\d\\d)\\2${YEAR}`, 'g'), read: monthOrDayFirst, doubtful: true },
 ];
 
+/** A label of the sale's date. In "Date Xssued" another word says whose date it is. */
+const DATE_LABEL =
+  /(DATE|PETSA)(?!\W+(?!TIME|AND|OF (SALE|PURCH)|PAID|MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]{4,}\W*$)/;
+const TIME = /\d ?: ?\d\d/;
+
+/** Recognition takes a digit in a date for a letter. */
+function withDigits(row: string): string {
+  return row.replace(/\b[\dOIL]{1,4}([/-])[\dOIL]{1,2}\1[\dOIL]{2,4}\b/g, (date) =>
+    date.replace(/O/g, '0').replace(/[IL]/g, '1'),
+  );
+}
+
 /** Bills print a label on one row and its date alone on the next. */
 function labelAbove(rows: readonly string[], index: number): string {
-  const above = rows[index - 1] ?? '';
-  return /^\D*DATE\W*$/i.test(above) && !/DATE/i.test(rows[index] ?? '') ? `${above} ` : '';
+  const [above, row] = [rows[index - 1] ?? '', rows[index] ?? ''];
+  const isLabel =
+    /^\D*DATE\W*$/.test(above) || (/^\D{1,20}(ISSUED|UNTIL)\W*$/.test(above) && !TIME.test(row));
+  return isLabel && !/DATE/.test(row) ? `${above} ` : '';
+}
+
+/** A camera's stamp has its date on the same row as its name, or alone on the row above or below. */
+function isStamp(rows: readonly string[], index: number): boolean {
+  const reach = /[A-Z]{4}/.test(rows[index] ?? '') ? 0 : 1;
+  return rows.slice(Math.max(0, index - reach), index + reach + 1).some((row) => CAMERA_STAMP.test(row));
+}
+
+interface Candidate {
+  days: Day[];
+  weight: number;
+}
+
+function candidatesIn(rows: readonly string[], index: number): Candidate[] {
+  const row = withDigits(`${labelAbove(rows, index)}${rows[index]}`);
+  const stamped = isStamp(rows, index);
+  if (CAMERA_STAMP.test(row)) return [];
+  return FORMS.flatMap(({ pattern, read, doubtful }) =>
+    [...row.matchAll(pattern)].flatMap((match) => {
+      const lead = row.slice(0, match.index + 1).replace(/\d$/, '');
+      if (DECOY.test(lead)) return [];
+      // After other words, a date written in full is more often part of a notice.
+      const bare = !/[A-Z]{4}/.test(lead.replace(DATE_LABEL, ''));
+      const weight =
+        Number(TIME.test(row)) +
+        Number(DATE_LABEL.test(lead)) +
+        Number(bare && /[A-Z]{3}/.test(match[0])) +
+        Number(bare && /20\d\d/.test(match[0])) / 2 -
+        (doubtful || stamped ? 2 : 0);
+      return [{ days: [...new Set(read(match.slice(1)))], weight }];
+    }),
+  );
 }
 
 /**
- * The day of the sale, then its other reading if the month and the day could be swapped. With `today`,
- * readings after it are dropped.
+ * The day of the sale in respelt rows, then its other reading if the month and the day could be swapped. With
+ * `today`, readings after it are dropped.
  */
 export function saleDaysOf(rows: readonly string[], today?: Day): Day[] {
-  let best = { days: [] as Day[], weight: -Infinity };
-  for (const [index, text] of rows.entries()) {
-    const row = `${labelAbove(rows, index)}${text}`.toUpperCase();
-    for (const { pattern, read, doubtful } of FORMS) {
-      for (const match of row.matchAll(pattern)) {
-        const days = [...new Set(read(match.slice(1)))].filter((day) => !today || day <= today);
-        if (days.length === 0 || DECOY.test(row.slice(0, match.index + 1))) continue;
-        const signs = [/\d ?: ?\d\d/.test(row), /DATE|PETSA/.test(row), /20\d\d/.test(match[0])];
-        const weight = signs.filter(Boolean).length - (doubtful ? 2 : 0);
-        if (weight > best.weight) best = { days, weight };
-      }
-    }
-  }
-  return best.days;
+  const candidates = rows
+    .flatMap((_, index) => candidatesIn(rows, index))
+    .map(({ days, weight }) => ({ weight, days: days.filter((day) => !today || day <= today) }))
+    .filter(({ days }) => days.length > 0)
+    .sort((a, b) => b.weight - a.weight);
+  const days = candidates[0]?.days ?? [];
+  // The same day written elsewhere in a way that has one reading settles which is meant.
+  const settled = candidates.find((other) => other.days.length === 1 && days.includes(other.days[0] ?? ''));
+  return settled?.days ?? days;
 }

@@ -1,6 +1,8 @@
 import type { Day } from '../../days';
 import { saleDaysOf } from './dates';
-import { rowsOf, type TextLine } from './rows';
+import { oddRowsIn } from './entries';
+import { layoutsOf, type TextLine } from './rows';
+import { respelt } from './spelling';
 import { receiptTotal } from './total';
 
 export type { TextLine } from './rows';
@@ -15,9 +17,25 @@ export interface ReceiptReading {
   otherDate?: Day;
 }
 
+/** What a perfect fit of the rows is worth, against the weight of the total that they give. */
+const FIT_WEIGHT = 12;
+/** Two layouts that score closer than this cannot be told apart. */
+const CLEAR_LEAD = 0.5;
+
 /** With `today`, no later day is suggested. */
 export function readReceipt(lines: readonly TextLine[], today?: Day): ReceiptReading {
-  const rows = rowsOf(lines);
-  const [date, otherDate] = saleDaysOf(rows, today);
-  return { text: rows.join('\n'), totalCentavos: receiptTotal(rows), date, otherDate };
+  const [best, ...others] = layoutsOf(lines)
+    .map(({ rows, fit }) => {
+      const words = rows.map(respelt);
+      const { centavos, weight } = receiptTotal(words);
+      return { rows, words, centavos, score: fit * FIT_WEIGHT + weight / 2 - oddRowsIn(words) };
+    })
+    .sort((a, b) => b.score - a.score);
+  if (!best) return { text: '' };
+  const doubtful = others.some(
+    ({ centavos, score }) =>
+      centavos !== undefined && centavos !== best.centavos && score > best.score - CLEAR_LEAD,
+  );
+  const [date, otherDate] = saleDaysOf(best.words, today);
+  return { text: best.rows.join('\n'), totalCentavos: doubtful ? undefined : best.centavos, date, otherDate };
 }

@@ -1,69 +1,50 @@
-import { sumOf } from '../../quantity';
-
-interface Box {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+import { levelOf, printHeightOf, sideBySide, tiltsOf, type Box, type Tilt } from './tilt';
 
 /** One run of recognised text. ML Kit may leave its box out. */
 export type TextLine = { text: string } & Partial<Box>;
 type Placed = { text: string } & Box;
 
+/** The receipt's printed rows from the top, supposing one tilt. */
+export interface Layout {
+  rows: string[];
+  /** How well the rows line up, where the best layout has 1. */
+  fit: number;
+}
+
 /** Pairs are compared, so a page of prose is cut short. A long till roll has about 250 lines. */
 const MAX_LINES = 600;
-/** Up to about five degrees either way. */
-const SLOPES = Array.from({ length: 37 }, (_, step) => (step - 18) / 200);
+const MAX_LINE_LENGTH = 300;
 
 function isPlaced(line: TextLine): line is Placed {
   return [line.x, line.y, line.width, line.height].every(Number.isFinite);
 }
 
-function levelOf(line: Box, slope: number): number {
-  return line.y + line.height / 2 - slope * (line.x + line.width / 2);
-}
-
-function sideBySide(a: Box, b: Box): boolean {
-  const overlap = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  return overlap < Math.min(a.width, b.width) / 2;
-}
-
-/** How far apart two lines sit vertically, in line heights. */
-function gap(a: Box, b: Box, slope: number): number {
-  return Math.abs(levelOf(a, slope) - levelOf(b, slope)) / Math.max(1, (a.height + b.height) / 2);
-}
-
-/** The tilt that best lines up the text. A steep one must be clearly better, as it can pair a label with the next row. */
-function tiltOf(lines: readonly Placed[]): number {
-  const pairs = lines.flatMap((a, index) =>
-    lines
-      .slice(index + 1)
-      .filter((b) => gap(a, b, 0) < 2 && sideBySide(a, b))
-      .map((b) => [a, b] as const),
-  );
-  const fit = (slope: number): number =>
-    sumOf(pairs, ([a, b]) => Math.max(0, 0.4 - gap(a, b, slope))) * (1 - 5 * Math.abs(slope));
-  const fits = SLOPES.map(fit);
-  const best = Math.max(...fits);
-  return best > 0 ? (SLOPES[fits.indexOf(best)] ?? 0) : 0;
-}
-
-/** The receipt's printed rows from the top. Recognition hands over a label and its amount separately. */
-export function rowsOf(recognised: readonly TextLine[]): string[] {
-  const lines = recognised.filter(({ text }) => text.trim()).slice(0, MAX_LINES);
-  const placed = lines.filter(isPlaced);
-  const slope = tiltOf(placed);
+function rowsAt(tilt: Tilt, lines: readonly Placed[]): Placed[][] {
+  const usual = printHeightOf(lines);
+  const heightOf = ({ width, height }: Box): number =>
+    Math.max(Math.min(height, usual), height - Math.abs(tilt.slope) * width);
+  const areLevel = (a: Box, b: Box): boolean =>
+    Math.abs(levelOf(a, tilt) - levelOf(b, tilt)) < (heightOf(a) + heightOf(b)) / 4;
   const rows: Placed[][] = [];
-  for (const line of placed.sort((a, b) => levelOf(a, slope) - levelOf(b, slope))) {
+  for (const line of [...lines].sort((a, b) => levelOf(a, tilt) - levelOf(b, tilt))) {
     const row = rows.at(-1);
     const joins =
-      row?.every((other) => sideBySide(line, other)) && row.some((other) => gap(line, other, slope) < 0.5);
+      row?.every((other) => sideBySide(line, other)) && row.some((other) => areLevel(line, other));
     if (row && joins) row.push(line);
     else rows.push([line]);
   }
-  return [
-    ...rows.map((row) => row.sort((a, b) => a.x - b.x)),
-    ...lines.filter((line) => !isPlaced(line)).map((line) => [line]),
-  ].map((row) => row.map(({ text }) => text.trim()).join('  '));
+  return rows.map((row) => row.sort((a, b) => a.x - b.x));
+}
+
+/** One or more, the best fit first. Recognition hands over a label and its amount separately. */
+export function layoutsOf(recognised: readonly TextLine[]): Layout[] {
+  const lines = recognised.filter(({ text }) => text.trim()).slice(0, MAX_LINES);
+  const placed = lines.filter(isPlaced);
+  const loose = lines.filter((line) => !isPlaced(line)).map((line) => [line]);
+  return tiltsOf(placed).map((tilt) => ({
+    fit: tilt.fit,
+    rows: [...rowsAt(tilt, placed), ...loose].map((row) =>
+      row.map(({ text }) => text.trim().slice(0, MAX_LINE_LENGTH)).join('  '),
+    ),
+  }));
 }

@@ -1,16 +1,19 @@
 import { sumOf } from '../../quantity';
-import { amountsIn, wholeAmountIn } from './amounts';
-import { labelOf, startsTaxTable, type Label } from './labels';
+import { closedUp, standsAloneSpaced } from './amounts';
+import { entriesOf, isTotal, MAX_ROUNDING, type Entry } from './entries';
+import type { Label } from './labels';
+import { amountsLabelled, carriedForward, sumsOf, type Sums } from './sums';
 
-interface Entry {
-  label: Label;
-  /** The rightmost amount of its row. */
-  centavos: number;
+export interface Verdict {
+  /** Left out when there is too little to go by, or when the witnesses disagree. */
+  centavos?: number;
+  /** How much speaks for the likeliest amount. */
+  weight: number;
 }
 
 /** How much a label says that its amount is the total. */
 const LABEL_WEIGHTS: Partial<Record<Label, number>> = {
-  payable: 5,
+  payable: 5.5,
   total: 4,
   amount: 2,
   subtotal: 1.5,
@@ -19,83 +22,85 @@ const LABEL_WEIGHTS: Partial<Record<Label, number>> = {
   none: 0.1,
 };
 /** How much it says when other figures on the receipt add up to an amount. */
-const SUM_WEIGHTS = { cashLessChange: 5, rounded: 3, taxed: 2.5, discounted: 2.5 };
+const SUM_WEIGHTS: Record<keyof Sums, number> = { cashLessChange: 5, rounded: 3, taxed: 2.5, adjusted: 2.5 };
+/** For the last total, when those above it were carried into it. */
+const LAST_WEIGHT = 2.5;
 const REPEAT_WEIGHT = 0.5;
 const MAX_REPEATS = 3;
 /** With less than this the amount is a guess, and a blank field is better than a wrong one. */
 const ENOUGH = 1;
+/** How far the likeliest amount must be ahead of any that differs by more than a rounding. */
+const CLEAR_LEAD = 1.25;
+const VAT_RATE = 0.12;
 
-/** Rounding moves a total by centavos, so a larger amount on such a row is the rounded total itself. */
-const MAX_ROUNDING = 99;
+const differ = (a: number, b: number): boolean => Math.abs(a - b) > MAX_ROUNDING;
 
-function amountsOf(row: string, label: Label): number[] {
-  const amounts = amountsIn(row);
-  const mayBeWhole = label === 'total' || label === 'payable' || label === 'tendered' || label === 'change';
-  return amounts.length === 0 && mayBeWhole ? wholeAmountIn(row) : amounts;
-}
-
-function entriesOf(rows: readonly string[]): Entry[] {
-  const entries: Entry[] = [];
-  let inTaxTable = false;
-  let above: Label = 'none';
-  for (const row of rows) {
-    const own = labelOf(row);
-    const amounts = amountsOf(row, own);
-    const centavos = amounts.at(-1);
-    // An amount alone on its row belongs to a label alone on the row above.
-    let label: Label = own === 'none' && !/[A-Z]{4}/.test(row) ? above : own;
-    above = centavos === undefined ? own : 'none';
-    inTaxTable ||= startsTaxTable(row);
-    if (centavos === undefined || label === 'ignored') continue;
-    if (label === 'total' && inTaxTable && amounts.length > 1) label = 'none';
-    if (label === 'rounding' && centavos > MAX_ROUNDING) label = 'total';
-    entries.push({ label, centavos });
-  }
-  return entries;
-}
-
-/** The totals that the receipt's other figures lead to. */
-function sumsOf(entries: readonly Entry[]): Record<keyof typeof SUM_WEIGHTS, number[]> {
-  const of = (...labels: Label[]): number[] => [
-    ...new Set(entries.filter(({ label }) => labels.includes(label)).map(({ centavos }) => centavos)),
+/** Whether the payment falls short of an amount, or a sum that leaves nothing out gives another. */
+function isDisproved(centavos: number, entries: readonly Entry[], sums: Sums): boolean {
+  const of = (...labels: Label[]): number[] => amountsLabelled(entries, ...labels).filter(Boolean);
+  const bases = of('taxBase');
+  const vat = of('tax').filter((tax) => bases.some((base) => Math.abs(base * VAT_RATE - tax) <= 2));
+  const plain = of('discount', 'charge').length === 0;
+  // Above the total, "oil change" and "load card" are items.
+  const payment = entries.filter(({ afterword }) => afterword);
+  const proofs = [
+    sumsOf(payment).cashLessChange.filter((total) => total > 0),
+    plain && vat.length > 0 ? sums.taxed : [],
+    entries.some(isTotal) ? [] : sums.adjusted,
   ];
-  const combine = (bases: number[], changes: number[]): number[] =>
-    bases.flatMap((base) => changes.filter(Boolean).map((change) => base + change));
-  const negative = (amounts: number[]): number[] => amounts.map((amount) => -amount);
-  const before = of('subtotal', 'total', 'payable', 'amount');
-  const change = of('change');
-  const rounding = of('rounding');
-  const taxBases = of('taxBase');
-  return {
-    cashLessChange: change.flatMap((given) => of('tendered').map((cash) => cash - given)),
-    // The sign of a rounding is often lost, but the result is always a multiple of five centavos.
-    rounded: combine(before, [...rounding, ...negative(rounding)]).filter((amount) => amount % 5 === 0),
-    taxed: combine([...before, ...taxBases, sumOf(taxBases, (base) => base)].filter(Boolean), of('tax')),
-    discounted: combine(before, negative(of('discount'))),
-  };
+  const paid = sumOf(amountsLabelled(payment, 'tendered'), (amount) => amount);
+  return (
+    (paid > 0 && paid < centavos - MAX_ROUNDING) ||
+    proofs.some((totals) => totals.length > 0 && totals.every((total) => differ(total, centavos)))
+  );
 }
 
 /** Every amount is weighed by its label, by how often it is printed, and by the sums that lead to it. */
-export function receiptTotal(rows: readonly string[]): number | undefined {
-  const entries = entriesOf(rows.map((row) => row.toUpperCase()));
-  const sums = sumsOf(entries);
-  const weightOf = (centavos: number): number => {
-    const labels = entries
-      .filter((entry) => entry.centavos === centavos)
-      .map(({ label }) => LABEL_WEIGHTS[label] ?? 0);
+function verdictOn(entries: readonly Entry[]): Verdict {
+  const [sums, carried] = [sumsOf(entries), carriedForward(entries)];
+  const last = entries.filter((entry) => isTotal(entry) && !entry.afterword && entry.centavos > 0).at(-1);
+  const gaveChange = amountsLabelled(entries, 'change').some(Boolean);
+  const labelWeight = (entry: Entry): number => {
+    if (entry.label === 'tendered' && gaveChange) return 0;
+    // A plain total above the amount to pay is a step on the way to it.
+    const isStep = entry.label === 'total' && last?.label === 'payable' && !entry.afterword;
+    return LABEL_WEIGHTS[isStep ? 'subtotal' : entry.label] ?? 0;
+  };
+  const weigh = (centavos: number) => {
+    const labels = entries.filter((entry) => entry.centavos === centavos).map(labelWeight);
     const repeats = Math.min(MAX_REPEATS, Math.max(0, labels.filter(Boolean).length - 1));
-    const names = Object.keys(sums) as (keyof typeof sums)[];
-    const witnesses = sumOf(names, (name) => (sums[name].includes(centavos) ? SUM_WEIGHTS[name] : 0));
-    return Math.max(0, ...labels) + repeats * REPEAT_WEIGHT + witnesses;
+    const names = (Object.keys(sums) as (keyof Sums)[]).filter((name) => sums[name].includes(centavos));
+    const support =
+      repeats * REPEAT_WEIGHT +
+      sumOf(names, (name) => SUM_WEIGHTS[name]) +
+      (carried.size > 0 && centavos === last?.centavos ? LAST_WEIGHT : 0);
+    return { centavos, support, weight: Math.max(0, ...labels) + support };
   };
   // A total that was misread everywhere is still known when two separate sums agree on it.
   const unprinted = sums.cashLessChange.filter((centavos) => sums.taxed.includes(centavos));
-  const candidates = new Set([...entries.map(({ centavos }) => centavos), ...unprinted]);
-  let best = { centavos: undefined as number | undefined, weight: ENOUGH };
-  for (const centavos of candidates) {
-    const weight = weightOf(centavos);
-    // On a tie the one printed later wins, as a receipt works down to its total.
-    if (centavos > 0 && weight >= best.weight) best = { centavos, weight };
-  }
-  return best.centavos;
+  // On a tie the one printed later comes first, as a receipt works down to its total.
+  const [best, ...others] = [...new Set([...entries.map(({ centavos }) => centavos), ...unprinted])]
+    .filter((centavos) => centavos > 0 && (!carried.has(centavos) || sums.cashLessChange.includes(centavos)))
+    .reverse()
+    .map(weigh)
+    .sort((a, b) => b.weight - a.weight);
+  if (!best || best.weight < ENOUGH) return { weight: 0 };
+  const rivalled = others.some(
+    ({ centavos, weight }) =>
+      differ(centavos, best.centavos) && weight > best.weight - CLEAR_LEAD && weight >= ENOUGH,
+  );
+  // Printed once and backed by nothing, it may be misread, so any sum that says otherwise counts against it.
+  const disproved = best.support === 0 && isDisproved(best.centavos, entries, sums);
+  return { centavos: rivalled || disproved ? undefined : best.centavos, weight: best.weight };
+}
+
+/** Takes respelt rows. A space between digits is read both as stray and as real, and the better reading wins. */
+export function receiptTotal(rows: readonly string[]): Verdict {
+  const read = (betweenDigits: boolean): Verdict =>
+    verdictOn(entriesOf(rows.map((row) => closedUp(row, betweenDigits))));
+  const [apart, joined] = [read(false), read(true)];
+  if (apart.weight !== joined.weight) return apart.weight > joined.weight ? apart : joined;
+  const agreed =
+    apart.centavos === joined.centavos || rows.some((row) => standsAloneSpaced(row, joined.centavos ?? 0));
+  return agreed ? joined : { weight: joined.weight };
 }
