@@ -55,8 +55,22 @@ test('a new supply follows sales, purchases and counts, before there is enough d
   await button(page, 'Adjust stock').click();
   await byId(page, 'stock-quantity').fill('590');
   await byId(page, 'dialog-action').click();
-  for (const move of ['−7 pcs', '+500 pcs₱50.00', '+100 pcs'])
+  for (const move of ['−7 pcs', '+500 pcs₱50.00', 'Counted 100 pcs'])
     await expect(byId(page, 'stock-move').filter({ hasText: move })).toBeVisible();
+
+  await byId(page, 'stock-move').filter({ hasText: 'Purchase' }).click();
+  await byId(page, 'stock-quantity').fill('494');
+  await byId(page, 'dialog-action').click();
+  await expect(byId(page, 'stock-move').first()).toContainText(/Counted 590 pcs.*−1 pc$/s);
+  await button(page, 'Adjust stock').click();
+  await page.getByRole('radio', { name: 'Lost or damaged' }).click();
+  await byId(page, 'stock-quantity').fill('9999');
+  await byId(page, 'dialog-action').click();
+  await button(page, 'Save anyway').click();
+  await expect(byText(page, 'Out of stock')).toBeVisible();
+  await byId(page, 'stock-move').filter({ hasText: 'Lost or damaged' }).click();
+  await button(page, 'Delete').click();
+  await expect(byId(page, 'supply-on-hand')).toHaveText('590 pcs');
 
   await page.goto('/dashboard');
   await expect(byId(page, 'net-profit')).toHaveText('₱25.00');

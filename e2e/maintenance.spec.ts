@@ -1,4 +1,4 @@
-import { byId, setUpStation } from './support/app';
+import { button, byId, setUpStation } from './support/app';
 import { expect, test } from './support/test';
 
 test('a vehicle falls due by its odometer, and its service becomes an expense', async ({ page }) => {
@@ -37,5 +37,38 @@ test('a vehicle falls due by its odometer, and its service becomes an expense', 
   await expect(byId(page, 'service-row')).toContainText('₱480.00');
   await page.goto('/dashboard');
   await expect(byId(page, 'net-profit')).toHaveText('−₱480.00');
+  await expect(byId(page, 'maintenance-row')).toHaveCount(0);
+});
+
+test('an item keeps its edits when archived, and closes its screens when deleted', async ({ page }) => {
+  await setUpStation(page);
+  await page.goto('/maintenance/new');
+  await byId(page, 'item-name').fill('Van');
+  await byId(page, 'intervalKm').fill('5000');
+  await expect(byId(page, 'item-save')).toBeDisabled();
+  await byId(page, 'reading-odometer').fill('80,000');
+  await byId(page, 'item-save').click();
+  await expect(byId(page, 'item-save')).toHaveCount(0);
+
+  await page.goto('/maintenance/1');
+  await button(page, 'Edit').click();
+  await byId(page, 'item-name').fill('Old van');
+  await button(page, 'Archive').click();
+  await expect(byId(page, 'maintenance-summary')).toContainText('Old vanArchived');
+  await button(page, 'Edit').click();
+  await button(page, 'Bring back').click();
+  await button(page, 'Update reading').click();
+  await byId(page, 'reading-odometer').fill('85000');
+  await byId(page, 'dialog-action').click();
+  await expect(byId(page, 'maintenance-summary')).toContainText('Due now');
+
+  await page.goto('/dashboard');
+  await byId(page, 'maintenance-row').click();
+  await button(page, 'Edit').click();
+  await byId(page, 'item-name').fill('Typed, and then deleted');
+  await button(page, 'Delete').click();
+  await byId(page, 'dialog-action').click();
+  await expect(page).toHaveURL(/dashboard/);
+  await expect(byId(page, 'dialog-action')).toHaveCount(0);
   await expect(byId(page, 'maintenance-row')).toHaveCount(0);
 });

@@ -1,1 +1,1 @@
-export type InventoryRefusal = 'zeroStock' | 'notAPurchase';
+export type InventoryRefusal = 'zeroStock' | 'notAPurchase' | 'notAnAdjustment' | 'supplyHasHistory';

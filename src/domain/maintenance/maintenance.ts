@@ -4,18 +4,11 @@ import type { Book } from '../book';
 import { checkPastDay, type Day } from '../days';
 import { keepExpenseInStep } from '../expenses/linkedExpense';
 import { checkAmount } from '../pesos';
-import { MAX_MEASURE, readMeasure } from '../quantity';
 import type { MaintenanceItem, MaintenanceLog } from '../records';
 import { demand } from '../refusal';
 import { optionalText, uniqueName } from '../text';
-import {
-  countsFromReading,
-  lastServiceDay,
-  METER_NAMES,
-  metersOf,
-  type Meter,
-  type Readings,
-} from './maintenanceDue';
+import { lastServiceDay, METER_NAMES, METERS, metersOf, type Meter, type Readings } from './maintenanceDue';
+import { checkReading, checkServiceReading, givenMeters, noteReading, readingRange } from './readings';
 
 const SERVICE_CATEGORY = 'Maintenance';
 
@@ -23,7 +16,7 @@ export const MAX_INTERVALS = { intervalDays: 3650, intervalKm: 1_000_000, interv
 export type IntervalName = keyof typeof MAX_INTERVALS;
 export const INTERVAL_NAMES = Object.keys(MAX_INTERVALS) as IntervalName[];
 
-export interface ItemForm extends Pick<MaintenanceItem, 'name' | 'kind' | IntervalName> {
+export interface ItemForm extends Pick<MaintenanceItem, 'name' | 'kind' | 'archived' | IntervalName> {
   /** Left out for a new item. */
   id?: number;
   start: { day: Day } & Readings;
@@ -41,11 +34,6 @@ export interface ServiceForm extends Readings {
   receiptId?: number;
 }
 
-/** A reading or an interval as people type it, or NaN, which every check below refuses. */
-export function readWhole(typed: string): number {
-  return typed.includes('.') ? NaN : (readMeasure(typed) ?? NaN);
-}
-
 export function checkInterval(name: IntervalName, value: number | undefined): number | undefined {
   const max = MAX_INTERVALS[name];
   const sound = value === undefined || (Number.isInteger(value) && value >= 1 && value <= max);
@@ -53,27 +41,24 @@ export function checkInterval(name: IntervalName, value: number | undefined): nu
   return value;
 }
 
-export function checkReading(value: number | undefined, least = 0): number {
-  demand(
-    value !== undefined && Number.isInteger(value) && value >= 0 && value <= MAX_MEASURE,
-    'invalidReading',
-  );
-  demand(value >= least, 'readingBelowService', { least });
-  return value;
+/** The meters that an item counts from its start, because no service has read them. */
+export function metersFromStart(item: MaintenanceItem | undefined, inUse: readonly Meter[]): Meter[] {
+  return inUse.filter((meter) => item?.[METERS[meter].atLastService] === undefined);
 }
 
-function checkReadings(
-  given: Readings,
-  meters: readonly Meter[],
-  leastOf?: (meter: Meter) => number,
-): Readings {
-  return Object.fromEntries(meters.map((meter) => [meter, checkReading(given[meter], leastOf?.(meter))]));
+/** Where a meter starts is also its first reading, and stays in step with it until a newer one is taken. */
+function noteStartReadings(book: Book, item: MaintenanceItem, before: MaintenanceItem | undefined): void {
+  const day = (item.lastServiceAt === undefined && item.start?.day) || book.stamp.day;
+  for (const meter of metersFromStart(item, metersOf(item))) {
+    const isNew = !before || !metersOf(before).includes(meter);
+    const moved = item.start?.[meter] !== before?.start?.[meter] || item.start?.day !== before?.start?.day;
+    if (isNew || (moved && item[meter] !== undefined && item[meter] === before.start?.[meter]))
+      noteReading(book, item.id, meter, checkReading(item.start?.[meter]), day);
+  }
 }
-
-const givenMeters = (readings: Readings): Meter[] =>
-  METER_NAMES.filter((meter) => readings[meter] !== undefined);
 
 export function saveItem(book: Book, form: ItemForm): MaintenanceItem {
+  const before = form.id === undefined ? undefined : book.get('maintenanceItems', form.id);
   const fields = {
     name: uniqueName(form.name, book.where('maintenanceItems'), form.id),
     kind: form.kind,
@@ -82,16 +67,19 @@ export function saveItem(book: Book, form: ItemForm): MaintenanceItem {
     intervalLitres: checkInterval('intervalLitres', form.intervalLitres),
     start: {
       day: checkPastDay(form.start.day, book.stamp.day),
-      ...checkReadings(form.start, givenMeters(form.start)),
+      ...Object.fromEntries(givenMeters(form.start).map((meter) => [meter, checkReading(form.start[meter])])),
     },
+    archived: form.archived || undefined,
   };
-  demand(fields.intervalDays ?? fields.intervalKm ?? fields.intervalLitres, 'intervalRequired');
-  return form.id === undefined
-    ? book.add('maintenanceItems', fields)
-    : book.update('maintenanceItems', form.id, fields);
+  demand(fields.archived || INTERVAL_NAMES.some((name) => fields[name]), 'intervalRequired');
+  const item = before
+    ? book.update('maintenanceItems', before.id, fields)
+    : book.add('maintenanceItems', fields);
+  noteStartReadings(book, item, before);
+  return book.get('maintenanceItems', item.id);
 }
 
-/** Newest first. The book needs only the item's two latest, which is enough after any one change. */
+/** Newest first. The book needs the item's two latest, and those with a reading. */
 function servicesOf(book: Book, itemId: number): MaintenanceLog[] {
   return book
     .where('maintenanceLogs', (log) => log.itemId === itemId)
@@ -103,62 +91,74 @@ export function deleteItem(book: Book, id: number): void {
   book.remove('maintenanceItems', id);
 }
 
-/** A reading may be lowered, to correct a slip, but not below the one that the item counts from. */
-export function updateReadings(book: Book, itemId: number, readings: Readings): MaintenanceItem {
+/** Points the item at its latest service. The last two say what an edited or deleted service had. */
+export function followLatestService(
+  book: Book,
+  itemId: number,
+  formerDay?: Day,
+  former: Readings = {},
+): void {
   const item = book.get('maintenanceItems', itemId);
-  const checked = checkReadings(readings, givenMeters(readings), (meter) => countsFromReading(item, meter));
-  return book.update('maintenanceItems', itemId, checked);
-}
-
-/** Points the item at its latest service. `formerDay` is the day that an edited or deleted service had. */
-export function followLatestService(book: Book, itemId: number, formerDay?: Day): void {
-  const item = book.get('maintenanceItems', itemId);
-  const [latest] = servicesOf(book, itemId);
+  const services = servicesOf(book, itemId);
+  const [latest] = services;
   const recorded = lastServiceDay(item);
   // A restored item can have a last service with no log, which an earlier log must not replace.
   if (recorded && recorded !== formerDay && (latest?.date ?? '') < recorded) return;
+  const follow = (meter: Meter): Partial<MaintenanceItem> => {
+    const { atLastService } = METERS[meter];
+    const unlessFormer = (reading?: number): number | undefined =>
+      reading === former[meter] ? undefined : reading;
+    const read = services.find((log) => log[meter] !== undefined)?.[meter];
+    return {
+      [atLastService]: latest && (read ?? unlessFormer(item[atLastService])),
+      // A reading with no day that equals the service's is version 1's copy of it.
+      [meter]: item.readOn?.[meter] ? item[meter] : unlessFormer(item[meter]),
+    };
+  };
   book.update('maintenanceItems', itemId, {
     // Noon, so that the day stays the same if the device moves to a nearby time zone.
     lastServiceAt: latest && dayjs(latest.date).hour(12).toISOString(),
-    lastOdometer: latest && (latest.odometer ?? item.lastOdometer),
-    lastLitres: latest && (latest.litres ?? item.lastLitres),
+    ...follow('odometer'),
+    ...follow('litres'),
     start:
       item.start ??
       (recorded ? { day: recorded, odometer: item.lastOdometer, litres: item.lastLitres } : undefined),
   });
 }
 
-/** A meter never runs backwards, so a new service cannot read less than the one before it. */
-export function leastServiceReading(
-  item: MaintenanceItem,
-  meter: Meter,
-  form: Pick<ServiceForm, 'id' | 'date'>,
-): number {
-  const last = lastServiceDay(item);
-  return form.id === undefined && last && form.date >= last ? countsFromReading(item, meter) : 0;
+/** For a service whose expense is given another date. */
+export function redateService(book: Book, id: number, date: Day): void {
+  const before = book.get('maintenanceLogs', id);
+  if (date === before.date) return;
+  const item = book.get('maintenanceItems', before.itemId);
+  for (const meter of METER_NAMES) {
+    const { least, most } = readingRange({ item, services: servicesOf(book, item.id) }, meter, { id, date });
+    const reading = before[meter];
+    demand(reading === undefined || (reading >= least && reading <= most), 'serviceOutOfOrder', {
+      name: item.name,
+    });
+  }
+  book.update('maintenanceLogs', id, { date });
+  followLatestService(book, item.id, before.date, before);
 }
 
 export function saveService(book: Book, form: ServiceForm): MaintenanceLog {
   const before = form.id === undefined ? undefined : book.get('maintenanceLogs', form.id);
   const item = book.get('maintenanceItems', before?.itemId ?? form.itemId);
-  const meters = metersOf(item);
+  const history = { item, services: servicesOf(book, item.id) };
   const fields = {
     date: checkPastDay(form.date, book.stamp.day),
     costCentavos: checkAmount(form.costCentavos),
     note: optionalText(form.note),
     receiptId: form.receiptId,
-    ...checkReadings(form, meters, (meter) => leastServiceReading(item, meter, form)),
+    ...Object.fromEntries(
+      metersOf(item).map((meter) => [meter, checkServiceReading(history, meter, form, before)]),
+    ),
   };
   const log = before
     ? book.put('maintenanceLogs', { ...before, ...fields, flagged: undefined })
     : book.add('maintenanceLogs', { ...fields, itemId: item.id, key: form.key });
-
-  for (const meter of meters) {
-    const corrected = before !== undefined && item[meter] === before[meter];
-    const reading = Math.max(log[meter] ?? 0, corrected ? 0 : (item[meter] ?? 0));
-    book.update('maintenanceItems', item.id, { [meter]: reading });
-  }
-  followLatestService(book, item.id, before?.date);
+  followLatestService(book, item.id, before?.date, before);
 
   const cost = {
     date: log.date,
@@ -173,8 +173,8 @@ export function saveService(book: Book, form: ServiceForm): MaintenanceLog {
 
 /** Its expense goes with it. */
 export function deleteService(book: Book, id: number): void {
-  const { itemId, date } = book.get('maintenanceLogs', id);
+  const log = book.get('maintenanceLogs', id);
   keepExpenseInStep(book, { maintenanceLogId: id });
   book.remove('maintenanceLogs', id);
-  followLatestService(book, itemId, date);
+  followLatestService(book, log.itemId, log.date, log);
 }

@@ -1,2 +1,9 @@
 export type MaintenanceRefusal =
-  'intervalRequired' | 'invalidInterval' | 'invalidReading' | 'readingBelowService' | 'itemHasServices';
+  | 'intervalRequired'
+  | 'invalidInterval'
+  | 'invalidReading'
+  | 'readingBelowService'
+  | 'readingBelowEarlier'
+  | 'readingAboveLater'
+  | 'serviceOutOfOrder'
+  | 'itemHasServices';

@@ -4,6 +4,7 @@ import {
   day,
   group,
   instant,
+  integer,
   list,
   measure,
   money,
@@ -35,6 +36,8 @@ export const INVENTORY_RECORDS = {
     reorderLevel: measure,
     perUnitOfProduct: list(group({ productId: reference('products'), qty: measure })),
     archived: optional(boolean),
+    /** The day and the move of its latest count. */
+    lastCount: optional(group({ day, id: integer })),
   },
   stockMoves: {
     id,
@@ -46,5 +49,10 @@ export const INVENTORY_RECORDS = {
     day,
     note,
     key,
+    /** Of an adjustment. Version 1 did not record it. An offset cancels a change that lies before a count. */
+    kind: optional(choice(['counted', 'lost', 'unexplained', 'offset'])),
+    counted: optional(measure),
+    /** The move whose moment it shares, which may since have been deleted. */
+    correctsId: optional(integer),
   },
 };

@@ -14,12 +14,14 @@ export const MAINTENANCE_RECORDS = {
     lastOdometer: optional(count),
     intervalLitres: optional(count),
     lastLitres: optional(count),
-    /** The latest readings, which can be updated without a service. */
+    /** The latest readings taken without a service. */
     odometer: optional(count),
     litres: optional(count),
     /** Where an item that was never serviced counts from. */
     start: optional(group({ day, odometer: optional(count), litres: optional(count) })),
     archived: optional(boolean),
+    /** When those readings were taken. Version 1 kept no day, and also copied each service's reading there. */
+    readOn: optional(group({ odometer: optional(day), litres: optional(day) })),
   },
   maintenanceLogs: {
     id,

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { ConfirmDialog } from '../../components/Dialog';
@@ -7,14 +7,12 @@ import { FormNumber, FormPills, FormText } from '../../components/fields/FormFie
 import { announce } from '../../components/Toasts';
 import { useSaveKey } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
-import { ADJUSTMENT_KINDS, checkAdjustment, type Adjustment } from '../../domain/inventory/supplies';
-import { readMeasure } from '../../domain/quantity';
+import { ADJUSTMENT_KINDS, checkAdjustment, type Adjustment } from '../../domain/inventory/adjustments';
+import { readMeasure, roundMeasure } from '../../domain/quantity';
 import type { Supply } from '../../domain/records';
 import { t } from '../../i18n';
 import { adjustStock } from '../../services/inventory/supplies';
 import { quantityText } from './SupplyRow';
-
-const KINDS = ADJUSTMENT_KINDS.map((value) => ({ value, label: t(`inventory.adjust.kinds.${value}`) }));
 
 export function AdjustDialog({ supply, onClose }: { supply: Supply; onClose: () => void }): ReactElement {
   const [key] = useSaveKey();
@@ -26,12 +24,37 @@ export function AdjustDialog({ supply, onClose }: { supply: Supply; onClose: () 
   const kind = useWatch({ control, name: 'kind' });
   // Zero is a good count and a bad loss, so what was typed is judged again.
   useEffect(() => void (getValues('quantity') && trigger('quantity')), [kind, getValues, trigger]);
-  const save = handleSubmit((values) =>
-    adjust.run({ ...values, key, supplyId: supply.id, quantity: readMeasure(values.quantity) ?? NaN }, () => {
+  const [asking, setAsking] = useState<Adjustment>();
+  const send = (adjustment: Adjustment): void =>
+    adjust.run(adjustment, () => {
       announce(t('common.saved'));
       onClose();
-    }),
-  );
+    });
+  const save = handleSubmit((values) => {
+    const adjustment = { ...values, key, supplyId: supply.id, quantity: readMeasure(values.quantity) ?? NaN };
+    if (adjustment.kind === 'lost' && adjustment.quantity > supply.onHand) setAsking(adjustment);
+    else send(adjustment);
+  });
+
+  if (asking) {
+    return (
+      <ConfirmDialog
+        title={t('inventory.adjust.tooMuchTitle')}
+        text={t('inventory.adjust.tooMuchText', {
+          onHand: quantityText(supply.onHand, supply),
+          lost: quantityText(asking.quantity, supply),
+          left: quantityText(roundMeasure(supply.onHand - asking.quantity), supply),
+        })}
+        action={t('inventory.adjust.saveAnyway')}
+        closeLabel={t('inventory.adjust.changeIt')}
+        tone="danger"
+        command={adjust}
+        onAction={() => send(asking)}
+        onClose={() => setAsking(undefined)}
+      />
+    );
+  }
+  const kinds = ADJUSTMENT_KINDS.map((value) => ({ value, label: t(`inventory.adjust.kinds.${value}`) }));
   return (
     <ConfirmDialog
       title={t('inventory.adjust.title', { name: supply.name })}
@@ -41,7 +64,7 @@ export function AdjustDialog({ supply, onClose }: { supply: Supply; onClose: () 
       onAction={() => void save()}
       onClose={onClose}
     >
-      <FormPills control={control} name="kind" label={t('inventory.adjust.why')} options={KINDS} />
+      <FormPills control={control} name="kind" label={t('inventory.adjust.why')} options={kinds} />
       <FormNumber
         control={control}
         name="quantity"

@@ -21,13 +21,6 @@ interface ProductFormScreenProps {
   beside?: ReactNode;
 }
 
-const CONTAINERS = [...CONTAINER_TYPES, 'other' as const].map((value) => ({
-  value,
-  label: t(`common.container.${value}`),
-  icon: containerIcon(value),
-}));
-const KINDS = PRODUCT_KINDS.map((value) => ({ value, label: t(`inventory.products.kinds.${value}`) }));
-
 export function ProductFormScreen({
   product,
   products,
@@ -47,6 +40,12 @@ export function ProductFormScreen({
   });
   const { control } = form;
   const [kind, containerType] = useWatch({ control, name: ['kind', 'containerType'] });
+  const containers = [...CONTAINER_TYPES, 'other' as const].map((value) => ({
+    value,
+    label: t(`common.container.${value}`),
+    icon: containerIcon(value),
+  }));
+  const kinds = PRODUCT_KINDS.map((value) => ({ value, label: t(`inventory.products.kinds.${value}`) }));
   return (
     <FormPage
       {...page}
@@ -75,9 +74,9 @@ export function ProductFormScreen({
         control={control}
         name="containerType"
         label={t('inventory.products.container')}
-        options={CONTAINERS}
+        options={containers}
       />
-      <FormPills control={control} name="kind" label={t('inventory.products.kind')} options={KINDS} />
+      <FormPills control={control} name="kind" label={t('inventory.products.kind')} options={kinds} />
       {kind === 'new' && containerType !== 'other' && (
         <FormToggle
           control={control}

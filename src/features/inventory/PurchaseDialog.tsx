@@ -8,11 +8,13 @@ import { FormDate, FormNumber, FormPeso, FormText, FormToggle } from '../../comp
 import { announce } from '../../components/Toasts';
 import { useSaveKey, useToday } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
-import { checkPositiveMeasure } from '../../domain/inventory/supplies';
+import { checkPositiveMeasure } from '../../domain/inventory/adjustments';
+import { isBeforeCount } from '../../domain/inventory/moves';
 import { readPesos, typedPesos } from '../../domain/pesos';
 import { readMeasure } from '../../domain/quantity';
 import type { Supply } from '../../domain/records';
 import { t } from '../../i18n';
+import { releaseReceipt } from '../../services/expenses/receipts';
 import { deletePurchase, savePurchase, type LoggedMove } from '../../services/inventory/supplies';
 import { quantityText } from './SupplyRow';
 
@@ -28,6 +30,7 @@ export function PurchaseDialog({ supply, purchase, onClose }: PurchaseDialogProp
   const [key] = useSaveKey();
   const save = useCommand(savePurchase);
   const remove = useCommand(deletePurchase);
+  const release = useCommand(releaseReceipt);
   const [deleting, setDeleting] = useState(false);
   const cost = purchase?.expenseCentavos;
   const { control, formState, handleSubmit } = useForm({
@@ -40,13 +43,16 @@ export function PurchaseDialog({ supply, purchase, onClose }: PurchaseDialogProp
       note: purchase?.note ?? '',
     },
   });
-  const asExpense = useWatch({ control, name: 'asExpense' });
+  const [asExpense, day] = useWatch({ control, name: ['asExpense', 'day'] });
+  const beforeCount = day !== '' && isBeforeCount(supply, { day, id: purchase?.id ?? Infinity }, today);
   const finish = (news: string): void => {
+    // The photo goes only if its expense has gone.
+    if (purchase?.receiptId !== undefined) release.run(purchase.receiptId);
     announce(news);
     onClose();
   };
   const submit = handleSubmit((values) => {
-    const { day, note } = values;
+    const { note } = values;
     const quantity = readMeasure(values.quantity) ?? NaN;
     const expenseCentavos = values.asExpense ? readPesos(values.cost) : undefined;
     const form = { key, id: purchase?.id, supplyId: supply.id, day, note, quantity, expenseCentavos };
@@ -57,7 +63,11 @@ export function PurchaseDialog({ supply, purchase, onClose }: PurchaseDialogProp
     return (
       <ConfirmDialog
         title={t('inventory.purchase.deleteTitle')}
-        text={t('inventory.purchase.deleteText', { quantity: quantityText(purchase.delta, supply) })}
+        text={
+          isBeforeCount(supply, purchase, today)
+            ? t('inventory.purchase.deleteCountedText')
+            : t('inventory.purchase.deleteText', { quantity: quantityText(purchase.delta, supply) })
+        }
         action={t('common.delete')}
         tone="danger"
         command={remove}
@@ -83,7 +93,13 @@ export function PurchaseDialog({ supply, purchase, onClose }: PurchaseDialogProp
         decimals
         testID="stock-quantity"
       />
-      <FormDate control={control} name="day" label={t('common.date')} latest={today} />
+      <FormDate
+        control={control}
+        name="day"
+        label={t('common.date')}
+        latest={today}
+        hint={beforeCount ? t('inventory.purchase.beforeCount') : undefined}
+      />
       <FormToggle control={control} name="asExpense" label={t('inventory.purchase.asExpense')} />
       {asExpense && (
         <FormPeso

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Section } from '../../components/Card';
 import { byRule, checks, orBlank } from '../../components/fields/checks';
 import { FormNumber, FormText, FormToggle } from '../../components/fields/FormFields';
-import { FormPage } from '../../components/FormPage';
 import { Grid } from '../../components/Layout';
+import { RecordPage } from '../../components/RecordPage';
 import type { CommandState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { checkUnit, type SupplyForm } from '../../domain/inventory/supplies';
@@ -22,6 +22,7 @@ interface SupplyFormScreenProps {
   defaultReorderLevel: number;
   command: CommandState;
   onSave: (form: SupplyForm) => void;
+  deletion?: ComponentProps<typeof RecordPage>['deletion'];
 }
 
 const zeroIfBlank = (typed = ''): number => readMeasure(typed.trim() || '0') ?? NaN;
@@ -49,10 +50,11 @@ export function SupplyFormScreen({
   });
   const { control } = form;
   return (
-    <FormPage
+    <RecordPage
       title={t(supply ? 'inventory.edit' : 'inventory.new')}
       form={form}
       command={command}
+      deletion={props.deletion}
       onSave={({ name, unit, opening, reorderLevel, uses, inUse }) =>
         onSave({
           id: supply?.id,
@@ -127,6 +129,6 @@ export function SupplyFormScreen({
           hint={t('inventory.inUseHint')}
         />
       )}
-    </FormPage>
+    </RecordPage>
   );
 }

@@ -7,14 +7,19 @@ import { t } from '../../i18n';
 import { numberText } from '../../i18n/format';
 import type { SupplyCard } from '../../services/inventory/supplies';
 
-/** "1,250 pcs". */
+/** "1,250 pcs" or "1 pc". Any other unit is the owner's own text, and stays as it was typed. */
 export function quantityText(quantity: number, { unit }: Pick<Supply, 'unit'>): string {
-  return t('inventory.quantity', { number: numberText(quantity), unit });
+  const one = Math.abs(quantity) === 1 && unit.toLowerCase() === t('inventory.usualUnit');
+  return t('inventory.quantity', {
+    number: numberText(quantity),
+    unit: one ? t('inventory.oneOfUsualUnit') : unit,
+  });
 }
 
 function daysLeftText({ onHand, outlook: { daysLeft, justOver } }: SupplyCard): string {
+  if (onHand <= 0) return t('inventory.forecast.out');
   if (daysLeft === undefined) return t('inventory.forecast.noUsage');
-  if (daysLeft === 0) return t(onHand > 0 ? 'inventory.forecast.underADay' : 'inventory.forecast.out');
+  if (daysLeft === 0) return t('inventory.forecast.underADay');
   if (daysLeft === 1) return t('inventory.forecast.oneDay');
   return t('inventory.forecast.days', { days: `${numberText(daysLeft)}${justOver ? '+' : ''}` });
 }
@@ -23,9 +28,10 @@ function daysLeftText({ onHand, outlook: { daysLeft, justOver } }: SupplyCard): 
 export function forecastText(supply: SupplyCard): string {
   if (supply.archived) return t('inventory.archived');
   const { daysLeft, daysAtPace } = supply.outlook;
-  const pace =
-    daysAtPace === undefined || daysLeft === 0 ? [] : [t('inventory.forecast.pace', { days: daysAtPace })];
-  return [daysLeftText(supply), ...pace].join(', ');
+  const forecast = daysLeftText(supply);
+  return daysAtPace === undefined || daysLeft === 0
+    ? forecast
+    : t('inventory.forecast.pace', { forecast, days: daysAtPace });
 }
 
 export function SupplyRow({ supply, onPress }: { supply: SupplyCard; onPress: () => void }): ReactElement {

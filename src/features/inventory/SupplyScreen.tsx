@@ -6,8 +6,7 @@ import { Inline, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { Page, SplitPage } from '../../components/Page';
-import { Peso } from '../../components/Peso';
-import { Fact, Row } from '../../components/Row';
+import { Fact } from '../../components/Row';
 import { Empty } from '../../components/States';
 import { Text } from '../../components/Text';
 import type { Paged } from '../../context/useLive';
@@ -15,8 +14,9 @@ import { space } from '../../design/tokens';
 import { useWindowSize } from '../../design/windowSize';
 import type { Product } from '../../domain/records';
 import { t } from '../../i18n';
-import { dayText, joined } from '../../i18n/format';
+import { joined } from '../../i18n/format';
 import type { LoggedMove, SupplyCard } from '../../services/inventory/supplies';
+import { MoveRow } from './MoveRow';
 import { forecastText, quantityText } from './SupplyRow';
 
 interface SupplyScreenProps {
@@ -25,8 +25,8 @@ interface SupplyScreenProps {
   log: Paged<LoggedMove>;
   onEdit: () => void;
   onAdjust: () => void;
-  /** With a purchase from the log, edits it. */
-  onPurchase: (purchase?: LoggedMove) => void;
+  onPurchase: () => void;
+  onOpen: (move: LoggedMove) => void;
 }
 
 function Summary({ supply, products, onEdit, onAdjust, onPurchase }: SupplyScreenProps): ReactElement {
@@ -49,7 +49,7 @@ function Summary({ supply, products, onEdit, onAdjust, onPurchase }: SupplyScree
         text={joined(warning && t('inventory.forecast.warning'), forecastText(supply))}
       />
       <Inline wrap>
-        <Button label={t('inventory.purchase.add')} kind="solid" fill onPress={() => onPurchase()} />
+        <Button label={t('inventory.purchase.add')} kind="solid" fill onPress={onPurchase} />
         <Button label={t('inventory.adjust.add')} fill onPress={onAdjust} />
       </Inline>
       <Fact label={t('inventory.reorderLevel')}>{quantityText(supply.reorderLevel, supply)}</Fact>
@@ -66,7 +66,7 @@ function Summary({ supply, products, onEdit, onAdjust, onPurchase }: SupplyScree
 }
 
 export function SupplyScreen(props: SupplyScreenProps): ReactElement {
-  const { supply, log, onPurchase } = props;
+  const { supply, log, onOpen } = props;
   const { wide } = useWindowSize();
   const header = (
     <Stack style={{ padding: space.lg, paddingBottom: space.sm }}>
@@ -77,30 +77,12 @@ export function SupplyScreen(props: SupplyScreenProps): ReactElement {
       </Text>
     </Stack>
   );
-  const renderRow = (move: LoggedMove): ReactElement => {
-    const bought = move.reason === 'purchase';
-    return (
-      <Row
-        title={t(bought ? 'inventory.log.purchase' : 'inventory.log.adjust')}
-        detail={joined(dayText(move.day), move.note)}
-        icon={bought ? 'shopping-bag' : 'sliders'}
-        tone={bought ? 'success' : 'quiet'}
-        onPress={bought ? () => onPurchase(move) : undefined}
-        testID="stock-move"
-      >
-        <Text look="strong">{`${move.delta > 0 ? '+' : ''}${quantityText(move.delta, supply)}`}</Text>
-        {move.expenseCentavos !== undefined && (
-          <Peso centavos={move.expenseCentavos} look="caption" tone="quiet" />
-        )}
-      </Row>
-    );
-  };
   const list = (
     <List
       state={log}
       header={header}
       keyOf={(move) => move.id}
-      renderRow={renderRow}
+      renderRow={(move) => <MoveRow move={move} supply={supply} onPress={() => onOpen(move)} />}
       empty={
         <Empty icon="shopping-bag" title={t('inventory.log.empty')} hint={t('inventory.log.emptyHint')} />
       }

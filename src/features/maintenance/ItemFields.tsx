@@ -5,13 +5,9 @@ import { byRule } from '../../components/fields/checks';
 import { FormDate, FormNumber, FormPills, FormText } from '../../components/fields/FormFields';
 import { Notice } from '../../components/Notice';
 import type { Day } from '../../domain/days';
-import {
-  checkInterval,
-  INTERVAL_NAMES,
-  readWhole,
-  type IntervalName,
-} from '../../domain/maintenance/maintenance';
+import { checkInterval, INTERVAL_NAMES, type IntervalName } from '../../domain/maintenance/maintenance';
 import type { Meter } from '../../domain/maintenance/maintenanceDue';
+import { readWhole } from '../../domain/maintenance/readings';
 import { MAINTENANCE_KINDS, type MaintenanceItem } from '../../domain/records';
 import { uniqueName } from '../../domain/text';
 import { t } from '../../i18n';
@@ -68,7 +64,12 @@ export function ItemFields({ control, item, items, startMeters, today }: Props):
           latest={today}
         />
       )}
-      <ReadingFields control={control} meters={startMeters} wording="startReading" />
+      <ReadingFields
+        control={control}
+        meters={startMeters}
+        wording="startReading"
+        hint={t('maintenance.startReadingHint')}
+      />
     </>
   );
 }

@@ -3,19 +3,17 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { LoadedPage } from '../../components/LoadedPage';
-import { Notice } from '../../components/Notice';
 import { RecordPage } from '../../components/RecordPage';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/navigation';
 import { useToday } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
-import { INTERVAL_NAMES } from '../../domain/maintenance/maintenance';
-import { countsFromDay, METER_NAMES, METERS } from '../../domain/maintenance/maintenanceDue';
+import { INTERVAL_NAMES, metersFromStart } from '../../domain/maintenance/maintenance';
+import { countsFromDay, METER_NAMES, METERS, metersOf } from '../../domain/maintenance/maintenanceDue';
 import type { MaintenanceItem } from '../../domain/records';
 import { t } from '../../i18n';
 import {
-  archiveMaintenanceItem,
   deleteMaintenanceItem,
   itemToEdit,
   saveMaintenanceItem,
@@ -33,7 +31,6 @@ interface EditorProps {
 function ItemEditor({ title, item, items, hasServices }: EditorProps): ReactElement {
   const [go, today] = [useGo(), useToday()];
   const saving = useCommand(saveMaintenanceItem);
-  const archiving = useCommand(archiveMaintenanceItem);
   const deleting = useCommand(deleteMaintenanceItem);
   const form = useForm<ItemValues>({
     mode: 'all',
@@ -42,36 +39,41 @@ function ItemEditor({ title, item, items, hasServices }: EditorProps): ReactElem
       kind: item?.kind ?? 'filter',
       startDay: item?.start?.day ?? (item && countsFromDay(item)) ?? today,
       ...Object.fromEntries(INTERVAL_NAMES.map((name) => [name, String(item?.[name] ?? '')])),
-      ...typedReadings((meter) => item?.start?.[meter] ?? 0),
+      // A meter that is new to the item starts blank, so that its reading is asked for.
+      ...typedReadings((meter) =>
+        item && metersOf(item).includes(meter) ? (item.start?.[meter] ?? 0) : undefined,
+      ),
     },
   });
   const typed = useWatch({ control: form.control });
-  const startMeters = METER_NAMES.filter(
-    (meter) => typed[METERS[meter].interval]?.trim() && item?.[METERS[meter].atLastService] === undefined,
+  const startMeters = metersFromStart(
+    item,
+    METER_NAMES.filter((meter) => typed[METERS[meter].interval]?.trim()),
   );
-  const finish = (): void => {
-    announce(t('common.saved'));
+  const leave = (news: string): void => {
+    announce(news);
     go.back();
   };
-  const save = (values: ItemValues): void => {
+  const save = (values: ItemValues, archived: boolean | undefined): void => {
     const intervals = Object.fromEntries(INTERVAL_NAMES.map((name) => [name, readInterval(values[name])]));
     const start = { ...item?.start, day: values.startDay, ...readReadings(values, startMeters) };
-    saving.run({ id: item?.id, name: values.name, kind: values.kind, ...intervals, start }, finish);
+    saving.run({ id: item?.id, name: values.name, kind: values.kind, ...intervals, start, archived }, () =>
+      leave(t('common.saved')),
+    );
   };
   const deletion = item && {
     title: t('maintenance.deleteItemTitle', { name: item.name }),
     text: t('maintenance.deleteItemHint'),
     command: deleting,
-    onAction: () => deleting.run(item.id, () => go.to('Maintenance')),
+    onAction: () => deleting.run(item.id, () => leave(t('maintenance.itemDeleted'))),
   };
   return (
     <RecordPage
       title={title}
       form={form}
       disabled={!INTERVAL_NAMES.some((name) => typed[name]?.trim())}
-
-      command={archiving.busy ? archiving : saving}
-      onSave={save}
+      command={saving}
+      onSave={(values) => save(values, item?.archived)}
       deletion={hasServices ? undefined : deletion}
       testID="item-save"
     >
@@ -81,11 +83,10 @@ function ItemEditor({ title, item, items, hasServices }: EditorProps): ReactElem
           label={t(item.archived ? 'maintenance.bringBack' : 'maintenance.archive')}
           icon="archive"
           tone="quiet"
-          busy={archiving.busy}
-          onPress={() => archiving.run({ id: item.id, archived: !item.archived }, finish)}
+          disabled={saving.busy}
+          onPress={() => void form.handleSubmit((values) => save(values, !item.archived))()}
         />
       )}
-      <Notice text={archiving.error} />
     </RecordPage>
   );
 }

@@ -3,7 +3,8 @@ import { useForm } from 'react-hook-form';
 
 import { ConfirmDialog } from '../../components/Dialog';
 import { useCommand } from '../../context/useCommand';
-import { countsFromReading, currentReading, metersOf } from '../../domain/maintenance/maintenanceDue';
+import { currentReading, metersOf } from '../../domain/maintenance/maintenanceDue';
+import { checkPresentReading } from '../../domain/maintenance/readings';
 import type { MaintenanceItem } from '../../domain/records';
 import { t } from '../../i18n';
 import { updateReadings } from '../../services/maintenance/maintenance';
@@ -37,7 +38,7 @@ export function ReadingDialog({
       <ReadingFields
         control={form.control}
         meters={meters}
-        leastOf={(meter) => countsFromReading(item, meter)}
+        rule={(meter, reading) => checkPresentReading(item, meter, reading)}
       />
     </ConfirmDialog>
   );

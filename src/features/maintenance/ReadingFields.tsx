@@ -3,8 +3,8 @@ import type { Control, FieldPath } from 'react-hook-form';
 
 import { byRule } from '../../components/fields/checks';
 import { FormNumber } from '../../components/fields/FormFields';
-import { checkReading, readWhole } from '../../domain/maintenance/maintenance';
 import { METER_NAMES, type Meter, type Readings } from '../../domain/maintenance/maintenanceDue';
+import { checkReading, readWhole } from '../../domain/maintenance/readings';
 import { t } from '../../i18n';
 
 export type TypedReadings = Record<Meter, string>;
@@ -15,22 +15,27 @@ export function typedReadings(readingOf: (meter: Meter) => number | undefined): 
   ) as TypedReadings;
 }
 
+const readReading = (typed: string): number | undefined => (typed.trim() ? readWhole(typed) : undefined);
+
 export function readReadings(typed: TypedReadings, meters: readonly Meter[]): Readings {
-  return Object.fromEntries(meters.map((meter) => [meter, readWhole(typed[meter])]));
+  return Object.fromEntries(meters.map((meter) => [meter, readReading(typed[meter])]));
 }
 
 interface Props<Values extends TypedReadings> {
   control: Control<Values>;
   meters: readonly Meter[];
   wording?: 'reading' | 'startReading';
-  leastOf?: (meter: Meter) => number;
+  hint?: string;
+  /** By default, any whole number is good. */
+  rule?: (meter: Meter, reading: number | undefined) => unknown;
 }
 
 export function ReadingFields<Values extends TypedReadings>({
   control,
   meters,
   wording = 'reading',
-  leastOf,
+  hint,
+  rule = (_, reading) => checkReading(reading),
 }: Props<Values>): ReactElement {
   return (
     <>
@@ -40,7 +45,8 @@ export function ReadingFields<Values extends TypedReadings>({
           control={control}
           name={meter as FieldPath<Values>}
           label={t(`maintenance.${wording}.${meter}`)}
-          check={byRule((typed) => checkReading(readWhole(typed), leastOf?.(meter)))}
+          hint={hint}
+          check={byRule((typed) => rule(meter, readReading(typed)))}
           testID={`reading-${meter}`}
         />
       ))}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { FormDate, FormPeso, FormText, FormToggle } from '../../components/fields/FormFields';
 import { LoadedPage } from '../../components/LoadedPage';
@@ -10,8 +10,8 @@ import { useGo } from '../../context/navigation';
 import { useSaveKey, useToday } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
-import { leastServiceReading } from '../../domain/maintenance/maintenance';
 import { currentReading, metersOf } from '../../domain/maintenance/maintenanceDue';
+import { checkServiceReading } from '../../domain/maintenance/readings';
 import { readPesos, typedPesos } from '../../domain/pesos';
 import type { MaintenanceItem, MaintenanceLog } from '../../domain/records';
 import { t } from '../../i18n';
@@ -31,9 +31,10 @@ interface EditorProps {
   item: MaintenanceItem;
   log: MaintenanceLog | undefined;
   asExpense: boolean;
+  services: MaintenanceLog[];
 }
 
-function ServiceEditor({ title, item, log, asExpense }: EditorProps): ReactElement {
+function ServiceEditor({ title, item, log, asExpense, services }: EditorProps): ReactElement {
   const [go, today, [key]] = [useGo(), useToday(), useSaveKey()];
   const [saving, deleting] = [useCommand(saveService), useCommand(deleteService)];
   const meters = metersOf(item);
@@ -68,7 +69,10 @@ function ServiceEditor({ title, item, log, asExpense }: EditorProps): ReactEleme
     command: deleting,
     onAction: () => deleting.run(log.id, () => finish(t('maintenance.serviceDeleted'))),
   };
-  const { control } = form;
+  const { control, trigger } = form;
+  const date = useWatch({ control, name: 'date' });
+  // Whether a reading runs backwards depends on the date, so it is judged again, and its reason shown.
+  useEffect(() => void trigger(), [date, trigger]);
   return (
     <RecordPage
       title={title}
@@ -85,7 +89,9 @@ function ServiceEditor({ title, item, log, asExpense }: EditorProps): ReactEleme
       <ReadingFields
         control={control}
         meters={meters}
-        leastOf={(meter) => leastServiceReading(item, meter, { id: log?.id, date: form.getValues('date') })}
+        rule={(meter, reading) =>
+          checkServiceReading({ item, services }, meter, { id: log?.id, date, [meter]: reading }, log)
+        }
       />
       <FormPeso
         control={control}

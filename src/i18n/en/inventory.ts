@@ -14,6 +14,7 @@ export const inventory = {
   unit: 'Unit',
   unitHint: 'Such as pcs or L',
   usualUnit: 'pcs',
+  oneOfUsualUnit: 'pc',
   quantity: '{{number}} {{unit}}',
   onHand: 'Stock on hand',
   reorderLevel: 'Reorder level',
@@ -26,13 +27,16 @@ export const inventory = {
   inUse: 'In use',
   inUseHint: 'Turn this off to stop counting it in sales and warnings.',
   archived: 'Not in use',
+  deleteTitle: 'Delete {{name}}?',
+  deleteText: 'It was never bought or used in a sale. Its counts are deleted with it.',
+  deleted: 'Supply deleted',
   forecast: {
     days: '{{days}} days left',
     oneDay: '1 day left',
     underADay: 'Less than 1 day left',
     out: 'Out of stock',
     noUsage: 'No recent usage',
-    pace: 'about {{days}} at the pace so far',
+    pace: '{{forecast}}, about {{days}} at the pace so far',
     warning: 'Low stock',
   },
   log: {
@@ -41,6 +45,10 @@ export const inventory = {
     emptyHint: 'Log a purchase when stock comes in.',
     purchase: 'Purchase',
     adjust: 'Adjustment',
+    counted: 'Counted {{quantity}}',
+    lost: 'Lost or damaged',
+    unexplained: 'Not explained by the log',
+    noDifference: 'No difference',
   },
   purchase: {
     add: 'Log purchase',
@@ -52,6 +60,9 @@ export const inventory = {
     delete: 'Delete purchase',
     deleteTitle: 'Delete this purchase?',
     deleteText: '{{quantity}} comes off the stock. Its expense, if it has one, is deleted too.',
+    deleteCountedText:
+      'The stock was counted after it, so the stock stays. Its expense, if it has one, is deleted too.',
+    beforeCount: 'The stock was counted after this purchase, so the stock on hand stays as counted.',
     deleted: 'Purchase deleted',
   },
   adjust: {
@@ -61,10 +72,20 @@ export const inventory = {
     kinds: { counted: 'I counted it', lost: 'Lost or damaged' },
     quantity: { counted: 'Quantity counted ({{unit}})', lost: 'Quantity lost ({{unit}})' },
     now: 'The ledger has {{quantity}}.',
+    tooMuchTitle: 'More than you have?',
+    tooMuchText: 'The ledger has {{onHand}}. A loss of {{lost}} leaves {{left}}.',
+    saveAnyway: 'Save anyway',
+    changeIt: 'Change it',
+    deleteTitle: 'Delete this entry?',
+    deleteText: 'The stock goes back to what it would be without it.',
+    deleteCountedText: 'The stock was counted after it, so the stock stays.',
+    deleted: 'Entry deleted',
   },
 } as const;
 
 export const inventoryRefusals = {
   zeroStock: 'Enter a number above 0, such as 250 or 18.9',
   notAPurchase: 'Only a purchase can be changed. Adjust the stock to correct anything else.',
+  notAnAdjustment: 'Only a count, a loss or an adjustment can be deleted here.',
+  supplyHasHistory: 'This supply has been bought or used in a sale. Turn off In use instead.',
 } as const satisfies Record<InventoryRefusal, string>;

@@ -30,6 +30,7 @@ export const maintenance = {
   startDay: 'Count from',
   startHint: 'Until a service is logged, it counts from here.',
   startReading: { odometer: 'Odometer to count from (km)', litres: 'Meter to count from (litres)' },
+  startReadingHint: 'What it reads now, or what it read on the day that you count from.',
   reading: { odometer: 'Odometer (km)', litres: 'Meter (litres)' },
   updateReading: 'Update reading',
   logService: 'Log service',
@@ -39,6 +40,7 @@ export const maintenance = {
   cost: 'Cost',
   asExpense: 'Add the cost to Expenses',
   serviceSaved: 'Service saved',
+  itemDeleted: 'Item deleted',
   serviceDeleted: 'Service deleted',
   deleteItemTitle: 'Delete {{name}}?',
   deleteItemHint: 'It has no services, so nothing else is lost.',
@@ -51,5 +53,11 @@ export const maintenanceRefusals = {
   invalidInterval: 'Enter a whole number from 1 to {{max}}',
   invalidReading: 'Enter the reading as a whole number, such as 12,000',
   readingBelowService: 'Enter {{least}} or more, the reading that this item counts from',
+  readingBelowEarlier:
+    'Enter {{least}} or more. It had read that much before this service, and a meter cannot run backwards.',
+  readingAboveLater:
+    'Enter {{most}} or less. It read that much after this service, and a meter cannot run backwards.',
+  serviceOutOfOrder:
+    'On that date the readings of {{name}} would run backwards. Change the service under Maintenance.',
   itemHasServices: 'This item has services on record. Archive it instead.',
 } as const satisfies Record<MaintenanceRefusal, string>;

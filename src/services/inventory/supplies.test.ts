@@ -4,7 +4,7 @@ import { CAPS, GALLON, key, refusal, SLIM, testStation } from '../../../test/sup
 import { addDays } from '../../domain/days';
 import { setOwnPrices } from '../customers/customers';
 import { listProducts, removeProduct } from './products';
-import { adjustStock, deletePurchase, savePurchase, saveSupply, stockLog } from './supplies';
+import { adjustStock, deletePurchase, deleteSupply, savePurchase, saveSupply, stockLog } from './supplies';
 
 const water = {
   name: 'Water',
@@ -56,6 +56,17 @@ describe('a supply', () => {
     expect(await caps()).toBe(925);
     expect((await call(stockLog, { supplyId: CAPS })).items.map((move) => move.delta)).toEqual([
       -15, -60, 1000,
+    ]);
+  });
+
+  it('can be deleted with its counts, until it is bought or used', async () => {
+    const { call, sell, connection } = await testStation();
+    const { id } = await call(saveSupply, { ...water, openingStock: 10 });
+    await call(deleteSupply, id);
+    await sell(1);
+    await expect(call(deleteSupply, CAPS)).rejects.toMatchObject(refusal('supplyHasHistory'));
+    expect(await connection.query('SELECT id FROM supplies UNION SELECT supplyId FROM stockMoves')).toEqual([
+      { id: CAPS },
     ]);
   });
 

@@ -1,6 +1,8 @@
 import type { DatedCursor } from '../../data/sql';
 import { windowEnding } from '../../domain/days';
 import { historyDays, stockOutlook, type StockOutlook } from '../../domain/insights/forecast';
+import * as adjustments from '../../domain/inventory/adjustments';
+import * as purchases from '../../domain/inventory/purchases';
 import * as rules from '../../domain/inventory/supplies';
 import type { Supply } from '../../domain/records';
 import { PAGE_SIZE, pageOf } from '../paging';
@@ -24,7 +26,8 @@ export const listSupplies = read('manage', async ({ store, today }): Promise<Sup
 });
 
 /** What the supply form starts from. */
-export const supplyChoices = read('manage', async ({ store }) => ({
+export const supplyChoices = read('manage', async ({ store }, id: number | undefined) => ({
+  deletable: id !== undefined && !(await store.inventory.isBoughtOrUsed(id)),
   supplies: await store.records.all('supplies'),
   products: await store.records.all('products'),
   defaultReorderLevel: (await store.records.station())?.defaultReorderLevel ?? 0,
@@ -41,16 +44,35 @@ export const saveSupply = command('manage', async ({ book, load }, form: rules.S
   return rules.saveSupply(book, form);
 });
 
+export const deleteSupply = command('manage', async ({ book, load, store }, id: number) => {
+  await load();
+  book.load('stockMoves', await store.inventory.adjustments(id));
+  rules.deleteSupply(book, id, await store.inventory.isBoughtOrUsed(id));
+});
+
 export const adjustStock = command(
   'manage',
-  async ({ book, load }, form: rules.Adjustment) => {
+  async ({ book, load, store }, form: adjustments.Adjustment) => {
     await load();
-    return rules.adjustStock(book, form);
+    if (form.kind === 'counted')
+      adjustments.logUnexplainedStock(book, form.supplyId, await store.inventory.sumOfMoves(form.supplyId));
+    return adjustments.adjustStock(book, form);
   },
   keyIn('stockMoves'),
 );
 
-async function loadPurchase({ book, load, store }: CommandContext<'manage'>, id?: number): Promise<void> {
+export const deleteAdjustment = command('manage', async ({ book, load, store }, id: number) => {
+  await load();
+  book.load('stockMoves', await store.records.findMany('stockMoves', [id]));
+  book.load('stockMoves', await store.inventory.sinceCountBefore(book.get('stockMoves', id)));
+  adjustments.deleteAdjustment(book, id);
+});
+
+/** Puts the supplies in the book, with this purchase and its expense. */
+export async function loadPurchase(
+  { book, load, store }: CommandContext<'manage'>,
+  id?: number,
+): Promise<void> {
   await load();
   if (id === undefined) return book.load('expenses', []);
   book.load('stockMoves', await store.records.findMany('stockMoves', [id]));
@@ -59,14 +81,14 @@ async function loadPurchase({ book, load, store }: CommandContext<'manage'>, id?
 
 export const savePurchase = command(
   'manage',
-  async (context, form: rules.PurchaseForm) => {
+  async (context, form: purchases.PurchaseForm) => {
     await loadPurchase(context, form.id);
-    return rules.savePurchase(context.book, form);
+    return purchases.savePurchase(context.book, form);
   },
   keyIn('stockMoves'),
 );
 
 export const deletePurchase = command('manage', async (context, id: number) => {
   await loadPurchase(context, id);
-  rules.deletePurchase(context.book, id);
+  purchases.deletePurchase(context.book, id);
 });

@@ -1,6 +1,7 @@
 import type { DatedCursor } from '../../data/sql';
 import * as rules from '../../domain/maintenance/maintenance';
 import { dueOfAll, type Readings } from '../../domain/maintenance/maintenanceDue';
+import * as readings from '../../domain/maintenance/readings';
 import { demand } from '../../domain/refusal';
 import { withReceipt, type ReceiptChoice } from '../expenses/receipts';
 import { PAGE_SIZE, pageOf } from '../paging';
@@ -10,10 +11,10 @@ type Context = Pick<CommandContext, 'store' | 'book'>;
 
 async function loadItem({ store, book }: Context, itemId: number | undefined): Promise<void> {
   book.load('maintenanceItems', await store.records.all('maintenanceItems'));
-  if (itemId !== undefined) book.load('maintenanceLogs', await store.maintenance.services(itemId, 2));
+  if (itemId !== undefined) book.load('maintenanceLogs', await store.maintenance.meterHistory(itemId));
 }
 
-/** Puts a service in the book with its expense, its item and the item's latest services. */
+/** Puts a service in the book with its expense, its item and the item's other services. */
 export async function loadService(context: Context, id: number): Promise<void> {
   const { store, book } = context;
   book.load('maintenanceLogs', await store.records.findMany('maintenanceLogs', [id]));
@@ -36,14 +37,6 @@ export const saveMaintenanceItem = command('manage', async (context, form: rules
   return rules.saveItem(context.book, form);
 });
 
-export const archiveMaintenanceItem = command(
-  'manage',
-  async (context, { id, archived }: { id: number; archived: boolean }) => {
-    await loadItem(context, id);
-    return context.book.update('maintenanceItems', id, { archived: archived || undefined });
-  },
-);
-
 export const deleteMaintenanceItem = command('manage', async (context, id: number) => {
   await loadItem(context, id);
   rules.deleteItem(context.book, id);
@@ -51,7 +44,7 @@ export const deleteMaintenanceItem = command('manage', async (context, id: numbe
 
 export const updateReadings = command('manage', async (context, form: { itemId: number } & Readings) => {
   await loadItem(context, form.itemId);
-  return rules.updateReadings(context.book, form.itemId, form);
+  return readings.updateReadings(context.book, form.itemId, form);
 });
 
 export const saveService = command(
@@ -85,6 +78,6 @@ export const serviceToEdit = read(
     demand(item && (id === undefined || log), 'notFound');
     const asExpense =
       !log?.costCentavos || (await store.expenses.linkedTo({ maintenanceLogId: log.id })).length > 0;
-    return { item, log, asExpense };
+    return { item, log, asExpense, services: await store.maintenance.meterHistory(item.id) };
   },
 );

@@ -18,10 +18,6 @@ export const MAINTENANCE = [
   example(OWNER_ONLY, maintenance.listMaintenance, noInput),
   example(OWNER_ONLY, maintenance.listServices, () => ({ itemId: 1 })),
   example(OWNER_ONLY, maintenance.saveMaintenanceItem, item),
-  example(OWNER_ONLY, maintenance.archiveMaintenanceItem, async (stage) => ({
-    id: await savedItem(stage),
-    archived: true,
-  })),
   example(OWNER_ONLY, maintenance.deleteMaintenanceItem, savedItem),
   example(OWNER_ONLY, maintenance.updateReadings, () => ({ itemId: 4, odometer: 500_000 })),
   example(OWNER_ONLY, maintenance.saveService, service),

@@ -1,8 +1,10 @@
 import type { Book } from '../../book';
 import { weekdayOf } from '../../days';
 import { saveExpense, type ExpenseForm } from '../../expenses/expenses';
-import { savePurchase, saveSupply } from '../../inventory/supplies';
-import { saveItem, saveService, updateReadings } from '../../maintenance/maintenance';
+import { savePurchase } from '../../inventory/purchases';
+import { saveSupply } from '../../inventory/supplies';
+import { saveItem, saveService } from '../../maintenance/maintenance';
+import { updateReadings } from '../../maintenance/readings';
 import { quantityOf } from '../../orders/lines';
 import { sumOf } from '../../quantity';
 import type { Shift } from './shift';
