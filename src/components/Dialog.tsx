@@ -1,15 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContext, useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { themed } from '../design/theme';
 import { radius, size, space, type Tone } from '../design/tokens';
+import { useWindowSize } from '../design/windowSize';
 import { t } from '../i18n';
 import { Button, IconButton } from './Button';
-import { KeyboardRoom } from './KeyboardRoom';
+import { InStack } from './dialogs/InStack';
+import { ChangedFields } from './dialogs/typedWork';
 import { Inline, Stack } from './Layout';
 import { Notice } from './Notice';
 import { Scroll } from './Page';
+import { Presence } from './presence';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -22,42 +24,59 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** Open while it is mounted. A tap outside does not close it, so a wet hand loses nothing typed. */
-export function Dialog({ title, onClose, fixed, footer, children }: DialogProps): ReactElement {
+function Sheet({ title, onClose, fixed, footer, children }: DialogProps): ReactElement {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { short } = useWindowSize();
+  const part = [styles.part, short && styles.shortPart];
   const body = (
-    <Stack gap="lg" fill={fixed} style={styles.body}>
+    <Stack gap={short ? 'sm' : 'lg'} fill={fixed} style={part}>
       {children}
     </Stack>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardRoom>
-        <View style={[styles.scrim, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}>
-          <View style={[styles.sheet, fixed && styles.tall]}>
-            <Inline style={styles.head}>
-              <Text look="heading" role="heading" aria-level={2} fill>
-                {title}
-              </Text>
-              <IconButton icon="x" tone="quiet" label={t('common.close')} onPress={onClose} />
-            </Inline>
-            {fixed ? body : children ? <Scroll>{body}</Scroll> : null}
-            {footer ? (
-              <Stack gap="sm" style={styles.body}>
-                {footer}
-              </Stack>
-            ) : null}
-          </View>
-        </View>
-      </KeyboardRoom>
-    </Modal>
+    <View style={[styles.sheet, fixed && styles.tall]}>
+      <Inline style={[styles.head, short && styles.shortHead]}>
+        <Text look="heading" role="heading" aria-level={2} fill>
+          {title}
+        </Text>
+        <IconButton icon="x" tone="quiet" label={t('common.close')} onPress={onClose} />
+      </Inline>
+      {fixed ? body : children ? <Scroll>{body}</Scroll> : null}
+      {footer ? (
+        <Stack gap={short ? 'xs' : 'sm'} style={part}>
+          {footer}
+        </Stack>
+      ) : null}
+    </View>
+  );
+}
+
+/**
+ * Open while it is mounted. ×, Escape and Back ask before they drop what was typed, and a tap outside does
+ * nothing. It closes when its screen is left, or waits there for the user's return if it holds typed work.
+ */
+export function Dialog(props: DialogProps): ReactElement | null {
+  const { title, onClose } = props;
+  const [changed] = useState(() => new Set<string>());
+  const [asking, setAsking] = useState(false);
+  const inView = useContext(Presence) === 'shown';
+  const leave = useEffectEvent(() => changed.size === 0 && onClose());
+  useEffect(() => void (inView || leave()), [inView]);
+  if (!inView) return null;
+  const requestClose = (): void => (changed.size > 0 ? setAsking(true) : onClose());
+  const discard = (): void => {
+    setAsking(false);
+    onClose();
+  };
+  return (
+    <>
+      <InStack title={title} onRequestClose={requestClose}>
+        <ChangedFields value={changed}>
+          <Sheet {...props} onClose={requestClose} />
+        </ChangedFields>
+      </InStack>
+      {asking && <DiscardDialog onDiscard={discard} onKeep={() => setAsking(false)} />}
+    </>
   );
 }
 
@@ -116,14 +135,21 @@ export function ConfirmDialog({
   );
 }
 
+/** Asked before a form or a dialog is left with typed work in it. */
+export function DiscardDialog(props: { onDiscard: () => void; onKeep: () => void }): ReactElement {
+  return (
+    <ConfirmDialog
+      title={t('common.discardTitle')}
+      action={t('common.discard')}
+      closeLabel={t('common.keepEditing')}
+      tone="danger"
+      onAction={props.onDiscard}
+      onClose={props.onKeep}
+    />
+  );
+}
+
 const useStyles = themed((colors) => ({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-    backgroundColor: colors.scrim,
-  },
   sheet: {
     width: '100%',
     maxWidth: size.form,
@@ -133,5 +159,7 @@ const useStyles = themed((colors) => ({
   },
   tall: { flex: 1, maxHeight: 680 },
   head: { padding: space.sm, paddingLeft: space.lg },
-  body: { paddingHorizontal: space.lg, paddingBottom: space.lg, paddingTop: 2 },
+  shortHead: { paddingVertical: 0 },
+  part: { paddingHorizontal: space.lg, paddingBottom: space.lg, paddingTop: 2 },
+  shortPart: { paddingBottom: space.xs },
 }));

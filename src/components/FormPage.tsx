@@ -4,7 +4,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 
 import { t } from '../i18n';
 import { Button } from './Button';
-import { ConfirmDialog } from './Dialog';
+import { DiscardDialog } from './Dialog';
 import { Inline } from './Layout';
 import { Notice } from './Notice';
 import { Page } from './Page';
@@ -20,16 +20,7 @@ export function LeaveGuard({ dirty, busy }: { dirty: boolean; busy: boolean }): 
     saving.current ? navigation.dispatch(data.action) : setHeld(data.action),
   );
   if (!held) return null;
-  return (
-    <ConfirmDialog
-      title={t('common.discardTitle')}
-      action={t('common.discard')}
-      closeLabel={t('common.keepEditing')}
-      tone="danger"
-      onAction={() => navigation.dispatch(held)}
-      onClose={() => setHeld(undefined)}
-    />
-  );
+  return <DiscardDialog onDiscard={() => navigation.dispatch(held)} onKeep={() => setHeld(undefined)} />;
 }
 
 interface FormPageProps<Form extends FieldValues> {

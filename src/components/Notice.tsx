@@ -6,6 +6,7 @@ import { radius, space, type Tone } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
+import { useSpoken } from './useSpoken';
 
 const ICONS: Record<Tone, IconName> = {
   quiet: 'info',
@@ -27,6 +28,7 @@ interface NoticeProps {
 /** A message in its place on the page. Errors go here because a toast hides under a dialog. */
 export function Notice({ text, tone = 'danger', children, testID }: NoticeProps): ReactElement | null {
   const backgroundColor = useColors()[`${tone}Tint`];
+  useSpoken(tone === 'danger' ? text : undefined);
   if (!text) return null;
   return (
     <Inline

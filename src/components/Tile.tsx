@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { typeScale, type Tone } from '../design/tokens';
+import { DIGIT_WIDTH, typeScale, type Tone } from '../design/tokens';
 import { pesos, type Figure } from '../domain/pesos';
 import { t } from '../i18n';
 import { Card } from './Card';
@@ -21,9 +21,6 @@ interface TileProps {
   /** Goes on the amount alone. */
   testID?: string;
 }
-
-/** The width of one of Inter's tabular digits, as a share of the font size. */
-const DIGIT_WIDTH = 0.63;
 
 /** A card with one big amount, which shrinks to fit rather than being cut. */
 export function Tile({

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { size, space } from '../design/tokens';
+import { DialogHost } from './dialogs/DialogHost';
 import { Notice } from './Notice';
 
 const HOLDER = { pointerEvents: 'none', width: '92%', maxWidth: size.form * 0.75 } as const;
@@ -19,7 +20,17 @@ export function announce(text: string): void {
   Toast.show({ type: 'success', text1: text, visibilityTime: 2000 });
 }
 
-/** Toasts show over the top bar, where they cover no amount, and taps pass through them. */
-export function Toasts(): ReactElement {
-  return <Toast config={KINDS} topOffset={useSafeAreaInsets().top + space.sm} />;
+/**
+ * What is drawn over every screen: the dialogs, and toasts. Toasts show over the top bar, where they cover no
+ * amount, and taps pass through them.
+ */
+export function Overlays(): ReactElement {
+  return (
+    <>
+      <Toast config={KINDS} topOffset={useSafeAreaInsets().top + space.sm} />
+      <DialogHost />
+    </>
+  );
 }
+
+export { Overlays as Toasts };

@@ -65,6 +65,9 @@ export const size = {
 
 export const font = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold' } as const;
 
+/** The width of one of Inter's tabular digits, as a share of the font size. */
+export const DIGIT_WIDTH = 0.63;
+
 export const typeScale = {
   figure: { fontFamily: font.semibold, fontSize: 30, lineHeight: 38 },
   title: { fontFamily: font.semibold, fontSize: 24, lineHeight: 30 },

@@ -16,6 +16,8 @@ export function DayInput({ label, value, onChange, latest, testID, ...look }: Da
         value={value}
         max={latest ?? '2099-12-31'}
         onChange={(event) => onChange(event.target.value)}
+        // onChange skips a day that is entered again unchanged.
+        onInput={(event) => onChange(event.currentTarget.value)}
         style={{ ...BARE, ...(look.textStyle as CSSProperties), colorScheme: look.scheme }}
       />
     </View>

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { themed } from '../../design/theme';
 import { radius, size, space, typeScale } from '../../design/tokens';
+import { t } from '../../i18n';
 import { Stack } from '../Layout';
 import { Text } from '../Text';
+import { useSpoken } from '../useSpoken';
 
 export interface FieldProps {
   label: string;
@@ -22,6 +24,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useSpoken(error && t('common.fieldError', { label, error }));
   return (
     <Stack gap="xs">
       {!bare && (

@@ -49,7 +49,8 @@ function useBound<Value, Form extends FieldValues, Props extends Binding<Form>>(
     value: field.value as Value,
     onChange: field.onChange,
     onBlur: field.onBlur,
-    error: fieldState.error?.message,
+    // A saved value can be wrong before it is touched, and Save must not be disabled with no reason shown.
+    error: fieldState.error?.message ?? (String(field.value ?? '') ? validate(field.value) : undefined),
   };
 }
 

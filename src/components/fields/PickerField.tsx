@@ -28,7 +28,8 @@ export function PickerField<Value>({
     <Field {...field}>
       <View style={[shared.box, styles.box, field.error ? shared.wrong : null]}>
         <Picker
-          aria-label={field.label}
+          // The phone's picker drops aria-label.
+          accessibilityLabel={field.label}
           testID={field.testID}
           selectedValue={String(chosen)}
           onValueChange={(index) => {

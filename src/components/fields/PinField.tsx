@@ -5,6 +5,7 @@ import OtpInput from 'react-native-otp-textinput';
 import { useColors } from '../../design/theme';
 import { space } from '../../design/tokens';
 import { PIN_LENGTH } from '../../domain/people/pins';
+import { useAutoFocus } from '../dialogs/focus';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
 export interface PinFieldProps extends FieldProps {
@@ -13,16 +14,12 @@ export interface PinFieldProps extends FieldProps {
 }
 
 /** Four masked digits, with the test ids `<testID>-0` to `-3`. It keeps its own text: a new `key` empties it. */
-export function PinField({
-  onChange,
-  autoFocus = false,
-  testID = 'pin',
-  ...field
-}: PinFieldProps): ReactElement {
+export function PinField({ onChange, autoFocus, testID = 'pin', ...field }: PinFieldProps): ReactElement {
   const shared = useFieldStyles();
   const colors = useColors();
   const cells = useRef<OtpInput>(null);
   const typed = useRef('');
+  useAutoFocus(autoFocus, () => cells.current?.inputs[0]?.focus());
 
   const changed = (text: string): void => {
     const digits = text.replace(/\D/g, '');
@@ -42,7 +39,6 @@ export function PinField({
         keyboardType="number-pad"
         autoComplete="off"
         secureTextEntry
-        autoFocus={autoFocus}
         testIDPrefix={`${testID}-`}
         handleTextChange={changed}
         // Replaces the library's own handler, which throws on Backspace after a skipped cell.

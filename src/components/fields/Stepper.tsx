@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
-import { font, size, space } from '../../design/tokens';
+import { DIGIT_WIDTH, font, size, typeScale } from '../../design/tokens';
 import { MAX_COUNT, readCount } from '../../domain/quantity';
 import { t } from '../../i18n';
 import { IconButton } from '../Button';
+import { useTypedWork } from '../dialogs/typedWork';
 import { Inline } from '../Layout';
 import { useFieldStyles } from './Field';
 
@@ -22,6 +23,10 @@ interface StepperProps {
   testID?: string;
 }
 
+/** The box's width inside its border, and the characters of "99,999". */
+const ROOM = size.wetTarget - 8;
+const LONGEST = 6;
+
 /** A count with − and +, which can also be typed. */
 export function Stepper({
   label,
@@ -34,7 +39,19 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const field = useFieldStyles();
   const count = readCount(value);
-  const step = onStep ?? ((by) => onChange(String(Math.min(MAX_COUNT, Math.max(0, (count ?? 0) + by)))));
+  const noteTyping = useTypedWork(value);
+  const type = (text: string): void => {
+    noteTyping();
+    onChange(text);
+  };
+  const step = (by: 1 | -1): void => {
+    noteTyping();
+    if (onStep) onStep(by);
+    else onChange(String(Math.min(MAX_COUNT, Math.max(0, (count ?? 0) + by))));
+  };
+  // The digits shrink to fit. A wider box would move + from under the finger.
+  const digits = Math.min(value.length, LONGEST) * DIGIT_WIDTH * useWindowDimensions().fontScale;
+  const fontSize = Math.min(typeScale[small ? 'body' : 'heading'].fontSize, Math.floor(ROOM / digits));
   const button = { kind: 'tinted', large: !small } as const;
   return (
     <Inline gap="xs">
@@ -44,13 +61,15 @@ export function Stepper({
         inputMode="numeric"
         selectTextOnFocus
         value={value}
-        onChangeText={onChange}
+        disableFullscreenUI
+        onChangeText={type}
         testID={testID}
         style={[
           field.box,
           field.text,
           styles.count,
           !small && styles.large,
+          { fontSize },
           (wrong ?? count === undefined) && field.wrong,
         ]}
       />
@@ -62,9 +81,9 @@ export function Stepper({
 const styles = StyleSheet.create({
   count: {
     width: size.wetTarget,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 0,
     textAlign: 'center',
     fontFamily: font.semibold,
   },
-  large: { minHeight: size.wetTarget, fontSize: 19 },
+  large: { minHeight: size.wetTarget },
 });
