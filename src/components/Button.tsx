@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useColors } from '../design/theme';
 import { radius, size, space, type Tone } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
+import { SaveSpinner } from './SaveSpinner';
 import { Tap } from './Tap';
 import { Text, type Ink } from './Text';
 
@@ -37,20 +38,6 @@ function usePaint({ kind = 'tinted', tone = 'primary', disabled }: ButtonProps):
   return { ground: colors[`${shown}Tint`], ink: shown };
 }
 
-/** Longer than the pause after a tap, so that a quick save shows no spinner. */
-const SLOW_MS = 700;
-
-/** Mounted while its button is busy. */
-function LateSpinner({ ink }: { ink: Ink }): ReactElement | null {
-  const color = useColors()[ink];
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return slow ? <ActivityIndicator aria-hidden color={color} /> : null;
-}
-
 function BaseButton({ iconOnly, ...props }: ButtonProps & { iconOnly?: boolean }): ReactElement {
   const { label, icon, large, disabled, busy } = props;
   const { ground, ink } = usePaint(props);
@@ -75,7 +62,7 @@ function BaseButton({ iconOnly, ...props }: ButtonProps & { iconOnly?: boolean }
           {label}
         </Text>
       )}
-      {busy && !iconOnly && <LateSpinner ink={ink} />}
+      {busy && !iconOnly && <SaveSpinner ink={ink} />}
     </Tap>
   );
 }

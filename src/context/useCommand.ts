@@ -1,25 +1,29 @@
 import { useRef, useState } from 'react';
 
+import { showWaiting } from '../components/SaveSpinner';
 import type { CommandState } from '../components/States';
 import { errorText, t } from '../i18n';
+import { DOUBLE_TAP_MS } from '../native/tapSpot';
 import type { Gate } from '../services/gate';
 import type { Credentials } from '../services/people/identity';
 import type { UseCase } from '../services/useCase';
 import { noteFault } from './faults';
 import { useGate } from './session';
 
-/** A second tap this soon after the first is the same tap. */
-const DOUBLE_TAP_MS = 500;
+/** A save that takes longer is waiting for other work, and says so. */
+const WAITING_MS = 250;
 
 export interface Runner<Input, Output> extends CommandState {
   /** With credentials it acts once as that profile: the owner confirming on a driver's screen. */
   run(input: Input, onDone?: (output: Output) => void, as?: Credentials): void;
   isRunning(): boolean;
+  /** Does it now, or in its turn once the save under way has ended: for a tap that belongs to the next record. */
+  whenIdle(action: () => void): void;
   clearError(): void;
 }
 
 interface Options {
-  /** For a quick save whose key makes a second tap harmless. It is never `busy`, which spares two redraws. */
+  /** For a quick save whose key makes a second tap harmless. It is `busy` only if it has to wait. */
   instant?: boolean;
   /** The sentence for a fault that no rule names, where "nothing was saved" would be wrong. */
   faultText?: string;
@@ -31,6 +35,7 @@ export function useGateAction<Input, Output>(
 ): Runner<Input, Output> {
   const gate = useGate();
   const locked = useRef(false);
+  const queued = useRef<(() => void)[]>([]);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
 
@@ -38,8 +43,16 @@ export function useGateAction<Input, Output>(
     locked.current = true;
     setBusy(!instant);
     setError(undefined);
+    // Until the save has been read back, its own button is still there for a second tap to land on.
     const pause = instant ? undefined : new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-    const [outcome] = await Promise.allSettled([act(gate, input, as)]);
+    let endWaiting: (() => void) | undefined;
+    const timer = setTimeout(() => {
+      endWaiting = showWaiting();
+      setBusy(true);
+    }, WAITING_MS);
+    const [outcome] = await Promise.allSettled([(async () => act(gate, input, as))()]);
+    clearTimeout(timer);
+    endWaiting?.();
     try {
       if (outcome.status === 'rejected') {
         noteFault('saving', outcome.reason);
@@ -50,6 +63,7 @@ export function useGateAction<Input, Output>(
     } finally {
       locked.current = false;
       setBusy(false);
+      for (const action of queued.current.splice(0)) action();
     }
   }
 
@@ -58,6 +72,7 @@ export function useGateAction<Input, Output>(
     error,
     run: (input, onDone, as) => void (locked.current || perform(input, onDone, as)),
     isRunning: () => locked.current,
+    whenIdle: (action) => (locked.current ? void queued.current.push(action) : action()),
     clearError: () => setError(undefined),
   };
 }

@@ -1,0 +1,31 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { create } from 'zustand';
+
+import { useColors } from '../design/theme';
+import { t } from '../i18n';
+import type { Ink } from './Text';
+
+/** Longer than the pause after a tap, so that a quick save shows no spinner. */
+const SLOW_MS = 700;
+
+const useWaitingSaves = create(() => 0);
+
+/** Makes busy buttons show their spinner at once, until the returned function is called. */
+export function showWaiting(): () => void {
+  useWaitingSaves.setState((count) => count + 1);
+  return () => useWaitingSaves.setState((count) => count - 1);
+}
+
+/** Mounted while its button is busy. It shows once a save has to wait, or any other work is slow. */
+export function SaveSpinner({ ink }: { ink: Ink }): ReactElement | null {
+  const color = useColors()[ink];
+  const waiting = useWaitingSaves((count) => count > 0);
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!waiting && !slow) return null;
+  return <ActivityIndicator aria-label={t('common.working')} color={color} testID="working" />;
+}
