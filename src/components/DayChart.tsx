@@ -1,10 +1,10 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { DayBarsProps } from './DayBars';
-import { Busy } from './States';
+import { lazyPart } from './lazyPart';
 
-const DayBars = lazy(() => import('./DayBars'));
+const DayBars = lazyPart(() => import('./DayBars'));
 
 const HEIGHT = 220;
 
@@ -13,9 +13,7 @@ export function DayChart(props: Omit<DayBarsProps, 'width' | 'height'>): ReactEl
   const [width, setWidth] = useState(0);
   return (
     <View style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Suspense fallback={<Busy />}>
-        {width > 0 && <DayBars {...props} width={width} height={HEIGHT} />}
-      </Suspense>
+      {width > 0 && <DayBars {...props} width={width} height={HEIGHT} />}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themed } from '../design/theme';
 import { size, space } from '../design/tokens';
-import { useWindowSize } from '../design/windowSize';
+import { useKeyboardOpen, useWindowSize } from '../design/windowSize';
 import { t } from '../i18n';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -13,19 +13,39 @@ import { Text } from './Text';
 /** On a phone, a title of more characters is set smaller, so that it needs neither cutting nor a tall bar. */
 const LONG_TITLE = 32;
 
-/** What navigation puts in every top bar. */
-export const FrameSlots = createContext<{ onBack?: () => void; pill?: ReactNode; banner?: ReactNode }>({});
+interface Slots {
+  onBack?: () => void;
+  pill?: ReactNode;
+  banner?: ReactNode;
+  /** The tabs lie under the page, and keep it clear of the system's bar. */
+  tabsBelow?: boolean;
+}
+
+/** What navigation puts around every page. */
+export const FrameSlots = createContext<Slots>({});
+
+/** What the app adds to every top bar, whoever is signed in. */
+export const FrameExtras = createContext<{ inBar?: ReactNode; underBar?: ReactNode }>({});
 
 /** A screen's top bar, and the page under it. Most screens use Page, SplitPage or FormPage. */
 export function Frame({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { onBack, pill, banner } = useContext(FrameSlots);
-  const { gutter, wide } = useWindowSize();
-  const paddingTop = useSafeAreaInsets().top;
+  const { onBack, pill, banner, tabsBelow } = useContext(FrameSlots);
+  const { inBar, underBar } = useContext(FrameExtras);
+  const { gutter, wide, short } = useWindowSize();
+  const { top: paddingTop, bottom } = useSafeAreaInsets();
+  // Android draws under its navigation bar. An open keyboard covers that bar itself.
+  const paddingBottom = useKeyboardOpen() || tabsBelow ? 0 : bottom;
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, { paddingBottom }]}>
       <View role="banner" style={[styles.ground, { paddingTop }]}>
-        <View style={[styles.bar, { paddingLeft: onBack ? space.xs : gutter, paddingRight: gutter }]}>
+        <View
+          style={[
+            styles.bar,
+            short && styles.shortBar,
+            { paddingLeft: onBack ? space.xs : gutter, paddingRight: gutter },
+          ]}
+        >
           {onBack && (
             <Tap label={t('common.back')} onPress={onBack} style={styles.back} testID="back">
               <Icon name="arrow-left" tone="onBar" size={24} />
@@ -39,9 +59,11 @@ export function Frame({ title, children }: { title: string; children: ReactNode 
           >
             {title}
           </Text>
+          {inBar}
           {pill}
         </View>
         {banner}
+        {underBar}
       </View>
       <View role="main" style={styles.page}>
         {children}
@@ -60,5 +82,6 @@ const useStyles = themed((colors) => ({
     minHeight: 60,
     paddingVertical: space.xs,
   },
+  shortBar: { minHeight: size.target, paddingVertical: 0 },
   back: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
 }));

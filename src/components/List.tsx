@@ -1,13 +1,31 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlashList, type ViewToken } from '@shopify/flash-list';
+import {
+  createContext,
+  useContext,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useWindowSize } from '../design/windowSize';
+import { putInReadingOrder } from '../native/screenReader';
 import { Card, Divider } from './Card';
+import { Presence } from './presence';
 import { Loaded, type ReadState } from './States';
 
+export interface RowsInView {
+  first: number;
+  last: number;
+}
+
 interface ListProps<Item> {
-  /** `more` is called near the end, for a list that is read a page at a time. */
-  state: ReadState<readonly Item[]> & { more?: () => void };
+  /** For a list that is read a page at a time, `more` is told the rows in view, and called bare near the end. */
+  state: ReadState<readonly Item[]> & { more?: (rows?: RowsInView) => void };
   keyOf: (item: Item) => string | number;
   /** Rows are recycled, so keep no state inside one. */
   renderRow: (item: Item) => ReactElement;
@@ -17,29 +35,83 @@ interface ListProps<Item> {
 }
 
 const KEEP_TOP = { disabled: true };
+const AT_ONCE = { minimumViewTime: 0 };
+/** A list scrolled past this row goes back to its top when its tab is left, and lets go of its rows. */
+const FAR_DOWN = 40;
+
+const Cells = createContext(new Set<View>());
+
+function Cell({ ref, onLayout, style, children }: ViewProps & { ref: Ref<View | null> }): ReactElement {
+  const cells = useContext(Cells);
+  const view = useRef<View>(null);
+  useImperativeHandle<View | null, View | null>(ref, () => view.current, []);
+  useLayoutEffect(() => {
+    const cell = view.current;
+    if (!cell) return;
+    cells.add(cell);
+    return () => void cells.delete(cell);
+  }, [cells]);
+  return (
+    <View ref={view} onLayout={onLayout} style={style}>
+      {children}
+    </View>
+  );
+}
+
+/** A component of its own, so that a change of tab does not draw the rows again. */
+function TabWatch({ onChange }: { onChange: (left: boolean) => void }): null {
+  const left = useContext(Presence) === 'left';
+  const tell = useEffectEvent(onChange);
+  useLayoutEffect(() => tell(left), [left]);
+  return null;
+}
 
 /** A long list in a card. It scrolls by itself and fills its parent, so it cannot go in a scrolling Page. */
 export function List<Item>({ state, keyOf, renderRow, empty, header }: ListProps<Item>): ReactElement {
+  const [cells] = useState(() => new Set<View>());
+  const [resting, setResting] = useState(false);
+  const firstRow = useRef(0);
+  const follow = ({ viewableItems }: { viewableItems: ViewToken<Item>[] }): void => {
+    const rows = viewableItems.map(({ index }) => index ?? 0);
+    if (rows.length === 0) return;
+    firstRow.current = Math.min(...rows);
+    state.more?.({ first: firstRow.current, last: Math.max(...rows) });
+  };
+  const rest = (left: boolean): void => {
+    if (!left) return setResting(false);
+    if (firstRow.current < FAR_DOWN) return;
+    firstRow.current = 0;
+    setResting(true);
+    state.more?.({ first: 0, last: 0 });
+  };
+  const rows = (items: readonly Item[]): ReactElement => (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => String(keyOf(item))}
+      renderItem={({ item }) => renderRow(item)}
+      CellRendererComponent={Cell}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={() => state.more?.()}
+      onViewableItemsChanged={follow}
+      viewabilityConfig={AT_ONCE}
+      onCommitLayoutEffect={() => putInReadingOrder(cells)}
+      // A new row at the top must come into view, not push in above it.
+      maintainVisibleContentPosition={KEEP_TOP}
+      keyboardShouldPersistTaps="handled"
+      nestedScrollEnabled
+    />
+  );
   return (
-    <Card flush style={styles.card}>
-      <Loaded state={state}>
-        {(items) => (
-          <FlashList
-            data={items}
-            keyExtractor={(item) => String(keyOf(item))}
-            renderItem={({ item }) => renderRow(item)}
-            ItemSeparatorComponent={Divider}
-            ListHeaderComponent={header}
-            ListEmptyComponent={empty}
-            onEndReached={state.more}
-            // A new row at the top must come into view, not push in above it.
-            maintainVisibleContentPosition={KEEP_TOP}
-            keyboardShouldPersistTaps="handled"
-          />
-        )}
-      </Loaded>
+    <Card flush style={useWindowSize().short ? styles.shortCard : styles.card}>
+      <TabWatch onChange={rest} />
+      <Cells value={cells}>{!resting && <Loaded state={state}>{rows}</Loaded>}</Cells>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, minHeight: 130 } });
+const styles = StyleSheet.create({
+  card: { flex: 1, minHeight: 130 },
+  shortCard: { flex: 1, minHeight: 66 },
+});

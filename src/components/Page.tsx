@@ -16,6 +16,21 @@ export function Scroll({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** Gives its content the height that is left, and scrolls only when that is too little for filters and a List. */
+function Filled({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      style={styles.pane}
+      contentContainerStyle={styles.filled}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 interface PageProps {
   title: string;
   /** At most 560 px wide, as a form is. */
@@ -29,7 +44,7 @@ interface PageProps {
 
 export function Page({ title, narrow, fixed, footer, children }: PageProps): ReactElement {
   const styles = useStyles();
-  const { gutter } = useWindowSize();
+  const { gutter, short } = useWindowSize();
   const column = [
     styles.column,
     { maxWidth: (narrow ? size.form : size.page) + 2 * gutter, padding: gutter },
@@ -41,10 +56,10 @@ export function Page({ title, narrow, fixed, footer, children }: PageProps): Rea
   );
   return (
     <Frame title={title}>
-      {fixed ? content : <Scroll>{content}</Scroll>}
+      {fixed ? <Filled>{content}</Filled> : <Scroll>{content}</Scroll>}
       {footer ? (
         <View style={styles.footer}>
-          <Stack gap="sm" style={[column, styles.footerColumn]}>
+          <Stack gap="sm" style={[column, { paddingVertical: short ? space.xs : space.md }]}>
             {footer}
           </Stack>
         </View>
@@ -74,10 +89,14 @@ export function SplitPage({ title, list, detail, fixed }: SplitPageProps): React
   return (
     <Frame title={title}>
       <View style={[styles.column, styles.split]}>
-        <Stack fill style={{ padding: gutter }}>
-          {list}
-        </Stack>
-        {wide && <View style={styles.detail}>{fixed ? beside : <Scroll>{beside}</Scroll>}</View>}
+        <Filled>
+          <Stack fill style={{ padding: gutter }}>
+            {list}
+          </Stack>
+        </Filled>
+        {wide && (
+          <View style={styles.pane}>{fixed ? <Filled>{beside}</Filled> : <Scroll>{beside}</Scroll>}</View>
+        )}
       </View>
     </Frame>
   );
@@ -87,7 +106,7 @@ const useStyles = themed((colors) => ({
   scroll: { flexGrow: 1, flexShrink: 1 },
   column: { width: '100%', alignSelf: 'center' },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
-  footerColumn: { paddingVertical: space.md },
   split: { flex: 1, flexDirection: 'row', maxWidth: size.page + 2 * space.xl },
-  detail: { flex: 1, minWidth: 0 },
+  pane: { flex: 1, minWidth: 0 },
+  filled: { height: '100%', minHeight: 300 },
 }));

@@ -1,15 +1,11 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type Query,
-} from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useId, useMemo } from 'react';
+import { keepPreviousData, useQuery, useQueryClient, type Query } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useId, useMemo, useRef } from 'react';
 
+import type { RowsInView } from '../components/List';
 import type { ReadState } from '../components/States';
 import type { Page } from '../services/paging';
 import type { Read } from '../services/useCase';
+import { FIRST_PAGE, isSettled, NO_PAGES, pagesAround, settlePages, type Pages } from './pageWindow';
 import { useGate } from './session';
 
 /**
@@ -70,7 +66,7 @@ export function useOnce<Input, Output>(read: Read<Input, Output>, input: Input):
   return { data, error, retry: () => void refetch() };
 }
 
-export type Paged<Item> = ReadState<Item[]> & { more: () => void };
+export type Paged<Item> = ReadState<Item[]> & { more: (rows?: RowsInView) => void };
 
 /** A long list for List, read a page at a time. */
 export function usePaged<Input extends { after?: Cursor }, Item, Cursor>(
@@ -78,19 +74,41 @@ export function usePaged<Input extends { after?: Cursor }, Item, Cursor>(
   input: Input,
 ): Paged<Item> {
   const gate = useGate();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const wanted = useRef(FIRST_PAGE);
+  const { data, error, refetch, isPlaceholderData } = useQuery({
     queryKey: [read.id, input, 'pages'],
-    queryFn: ({ pageParam }) => gate.call(read, { ...input, after: pageParam ?? undefined }),
-    initialPageParam: null as Cursor | null,
-    getNextPageParam: (page) => page.next,
+    queryFn: ({ client, queryKey }): Promise<Pages<Item, Cursor>> => {
+      const state = client.getQueryState<Pages<Item, Cursor>>(queryKey);
+      if (!state?.data) wanted.current = FIRST_PAGE;
+      const held = state?.data ?? NO_PAGES;
+      const freshFrom = state?.isInvalidated ? held.pages.length : held.freshFrom;
+      return settlePages<Item, Cursor>({ ...held, freshFrom }, wanted.current, (after) =>
+        gate.call(read, { ...input, after }),
+      );
+    },
     enabled: useContext(InViewContext),
     placeholderData: keepPreviousData,
+    // The pages of an earlier search or filter are not kept.
+    gcTime: 0,
   });
+  const settle = (): void => {
+    if (data && !isPlaceholderData && !isSettled(data, wanted.current))
+      void refetch({ cancelRefetch: false });
+  };
+  // The list may have been scrolled while this answer was being read.
+  useEffect(settle, [data, isPlaceholderData, refetch]);
+  const more = (rows?: RowsInView): void => {
+    if (!data || isPlaceholderData) return;
+    wanted.current = rows
+      ? pagesAround(data, rows.first, rows.last)
+      : { ...wanted.current, to: data.pages.length };
+    settle();
+  };
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
     error,
     retry: () => void refetch(),
-    more: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    more,
   };
 }
 

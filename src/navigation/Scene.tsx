@@ -1,26 +1,35 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { FrameSlots } from '../components/Frame';
+import { Presence, unseen } from '../components/presence';
 import { noteFault } from '../context/faults';
 import { isTab, useGo, type ScreenName } from '../context/navigation';
 import { InViewContext, useCatchUp } from '../context/useLive';
+import { useWindowSize } from '../design/windowSize';
 import { ProfilePill } from '../features/people';
 import { SampleBanner } from '../features/station';
 import { SCREENS } from './screens';
 
 /** Shows the route's screen, with what every top bar holds. */
 export function Scene(): ReactElement {
-  const { name, params } = useRoute();
+  const { key, name, params } = useRoute();
   const inView = useIsFocused();
+  const left = useNavigationState(({ routes, index }) => isTab(name) && routes[index]?.key !== key);
+  const { rail } = useWindowSize();
   const { isFocused } = useNavigation();
   const go = useGo();
   useCatchUp(inView);
   const slots = useMemo(
-    () => ({ onBack: isTab(name) ? undefined : go.back, pill: <ProfilePill />, banner: <SampleBanner /> }),
-    [name, go],
+    () => ({
+      onBack: isTab(name) ? undefined : go.back,
+      pill: <ProfilePill />,
+      banner: <SampleBanner />,
+      tabsBelow: !rail,
+    }),
+    [name, go, rail],
   );
   const screen = useMemo(() => {
     const Screen = SCREENS[name as ScreenName].container() as ComponentType<object>;
@@ -28,18 +37,16 @@ export function Scene(): ReactElement {
     return <Screen key={isTab(name) ? name : JSON.stringify(params)} {...params} />;
   }, [name, params]);
   return (
-    <View style={[styles.scene, !inView && styles.covered]}>
+    <View style={[styles.scene, !inView && unseen.covered]}>
       <InViewContext value={isFocused}>
         <FrameSlots value={slots}>
-          <ErrorBoundary onFault={noteFault}>{screen}</ErrorBoundary>
+          <Presence value={inView ? 'shown' : left ? 'left' : 'covered'}>
+            <ErrorBoundary onFault={noteFault}>{screen}</ErrorBoundary>
+          </Presence>
         </FrameSlots>
       </InViewContext>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  // A browser keeps covered tabs in the page, where the Tab key would still reach them.
-  covered: (Platform.OS === 'web' ? { visibility: 'hidden' } : {}) as ViewStyle,
-});
+const styles = StyleSheet.create({ scene: { flex: 1 } });

@@ -8,9 +8,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { goWith, isTab, type ScreenName } from '../context/navigation';
+import { goWith, isTab, TABS, type ScreenName } from '../context/navigation';
 import { useColors, useScheme } from '../design/theme';
 import { useWindowSize } from '../design/windowSize';
 import type { Role } from '../domain/records';
@@ -24,17 +24,20 @@ const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
 const BARE = { headerShown: false, animation: 'none' } as const;
+// In a browser a card takes the size from the screen under it, whose List then draws every row. Scene hides it.
+const STACKED = { ...BARE, presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' } as const;
 const TITLE = { formatter: () => t('common.appName') };
 const HOME = { routes: [{ name: 'Tabs' }] };
 
 function Screens({ role }: { role: Role }): ReactElement {
   const names = screensFor(role);
   return (
-    <Stack.Navigator screenOptions={BARE}>
+    <Stack.Navigator screenOptions={STACKED}>
       <Stack.Screen name="Tabs">
         {() => (
           <Tabs.Navigator screenOptions={BARE} tabBar={() => null} backBehavior="history">
-            {names.filter(isTab).map((tab) => (
+            {/* The first is the role's home. */}
+            {TABS.filter((tab) => names.includes(tab)).map((tab) => (
               <Tabs.Screen key={tab} name={tab} component={Scene} />
             ))}
           </Tabs.Navigator>

@@ -9,7 +9,7 @@ import { ActivityIndicator, Dimensions, Linking } from 'react-native';
 import { App } from '../../App';
 import { useDeviceSettings } from '../../src/context/deviceSettings';
 import { t } from '../../src/i18n';
-import { ROUTES } from '../../src/navigation/screens';
+import { SCREENS } from '../../src/navigation/screens';
 import { overview } from '../../src/services/insights/dashboard';
 import { openSample } from '../../src/services/station/sample';
 import { startLedger } from '../../src/startup';
@@ -72,12 +72,12 @@ describe.each([
 ])('on a %s', (_, size) => {
   beforeEach(() => Dimensions.set({ window: { ...Dimensions.get('window'), ...size } }));
 
-  it.each(Object.entries(ROUTES))('%s is drawn from the sample station', async (_, route) => {
+  it.each(Object.entries(SCREENS))('%s is drawn from the sample station', async (_, route) => {
     await installSample();
     await launch(route.path.replace(/:\w+/g, '1'));
 
     // The Dashboard underneath reads nothing until it is uncovered, so it keeps its spinner.
-    const opened = within(screen.UNSAFE_getByType(route.screen() as never));
+    const opened = within(screen.UNSAFE_getByType(route.container() as never));
     expect(opened.UNSAFE_queryAllByType(ActivityIndicator).length).toBe(0);
     expect(screen.queryByText(t('common.notRead'))).toBeNull();
     expect(consoleError).not.toHaveBeenCalled();
@@ -89,7 +89,7 @@ describe.each([
     await settle();
     await tap('setup-save');
 
-    expect(screen.UNSAFE_queryAllByType(ROUTES.Dashboard.screen())).toHaveLength(1);
+    expect(screen.UNSAFE_queryAllByType(SCREENS.Dashboard.container())).toHaveLength(1);
     expect(consoleError).not.toHaveBeenCalled();
   });
 

@@ -1,24 +1,18 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../Card';
-import { Busy } from '../States';
+import { lazyPart } from '../lazyPart';
 import type { DragListProps } from './props';
 
 // Keeps reanimated and gesture-handler out of the launch script.
-const DragList = lazy(() => import('./DragList'));
+const DragList = lazyPart(() => import('./DragList'));
 
 /** A numbered list that is put in order by dragging, or with its arrows. It fills its parent and scrolls by itself. */
 export function ReorderList({ empty, ...list }: DragListProps & { empty?: ReactElement }): ReactElement {
   return (
     <Card flush style={styles.card}>
-      {list.items.length === 0 ? (
-        empty
-      ) : (
-        <Suspense fallback={<Busy />}>
-          <DragList {...list} />
-        </Suspense>
-      )}
+      {list.items.length === 0 ? empty : <DragList {...list} />}
     </Card>
   );
 }
