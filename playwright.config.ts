@@ -19,6 +19,8 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
+    // Each test has a new browser, which would store the whole build again. offline.spec.ts allows it.
+    serviceWorkers: 'block',
   },
   projects: [
     { name: 'tablet', use: { viewport: { width: 1280, height: 800 } } },

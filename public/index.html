@@ -7,6 +7,8 @@
     <meta name="theme-color" content="#0B5C8A" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0F3850" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <!-- page start -->
     <style>
       /* The app's page colours, so that nothing flashes while its script loads. */
       html {

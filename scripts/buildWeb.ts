@@ -1,25 +1,36 @@
-import { cpSync } from 'node:fs';
+import { cpSync, renameSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { writePageStart, writeServiceWorker } from './lib/offlineApp';
 import { expo, ROOT } from './lib/run.mjs';
 import { fingerprint, markBuilt } from './lib/webSources.mjs';
 
-// tesseract.js would fetch these from a CDN. They are served from /ocr, so that scanning works offline.
-const RECOGNITION_FILES = [
-  'tesseract.js/dist/worker.min.js',
-  'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
-  'tesseract.js-core/LICENSE',
-  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
-];
+/** Files that the build serves as they are, by folder. Their libraries would fetch them from a CDN. */
+const COPIED = {
+  ocr: [
+    'node_modules/tesseract.js/dist/worker.min.js',
+    'node_modules/tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+    'node_modules/tesseract.js-core/LICENSE',
+    'node_modules/@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  ],
+  scan: ['node_modules/zxing-wasm/dist/reader/zxing_reader.wasm'],
+};
 
-const sources = fingerprint();
-expo(['export', '--platform', 'web']);
-for (const file of RECOGNITION_FILES) {
-  cpSync(join(ROOT, 'node_modules', file), join(ROOT, 'dist', 'ocr', basename(file)));
+// A server may be running, so dist/ is replaced only by a finished build.
+const UNFINISHED = join(ROOT, 'build', 'web');
+const DIST = join(ROOT, 'dist');
+
+async function build(): Promise<void> {
+  const sources = fingerprint();
+  expo(['export', '--platform', 'web', '--output-dir', UNFINISHED]);
+  for (const [folder, files] of Object.entries(COPIED))
+    for (const file of files) cpSync(join(ROOT, file), join(UNFINISHED, folder, basename(file)));
+  cpSync(join(ROOT, 'assets/icon.png'), join(UNFINISHED, 'icon.png'));
+  writePageStart(UNFINISHED);
+  await writeServiceWorker(UNFINISHED);
+  rmSync(DIST, { recursive: true, force: true });
+  renameSync(UNFINISHED, DIST);
+  markBuilt(sources);
 }
-// The browser's code scanner would fetch this from a CDN too.
-cpSync(
-  join(ROOT, 'node_modules/zxing-wasm/dist/reader/zxing_reader.wasm'),
-  join(ROOT, 'dist/scan/zxing_reader.wasm'),
-);
-markBuilt(sources);
+
+void build();

@@ -13,6 +13,7 @@ const FILES = [
   'metro.config.js',
   'package-lock.json',
   'scripts/buildWeb.ts',
+  'scripts/lib/offlineApp.ts',
 ];
 const STAMP = join(ROOT, 'dist', '.sources');
 
