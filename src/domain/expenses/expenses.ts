@@ -1,6 +1,7 @@
 import type { Book } from '../book';
 import { checkPastDay, type Day } from '../days';
-import { followLatestService } from '../maintenance/maintenance';
+import { changeMove } from '../inventory/moves';
+import { redateService } from '../maintenance/maintenance';
 import { checkPositiveAmount } from '../pesos';
 import type { Expense } from '../records';
 import { demand } from '../refusal';
@@ -22,18 +23,18 @@ export function isLocked(expense: Pick<Expense, 'remittanceId'>): boolean {
   return expense.remittanceId !== undefined;
 }
 
-function updateSource(book: Book, { date, amountCentavos, receiptId, ...expense }: Expense): void {
-  if (expense.stockMoveId !== undefined) book.update('stockMoves', expense.stockMoveId, { day: date });
-  const before = book.find('maintenanceLogs', expense.maintenanceLogId);
-  if (!before) return;
-  book.put('maintenanceLogs', {
-    ...before,
-    date,
+function updateSource(
+  book: Book,
+  { date, amountCentavos, receiptId, stockMoveId, maintenanceLogId }: Expense,
+): void {
+  if (stockMoveId !== undefined) changeMove(book, stockMoveId, { day: date });
+  if (maintenanceLogId === undefined) return;
+  redateService(book, maintenanceLogId, date);
+  book.update('maintenanceLogs', maintenanceLogId, {
     costCentavos: amountCentavos,
     receiptId,
     flagged: undefined,
   });
-  followLatestService(book, before.itemId, before.date);
 }
 
 export function saveExpense(book: Book, form: ExpenseForm): Expense {

@@ -58,6 +58,7 @@ export function ExpenseFields({ control, expense, categories, today }: Props): R
             name="date"
             label={t('common.date')}
             latest={today}
+            keep={expense !== undefined}
             testID="expense-date"
           />
         </>

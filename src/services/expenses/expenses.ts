@@ -4,6 +4,7 @@ import * as rules from '../../domain/expenses/expenses';
 import type { Figure } from '../../domain/pesos';
 import { sumOf } from '../../domain/quantity';
 import { demand } from '../../domain/refusal';
+import { loadPurchase } from '../inventory/supplies';
 import { loadService } from '../maintenance/maintenance';
 import { PAGE_SIZE, pageOf } from '../paging';
 import { command, keyIn, read, type CommandContext } from '../useCase';
@@ -15,8 +16,7 @@ async function loadExpense(context: CommandContext<'manage'>, id: number): Promi
   const { store, book } = context;
   book.load('expenses', await store.records.findMany('expenses', [id]));
   const { stockMoveId, maintenanceLogId } = book.get('expenses', id);
-  if (stockMoveId !== undefined)
-    book.load('stockMoves', await store.records.findMany('stockMoves', [stockMoveId]));
+  if (stockMoveId !== undefined) await loadPurchase(context, stockMoveId);
   if (maintenanceLogId !== undefined) await loadService(context, maintenanceLogId);
 }
 
