@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { byId, openSample } from './support/app';
+import { goInPage, KEYBOARD_UP, outOfReach, systemBars, type Insets } from './support/layout';
 import { expect, test } from './support/test';
 
 // The screen tables import React Native, which Node cannot load, so their paths are read from their text.
@@ -11,9 +12,20 @@ const PATHS = readdirSync('src/features', { recursive: true, encoding: 'utf8' })
   .map(([, path]) => `/${path}`);
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
+const BARS = { top: 24, bottom: 48 };
+
+async function reachFaults(page: Page, where: string, insets: Insets) {
+  let missed = await outOfReach(page, insets);
+  // A new size takes a few frames to settle.
+  for (let tries = 0; missed.length > 0 && tries < 5; tries++) {
+    await page.waitForTimeout(200);
+    missed = await outOfReach(page, insets);
+  }
+  return missed.map((control) => `${where}: out of reach: ${control}`);
+}
+
 async function faultsOn(page: Page, where: string) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  await page.evaluate(AXE);
   const { violations, overflow } = await page.evaluate(async () => ({
     violations: (await window['axe'].run({ resultTypes: ['violations'] })).violations,
     overflow: [...document.querySelectorAll('[dir=auto], input')]
@@ -32,19 +44,35 @@ async function faultsOn(page: Page, where: string) {
   ];
 }
 
+// The dark pass also turns each screen on its side, with the keyboard up. One project is enough for that.
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`every screen, ${colorScheme}, opens by its path with no serious access fault and nothing cut`, async ({
+  test(`every screen, ${colorScheme}, opens by its path with no serious access fault, nothing cut and all in reach`, async ({
     page,
-  }) => {
+    viewport,
+  }, { project }) => {
     test.setTimeout(480_000);
+    const faults: string[] = [];
+    const check = async (where: string) => {
+      faults.push(...(await faultsOn(page, where)), ...(await reachFaults(page, where, BARS)));
+      if (colorScheme === 'light' || project.name !== 'tablet') return;
+      await page.setViewportSize(KEYBOARD_UP);
+      await setBars({ ...BARS, bottom: 0 });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      faults.push(...(await reachFaults(page, `${where} with the keyboard up`, { ...BARS, bottom: 0 })));
+      await page.setViewportSize(viewport!);
+      await setBars(BARS);
+    };
+    const setBars = await systemBars(page);
+    await setBars(BARS);
     await page.emulateMedia({ colorScheme });
+    await page.addInitScript(AXE);
     await page.goto('/');
     await expect(byId(page, 'station-name')).toBeVisible();
-    const faults = await faultsOn(page, 'first launch');
+    await check('first launch');
     await openSample(page);
     const runPaths: string[] = [];
     for (const index of [0, 1]) {
-      await page.goto('/dashboard');
+      await goInPage(page, '/dashboard');
       await byId(page, 'run-progress').nth(index).click();
       await page.waitForURL(/\/runs\/\d+/);
       runPaths.push(/\/runs\/\d+/.exec(page.url())![0]);
@@ -54,10 +82,12 @@ for (const colorScheme of ['light', 'dark'] as const) {
       const path = pattern
         .replace('/runs/:id', runPaths[pattern.endsWith('remit') ? 0 : 1])
         .replace(':id', '1');
-      await page.goto(path);
+      const before = await byId(page, 'profile-pill').elementHandle();
+      await goInPage(page, path);
+      await before!.waitForElementState('hidden');
       await expect(byId(page, 'profile-pill')).toBeVisible();
+      await check(path);
       expect(new URL(page.url()).pathname).toBe(path);
-      faults.push(...(await faultsOn(page, path)));
     }
     expect(faults).toEqual([]);
   });
