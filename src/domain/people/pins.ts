@@ -9,12 +9,14 @@ export function isPin(text: string): boolean {
   return text.length === PIN_LENGTH && /^\d+$/.test(text);
 }
 
+export type WrongPins = Pick<Profile, 'wrongPins' | 'lastWrongPinAt'>;
+
 /** How long until the next try: 30 seconds after the fifth wrong PIN, doubling to an hour. */
-export function pinWaitMs({ wrongPins = 0, lastWrongPinAt }: Profile, now: Date): number {
+export function pinWaitSeconds({ wrongPins = 0, lastWrongPinAt }: WrongPins, now: Date): number {
   if (wrongPins < FREE_TRIES || !lastWrongPinAt) return 0;
   const delay = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** (wrongPins - FREE_TRIES));
   // A tablet's clock can reset to years ago when its battery dies. That must not lock the owner out for years.
-  return Math.max(0, delay - Math.abs(now.getTime() - Date.parse(lastWrongPinAt)));
+  return Math.max(0, Math.ceil((delay - Math.abs(now.getTime() - Date.parse(lastWrongPinAt))) / 1000));
 }
 
 /** No 0, 1, I or O, which are misread on paper. */

@@ -22,13 +22,19 @@ interface OwnerApprovalProps {
 /** An owner approves one command on someone else's screen. That person stays signed in. */
 export function OwnerApproval({ onApprove, command, onClose, children }: OwnerApprovalProps): ReactElement {
   const owners = useStation().profiles.filter(({ role, active }) => role === 'owner' && active);
-  const [owner, setOwner] = useState(owners.length === 1 ? owners[0] : undefined);
+  const [chosenId, setChosenId] = useState<number>();
+  const owner = owners.find(({ id }) => owners.length === 1 || id === chosenId);
   if (!owner) {
     return (
       <Dialog title={t('people.whichOwner')} onClose={onClose}>
         <Rows>
           {owners.map((each) => (
-            <Row key={each.id} title={each.name} icon={roleIcon(each.role)} onPress={() => setOwner(each)} />
+            <Row
+              key={each.id}
+              title={each.name}
+              icon={roleIcon(each.role)}
+              onPress={() => setChosenId(each.id)}
+            />
           ))}
         </Rows>
       </Dialog>
@@ -39,6 +45,7 @@ export function OwnerApproval({ onApprove, command, onClose, children }: OwnerAp
     return (
       <PinDialog
         name={name}
+        wrongPins={owner}
         error={command.error}
         onPin={(pin) => onApprove({ profileId, pin })}
         onClose={onClose}

@@ -20,13 +20,14 @@ export function ProfileChooser({ askFirst }: { askFirst?: number }): ReactElemen
   const profiles = useStation().profiles.filter((profile) => profile.active);
   const current = useProfile();
   const signIn = useGateAction((gate, credentials: Credentials) => gate.signIn(credentials));
-  const [asked, setAsked] = useState(profiles.find(({ id, hasPin }) => id === askFirst && hasPin));
+  const [askedId, setAskedId] = useState(askFirst);
+  const asked = profiles.find(({ id, hasPin }) => id === askedId && hasPin);
   const [forgot, setForgot] = useState(false);
 
   const choose = (profile: ProfileCard): void =>
-    profile.hasPin ? setAsked(profile) : signIn.run({ profileId: profile.id });
+    profile.hasPin ? setAskedId(profile.id) : signIn.run({ profileId: profile.id });
   const close = (): void => {
-    setAsked(undefined);
+    setAskedId(undefined);
     setForgot(false);
     signIn.clearError();
   };
@@ -51,6 +52,7 @@ export function ProfileChooser({ askFirst }: { askFirst?: number }): ReactElemen
       {asked && !forgot && (
         <PinDialog
           name={asked.name}
+          wrongPins={asked}
           error={signIn.error}
           onPin={(pin) => signIn.run({ profileId: asked.id, pin })}
           onClose={close}

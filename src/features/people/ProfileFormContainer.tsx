@@ -8,32 +8,38 @@ import { Page } from '../../components/Page';
 import { NotFound } from '../../components/States';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/navigation';
-import { showRecoveryCode, useStation } from '../../context/session';
+import { showRecoveryCode, useProfile, useStation } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { ROLES, type Role } from '../../domain/records';
 import { t } from '../../i18n';
 import { saveProfile } from '../../services/people/profiles';
 import type { ProfileCard } from '../../services/station/station';
 
-const ROLE_OPTIONS = ROLES.map((value) => ({
-  value,
-  label: t(`common.role.${value}`),
-  testID: `role-${value}`,
-}));
-
 function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role: Role }): ReactElement {
   const go = useGo();
   const save = useCommand(saveProfile);
-  const defaultValues = { name: '', role, active: true, hasPin: false, ...profile, pin: '' };
+  const defaultValues = {
+    name: '',
+    role,
+    active: true,
+    hasPin: false,
+    ...profile,
+    pin: '',
+    lockOwner: false,
+    ownerPin: '',
+  };
   const form = useForm({ mode: 'all', defaultValues });
   const { control } = form;
-  const [chosenRole, hasPin] = useWatch({ control, name: ['role', 'hasPin'] });
+  const [chosenRole, hasPin, lockOwner] = useWatch({ control, name: ['role', 'hasPin', 'lockOwner'] });
+  const ownerHasPin = useProfile()?.hasPin;
+  const offerOwnerPin = !profile && chosenRole !== 'owner' && !ownerHasPin;
   // A new owner's PIN is set afresh, so that they get a recovery code.
   const mayKeepPin = profile?.hasPin === true && (chosenRole !== 'owner' || profile.role === 'owner');
 
   const onSave = (values: typeof defaultValues): void => {
     const entry = { id: profile?.id, name: values.name, role: values.role, active: values.active };
-    save.run({ ...entry, pin: values.hasPin ? values.pin || undefined : null }, (saved) => {
+    const ownerPin = offerOwnerPin && values.lockOwner ? values.ownerPin : undefined;
+    save.run({ ...entry, ownerPin, pin: values.hasPin ? values.pin || undefined : null }, (saved) => {
       showRecoveryCode(saved);
       announce(t('common.saved'));
       go.back();
@@ -60,7 +66,7 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
         control={control}
         name="role"
         label={t('station.settings.profile.role')}
-        options={ROLE_OPTIONS}
+        options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`), testID: `role-${value}` }))}
       />
       <Notice tone="quiet" text={t(`station.settings.profile.can.${chosenRole}`)} />
       <FormToggle
@@ -77,6 +83,23 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
           label={t('people.newPin')}
           optional={mayKeepPin}
           hint={mayKeepPin ? t('station.settings.profile.keepPin') : undefined}
+        />
+      )}
+      {offerOwnerPin && (
+        <FormToggle
+          control={control}
+          name="lockOwner"
+          label={t('station.settings.profile.offerOwnerPin')}
+          hint={t('station.settings.profile.offerOwnerPinHint')}
+          testID="owner-pin-offer"
+        />
+      )}
+      {offerOwnerPin && lockOwner && (
+        <FormPin
+          control={control}
+          name="ownerPin"
+          label={t('station.settings.profile.ownerPin')}
+          testID="owner-pin"
         />
       )}
       {profile && (

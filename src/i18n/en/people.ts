@@ -8,6 +8,7 @@ export const people = {
   pin: 'PIN',
   pinFor: 'PIN for {{name}}',
   hasPin: 'Has a PIN',
+  wrongThenWait: 'Wrong PIN. Try again in {{seconds}} seconds.',
   forgot: 'Forgot the PIN?',
   askOwner: 'Forgot it? The owner can set a new one in Settings.',
   whichOwner: 'Which owner is confirming?',

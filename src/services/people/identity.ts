@@ -1,7 +1,7 @@
 import type { Repository } from '../../data/repository';
 import {
   isPin,
-  pinWaitMs,
+  pinWaitSeconds,
   plainRecoveryCode,
   RECOVERY_CODE_BYTES,
   recoveryCodeFrom,
@@ -70,7 +70,7 @@ export async function proveIdentity(
   const right = await repository.write(async (store) => {
     const profile = (await store.records.find('profiles', found.id)) ?? found;
     const now = devices.now();
-    const seconds = Math.ceil(pinWaitMs(profile, now) / 1000);
+    const seconds = pinWaitSeconds(profile, now);
     demand(seconds === 0, 'pinDelay', { seconds });
     const ok = await matches(devices, pin, profile.pinHash);
     const tries = ok

@@ -21,6 +21,38 @@ beforeEach(async () => void (station = await testStation()));
 const setOwnerPin = (pin: string | null) =>
   station.call(saveProfile, { id: OWNER, name: 'Owner', role: 'owner', pin });
 
+describe('the offer of an owner PIN', () => {
+  it('is saved with the new profile, or not at all', async () => {
+    const helper = { name: 'Helper', role: 'staff' } as const;
+    await expect(station.call(saveProfile, { ...helper, ownerPin: '12' })).rejects.toMatchObject(
+      refusal('invalidPin'),
+    );
+    const { id, recoveryCode } = await station.call(saveProfile, {
+      ...helper,
+      pin: '2222',
+      ownerPin: '1111',
+    });
+    await station.signIn(id, '2222');
+    await expect(station.signIn(OWNER, '2222')).rejects.toMatchObject(refusal('wrongPin'));
+    await station.signIn(OWNER, '1111');
+    await station.call(recoverOwner, { profileId: OWNER, code: recoveryCode!, pin: '3333' });
+  });
+});
+
+describe('a recovery code', () => {
+  it('stops working when its profile is no longer an owner', async () => {
+    const { id, recoveryCode } = await station.call(saveProfile, {
+      name: 'Partner',
+      role: 'owner',
+      pin: '1111',
+    });
+    await station.call(saveProfile, { id, name: 'Partner', role: 'staff' });
+    await expect(
+      station.call(recoverOwner, { profileId: id, code: recoveryCode!, pin: '2222' }),
+    ).rejects.toMatchObject(refusal('wrongRecoveryCode'));
+  });
+});
+
 describe('first launch', () => {
   it('makes the station once, and signs its owner in', async () => {
     const app = await freshInstall();

@@ -1,3 +1,4 @@
+import type { WrongPins } from '../../domain/people/pins';
 import { foundStation } from '../../domain/people/profiles';
 import type { Role } from '../../domain/records';
 import { demand } from '../../domain/refusal';
@@ -6,7 +7,7 @@ import { withPin } from '../people/identity';
 import { command, read } from '../useCase';
 
 /** A profile as screens may know it: without its hashes. */
-export interface ProfileCard {
+export interface ProfileCard extends WrongPins {
   id: number;
   name: string;
   role: Role;
@@ -25,12 +26,14 @@ export const stationAndProfiles = read('public', async ({ store }): Promise<Stat
   const profiles = await store.records.all('profiles');
   return {
     station: station && { name: station.name, sample: station.sample === true },
-    profiles: profiles.map(({ id, name, role, active, pinHash }) => ({
+    profiles: profiles.map(({ id, name, role, active, pinHash, wrongPins, lastWrongPinAt }) => ({
       id,
       name,
       role,
       active,
       hasPin: !!pinHash,
+      wrongPins,
+      lastWrongPinAt,
     })),
   };
 });

@@ -12,20 +12,20 @@ import { saveSettings } from '../../../services/station/settings';
 export type Setting = 'name' | 'reorder' | 'category';
 
 interface Editor {
-  label: string;
+  label: () => string;
   start: (settings: Settings) => string;
   change: (text: string, settings: Settings) => Partial<Settings>;
 }
 
 const EDITORS: Record<Setting, Editor> = {
-  name: { label: t('station.setup.name'), start: ({ name }) => name, change: (name) => ({ name }) },
+  name: { label: () => t('station.setup.name'), start: ({ name }) => name, change: (name) => ({ name }) },
   reorder: {
-    label: t('station.settings.reorder'),
+    label: () => t('station.settings.reorder'),
     start: ({ defaultReorderLevel }) => String(defaultReorderLevel),
     change: (text) => ({ defaultReorderLevel: readMeasure(text) ?? NaN }),
   },
   category: {
-    label: t('station.settings.category'),
+    label: () => t('station.settings.category'),
     start: () => '',
     change: (text, { expenseCategories }) => ({ expenseCategories: [...expenseCategories, text] }),
   },
@@ -38,7 +38,8 @@ interface SettingDialogProps {
 }
 
 export function SettingDialog({ setting, settings, onClose }: SettingDialogProps): ReactElement {
-  const { label, start, change } = EDITORS[setting];
+  const { start, change } = EDITORS[setting];
+  const label = EDITORS[setting].label();
   const { control, formState, getValues } = useForm({
     mode: 'all',
     defaultValues: { text: start(settings) },

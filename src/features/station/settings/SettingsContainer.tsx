@@ -5,10 +5,10 @@ import { Loaded } from '../../../components/States';
 import { useDeviceSettings } from '../../../context/deviceSettings';
 import { useGo } from '../../../context/navigation';
 import { useStation } from '../../../context/session';
-import { useCommand } from '../../../context/useCommand';
 import { useLive } from '../../../context/useLive';
 import { t } from '../../../i18n';
-import { readSettings, saveSettings } from '../../../services/station/settings';
+import { readSettings } from '../../../services/station/settings';
+import { CategoriesContainer } from './CategoriesContainer';
 import { SettingDialog, type Setting } from './SettingDialog';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -16,7 +16,6 @@ export function SettingsContainer(): ReactElement {
   const go = useGo();
   const { profiles } = useStation();
   const appearance = useDeviceSettings((device) => device.appearance);
-  const remove = useCommand(saveSettings);
   const [editing, setEditing] = useState<Setting>();
   return (
     <Page title={t('common.screens.settings')}>
@@ -27,14 +26,11 @@ export function SettingsContainer(): ReactElement {
               settings={settings}
               profiles={profiles}
               appearance={appearance}
-              error={remove.error}
+              categories={<CategoriesContainer names={settings.expenseCategories} />}
               onEdit={setEditing}
               onAppearance={(chosen) => useDeviceSettings.setState({ appearance: chosen })}
               onAddProfile={(role) => go.to('NewProfile', { role })}
               onOpenProfile={(id) => go.to('EditProfile', { id })}
-              onRemoveCategory={(name) =>
-                remove.run({ expenseCategories: settings.expenseCategories.filter((each) => each !== name) })
-              }
             />
             {editing && (
               <SettingDialog setting={editing} settings={settings} onClose={() => setEditing(undefined)} />

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { Card, Rows, Section } from '../../../components/Card';
-import { Columns, Inline } from '../../../components/Layout';
+import { Rows, Section } from '../../../components/Card';
+import { Columns } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Pills } from '../../../components/Pills';
 import { Row } from '../../../components/Row';
@@ -21,15 +21,13 @@ interface SettingsScreenProps {
   settings: Settings;
   profiles: readonly ProfileCard[];
   appearance: DeviceSettings['appearance'];
-  error: string | undefined;
+  /** The list of expense categories. */
+  categories: ReactNode;
   onEdit: (setting: Setting) => void;
   onAppearance: (appearance: DeviceSettings['appearance']) => void;
   onAddProfile: (role: Role) => void;
   onOpenProfile: (id: number) => void;
-  onRemoveCategory: (name: string) => void;
 }
-
-const LOOKS = APPEARANCES.map((value) => ({ value, label: t(`station.settings.look.${value}`) }));
 
 function ProfileRows({
   profiles,
@@ -61,8 +59,8 @@ export function SettingsScreen({
   ...props
 }: SettingsScreenProps): ReactElement {
   const drivers = profiles.filter(({ role }) => role === 'driver');
-  const ownerOpen =
-    profiles.length > 1 && profiles.some(({ role, active, hasPin }) => role === 'owner' && active && !hasPin);
+  const openOwner =
+    profiles.length > 1 && profiles.find(({ role, active, hasPin }) => role === 'owner' && active && !hasPin);
   const add = (label: string, onPress: () => void): ReactElement => (
     <Button label={label} icon="plus" kind="plain" onPress={onPress} />
   );
@@ -74,7 +72,16 @@ export function SettingsScreen({
           action={add(t('station.settings.addStaff'), () => onAddProfile('staff'))}
         >
           <ProfileRows {...props} profiles={profiles.filter(({ role }) => role !== 'driver')} />
-          {ownerOpen && <Notice tone="accent" text={t('station.settings.ownerOpen')} />}
+          {openOwner && (
+            <Notice tone="accent" text={t('station.settings.ownerOpen')}>
+              <Button
+                label={t('station.settings.setPin')}
+                kind="plain"
+                tone="accent"
+                onPress={() => props.onOpenProfile(openOwner.id)}
+              />
+            </Notice>
+          )}
         </Section>
         <Section
           title={t('station.settings.drivers')}
@@ -108,27 +115,12 @@ export function SettingsScreen({
           title={t('station.settings.categories')}
           action={add(t('common.add'), () => onEdit('category'))}
         >
-          <Card>
-            <Inline wrap>
-              {settings.expenseCategories.map((name, _, all) => (
-                <Button
-                  key={name}
-                  label={name}
-                  spoken={t('station.settings.removeCategory', { name })}
-                  icon="x"
-                  tone="quiet"
-                  disabled={all.length === 1}
-                  onPress={() => props.onRemoveCategory(name)}
-                />
-              ))}
-            </Inline>
-            <Notice text={props.error} />
-          </Card>
+          {props.categories}
         </Section>
         <Section title={t('station.settings.appearance')}>
           <Pills
             label={t('station.settings.appearance')}
-            options={LOOKS}
+            options={APPEARANCES.map((value) => ({ value, label: t(`station.settings.look.${value}`) }))}
             value={props.appearance}
             onChange={props.onAppearance}
           />

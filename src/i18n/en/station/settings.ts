@@ -13,6 +13,10 @@ export const settings = {
   categories: 'Expense categories',
   category: 'Category',
   removeCategory: 'Remove {{name}}',
+  removedCategory: 'Removed {{name}}. Old expenses keep it.',
+  putBack: 'Undo',
+  putBackCategory: 'Undo removing {{name}}',
+  setPin: 'Set a PIN',
   appearance: 'Appearance',
   look: { system: 'Device', light: 'Light', dark: 'Dark' },
   profile: {
@@ -25,6 +29,10 @@ export const settings = {
       driver: 'Can work their own runs and enter their own remittance.',
     },
     askPin: 'Ask for a PIN',
+    offerOwnerPin: 'Set an owner PIN too',
+    offerOwnerPinHint:
+      'You have none, so this person could switch to your profile and see or change everything.',
+    ownerPin: 'Your PIN, as the owner',
     keepPin: 'Leave blank to keep the current PIN.',
     active: 'Active',
     activeHint: 'An inactive profile cannot sign in, and stays on its old records.',
