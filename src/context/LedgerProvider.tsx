@@ -2,37 +2,29 @@ import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from '@ta
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { addDays, dayOf } from '../domain/days';
 import type { Gate } from '../services/gate';
+import { confirmDate, lookAtClock } from './clock';
 import { useDeviceSettings } from './deviceSettings';
 import { noteFault } from './faults';
-import { GateContext, useSession, useToday } from './session';
+import { GateContext, useSession } from './session';
 
-// By default each answer waits for a timer before it is drawn.
+// React Query would otherwise wait for a timer before it draws each answer.
 notifyManager.setScheduler(queueMicrotask);
 
-/** A timer sleeps with the device, so waking up checks the day too. */
-function useMidnight(onNewDay: () => void): void {
-  const today = useToday();
+/** No event tells an app that the clock was changed, so it looks this often. */
+const CLOCK_LOOK_MS = 2000;
+
+function useClock(onNewDay: () => void): void {
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const look = (): void => {
-      clearTimeout(timer);
-      const now = new Date();
-      if (dayOf(now) === today) {
-        timer = setTimeout(look, Date.parse(`${addDays(today, 1)}T00:00:00`) - now.getTime());
-        return;
-      }
-      useSession.setState({ today: dayOf(now) });
-      onNewDay();
-    };
-    look();
-    const waking = AppState.addEventListener('change', look);
+    const stopFollowing = useSession.subscribe(({ today }, before) => today !== before.today && onNewDay());
+    const timer = setInterval(lookAtClock, CLOCK_LOOK_MS);
+    const waking = AppState.addEventListener('change', lookAtClock);
     return () => {
-      clearTimeout(timer);
+      stopFollowing();
+      clearInterval(timer);
       waking.remove();
     };
-  }, [today, onNewDay]);
+  }, [onNewDay]);
 }
 
 function ProfileCache({ gate, children }: { gate: Gate; children: ReactNode }): ReactElement {
@@ -45,13 +37,15 @@ function ProfileCache({ gate, children }: { gate: Gate; children: ReactNode }): 
   });
   useEffect(() => gate.onCommit(refresh), [gate, refresh]);
   useEffect(() => () => client.clear(), [client]);
-  useMidnight(refresh);
+  useClock(refresh);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 
 /** Keeps the session in step with the gate, from now on. */
 export function followGate(gate: Gate): void {
-  useSession.setState({ signIns: 0, profileId: gate.profileId, today: dayOf(new Date()) });
+  useSession.setState({ signIns: 0, profileId: gate.profileId });
+  lookAtClock();
+  gate.beforeSaving(confirmDate);
   gate.onProfileChange(() => {
     useSession.setState(({ signIns }) => ({ signIns: signIns + 1, profileId: gate.profileId }));
     useDeviceSettings.setState(({ entryDays }) => {
@@ -61,7 +55,7 @@ export function followGate(gate: Gate): void {
   });
 }
 
-/** Every commit makes every read stale, and the screen in view reads again. That is all there is to "live". */
+/** Keeps screens up to date: every commit marks all reads as stale, and the screen in view reads again. */
 export function LedgerProvider({ gate, children }: { gate: Gate; children: ReactNode }): ReactElement {
   const signIns = useSession((session) => session.signIns);
   return (

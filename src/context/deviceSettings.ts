@@ -11,6 +11,8 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export interface DeviceSettings {
   appearance: (typeof APPEARANCES)[number];
   lastProfileId?: number;
+  /** The latest day that the clock has shown, or the last one that a user said was right. */
+  latestDay?: Day;
   draft?: TicketDraft;
   /** Earlier days chosen for paper entries, by form. They last until midnight or a change of profile. */
   entryDays?: { chosenOn: Day; profileId: number; days: Record<string, Day | undefined> };

@@ -12,11 +12,13 @@ interface Session {
   signIns: number;
   profileId?: number;
   today: Day;
+  /** Saves that wait to hear whether the date is right. */
+  heldSaves: ((dateIsRight: boolean) => void)[];
   /** An owner's new recovery code, until they say that it is written down. */
   recoveryCode?: string;
 }
 
-export const useSession = create<Session>(() => ({ signIns: 0, today: dayOf(new Date()) }));
+export const useSession = create<Session>(() => ({ signIns: 0, today: dayOf(new Date()), heldSaves: [] }));
 
 export const GateContext = createContext<Gate | undefined>(undefined);
 export const StationContext = createContext<StationAndProfiles>({ profiles: [] });
@@ -42,7 +44,7 @@ export function useMay(permission: Permission): boolean {
   return may(useProfile()?.role, permission);
 }
 
-/** Turns over at midnight. */
+/** Follows the device's clock: at midnight, and when its date is changed. */
 export function useToday(): Day {
   return useSession((session) => session.today);
 }

@@ -6,7 +6,7 @@ import { Loaded } from '../components/States';
 import { StationContext, useProfile, useSession, useStation } from '../context/session';
 import { useLive } from '../context/useLive';
 import { RecoveryCodeDialog, SignInContainer } from '../features/people';
-import { SetupContainer } from '../features/station';
+import { ClockQuestion, SetupContainer } from '../features/station';
 import { stationAndProfiles } from '../services/station/station';
 import { StationNavigator } from './StationNavigator';
 
@@ -15,7 +15,7 @@ function CurrentScreen({ launchProfileId }: { launchProfileId: number | undefine
   const profile = useProfile();
   const signIns = useSession((session) => session.signIns);
   const paddingBottom = useSafeAreaInsets().bottom;
-  // A commit can arrive a moment before the sign-in that goes with it. Setup stays until that sign-in.
+  // Setup saves the station a moment before it signs the owner in. Keeping it up avoids a flash of the profile list.
   const [settingUp] = useState(!station);
   if (!profile || settingUp) {
     return (
@@ -37,7 +37,9 @@ export function RootScreen({ launchProfileId }: { launchProfileId: number | unde
     <Loaded state={useLive(stationAndProfiles)}>
       {(known) => (
         <StationContext value={known}>
-          <CurrentScreen launchProfileId={launchProfileId} />
+          <ClockQuestion>
+            <CurrentScreen launchProfileId={launchProfileId} />
+          </ClockQuestion>
           <RecoveryCodeDialog />
         </StationContext>
       )}

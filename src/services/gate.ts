@@ -13,9 +13,10 @@ import type { UseCase } from './useCase';
 /** Every read and write passes here. It knows who is signed in, checks their role and opens the transaction. */
 export class Gate {
   private signedInId: number | undefined;
-  /** Saves each read a statement. Any commit drops it, so a profile just demoted gets no further. */
+  /** The last profile read, kept to spare each call a query. Every commit clears it, so a change of role counts at once. */
   private known: Profile | undefined;
   private readonly listeners = new Set<() => void>();
+  private confirmDate: (() => Promise<void>) | undefined;
 
   constructor(
     private readonly repository: Repository,
@@ -38,6 +39,11 @@ export class Gate {
     return () => this.listeners.delete(listener);
   }
 
+  /** Runs before every command, which it can hold up or refuse. Setup and PIN recovery skip it, so it locks nobody out. */
+  beforeSaving(confirmDate: () => Promise<void>): void {
+    this.confirmDate = confirmDate;
+  }
+
   async signIn(credentials: Credentials): Promise<void> {
     await proveIdentity(this.repository, this.devices, credentials);
     this.become(credentials.profileId);
@@ -53,8 +59,9 @@ export class Gate {
     input: Input,
     as?: Credentials,
   ): Promise<Output> {
-    if (as) await proveIdentity(this.repository, this.devices, as);
     const profileId = as?.profileId ?? this.signedInId;
+    if (useCase.kind === 'command' && useCase.permission !== 'public') await this.confirmDate?.();
+    if (as) await proveIdentity(this.repository, this.devices, as);
     let next: { profileId: number | undefined } | undefined;
     const output = await this.run(useCase, input, profileId, (id) => (next = { profileId: id }));
     if (next) this.become(next.profileId);

@@ -26,7 +26,7 @@ export interface ReadContext<P extends Permission = 'signedIn'> extends Context<
 export interface CommandContext<P extends Permission = 'signedIn'> extends ReadContext<P>, SignsIn {
   /** The gate commits whatever changed in it. */
   book: Book;
-  /** Puts all that surrounds these orders, runs and customers in the book, with the short lists. */
+  /** Loads these orders, runs and customers and their related records, with the small tables such as products. */
   load(scope?: Scope): Promise<void>;
 }
 
@@ -83,7 +83,7 @@ export function command<P extends Permission, Output, Input = void, C extends Ke
   return { kind: 'command', id: ++lastId, permission, run } as Command<Input, Output>;
 }
 
-/** Longer work with files, which takes its own turns at the repository. */
+/** Longer work, such as a backup. It opens its own transactions, so other calls can run between them. */
 export function task<P extends Permission, Output, Input = void>(
   permission: P,
   run: (context: TaskContext<P>, input: Input) => Promise<Output>,

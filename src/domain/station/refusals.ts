@@ -1,1 +1,2 @@
-export type StationRefusal = 'alreadySetUp' | 'notASample';
+export type StationRefusal =
+  'alreadySetUp' | 'notASample' | 'dateNotConfirmed' | 'dayTooOld' | 'sameDay' | 'nothingOnDay';

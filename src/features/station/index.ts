@@ -1,2 +1,3 @@
+export { ClockQuestion } from './clock/ClockQuestion';
 export { SampleBanner } from './SampleBanner';
 export { SetupContainer } from './setup/SetupContainer';
