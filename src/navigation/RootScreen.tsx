@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Loaded } from '../components/States';
 import { StationContext, useProfile, useSession, useStation } from '../context/session';
@@ -14,14 +12,10 @@ function CurrentScreen({ launchProfileId }: { launchProfileId: number | undefine
   const { station } = useStation();
   const profile = useProfile();
   const signIns = useSession((session) => session.signIns);
-  const paddingBottom = useSafeAreaInsets().bottom;
   // Setup saves the station a moment before it signs the owner in. Keeping it up avoids a flash of the profile list.
   const [settingUp] = useState(!station);
-  if (!profile || settingUp) {
-    return (
-      <View style={{ flex: 1, paddingBottom }}>{settingUp ? <SetupContainer /> : <SignInContainer />}</View>
-    );
-  }
+  if (settingUp) return <SetupContainer />;
+  if (!profile) return <SignInContainer />;
   return (
     <StationNavigator
       key={profile.role}
