@@ -11,11 +11,20 @@ import { key, withStops } from './support/station';
 import { watchedConnection, type Statement } from './support/watchedConnection';
 
 /** The tables that grow with every day of trade. */
-const HISTORY = 'orders|payments|stockMoves|containerMoves|runs|remittances|expenses';
+const HISTORY =
+  'orders|orderChanges|sums|writeOffs|payments|stockMoves|containerMoves|runs|remittances|expenses';
 /** Partial indexes that hold only what is still open, or flagged. */
-const BOUNDED = /INDEX (orders_unpaid|orders_flagged|runs_unremitted)\b/;
+const BOUNDED = /INDEX (orders_unpaid|orders_flagged|orders_writtenOff|sums_unspent|runs_unremitted)\b/;
 /** These go through the whole ledger by design, and only when the owner asks. */
-const WHOLE_LEDGER = ['checkMyData', 'removeProduct', 'exportBackup', 'previewRestore', 'restoreBackup'];
+const WHOLE_LEDGER = [
+  'previewDateMove',
+  'moveToRightDay',
+  'checkMyData',
+  'removeProduct',
+  'exportBackup',
+  'previewRestore',
+  'restoreBackup',
+];
 
 async function wholeScans(connection: Connection, { sql, params }: Statement): Promise<string[]> {
   if (!/^\s*(SELECT|WITH|INSERT|UPDATE|DELETE)/i.test(sql)) return [];
@@ -89,7 +98,7 @@ describe('the number of statements', () => {
     return [sale.length, stop.length];
   }
 
-  it.each([1, 25])('is 10 for a sale and 12 for a stop, with %i lines and supplies', async (lines) => {
-    expect(await statementsWith(lines)).toEqual([10, 12]);
+  it.each([1, 25])('is 11 for a sale and 13 for a stop, with %i lines and supplies', async (lines) => {
+    expect(await statementsWith(lines)).toEqual([11, 13]);
   });
 });

@@ -1,5 +1,6 @@
 // SQLite uses a partial index only for a query that repeats its condition, so each is written once.
-export const UNPAID = "paidCentavos < totalCentavos AND status <> 'cancelled'";
+export const UNPAID =
+  "paidCentavos < totalCentavos AND writtenOffCentavos IS NOT totalCentavos - paidCentavos AND status <> 'cancelled'";
 export const UNREMITTED = "status <> 'remitted'";
 
 /** Goes after FROM. Reading through this index costs the same in year ten as in week one. */
@@ -8,4 +9,4 @@ export const UNPAID_ORDERS = `orders INDEXED BY orders_unpaid WHERE ${UNPAID}`;
 export const SALE = "status <> 'cancelled' AND lines <> '[]'";
 
 /** What is left to pay on a row of UNPAID_ORDERS. */
-export const BALANCE = 'totalCentavos - paidCentavos';
+export const BALANCE = 'totalCentavos - paidCentavos - coalesce(writtenOffCentavos, 0)';

@@ -1,4 +1,4 @@
-import type { Day } from './days';
+import { checkPastDay, type Day } from './days';
 import { COLLECTIONS, type Collection, type IdOf, type Numbered, type Records } from './records';
 import { demand } from './refusal';
 
@@ -25,6 +25,7 @@ type AnyRecord = Records[Collection];
  */
 export class Book {
   private readonly pages = new Map<Collection, Map<AnyRecord['id'], AnyRecord>>();
+  private realDay: Day | undefined;
   private readonly loaded = new Set<Collection>();
   private readonly touched = new Map<Collection, Set<AnyRecord['id']>>();
 
@@ -37,6 +38,17 @@ export class Book {
   static empty(stamp: Stamp, counters: Counters): Book {
     const book = new Book(stamp, counters);
     for (const collection of COLLECTIONS) book.load(collection, []);
+    return book;
+  }
+
+  /** A copy of some records to try a rule on, so that a screen previews with the rule itself. Nothing commits it. */
+  static scratch(stamp: Stamp, records: { [C in Collection]?: readonly Records[C][] }): Book {
+    const unused = Object.fromEntries([...COLLECTIONS, 'orderNumber'].map((name) => [name, 2 ** 48]));
+    const book = new Book(stamp, unused as Counters);
+    for (const collection of COLLECTIONS) {
+      const given = records[collection];
+      if (given) book.load<Collection>(collection, given);
+    }
     return book;
   }
 
@@ -63,6 +75,24 @@ export class Book {
   where<C extends Collection>(collection: C, test: (record: Records[C]) => unknown = Boolean): Records[C][] {
     this.checkLoaded(collection);
     return [...this.page(collection).values()].filter(test);
+  }
+
+  /** The device's day, also inside `backdated`. */
+  get today(): Day {
+    return this.realDay ?? this.stamp.day;
+  }
+
+  /** Runs `work` as of an earlier day, so that every record that it makes gets that day. */
+  backdated<T>(day: Day | undefined, work: () => T): T {
+    const { stamp, realDay } = this;
+    this.stamp = { ...stamp, day: checkPastDay(day, this.today) };
+    this.realDay = realDay ?? stamp.day;
+    try {
+      return work();
+    } finally {
+      this.stamp = stamp;
+      this.realDay = realDay;
+    }
   }
 
   next(counter: keyof Counters): number {

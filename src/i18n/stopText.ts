@@ -1,8 +1,8 @@
-import { pesos } from '../domain/pesos';
 import { CONTAINER_TYPES, type Containers } from '../domain/records';
 import type { StopSheet } from '../domain/runs/runSheet';
 import { t } from '.';
 import { containersText, joined } from './format';
+import { moneyText } from './moneyText';
 
 export function stopName({ customer, order }: StopSheet): string {
   return customer?.name ?? t('common.orderNumber', { number: order.number });
@@ -15,14 +15,13 @@ export function emptiesText(returned: Containers): string | undefined {
 }
 
 export function ewalletText(centavos: number): string | undefined {
-  return centavos > 0 ? t('runs.drive.records.ewallet', { amount: pesos(centavos) }) : undefined;
+  return centavos > 0 ? moneyText({ ewalletCentavos: centavos }) : undefined;
 }
 
 /** "₱75.00 cash · 3 gallon back". */
 export function takingsText(cashCentavos: number, ewalletCentavos: number, returned: Containers): string {
-  const cash = cashCentavos > 0 && t('runs.drive.records.cash', { amount: pesos(cashCentavos) });
   return joined(
-    joined(cash, ewalletText(ewalletCentavos)) || t('runs.drive.records.noMoney'),
+    moneyText({ cashCentavos, ewalletCentavos }) || t('runs.drive.records.noMoney'),
     emptiesText(returned) ?? t('runs.drive.records.noEmpties'),
   );
 }

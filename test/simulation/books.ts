@@ -17,6 +17,11 @@ export interface Bill {
   /** Thousandths of each supply that it took. */
   used: Map<number, number>;
   door?: Door;
+  at: string;
+  writtenOff: number;
+  lent?: Pair;
+  /** Deleted from the ledger. Its place is "cancelled", and its id is never given again. */
+  removed?: boolean;
 }
 
 export interface Door {
@@ -27,7 +32,7 @@ export interface Door {
   applied: Pair;
   given?: Pair;
   planned?: Line[];
-  rest?: Bill;
+  freedTo?: Money[];
 }
 
 export interface Trip {
@@ -35,14 +40,30 @@ export interface Trip {
   remitted?: { expected: number; received: number };
 }
 
+/** One time that money changed hands. */
+export interface Take {
+  id: number;
+  kind: string;
+  customerId?: number;
+  /** Signed, as they move the drawer or the run, and the e-wallet. */
+  cash: number;
+  ewallet: number;
+  /** What it is worth to the customer's account. */
+  worth: number;
+  day: string;
+  bill?: Bill;
+  door?: Door;
+  withSale?: boolean;
+  /** For a refund. */
+  from?: { take: Take; amount: number }[];
+}
+
+/** The part of a take that pays one bill. */
 export interface Money {
   bill: Bill;
+  take: Take;
   amount: number;
-  method: string;
-  day: string;
-  at: string;
-  door?: Door;
-  cutFrom?: Money;
+  ahead?: boolean;
 }
 
 export interface Goods {
@@ -65,10 +86,11 @@ export class Books {
   goods = new Map<number, Goods>();
   people = new Map<number, { held: Pair; prices: Map<number, number> }>();
   supplies = new Map<number, { thousandths: number; recipe: Wanted[] }>();
-  purchases = new Map<number, { supplyId: number; quantity: number }>();
   bills: Bill[] = [];
   /** In the order written. Void money is taken out. */
   money: Money[] = [];
+  takes: Take[] = [];
+  lastTakeId = 0;
   trips = new Map<number, Trip>();
   /** By what the spending came from, such as "service 3". */
   spending = new Map<string, { day: string; amount: number }>();
@@ -76,10 +98,10 @@ export class Books {
   bill = (id: number) => this.bills[id - 1]!;
   total = (bill: Bill) => bill.opening ?? worth(bill.lines);
   paid = (bill: Bill) => sum(this.money, (money) => (money.bill === bill ? money.amount : 0));
-  owed = (bill: Bill) => (bill.place === 'cancelled' ? 0 : this.total(bill) - this.paid(bill));
+  owed = (bill: Bill) =>
+    bill.place === 'cancelled' ? 0 : this.total(bill) - this.paid(bill) - bill.writtenOff;
   isOut = (bill: Bill) => bill.place === 'counter' || bill.place === 'delivered';
-  cashOn = (run: Trip) =>
-    sum(this.money, (money) => (money.door?.run === run && money.method === 'cash' ? money.amount : 0));
+  cashOn = (run: Trip) => sum(this.takes, (take) => (take.door?.run === run ? take.cash : 0));
 
   doorOf = ({ runId, orderId }: Stop) =>
     this.trips.get(runId)!.doors.find((door) => door.bill.id === orderId)!;
@@ -90,8 +112,16 @@ export class Books {
       .map((door) => ({ runId, orderId: door.bill.id }));
   leave = (door: Door) => door.run.doors.splice(door.run.doors.indexOf(door), 1);
 
-  open(bill: Omit<Bill, 'id' | 'used' | 'day'> & { day?: string }): Bill {
-    this.bills.push({ ...bill, id: this.bills.length + 1, day: bill.day ?? this.now.day, used: new Map() });
+  open(bill: Omit<Bill, 'id' | 'used' | 'day' | 'at' | 'writtenOff'> & { day?: string }): Bill {
+    this.bills.push({
+      ...bill,
+      id: this.bills.length + 1,
+      day: bill.day ?? this.now.day,
+      used: new Map(),
+      at: this.now.at,
+      writtenOff: 0,
+    });
+    this.spend(bill.customerId, this.bills.at(-1));
     return this.bills.at(-1)!;
   }
 
@@ -113,29 +143,72 @@ export class Books {
     return debts.sort((a, b) => age(a) - age(b));
   }
 
-  /** Returns the change. */
-  pay(bills: Bill[], tendered: number, method: string, day = this.now.day, door?: Door): number {
-    return bills.reduce((left, bill) => {
-      const amount = Math.min(left, this.owed(bill));
-      if (amount > 0) this.money.push({ bill, amount, method, day, at: this.now.at, door });
-      return left - amount;
-    }, tendered);
+  declare use: (bill: Bill, from: Line[], to: Line[], day?: string) => void;
+  declare restock: (bill: Bill) => void;
+  declare redateUse: (bill: Bill, day: string) => void;
+
+  unspent = (take: Take) =>
+    take.kind === 'received' || take.kind === 'depositUsed'
+      ? take.worth -
+        sum(this.money, (money) => (money.take === take ? money.amount : 0)) -
+        sum(
+          this.takes.flatMap((refund) => refund.from ?? []),
+          (part) => (part.take === take ? part.amount : 0),
+        )
+      : 0;
+  takesOf = (customerId: number) => this.takes.filter((take) => take.customerId === customerId);
+
+  record(take: Omit<Take, 'id' | 'day'> & { day?: string }): Take {
+    this.takes.push({ ...take, id: ++this.lastTakeId, day: take.day ?? this.now.day });
+    return this.takes.at(-1)!;
   }
 
-  /** Moves stock for a change from one set of lines to another, never giving back more than the bill took. */
-  use(bill: Bill, from: Line[], to: Line[]): void {
-    for (const [id, supply] of this.supplies) {
-      const needs = (lines: Line[]) =>
-        sum(supply.recipe, (per) => Math.round(per.qty * 1000) * countOf(lines, per.productId));
-      const used = Math.max(0, (bill.used.get(id) ?? 0) + needs(to) - needs(from));
-      supply.thousandths -= used - (bill.used.get(id) ?? 0);
-      bill.used.set(id, used);
-    }
+  /** Records what is kept of an amount, after change in cash, and pays these bills with it in turn. */
+  receive(what: Partial<Take>, method: string, tendered: number, kept: number, bills: Bill[]): void {
+    if ((method === 'cash' ? kept : tendered) === 0) return;
+    const ewallet = method === 'cash' ? 0 : tendered;
+    this.pay(this.record({ ...what, kind: 'received', cash: kept - ewallet, ewallet, worth: kept }), bills);
   }
 
-  restock(bill: Bill): void {
-    for (const [id, used] of bill.used) this.supplies.get(id)!.thousandths += used;
-    bill.used.clear();
+  pay(take: Take, bills: Bill[], ahead?: boolean): Money[] {
+    return bills.flatMap((bill) => {
+      const amount = Math.min(this.unspent(take), this.owed(bill));
+      if (amount <= 0) return [];
+      const earlier = this.money.find((money) => money.take === take && money.bill === bill);
+      if (earlier) earlier.amount += amount;
+      else this.money.push({ bill, take, amount, ahead });
+      return [{ bill, take, amount }];
+    });
+  }
+
+  /** An advance pays `first`, then what was handed over, then the rest. */
+  spend(customerId: number | undefined, first?: Bill): Money[] {
+    if (customerId === undefined) return [];
+    const open = this.takesOf(customerId).filter((take) => this.unspent(take) > 0);
+    if (open.length === 0) return [];
+    const debts = this.debtsOf(customerId);
+    const bills = new Set([...debts.filter((bill) => bill === first), ...debts.filter(this.isOut), ...debts]);
+    return [...bills].flatMap((bill) => open.flatMap((take) => this.pay(take, [bill], true)));
+  }
+
+  /** Takes money off a bill: what an advance paid first, then the newest. */
+  free(bill: Bill, amount: number, only: (money: Money) => unknown = Boolean): Money[] {
+    const parts = this.money.filter((money) => money.bill === bill && only(money)).reverse();
+    const freed = [...parts.filter(({ ahead }) => ahead), ...parts.filter(({ ahead }) => !ahead)].map(
+      (part) => {
+        const taken = Math.max(0, Math.min(amount, part.amount));
+        part.amount -= taken;
+        amount -= taken;
+        return { ...part, amount: taken };
+      },
+    );
+    this.money = this.money.filter((money) => money.amount > 0);
+    return freed.filter((part) => part.amount > 0);
+  }
+
+  strike(test: (take: Take) => unknown): void {
+    this.money = this.money.filter((money) => !test(money.take));
+    this.takes = this.takes.filter((take) => !test(take));
   }
 
   lent(lines: Line[]): Pair {
@@ -167,3 +240,15 @@ export class Books {
 /** How the auditor enters each piece of work that the app accepted, under its use case's name. */
 export const entries = <T>(methods: T & ThisType<Books & Record<string, (...input: unknown[]) => unknown>>) =>
   methods;
+
+/** How much of an amount the station keeps. */
+export const keptOf = (amount: number, due: number, old: number, extra: string) =>
+  extra === 'keep' ? amount : Math.min(amount, due + (extra === 'oldDebts' ? old : 0));
+
+/** What becomes of the rest at the counter, when nobody chose. */
+export function usualExtra(amount: number, method: string, due: number, old: number): string {
+  if (method === 'ewallet') return 'keep';
+  return amount === due + old && ![2000, 5000, 10000, 20000, 50000, 100000].includes(amount)
+    ? 'oldDebts'
+    : 'giveBack';
+}

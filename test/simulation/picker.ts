@@ -39,6 +39,7 @@ export function picker(dice: Dice, connection: Connection, today: () => string) 
   const amount = () => dice.pick([0, 2500, 5000, 10000, 100000, dice.between(1, 30000)]);
   const counts = () => ({ gallon: dice.between(0, 5), slim: dice.between(0, 3) });
   const method = () => dice.pick(['cash', 'cash', 'ewallet']);
+  const extra = () => maybe(0.4, dice.pick(['giveBack', 'oldDebts', 'keep']));
   const pastDay = () => addDays(today(), -dice.between(0, 3));
   const items = () => {
     const productIds = [dice.pick([1, 1, 2]), ...(maybe(0.4, [dice.between(1, GOODS.length)]) ?? [])];
@@ -73,6 +74,7 @@ export function picker(dice: Dice, connection: Connection, today: () => string) 
     amount,
     counts,
     method,
+    extra,
     pastDay,
     items,
     waiting,

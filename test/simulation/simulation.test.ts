@@ -74,7 +74,14 @@ class Simulation {
     await signIn(OWNER);
     const [stored, expected] = [await storedRows((sql) => connection.query(sql)), expectedRows(this.auditor)];
     // Comparing as text first is many times quicker than a deep comparison at every step.
-    if (JSON.stringify(stored) !== JSON.stringify(expected)) expect(stored, after).toEqual(expected);
+    for (const [table, rows] of Object.entries(expected)) {
+      const [got, wanted] = [stored[table as 'orders'], rows].map((each) =>
+        each.map((row) => JSON.stringify(row)),
+      );
+      if (got.join() === wanted.join()) continue;
+      const only = (these: string[], those: string[]) => these.filter((row) => !those.includes(row));
+      throw new Error(`${table} has ${only(got, wanted)} and not ${only(wanted, got)} after ${after}`);
+    }
     const figures = Object.entries(expectedFigures(this.auditor)).map(([name, centavos]) => [
       name,
       { centavos },

@@ -18,13 +18,33 @@ export function expectedRows(books: Books) {
   const paid = new Map<Bill, number>();
   for (const { bill, amount } of books.money) paid.set(bill, (paid.get(bill) ?? 0) + amount);
   return {
-    orders: books.bills.map((bill) => [
-      bill.id,
-      bill.customerId ?? null,
-      books.total(bill),
-      paid.get(bill) ?? 0,
-      statusOf(books, bill),
+    orders: books.bills
+      .filter((bill) => !bill.removed)
+      .map((bill) => [
+        bill.id,
+        bill.customerId ?? null,
+        books.total(bill),
+        paid.get(bill) ?? 0,
+        statusOf(books, bill),
+        bill.writtenOff,
+        bill.day,
+      ]),
+    sums: books.takes.map(({ id, customerId = null, cash, ewallet, day }) => [
+      id,
+      customerId,
+      cash,
+      ewallet,
+      day,
     ]),
+    held: [...books.people.keys()]
+      .map((id) => [
+        id,
+        sum(books.takesOf(id), books.unspent),
+        sum(books.takesOf(id), ({ kind, worth }) =>
+          kind === 'deposit' ? worth : kind.startsWith('deposit') ? -worth : 0,
+        ),
+      ])
+      .filter(([, advance, deposit]) => advance || deposit),
     customers: [...books.people]
       .map(([id, { held }]) => [id, held.gallon, held.slim])
       .filter(([, gallon, slim]) => gallon || slim),
@@ -55,7 +75,15 @@ export async function storedRows(query: Query) {
   const rows = async (sql: string) =>
     (await query(`${sql} ORDER BY 1`)).map((row) => Object.values(row as object));
   return {
-    orders: await rows('SELECT id, customerId, totalCentavos, paidCentavos, status FROM orders'),
+    orders: await rows(
+      'SELECT id, customerId, totalCentavos, paidCentavos, status, coalesce(writtenOffCentavos, 0), day FROM orders',
+    ),
+    sums: await rows(
+      `SELECT id, customerId, coalesce(cashCentavos, 0), coalesce(ewalletCentavos, 0), day FROM sums WHERE voided IS NULL`,
+    ),
+    held: await rows(
+      `SELECT id, coalesce(advanceCentavos, 0), coalesce(depositCentavos, 0) FROM customers WHERE advanceCentavos OR depositCentavos`,
+    ),
     customers: await rows(`SELECT id, containersHeld ->> 'gallon' AS gallon, containersHeld ->> 'slim' AS slim
       FROM customers WHERE deleted IS NOT 1 AND (gallon OR slim)`),
     supplies: await rows('SELECT id, round(onHand * 1000) FROM supplies'),
@@ -70,19 +98,20 @@ export function expectedFigures(books: Books) {
   const { day: today } = books.now;
   const thisMonth = (entry: { day: string; amount: number }) =>
     entry.day.slice(0, 7) === today.slice(0, 7) ? entry.amount : 0;
-  const takings = (method: string) =>
-    books.money.filter((money) => money.day === today && money.method === method);
+  const takings = books.takes.filter(({ day, kind }) => day === today && !kind.startsWith('deposit'));
+  const collected = books.takes.map(({ day, kind, worth }) => ({
+    day,
+    amount: worth * ({ refund: -1, deposit: 0, depositRefund: 0 }[kind] ?? 1),
+  }));
   const sales = books.bills.filter(
     (bill) => bill.day === today && bill.place !== 'cancelled' && !bill.opening,
   );
   return {
     salesToday: sum(sales, books.total),
-    cashToday: sum(takings('cash'), (money) => money.amount),
-    cashWithDrivers: sum(takings('cash'), (money) =>
-      money.door && !money.door.run.remitted ? money.amount : 0,
-    ),
-    ewalletToday: sum(takings('ewallet'), (money) => money.amount),
+    cashToday: sum(takings, ({ cash }) => cash),
+    cashWithDrivers: sum(takings, ({ cash, door }) => (door && !door.run.remitted ? cash : 0)),
+    ewalletToday: sum(takings, ({ ewallet }) => ewallet),
     receivables: sum(books.bills, books.owed),
-    netProfit: sum(books.money, thisMonth) - sum(books.spending.values(), thisMonth),
+    netProfit: sum(collected, thisMonth) - sum(books.spending.values(), thisMonth),
   };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Connection } from '../../src/data/connection';
 import { openRepository } from '../../src/data/repository';
-import type { Ticket } from '../../src/domain/orders/orders';
+import type { Ticket } from '../../src/domain/orders/selling';
 import type { Collection, IdOf } from '../../src/domain/records';
 import { customerCard, saveCustomer } from '../../src/services/customers/customers';
 import { Gate } from '../../src/services/gate';

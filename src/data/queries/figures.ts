@@ -1,6 +1,7 @@
 import type { Day, DayRange } from '../../domain/days';
 import type { Figure } from '../../domain/pesos';
-import { BALANCE, SALE, UNPAID_ORDERS } from '../conditions';
+import type { PaymentMethod } from '../../domain/records';
+import { BALANCE, SALE, UNPAID_ORDERS, UNREMITTED } from '../conditions';
 import { Queries, toFigure, type FigureRow } from '../sql';
 
 // Each of these gives one row with `centavos` and `flagged`, for the days between two parameters.
@@ -10,27 +11,42 @@ const sales = (
 ): string => `SELECT sum(totalCentavos) AS centavos, max(flagged) AS flagged
   FROM orders WHERE day BETWEEN ${from} AND ${to} AND ${SALE}`;
 
-const collected = (from: string, to: string, only = 'true'): string =>
-  `SELECT sum(amountCentavos) AS centavos, max(flagged) AS flagged FROM payments INDEXED BY payments_day
+/** Deposits taken and refunded are not the station's money. */
+const TAKINGS = "kind IN ('received', 'refund')";
+const FROM_DEPOSITS = "kind IN ('depositKept', 'depositUsed')";
+const COLLECTED = "iif(kind = 'refund', -amountCentavos, amountCentavos)";
+
+const sums = (from: string, to: string, column: string, only: string): string =>
+  `SELECT sum(${column}) AS centavos, max(flagged) AS flagged FROM sums INDEXED BY sums_day
    WHERE day BETWEEN ${from} AND ${to} AND voided IS NULL AND ${only}`;
+
+const takings = (from: string, to: string, method: PaymentMethod, only = 'true'): string =>
+  sums(from, to, `${method}Centavos`, `${TAKINGS} AND ${method}Centavos IS NOT NULL AND ${only}`);
 
 const expenses = (from: string, to: string): string => `SELECT sum(amountCentavos) AS centavos,
   max(flagged) AS flagged FROM expenses WHERE date BETWEEN ${from} AND ${to}`;
 
 const PERIOD = {
   sales: sales('?1', '?2'),
-  cash: collected('?1', '?2', "method = 'cash'"),
-  ewallet: collected('?1', '?2', "method = 'ewallet'"),
+  cash: takings('?1', '?2', 'cash'),
+  ewallet: takings('?1', '?2', 'ewallet'),
+  fromDeposits: sums('?1', '?2', 'amountCentavos', FROM_DEPOSITS),
+  collected: sums('?1', '?2', COLLECTED, `(${TAKINGS} OR ${FROM_DEPOSITS})`),
   expenses: expenses('?1', '?2'),
 };
 
 const DASHBOARD = {
   salesToday: sales('?3', '?3'),
-  cashToday: collected('?3', '?3', "method = 'cash'"),
-  cashWithDrivers: collected('?3', '?3', "method = 'cash' AND runId IS NOT NULL AND remittanceId IS NULL"),
-  ewalletToday: collected('?3', '?3', "method = 'ewallet'"),
-  monthCollected: collected('?1', '?2'),
-  monthExpenses: expenses('?1', '?2'),
+  cashToday: takings('?3', '?3', 'cash'),
+  cashWithDrivers: takings(
+    '?3',
+    '?3',
+    'cash',
+    `runId IN (SELECT id FROM runs INDEXED BY runs_unremitted WHERE ${UNREMITTED})`,
+  ),
+  ewalletToday: takings('?3', '?3', 'ewallet'),
+  monthCollected: PERIOD.collected,
+  monthExpenses: PERIOD.expenses,
   receivables: `SELECT sum(${BALANCE}) AS centavos,
     (SELECT max(flagged) FROM orders INDEXED BY orders_flagged
      WHERE flagged IS NOT NULL AND status <> 'cancelled') AS flagged FROM ${UNPAID_ORDERS}`,

@@ -1,6 +1,6 @@
 import type { Day } from '../../domain/days';
 import type { OrderFilter } from '../../domain/orders/orderFilter';
-import type { Order } from '../../domain/records';
+import type { Order, OrderChange } from '../../domain/records';
 import { UNPAID, UNPAID_ORDERS } from '../conditions';
 import type { SqlValue } from '../connection';
 import { Queries, sparseIndex } from '../sql';
@@ -29,13 +29,15 @@ function source({ status, customerId, unpaidOnly }: OrderFilter): string {
 
 export class OrderQueries extends Queries {
   static override readonly indexes = [
-    `CREATE INDEX orders_unpaid ON orders (customerId, day, totalCentavos, paidCentavos, status) WHERE ${UNPAID};`,
+    `CREATE INDEX orders_unpaid ON orders (customerId, day, totalCentavos, paidCentavos, writtenOffCentavos, status) WHERE ${UNPAID};`,
     'CREATE INDEX orders_number ON orders (number);',
     'CREATE INDEX orders_day ON orders (day);',
     'CREATE INDEX orders_status ON orders (status, day);',
     sparseIndex('orders', 'customerId', 'day'),
     sparseIndex('orders', 'runId'),
     sparseIndex('orders', 'flagged'),
+    'CREATE INDEX orders_writtenOff ON orders (customerId) WHERE writtenOffCentavos IS NOT NULL;',
+    'CREATE INDEX orderChanges_order ON orderChanges (orderId);',
   ];
 
   /** Newest first, by the day that each order counts on. */
@@ -58,5 +60,10 @@ export class OrderQueries extends Queries {
       params,
     );
     return rows.map(({ record, customerName }) => ({ ...record, customerName }));
+  }
+
+  /** Oldest first. */
+  changes(orderId: number): Promise<OrderChange[]> {
+    return this.select('orderChanges', 'orderChanges WHERE orderId = ?1 ORDER BY id', [orderId]);
   }
 }

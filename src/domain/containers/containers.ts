@@ -89,14 +89,19 @@ function sinceLastReversal(moves: readonly ContainerMove[]): ContainerMove[] {
   return moves.slice(moves.map((move) => move.reason).lastIndexOf('reversal') + 1);
 }
 
-/** Takes back the change that one stop applied, from whoever had the order then. */
-export function reverseContainers(book: Book, runId: number, orderId: number): void {
+/** Takes back, from whoever had the order then, the change that it applied at one stop or, with no run, at the counter. */
+export function reverseContainers(book: Book, runId: number | undefined, orderId: number): Containers {
   const ofStop = book.where('containerMoves', (move) => move.runId === runId && move.orderId === orderId);
   const moves = sinceLastReversal(ofStop.sort((a, b) => a.id - b.id));
   const customerId = moves.at(-1)?.customerId;
-  if (customerId === undefined) return;
-  const difference = byType((type) => -sumOf(moves, (move) => (move.type === type ? move.change : 0)));
-  shiftContainers(book, { customerId, reason: 'reversal', runId, orderId }, difference);
+  const applied = byType((type) => sumOf(moves, (move) => (move.type === type ? move.change : 0)));
+  if (customerId !== undefined)
+    shiftContainers(
+      book,
+      { customerId, reason: 'reversal', runId, orderId },
+      byType((type) => -applied[type]),
+    );
+  return applied;
 }
 
 export const COUNTER_REASONS = ['return', 'loan', 'loss', 'recount'] as const;

@@ -8,7 +8,7 @@ import { demand, refuse } from '../refusal';
 
 /** What the ledger holds about a customer besides their own row. */
 export interface CustomerTies {
-  /** An order or a container move refers to them. */
+  /** An order, a sum or a container move refers to them. */
   onRecord: boolean;
   awaitsDelivery: boolean;
 }
@@ -39,6 +39,7 @@ export function removeCustomer(book: Book, { id, writeOff }: CustomerRemoval, ti
   );
   const block = deleteBlock(balanceCentavos, ties);
   if (block) refuse(block, { balanceCentavos });
+  demand(!customer.advanceCentavos && !customer.depositCentavos, 'customerHasMoney');
   const holds = holdsContainers(customer);
   demand(!holds || writeOff, 'customerHoldsContainers');
 

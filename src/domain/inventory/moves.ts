@@ -28,7 +28,7 @@ export function isBeforeCount({ lastCount }: Pick<Supply, 'lastCount'>, moment: 
 function shiftStock(book: Book, move: StockMove, change: number): void {
   const [supply, moment, delta] = [book.get('supplies', move.supplyId), momentOf(move), roundMeasure(change)];
   if (delta === 0) return;
-  if (isBeforeCount(supply, moment, book.stamp.day)) {
+  if (isBeforeCount(supply, moment, book.today)) {
     const offset = { reason: 'adjust', kind: 'offset', day: moment.day, correctsId: moment.id } as const;
     book.add('stockMoves', { ...offset, supplyId: supply.id, delta: -delta, at: book.stamp.at });
   } else {

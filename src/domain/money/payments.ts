@@ -1,81 +1,111 @@
 import type { Book } from '../book';
-import { checkPastDay, type Day } from '../days';
-import { balanceOf, oldestFirst, reviseOrder } from '../orders/orderState';
+import type { Day } from '../days';
+import { liveCustomer } from '../orders/orders';
+import { balanceOf, oldDebts, unpaidOf } from '../orders/orderState';
 import { checkPositiveAmount } from '../pesos';
 import { sumOf } from '../quantity';
-import type { Order, Payment, PaymentMethod } from '../records';
+import type { Order, PaymentMethod, Sum } from '../records';
 import { demand } from '../refusal';
-import { replaceStop, stopOf, unlockedRun } from '../runs/runState';
+import { spendAdvance, unspentSums } from './parts';
+import { handBack, receive } from './sums';
+import { splitTender, usualAtCounter, type Owed, type Split, type Tender } from './tender';
+import { reinstate, writtenOffOf, writtenOffOrders } from './writeOffs';
 
-type Source = Pick<Payment, 'method' | 'day' | 'runId' | 'stopOrderId' | 'key'>;
+/** Money handed over at the counter for one order, or as a lump sum for all that a customer owes. */
+export interface CounterPayment extends Tender {
+  key?: string;
+  orderId?: number;
+  customerId?: number;
+  day?: Day;
+  /** Whether it also pays what was written off. Left out, it does when nothing else is owed. */
+  paysWrittenOff?: boolean;
+}
+
+export interface PaymentQuote extends Owed {
+  customerId?: number;
+  split: Split;
+  due: Order[];
+  old: Order[];
+  /** What could be paid of written-off debts, and the orders among them that this payment goes on to. */
+  writtenOffCentavos: number;
+  writtenOff: Order[];
+}
+
+/** What saving would record. `orders` holds the customer's unpaid and written-off orders. */
+export function quotePayment(orders: readonly Order[], payment: CounterPayment): PaymentQuote {
+  const order = orders.find(({ id }) => id === payment.orderId);
+  const customerId = order ? order.customerId : payment.customerId;
+  const within = order ? [order] : orders;
+  const due = unpaidOf(within, customerId);
+  const old = order ? oldDebts(orders, order) : [];
+  const forgiven = writtenOffOrders(within, customerId);
+  const writtenOff = (payment.paysWrittenOff ?? due.length === 0) ? forgiven : [];
+  const owed = {
+    dueCentavos: sumOf(due, balanceOf) + sumOf(writtenOff, writtenOffOf),
+    oldCentavos: sumOf(old, balanceOf),
+    named: customerId !== undefined,
+  };
+  const split = splitTender(payment, owed, usualAtCounter(payment.amountCentavos, owed));
+  return {
+    ...owed,
+    customerId,
+    split,
+    due,
+    old,
+    writtenOff,
+    writtenOffCentavos: sumOf(forgiven, writtenOffOf),
+  };
+}
 
 export interface Settled {
   paidCentavos: number;
   changeCentavos: number;
 }
 
-/** Spreads money over orders in the order given. Only what settles a debt is stored; the rest is change. */
-export function settle(
-  book: Book,
-  orders: readonly Order[],
-  tenderedCentavos: number,
-  source: Source,
-): Settled {
-  let left = tenderedCentavos;
-  for (const { id } of orders) {
-    const order = book.get('orders', id);
-    const amountCentavos = Math.min(left, balanceOf(order));
-    if (amountCentavos === 0) continue;
-    book.add('payments', {
-      ...source,
-      orderId: id,
-      amountCentavos,
-      receivedBy: book.stamp.by,
-      at: book.stamp.at,
-    });
-    reviseOrder(book, id, { paidCentavos: order.paidCentavos + amountCentavos });
-    left -= amountCentavos;
-  }
-  return { paidCentavos: tenderedCentavos - left, changeCentavos: left };
+export function takePayment(book: Book, payment: CounterPayment): Settled {
+  const { key, orderId, reference, day = book.stamp.day } = payment;
+  checkPositiveAmount(payment.amountCentavos);
+  if (orderId === undefined) liveCustomer(book, payment.customerId);
+  else demand(book.get('orders', orderId).status !== 'cancelled', 'orderCancelled');
+  const { customerId, split, due, old, writtenOff } = quotePayment(book.where('orders'), payment);
+  demand(split.keptCentavos > 0, 'nothingOwed');
+  // An order dated after today was made under a wrong clock, and can always be paid.
+  const later = due.filter((order) => !order.opening && order.day > day && order.day <= book.stamp.day);
+  const owedThen = due.filter((order) => !later.includes(order));
+  return book.backdated(day, () => {
+    // Money dated before an order cannot have been for it, unless it was kept as an advance.
+    const fits = later.length === 0 || split.keptCentavos <= sumOf(owedThen, balanceOf);
+    demand(fits || payment.extra === 'keep', 'paidBeforeOrder');
+    reinstate(book, writtenOff, split.toDueCentavos - sumOf(due, balanceOf));
+    receive(
+      book,
+      { key, customerId, orderId, reference },
+      split,
+      [...owedThen, ...later, ...writtenOff],
+      old,
+    );
+    spendAdvance(book, customerId);
+    return { paidCentavos: split.keptCentavos, changeCentavos: split.changeCentavos };
+  });
 }
 
-export interface Tender {
+/** Money that goes back to a customer, or that they leave with the station. */
+export interface HeldMoneyForm {
+  key?: string;
+  customerId: number;
   amountCentavos: number;
   method: PaymentMethod;
-  day?: Day;
-  key?: string;
+  reference?: string;
 }
 
-/** Money handed over at the counter for one order, or as a lump sum for all of a customer's. */
-export function takeMoney(book: Book, orders: readonly Order[], tender: Tender): Settled {
-  const day = checkPastDay(tender.day, book.stamp.day);
-  const unpaid = oldestFirst(orders);
-  const amount = checkPositiveAmount(tender.amountCentavos);
-  demand(unpaid.length > 0, 'nothingOwed');
-  // Money dated before an order cannot have been for it, and must not be handed back as change either.
-  const owedThen = unpaid.filter((order) => order.opening || order.day <= day);
-  demand(owedThen.length === unpaid.length || amount <= sumOf(owedThen, balanceOf), 'paidBeforeOrder');
-  return settle(book, owedThen, amount, { method: tender.method, day, key: tender.key });
-}
-
-export function livePayments(book: Book, test: (payment: Payment) => boolean): Payment[] {
-  return book.where('payments', (payment) => !payment.voided && test(payment)).sort((a, b) => a.id - b.id);
-}
-
-/** The payment stays visible and counts nowhere. Cash taken at a stop also leaves that stop. */
-export function strikePayment(book: Book, paymentId: number, reason: string): void {
-  const payment = book.get('payments', paymentId);
-  demand(!payment.voided, 'paymentVoided');
-  demand(payment.remittanceId === undefined, 'runRemitted');
-  if (payment.runId !== undefined) {
-    const stop = stopOf(unlockedRun(book, payment.runId), payment.stopOrderId);
-    const cash = payment.method === 'cash' ? payment.amountCentavos : 0;
-    replaceStop(book, payment.runId, {
-      ...stop,
-      collectedCentavos: Math.max(0, stop.collectedCentavos - cash),
-    });
-  }
-  book.update('payments', paymentId, { voided: { reason, by: book.stamp.by, at: book.stamp.at } });
-  const { paidCentavos } = book.get('orders', payment.orderId);
-  reviseOrder(book, payment.orderId, { paidCentavos: paidCentavos - payment.amountCentavos });
+export function refundAdvance(book: Book, { amountCentavos, method, ...occasion }: HeldMoneyForm): Sum {
+  const { id, advanceCentavos = 0 } = liveCustomer(book, occasion.customerId);
+  demand(checkPositiveAmount(amountCentavos) <= advanceCentavos, 'moreThanAdvance', { advanceCentavos });
+  let left = amountCentavos;
+  const sources = unspentSums(book, id).flatMap((sum) => {
+    const centavos = Math.min(left, sum.unspentCentavos ?? 0);
+    left -= centavos;
+    return centavos > 0 ? [{ sumId: sum.id, centavos }] : [];
+  });
+  return handBack(book, occasion, method, sources);
 }

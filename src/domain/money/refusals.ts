@@ -1,1 +1,11 @@
-export type MoneyRefusal = 'nothingOwed' | 'paidBeforeOrder' | 'paymentVoided';
+export type MoneyRefusal =
+  | 'nothingOwed'
+  | 'paidBeforeOrder'
+  | 'paymentVoided'
+  | 'refundFirst'
+  | 'moreThanAdvance'
+  | 'moreThanDeposit'
+  | 'moreThanOwed'
+  | 'moreThanWrittenOff'
+  | 'heldTooLarge'
+  | 'customerHasMoney';

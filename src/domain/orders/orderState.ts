@@ -2,7 +2,8 @@ import type { Book } from '../book';
 import type { Order } from '../records';
 
 export function balanceOf(order: Order): number {
-  return order.status === 'cancelled' ? 0 : Math.max(0, order.totalCentavos - order.paidCentavos);
+  if (order.status === 'cancelled') return 0;
+  return Math.max(0, order.totalCentavos - order.paidCentavos - (order.writtenOffCentavos ?? 0));
 }
 
 /** Whether the goods have left the station. Handing over the counter is delivering. */
@@ -31,20 +32,19 @@ export function reviseOrder(book: Book, orderId: number, fields: Partial<Order>)
   return book.put('orders', order);
 }
 
-/** A customer's unpaid orders in the order that a lump sum settles them. */
-export function oldestFirst(orders: readonly Order[]): Order[] {
+/** The opening balance first, then by day. */
+export function byAge(orders: readonly Order[]): Order[] {
   const rank = (order: Order): string => (order.opening ? '' : order.day);
-  return orders
-    .filter((order) => balanceOf(order) > 0)
-    .sort((a, b) => (rank(a) === rank(b) ? a.id - b.id : rank(a) < rank(b) ? -1 : 1));
+  return [...orders].sort((a, b) => (rank(a) === rank(b) ? a.id - b.id : rank(a) < rank(b) ? -1 : 1));
 }
 
-/** What a driver may collect beyond the stop's own order: goods already handed over and not paid for. */
-export function oldDebts(orders: readonly Order[], stopOrder: Order): Order[] {
-  return oldestFirst(
-    orders.filter(
-      (order) =>
-        order.customerId === stopOrder.customerId && order.id !== stopOrder.id && isHandedOver(order),
-    ),
-  );
+/** A customer's unpaid orders in the order that a lump sum settles them. */
+export function unpaidOf(orders: readonly Order[], customerId: number | undefined): Order[] {
+  if (customerId === undefined) return [];
+  return byAge(orders.filter((order) => order.customerId === customerId && balanceOf(order) > 0));
+}
+
+/** What can be collected beside an order: opening balances, and other orders handed over and not paid for. */
+export function oldDebts(orders: readonly Order[], beside: { id?: number; customerId?: number }): Order[] {
+  return unpaidOf(orders, beside.customerId).filter((order) => order.id !== beside.id && isHandedOver(order));
 }

@@ -5,7 +5,7 @@ export type OrdersRefusal =
   | 'customerRequired'
   | 'orderCancelled'
   | 'orderHasPayments'
-  | 'totalBelowPaid'
+  | 'ownerNeeded'
   | 'undoTooLate'
   | 'openingHasNoLines'
   | 'customerFixed';

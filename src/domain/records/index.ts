@@ -14,7 +14,7 @@ import { STATION_RECORDS } from './station';
 export { CONTAINER_TYPES } from './common';
 export { PRODUCT_KINDS } from './inventory';
 export { MAINTENANCE_KINDS } from './maintenance';
-export { PAYMENT_METHODS } from './money';
+export { PAYMENT_METHODS, SUM_KINDS } from './money';
 export { ORDER_STATUSES } from './orders';
 export { ROLES } from './people';
 
@@ -62,6 +62,9 @@ export type Route = Records['routes'];
 export type Run = Records['runs'];
 export type Order = Records['orders'];
 export type Remittance = Records['remittances'];
+export type Sum = Records['sums'];
+export type WriteOff = Records['writeOffs'];
+export type OrderChange = Records['orderChanges'];
 export type Payment = Records['payments'];
 export type StockMove = Records['stockMoves'];
 export type ContainerMove = Records['containerMoves'];

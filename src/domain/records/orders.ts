@@ -1,4 +1,4 @@
-import { boolean, choice, count, day, instant, money, optional, reference } from '../fields';
+import { boolean, choice, count, day, group, instant, integer, money, optional, reference } from '../fields';
 import { flagged, id, key, lines, note } from './common';
 
 export const ORDER_STATUSES = ['open', 'assigned', 'delivered', 'failed', 'cancelled', 'completed'] as const;
@@ -22,6 +22,23 @@ export const ORDERS_RECORDS = {
     failReason: note,
     /** A debt from before the app. It has no lines and is not a sale. */
     opening: optional(boolean),
+    key,
+    flagged,
+    writtenOffCentavos: optional(money),
+  },
+  /** Who edited or cancelled an order, and what it was before. */
+  orderChanges: {
+    id,
+    orderId: reference('orders'),
+    kind: choice(['edit', 'cancel', 'undo']),
+    fromCentavos: money,
+    toCentavos: money,
+    /** These are there only if they changed. */
+    moved: optional(group({ from: day, to: day })),
+    newCustomerId: optional(integer),
+    by: reference('profiles'),
+    at: instant,
+    day,
     key,
     flagged,
   },

@@ -21,8 +21,8 @@ const stop = {
   outcome: choice(['pending', 'delivered', 'failed']),
   failReason: note,
   returned: containers,
-  /** Cash only. E-wallet money is on the stop's payments. */
-  collectedCentavos: money,
+  /** Cash only, and negative if the change for an e-wallet sum was given in cash. */
+  collectedCentavos: signedMoney,
   at: optional(instant),
   /** Full containers handed over, kept here so that a remitted run stays as it was recorded. */
   delivered: optional(containers),
@@ -30,7 +30,11 @@ const stop = {
   plannedLines: optional(lines),
   /** Added by the driver, so its containers come out of the spares. */
   onRoad: optional(boolean),
-  /** The order that carries what was paid ahead and not taken. */
+  /** What the order was when the stop failed. It can be edited afterwards, and this run must not change with it. */
+  failedOrder: optional(group({ lines, customerId: optional(integer), earlierReason: note })),
+  /** The other orders that were paid with what was paid ahead and not taken, for Undo. */
+  freedTo: optional(list(group({ orderId: reference('orders'), centavos: money }))),
+  /** Only version 1 wrote this: the order that carries what was paid ahead and not taken. */
   remainderOrderId: optional(reference('orders')),
 };
 
@@ -67,7 +71,7 @@ export const RUNS_RECORDS = {
   remittances: {
     id,
     runId: reference('runs'),
-    expectedCentavos: money,
+    expectedCentavos: signedMoney,
     /** Cash handed over plus money spent on the road. */
     receivedCentavos: money,
     diffCentavos: signedMoney,

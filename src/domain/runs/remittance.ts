@@ -1,6 +1,6 @@
 import type { Book } from '../book';
 import { checkContainers } from '../containers/containers';
-import { livePayments } from '../money/payments';
+import { livePayments } from '../money/parts';
 import { checkAmount } from '../pesos';
 import type { Containers, Remittance, Run } from '../records';
 import { demand } from '../refusal';

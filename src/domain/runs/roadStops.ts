@@ -1,5 +1,5 @@
 import type { Book } from '../book';
-import { cancelOrder } from '../orders/corrections';
+import { cancelOrder } from '../orders/cancelling';
 import { demand } from '../refusal';
 import { isPending, stopOf, unlockedRun } from './runState';
 import type { StopAddress } from './stops';

@@ -1,7 +1,7 @@
 import type { Book } from '../book';
 import { checkContainers, containersIn, sumContainers } from '../containers/containers';
 import { checkDay, type Day } from '../days';
-import { cancelOrder } from '../orders/corrections';
+import { cancelOrder } from '../orders/cancelling';
 import { isVisit, isWaiting, reviseOrder } from '../orders/orderState';
 import type { Containers, Run } from '../records';
 import { demand } from '../refusal';
@@ -130,8 +130,8 @@ export function deleteRun(book: Book, runId: number): void {
   const run = unlockedRun(book, runId);
   demand(run.status === 'planned', 'runStarted');
   for (const stop of run.stops) dropStop(book, runId, stop.orderId);
-  // Stops that were marked and undone left void payments and reversed moves. They outlive the run.
-  for (const collection of ['payments', 'containerMoves'] as const) {
+  // Stops that were marked and undone left void sums and reversed moves. They outlive the run.
+  for (const collection of ['sums', 'payments', 'containerMoves'] as const) {
     for (const { id } of book.where(collection, (record) => record.runId === runId)) {
       book.update(collection, id, { runId: undefined });
     }

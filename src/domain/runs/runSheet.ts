@@ -1,7 +1,8 @@
 import { byType, containersIn, NO_CONTAINERS, sumContainers, usualReturn } from '../containers/containers';
+import { totalOf } from '../orders/lines';
 import { balanceOf, oldDebts } from '../orders/orderState';
 import { sumOf } from '../quantity';
-import type { Containers, Customer, Order, Payment, Product, Run, Stop } from '../records';
+import type { Containers, Customer, Order, Payment, Product, Run, Stop, Sum } from '../records';
 import { demand } from '../refusal';
 import { expectedCash, isPending } from './runState';
 
@@ -15,6 +16,8 @@ export interface StopSheet extends Stop {
   toCollectCentavos: number;
   usualReturn: Containers;
   oldBalanceCentavos: number;
+  /** What the customer's advance has paid of this order. */
+  fromAdvanceCentavos: number;
   ewalletCentavos: number;
 }
 
@@ -54,6 +57,7 @@ export interface RunRecords {
   customers: readonly Customer[];
   products: readonly Product[];
   payments: readonly Payment[];
+  sums: readonly Sum[];
 }
 
 export function progressOf(run: Run): RunProgress {
@@ -71,12 +75,18 @@ export function progressOf(run: Run): RunProgress {
 }
 
 function stopSheet(run: Run, stop: Stop, records: RunRecords): StopSheet {
-  const order = records.orders.find(({ id }) => id === stop.orderId);
-  demand(order, 'notFound');
-  const customer = records.customers.find(({ id }) => id === order.customerId);
-  const full = stop.delivered ?? containersIn(order.lines, records.products);
-  const takenHere = (payment: Payment): boolean =>
-    payment.runId === run.id && payment.stopOrderId === order.id && !payment.voided;
+  const current = records.orders.find(({ id }) => id === stop.orderId);
+  demand(current, 'notFound');
+  const { lines, customerId } = stop.failedOrder ?? current;
+  const order = stop.failedOrder ? { ...current, lines, customerId, totalCentavos: totalOf(lines) } : current;
+  const customer = records.customers.find(({ id }) => id === customerId);
+  const full = stop.delivered ?? containersIn(lines, records.products);
+  const takenHere = records.sums.filter(
+    (sum) => sum.runId === run.id && sum.orderId === order.id && !sum.voided,
+  );
+  const fromAdvance = records.payments.filter(
+    (part) => part.orderId === order.id && part.fromAdvance && !part.voided,
+  );
   return {
     ...stop,
     order,
@@ -85,9 +95,8 @@ function stopSheet(run: Run, stop: Stop, records: RunRecords): StopSheet {
     toCollectCentavos: isPending(stop) ? balanceOf(order) : 0,
     usualReturn: usualReturn(full, customer?.containersHeld ?? NO_CONTAINERS),
     oldBalanceCentavos: sumOf(oldDebts(records.orders, order), balanceOf),
-    ewalletCentavos: sumOf(records.payments.filter(takenHere), (payment) =>
-      payment.method === 'ewallet' ? payment.amountCentavos : 0,
-    ),
+    ewalletCentavos: sumOf(takenHere, (sum) => sum.ewalletCentavos ?? 0),
+    fromAdvanceCentavos: sumOf(fromAdvance, (part) => part.amountCentavos),
   };
 }
 

@@ -4,26 +4,24 @@ import {
   containersIn,
   moveContainers,
   NO_CONTAINERS,
-  reverseContainers,
   sumContainers,
   usualReturn,
   usualReturns,
 } from '../containers/containers';
-import { bringBack } from '../customers/deletedCustomer';
-import { checkPastDay, type Day } from '../days';
-import { deductSupplies, returnSupplies } from '../inventory/stock';
-import { livePayments, settle, strikePayment } from '../money/payments';
-import { rejoinRemainder, splitRemainder } from '../money/remainder';
-import { keepDebtor } from '../orders/corrections';
+import type { Day } from '../days';
+import { deductSupplies } from '../inventory/stock';
+import { freeParts, spendAdvance } from '../money/parts';
+import { receive } from '../money/sums';
 import { checkedTotal, priceItems, type Item } from '../orders/lines';
 import { openDelivery } from '../orders/orders';
 import { balanceOf, isVisit, oldDebts, reviseOrder } from '../orders/orderState';
-import { checkAmount } from '../pesos';
-import type { Containers, Order, Run, Stop } from '../records';
+import { sumOf } from '../quantity';
+import type { Containers, Line, Order, Run, Stop } from '../records';
 import { demand } from '../refusal';
 import { MAX_NOTE_LENGTH, requiredText } from '../text';
 import { assignOrders, containersFor, reorderStops } from './runPlan';
-import { isPending, pendingStop, removeStop, replaceStop, stopOf, unlockedRun } from './runState';
+import { isPending, pendingStop, replaceStop, stopOf, unlockedRun } from './runState';
+import { dueAtDoor, quoteDoor, type AtDoor, type DoorQuote, type DoorTender } from './stopMoney';
 
 export interface StopAddress {
   runId: number;
@@ -34,7 +32,7 @@ export interface StopAddress {
 export interface Delivery extends StopAddress {
   items?: Item[];
   /** Left out: the order's balance, in cash. Money beyond the order settles older debts. */
-  tendered?: { cashCentavos: number; ewalletCentavos: number };
+  tendered?: DoorTender;
   returned?: Containers;
   /** For a paper list entered on a later day. */
   day?: Day;
@@ -43,6 +41,7 @@ export interface Delivery extends StopAddress {
 export interface Failure extends StopAddress {
   reason: string;
   returned?: Containers;
+  day?: Day;
 }
 
 function pendingIds(run: Run): number[] {
@@ -72,56 +71,85 @@ function swapContainers(book: Book, runId: number, order: Order, given: Containe
   );
 }
 
-function changeItems(book: Book, order: Order, items: readonly Item[]): Partial<Stop> {
+function linesTaken(book: Book, order: Order, items: readonly Item[]): Line[] {
   demand(items.length > 0 || isVisit(order), 'nothingDelivered');
-  const lines = priceItems(
-    items,
-    book.where('products'),
-    book.find('customers', order.customerId),
-    order.lines,
-  );
-  const totalCentavos = checkedTotal(lines);
-  const remainderOrderId = splitRemainder(book, order, lines);
-  reviseOrder(book, order.id, { lines, totalCentavos });
-  return { plannedLines: order.lines, remainderOrderId };
+  return priceItems(items, book.where('products'), book.find('customers', order.customerId), order.lines);
+}
+
+/** Gives the order its total, and takes the money. Returns what the stop must remember of that. */
+function settleAtDoor(
+  book: Book,
+  runId: number,
+  door: AtDoor,
+  tender: DoorTender,
+): DoorQuote & Pick<Stop, 'freedTo'> {
+  const { id: orderId, customerId, paidCentavos } = door.order;
+  const quote = quoteDoor(door, tender);
+  freeParts(book, orderId, paidCentavos - door.totalCentavos);
+  const order = reviseOrder(book, orderId, { status: 'delivered', totalCentavos: door.totalCentavos });
+  const freedTo = spendAdvance(book, customerId, orderId).filter((portion) => portion.orderId !== orderId);
+  const old = oldDebts(book.where('orders'), order);
+  for (const split of quote.splits)
+    receive(book, { customerId, orderId, runId, reference: tender.reference }, split, [order], old);
+  spendAdvance(book, customerId);
+  return { ...quote, freedTo: freedTo.length > 0 ? freedTo : undefined };
 }
 
 /** Returns the change to give. */
 export function deliverStop(book: Book, delivery: Delivery): number {
-  const { runId, orderId } = delivery;
-  const day = checkPastDay(delivery.day, book.stamp.day);
-  const stop = arrive(book, delivery);
-  const changed = delivery.items && changeItems(book, book.get('orders', orderId), delivery.items);
-  const order = reviseOrder(book, orderId, { status: 'delivered' });
+  const { runId, orderId, items } = delivery;
+  return book.backdated(delivery.day, () => {
+    const stop = arrive(book, delivery);
+    const planned = book.get('orders', orderId);
+    const customer = book.find('customers', planned.customerId);
+    const lines = items ? linesTaken(book, planned, items) : planned.lines;
+    const door = {
+      order: planned,
+      totalCentavos: items ? checkedTotal(lines) : planned.totalCentavos,
+      advanceCentavos: customer?.advanceCentavos ?? 0,
+      oldCentavos: sumOf(oldDebts(book.where('orders'), planned), balanceOf),
+    };
+    const tender = delivery.tendered ?? { cashCentavos: dueAtDoor(door).dueCentavos, ewalletCentavos: 0 };
+    const { cashCentavos, changeCentavos, freedTo } = settleAtDoor(book, runId, door, tender);
+    const order = reviseOrder(book, orderId, { lines });
 
-  const tendered = delivery.tendered ?? { cashCentavos: balanceOf(order), ewalletCentavos: 0 };
-  const debts = [order, ...oldDebts(book.where('orders'), order)];
-  const source = { day, runId, stopOrderId: orderId };
-  // E-wallet goes first because only cash can be handed back as change.
-  const ewallet = settle(book, debts, checkAmount(tendered.ewalletCentavos), {
-    ...source,
-    method: 'ewallet',
+    const delivered = containersIn(lines, book.where('products'));
+    const returned = checkContainers(
+      delivery.returned ?? usualReturn(delivered, customer?.containersHeld ?? NO_CONTAINERS),
+    );
+    swapContainers(book, runId, order, delivered, returned);
+    deductSupplies(book, order, book.stamp.day);
+
+    const outcome = { outcome: 'delivered', at: book.stamp.at, collectedCentavos: cashCentavos } as const;
+    replaceStop(book, runId, {
+      ...stop,
+      ...outcome,
+      plannedLines: items && planned.lines,
+      freedTo,
+      delivered,
+      returned,
+    });
+    return changeCentavos;
   });
-  const cash = settle(book, debts, checkAmount(tendered.cashCentavos), { ...source, method: 'cash' });
-
-  const delivered = containersIn(order.lines, book.where('products'));
-  const held = book.find('customers', order.customerId)?.containersHeld ?? NO_CONTAINERS;
-  const returned = checkContainers(delivery.returned ?? usualReturn(delivered, held));
-  swapContainers(book, runId, order, delivered, returned);
-  deductSupplies(book, order, day);
-
-  const outcome = { outcome: 'delivered', at: book.stamp.at, collectedCentavos: cash.paidCentavos } as const;
-  replaceStop(book, runId, { ...stop, ...changed, ...outcome, delivered, returned });
-  return ewallet.changeCentavos + cash.changeCentavos;
 }
 
 export function failStop(book: Book, failure: Failure): void {
+  const { runId, orderId } = failure;
   const stop = arrive(book, failure);
   const failReason = requiredText(failure.reason, MAX_NOTE_LENGTH);
   const returned = checkContainers(failure.returned ?? NO_CONTAINERS);
-  const order = reviseOrder(book, failure.orderId, { status: 'open', failReason });
-  swapContainers(book, failure.runId, order, NO_CONTAINERS, returned);
-  replaceStop(book, failure.runId, { ...stop, outcome: 'failed', failReason, returned, at: book.stamp.at });
+  const { lines, customerId, failReason: earlierReason } = book.get('orders', orderId);
+  const order = reviseOrder(book, orderId, { status: 'open', failReason });
+  book.backdated(failure.day, () => swapContainers(book, runId, order, NO_CONTAINERS, returned));
+  const failedOrder = { lines, customerId, earlierReason };
+  replaceStop(book, runId, {
+    ...stop,
+    outcome: 'failed',
+    failReason,
+    failedOrder,
+    returned,
+    at: book.stamp.at,
+  });
 }
 
 /** For a driver back with a paper list, once the exceptions are entered. */
@@ -146,46 +174,15 @@ export interface RoadStop {
   customerId: number;
   /** None for a stop that only collects money or empties. */
   items: Item[];
+  day?: Day;
 }
 
 /** Makes an order on the road and puts it first among the pending stops. */
-export function addRoadStop(book: Book, { key, runId, customerId, items }: RoadStop): Order {
+export function addRoadStop(book: Book, { key, runId, customerId, items, day }: RoadStop): Order {
   const waiting = pendingIds(unlockedRun(book, runId));
-  const { id } = openDelivery(book, customerId, items, key);
+  const { id } = book.backdated(day, () => openDelivery(book, customerId, items, key));
   assignOrders(book, runId, [id]);
   replaceStop(book, runId, { ...pendingStop(id), onRoad: true });
   reorderStops(book, runId, [id, ...waiting]);
   return book.get('orders', id);
-}
-
-/** Reverses a stop exactly: payments, quantities, stock, containers and both statuses. */
-export function undoStop(book: Book, { runId, orderId }: StopAddress): void {
-  const stop = stopOf(unlockedRun(book, runId), orderId);
-  const order = book.get('orders', orderId);
-  const cancelled = order.status === 'cancelled';
-  demand(!isPending(stop), 'stopNotMarked');
-  demand(cancelled || (order.runId ?? runId) === runId, 'orderMovedOn', { number: order.number });
-
-  for (const payment of livePayments(book, (each) => each.runId === runId && each.stopOrderId === orderId)) {
-    strikePayment(book, payment.id, 'Stop undone');
-    keepDebtor(book, payment.orderId);
-  }
-  // Cancelling a delivered order has already reversed its stock and containers.
-  if (!cancelled || stop.outcome === 'failed') reverseContainers(book, runId, orderId);
-  if (cancelled) {
-    if (order.runId === runId) reviseOrder(book, orderId, { runId: undefined });
-    removeStop(book, runId, orderId);
-    return;
-  }
-  returnSupplies(book, orderId);
-
-  const lines = stop.plannedLines ?? order.lines;
-  const totalCentavos = stop.plannedLines ? checkedTotal(lines) : order.totalCentavos;
-  const failReason = stop.outcome === 'failed' ? undefined : order.failReason;
-  reviseOrder(book, orderId, { status: 'assigned', runId, lines, totalCentavos, failReason });
-  if (stop.remainderOrderId !== undefined) rejoinRemainder(book, orderId, stop.remainderOrderId);
-  const { paidCentavos } = book.get('orders', orderId);
-  demand(paidCentavos <= totalCentavos, 'totalBelowPaid', { paidCentavos });
-  bringBack(book, order.customerId);
-  replaceStop(book, runId, { ...pendingStop(orderId), onRoad: stop.onRoad });
 }

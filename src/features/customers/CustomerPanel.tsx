@@ -106,7 +106,6 @@ function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundPro
         <PaymentDialog
           title={t('customers.paymentFrom', { name })}
           towards={{ customerId: id }}
-          owedCentavos={customer.balanceCentavos}
           onClose={close}
         />
       )}

@@ -1,3 +1,4 @@
-export { PaymentDialog } from './PaymentDialog';
+export { ChangeNotice, PaymentDialog } from './PaymentDialog';
 export { PaymentList } from './PaymentList';
-export { VoidPaymentDialog } from './VoidPaymentDialog';
+export { OldDebtsChip, ReferenceField, RestChoice } from './TenderFields';
+export { VoidSumDialog } from './VoidSumDialog';

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '../../components/Dialog';
 import { announce } from '../../components/Toasts';
-import { useCommand } from '../../context/useCommand';
 import { isHandedOver } from '../../domain/orders/orderState';
 import type { Order } from '../../domain/records';
 import { refusalText, t } from '../../i18n';
-import { cancelOrder } from '../../services/orders/orders';
+import { cancelOrder, type OrderDetail } from '../../services/orders/orders';
+import { useGuarded } from './useGuarded';
 
 function consequences(order: Order): string {
   return [
     t('orders.cancel.text'),
+    order.paidCentavos > 0 && t('orders.cancel.advance'),
     order.status === 'assigned' && t('orders.cancel.onRun'),
     isHandedOver(order) && !order.opening && t('orders.cancel.handedOver'),
   ]
@@ -18,9 +19,15 @@ function consequences(order: Order): string {
     .join(' ');
 }
 
-export function CancelOrderDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
-  const command = useCommand(cancelOrder);
-  const paid = order.paidCentavos > 0;
+export function CancelOrderDialog({
+  detail: { order, payments },
+  onClose,
+}: {
+  detail: OrderDetail;
+  onClose: () => void;
+}): ReactElement {
+  const command = useGuarded(cancelOrder);
+  const paid = payments.some((part) => !part.voided && !part.fromAdvance && part.amountCentavos > 0);
   const cancel = (): void =>
     command.run(order.id, () => {
       announce(t('orders.cancel.done'));
@@ -37,6 +44,8 @@ export function CancelOrderDialog({ order, onClose }: { order: Order; onClose: (
       command={command}
       onAction={cancel}
       onClose={onClose}
-    />
+    >
+      {command.approval}
+    </ConfirmDialog>
   );
 }

@@ -4,17 +4,24 @@ import { Button } from '../../components/Button';
 import { Inline } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Empty, Loaded } from '../../components/States';
+import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/navigation';
-import { useMay } from '../../context/session';
+import { useMay, useProfile } from '../../context/session';
 import { useLive } from '../../context/useLive';
+import type { Settled } from '../../domain/money/payments';
 import { balanceOf } from '../../domain/orders/orderState';
+import type { Sum } from '../../domain/records';
 import { t } from '../../i18n';
-import { orderDetail, type OrderDetail, type PaymentEntry } from '../../services/orders/orders';
-import { PaymentDialog, PaymentList, VoidPaymentDialog } from '../money';
+import { orderDetail, type OrderDetail } from '../../services/orders/orders';
+import { undoSale } from '../../services/orders/sales';
+import { ChangeNotice, PaymentDialog, PaymentList, VoidSumDialog } from '../money';
 import { CancelOrderDialog } from './CancelOrderDialog';
+import { OrderChanges } from './OrderChanges';
 import { OrderLinks, OrderSummary } from './OrderSummary';
+import { useGuarded } from './useGuarded';
+import { useUndoWindow } from './useUndoWindow';
 
-type Question = 'payment' | 'cancel' | PaymentEntry;
+type Question = 'payment' | 'cancel' | { sum: Sum; fromPart: boolean };
 
 interface PanelProps {
   /** Called as the user starts to change the order. */
@@ -34,12 +41,21 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
   const final = payments.some((payment) => payment.remitted && !payment.voided);
   const close = (): void => setAsking(undefined);
   const balance = balanceOf(order);
+  const [settled, setSettled] = useState<Settled>();
+  const undo = useGuarded(undoSale);
+  const own = useProfile()?.id === order.createdBy;
+  const mayUndo = useUndoWindow(order) && detail.undoable && (own || mayVoid);
+  const undoIt = (): void => {
+    onAct?.();
+    undo.run(order.id, () => announce(t('orders.quickOrder.undone', { number: order.number })));
+  };
   return (
     <>
       <OrderSummary detail={detail}>
         {order.status !== 'cancelled' && (
           <>
-            {balance > 0 && (
+            <ChangeNotice settled={settled} onDone={() => setSettled(undefined)} />
+            {balance + (order.writtenOffCentavos ?? 0) > 0 && (
               <Button
                 label={t('money.payment.add')}
                 kind="solid"
@@ -70,6 +86,17 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
                 )}
               </Inline>
             )}
+            {mayUndo && (
+              <Button
+                label={t('orders.undo')}
+                icon="rotate-ccw"
+                kind="plain"
+                busy={undo.busy}
+                onPress={undoIt}
+                testID="detail-undo"
+              />
+            )}
+            <Notice text={undo.error} />
             <Notice tone="quiet" text={locked ? t('orders.locked') : undefined} />
           </>
         )}
@@ -79,18 +106,24 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
         onCustomer={(id) => go.to('Customer', { id })}
         onRun={(id) => go.to('Run', { id })}
       />
-      <PaymentList payments={payments} onVoid={mayVoid ? ask : undefined} />
+      <PaymentList
+        payments={payments}
+        refunds={detail.refunds}
+        onVoid={mayVoid ? (sum, fromPart) => ask({ sum, fromPart }) : undefined}
+      />
+      <OrderChanges changes={detail.changes} />
 
-      {asking === 'payment' && (
+      {undo.approval}
+      {asking === 'payment' && order.customerId !== undefined && (
         <PaymentDialog
           title={t('money.payment.add')}
-          towards={{ orderId: order.id }}
-          owedCentavos={balance}
+          towards={{ orderId: order.id, customerId: order.customerId }}
+          onSaved={setSettled}
           onClose={close}
         />
       )}
-      {asking === 'cancel' && <CancelOrderDialog order={order} onClose={close} />}
-      {typeof asking === 'object' && <VoidPaymentDialog order={order} payment={asking} onClose={close} />}
+      {asking === 'cancel' && <CancelOrderDialog detail={detail} onClose={close} />}
+      {typeof asking === 'object' && <VoidSumDialog {...asking} onClose={close} />}
     </>
   );
 }

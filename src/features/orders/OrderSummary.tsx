@@ -62,6 +62,11 @@ export function OrderSummary({
       <Fact label={t('orders.paid')}>
         <Peso centavos={order.paidCentavos} />
       </Fact>
+      {order.writtenOffCentavos !== undefined && (
+        <Fact label={t('money.writtenOff')}>
+          <Peso centavos={order.writtenOffCentavos} />
+        </Fact>
+      )}
       <Fact label={t('orders.balance')}>
         <Peso
           centavos={balance}

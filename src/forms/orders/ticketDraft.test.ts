@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import { emptyDraft, viewTicket, withItems, withMethod, withPaid, type TicketDraft } from './ticketDraft';
+import {
+  emptyDraft,
+  viewTicket,
+  withExtra,
+  withItems,
+  withMethod,
+  withPaid,
+  type TicketDraft,
+} from './ticketDraft';
 import { stepQuantity } from './typedItems';
 
 const REFILL = {
@@ -44,9 +52,26 @@ describe('a ticket', () => {
     ['totalTooLarge', add(four, 40_000)],
     ['customerRequired', withPaid(four, '99')],
     ['customerRequired', { ...four, type: 'delivery' as const }],
-    ['invalidDay', { ...four, day: '2027-01-16' }],
   ])('cannot be saved with %s', (problem, draft) => {
     expect(view(draft, null).problem).toBe(problem);
     expect(view(draft, null).ticket).toBeUndefined();
+  });
+
+  it('cannot be saved for a later day', () => {
+    expect(viewTicket(four, [REFILL], undefined, '2027-01-15', '2027-01-16').problem).toBe('invalidDay');
+  });
+
+  it('asks for the old debts too after one tap, and keeps a larger amount that was typed', () => {
+    const rosa = { id: 7, oldCentavos: 12000 };
+    const tapped = (draft: TicketDraft) => view(withExtra(draft, 'oldDebts', view(draft, rosa)), rosa);
+    expect(tapped(add(four, -3))).toMatchObject({ paidText: '145', changeCentavos: 0 });
+    expect(tapped(withPaid(add(four, -3), '200'))).toMatchObject({ paidText: '200', changeCentavos: 5500 });
+  });
+
+  it('asks only for what an advance does not cover', () => {
+    expect(view(four, { id: 7, advanceCentavos: 6000 })).toMatchObject({
+      paidText: '40',
+      balanceCentavos: 0,
+    });
   });
 });

@@ -1,10 +1,13 @@
 import { isDay, type Day } from '../../domain/days';
+import type { Account } from '../../domain/money/account';
+import type { Extra, Owed, Split } from '../../domain/money/tender';
 import { priceFor, totalOf } from '../../domain/orders/lines';
-import type { Ticket } from '../../domain/orders/orders';
+import { owedOnSale, quoteSale, type Ticket } from '../../domain/orders/selling';
 import { MAX_CENTAVOS, readPesos, typedPesos } from '../../domain/pesos';
 import { readCount } from '../../domain/quantity';
 import type { Customer, Line, Order, PaymentMethod, Product } from '../../domain/records';
 import type { RefusalName } from '../../domain/refusal';
+import { readContainers, type TypedContainers } from '../containers/typedContainers';
 import type { TypedItem } from './typedItems';
 
 /** A Quick Order as it stands on screen. Typed figures stay as text, so that nothing typed is lost. */
@@ -17,7 +20,10 @@ export interface TicketDraft {
   method: PaymentMethod | 'credit';
   /** Left out until the user types an amount. */
   paid?: string;
-  day?: Day;
+  /** Left out until the user chooses. */
+  extra?: Extra;
+  reference?: string;
+  lent?: TypedContainers;
 }
 
 export function emptyDraft(key: string): TicketDraft {
@@ -31,7 +37,19 @@ export function withItems(draft: TicketDraft, items: TypedItem[], touchedId?: nu
 }
 
 export function withMethod(draft: TicketDraft, method: TicketDraft['method']): TicketDraft {
-  return { ...draft, method, paid: method === 'credit' ? undefined : draft.paid };
+  return {
+    ...draft,
+    method,
+    paid: method === 'credit' ? undefined : draft.paid,
+    extra: method === 'credit' ? undefined : draft.extra,
+  };
+}
+
+/** What was chosen about one customer's debts and containers does not pass to the next. */
+export function withCustomer(draft: TicketDraft, customerId: number | undefined): TicketDraft {
+  return customerId === draft.customerId
+    ? draft
+    : { ...draft, customerId, extra: undefined, lent: undefined };
 }
 
 /** Typing an amount on a credit ticket makes it a cash payment. */
@@ -43,6 +61,8 @@ export interface TicketView {
   /** One for each item of the draft whose product is on sale. A quantity that cannot be read counts as 0. */
   lines: Line[];
   totalCentavos: number;
+  owed: Owed;
+  split: Split;
   paidText: string;
   changeCentavos: number;
   balanceCentavos: number;
@@ -51,12 +71,27 @@ export interface TicketView {
   ticket?: Ticket;
 }
 
+/** Choosing to pay the old debts asks for them too, unless more than this order was already typed. */
+export function withExtra(draft: TicketDraft, extra: Extra, { split }: TicketView): TicketDraft {
+  const typedMore = split.keptCentavos + split.changeCentavos > split.toDueCentavos;
+  return {
+    ...draft,
+    extra,
+    paid: typedMore ? draft.paid : undefined,
+    method: draft.method === 'credit' ? 'cash' : draft.method,
+  };
+}
+
+type Buyer = Pick<Customer, 'id' | 'prices'> & Partial<Pick<Account, 'advanceCentavos' | 'oldCentavos'>>;
+
 export function viewTicket(
   draft: TicketDraft,
   products: readonly Product[],
-  customer: Pick<Customer, 'id' | 'prices'> | undefined,
+  customer: Buyer | undefined,
   today: Day,
+  day?: Day,
 ): TicketView {
+  const { key, type, extra, reference } = draft;
   const lines = draft.items.flatMap(({ productId, qty }) => {
     const product = products.find(({ id, active }) => id === productId && active);
     return product
@@ -64,28 +99,38 @@ export function viewTicket(
       : [];
   });
   const totalCentavos = totalOf(lines);
-  const usual = draft.type === 'walkin' && draft.method !== 'credit' ? totalCentavos : 0;
-  const tendered = draft.paid === undefined ? usual : readPesos(draft.paid);
-  const difference = (tendered ?? totalCentavos) - totalCentavos;
+  const { advanceCentavos = 0, oldCentavos = 0 } = customer ?? {};
+  const owed = owedOnSale(totalCentavos, customer && { advanceCentavos, oldCentavos });
+  const paysOld = extra === 'oldDebts' || extra === 'keep';
+  const asked = paysOld
+    ? owed.dueCentavos + owed.oldCentavos
+    : type === 'walkin' && draft.method !== 'credit'
+      ? owed.dueCentavos
+      : 0;
+  const typed = draft.paid === undefined ? asked : readPesos(draft.paid);
+  const tenderedCentavos = Math.min(typed ?? owed.dueCentavos, MAX_CENTAVOS);
+  const method = draft.method === 'ewallet' ? 'ewallet' : 'cash';
+  const lends = type === 'walkin' && customer && draft.lent;
+  const lent = lends ? readContainers(lends) : undefined;
+  const entry = { type, method, tenderedCentavos, extra, lent } as const;
+  const { split, balanceCentavos, needsCustomer } = quoteSale(entry, owed);
   const view = {
     lines,
     totalCentavos,
-    paidText: draft.paid ?? typedPesos(usual),
-    changeCentavos: Math.max(0, difference),
-    balanceCentavos: Math.max(0, -difference),
+    owed,
+    split,
+    balanceCentavos,
+    paidText: draft.paid ?? typedPesos(asked),
+    changeCentavos: split.changeCentavos,
   };
-  if (tendered === undefined) return { ...view, problem: 'invalidAmount' };
+
+  if (typed === undefined) return { ...view, problem: 'invalidAmount' };
   if (lines.length === 0) return { ...view, problem: 'noLines' };
   if (lines.some((line) => line.qty < 1)) return { ...view, problem: 'invalidQuantity' };
   if (totalCentavos > MAX_CENTAVOS) return { ...view, problem: 'totalTooLarge' };
-  if (!customer && (draft.type === 'delivery' || difference < 0))
-    return { ...view, problem: 'customerRequired' };
-  const { key, type, day } = draft;
+  if (needsCustomer) return { ...view, problem: 'customerRequired' };
+  if (lends && !lent) return { ...view, problem: 'invalidCount' };
   if (day !== undefined && !(isDay(day) && day <= today)) return { ...view, problem: 'invalidDay' };
   const items = lines.map(({ productId, qty }) => ({ productId, qty }));
-  const method = draft.method === 'ewallet' ? 'ewallet' : 'cash';
-  return {
-    ...view,
-    ticket: { key, type, day, items, method, customerId: customer?.id, tenderedCentavos: tendered },
-  };
+  return { ...view, ticket: { ...entry, key, day, items, reference, customerId: customer?.id } };
 }

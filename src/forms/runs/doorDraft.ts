@@ -1,9 +1,11 @@
 import { containersIn, NO_CONTAINERS, usualReturn } from '../../domain/containers/containers';
+import type { Extra } from '../../domain/money/tender';
 import { linesBeyond, priceItems, totalOf } from '../../domain/orders/lines';
 import { isVisit } from '../../domain/orders/orderState';
 import { readPesos, typedPesos } from '../../domain/pesos';
 import type { PaymentMethod, Product } from '../../domain/records';
 import type { StopSheet } from '../../domain/runs/runSheet';
+import { dueAtDoor, quoteDoor, type DoorDue, type DoorQuote } from '../../domain/runs/stopMoney';
 import type { Delivery } from '../../domain/runs/stops';
 import { readContainers, typedContainers, type TypedContainers } from '../containers/typedContainers';
 import { readItems, typedItems, type TypedItem } from '../orders/typedItems';
@@ -15,23 +17,20 @@ export interface DoorDraft {
   items: TypedItem[];
   method: PaymentMethod | 'credit';
   paysOldBalance: boolean;
+  /** What becomes of typed money beyond the order. Left out until the driver chooses. */
+  extra?: Extra;
+  reference?: string;
   /** Until the driver types them, the money and the empties follow the items. */
   money?: TypedMoney;
   returned?: TypedContainers;
 }
 
 /** What saving would record, worked out before the driver commits to it. */
-export interface DoorOutcome {
+export interface DoorOutcome extends DoorQuote {
   entry: Required<Pick<Delivery, 'tendered' | 'returned'>> & Pick<Delivery, 'items'>;
-  /** On this order and older ones. */
-  owingCentavos: number;
-  changeCentavos: number;
 }
 
-export interface DoorView {
-  dueCentavos: number;
-  /** Paid ahead for what is not taken, which goes to a new order. */
-  carriedCentavos: number;
+export interface DoorView extends DoorDue {
   money: TypedMoney;
   returned: TypedContainers;
   nothingTaken: boolean;
@@ -48,15 +47,19 @@ export function viewDoor(stop: StopSheet, products: readonly Product[], draft: D
   const items = readItems(draft.items);
   const lines = items ? priceItems(items, products, customer, order.lines) : order.lines;
   const changed = linesBeyond(lines, order.lines).length + linesBeyond(order.lines, lines).length > 0;
-  const unpaid = (changed ? totalOf(lines) : order.totalCentavos) - order.paidCentavos;
-  const dueCentavos = Math.max(0, unpaid);
+  const door = {
+    order,
+    totalCentavos: changed ? totalOf(lines) : order.totalCentavos,
+    advanceCentavos: customer?.advanceCentavos ?? 0,
+    oldCentavos: oldBalanceCentavos,
+  };
+  const due = dueAtDoor(door);
 
-  const asked = dueCentavos + (draft.paysOldBalance ? oldBalanceCentavos : 0);
+  const asked = due.dueCentavos + (draft.paysOldBalance ? due.oldCentavos : 0);
   const inFull = (method: PaymentMethod): string => typedPesos(draft.method === method ? asked : 0);
   const held = customer?.containersHeld ?? NO_CONTAINERS;
   const view = {
-    dueCentavos,
-    carriedCentavos: Math.max(0, -unpaid),
+    ...due,
     money: draft.money ?? { cash: inFull('cash'), ewallet: inFull('ewallet') },
     returned: draft.returned ?? typedContainers(usualReturn(containersIn(lines, products), held)),
     nothingTaken: lines.length === 0 && !isVisit(order),
@@ -66,10 +69,7 @@ export function viewDoor(stop: StopSheet, products: readonly Product[], draft: D
   const returned = readContainers(view.returned);
   if (!items || view.nothingTaken || !returned || cashCentavos === undefined || ewalletCentavos === undefined)
     return view;
-  const left = dueCentavos + oldBalanceCentavos - cashCentavos - ewalletCentavos;
-  const entry = { items: changed ? items : undefined, tendered: { cashCentavos, ewalletCentavos }, returned };
-  return {
-    ...view,
-    outcome: { entry, owingCentavos: Math.max(0, left), changeCentavos: Math.max(0, -left) },
-  };
+  const tendered = { cashCentavos, ewalletCentavos, extra: draft.extra, reference: draft.reference };
+  const entry = { items: changed ? items : undefined, tendered, returned };
+  return { ...view, outcome: { ...quoteDoor(door, tendered), entry } };
 }

@@ -50,6 +50,7 @@ export async function derive(store: Store, manifest: Manifest, pace: Pace): Prom
   const payments = await relink.ranges('payments', ROWS);
   over(await relink.ranges('orders', ROWS), (range) => relink.sumPayments(range));
   over(payments, (range) => relink.flagOrdersOf(range));
+  over(payments, (range) => relink.flagSumsOf(range));
 
   // The app always writes this collection. A bundle without it has none of the app's own links either.
   if (!('containerMoves' in manifest.counts)) {

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { GALLON, key, refusal, STAFF, testStation, type TestStation } from '../../../test/support/station';
 import { extraEmpties, type CounterMove } from '../../domain/containers/containers';
 import { sumOf } from '../../domain/quantity';
-import { voidPayment } from '../money/payments';
+import { voidSum } from '../money/payments';
 import { cancelOrder, listOrders } from '../orders/orders';
 import { PAGE_SIZE } from '../paging';
 import { deliverStop, undoStop } from '../runs/driving';
@@ -287,7 +287,7 @@ describe('deleting a customer', () => {
   it('is reversed into the archive when a void makes them owe again', async () => {
     await station.sell(1, { customerId: id });
     await remove();
-    await station.call(voidPayment, { paymentId: 1, reason: 'Never paid' });
+    await station.call(voidSum, { sumId: 1, reason: 'Never paid' });
     expect(await station.customer(id)).toMatchObject({ archived: true, balanceCentavos: 2500 });
   });
 });

@@ -1,12 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { key, refusal, STAFF, testStation, type TestStation } from '../../../test/support/station';
+import type { CounterPayment } from '../../domain/money/payments';
 import { balanceOf } from '../../domain/orders/orderState';
 import { listDebtors } from '../customers/customers';
 import { cancelOrder, orderDetail } from '../orders/orders';
 import { deliverStop } from '../runs/driving';
 import { confirmRemittance } from '../runs/remitting';
-import { takePayment, voidPayment, type CounterPayment } from './payments';
+import { takePayment, voidSum } from './payments';
 
 let station: TestStation;
 let customerId: number;
@@ -20,8 +21,10 @@ const pay = (amountCentavos: number, payment: Partial<CounterPayment> = {}) =>
 const onCredit = (qty: number, day?: string) => station.sell(qty, { customerId, tenderedCentavos: 0, day });
 const balances = (orders: { id: number }[]) =>
   Promise.all(orders.map(async ({ id }) => balanceOf(await station.get('orders', id))));
-const strike = (paymentId: number, debtorId?: number) =>
-  station.call(voidPayment, { paymentId, reason: 'Typed twice', customerId: debtorId });
+const strike = async (sumId: number, debtorId?: number) => {
+  await station.call(voidSum, { sumId, reason: 'Typed twice', customerId: debtorId });
+  return station.get('orders', (await station.get('sums', sumId)).orderId!);
+};
 
 describe('a payment at the counter', () => {
   it('splits a lump sum oldest order first', async () => {
@@ -117,7 +120,7 @@ describe('voiding a payment', () => {
 
   it('needs the owner and a reason', async () => {
     await station.sell(3);
-    await expect(station.call(voidPayment, { paymentId: 1, reason: ' ' })).rejects.toMatchObject(
+    await expect(station.call(voidSum, { sumId: 1, reason: ' ' })).rejects.toMatchObject(
       refusal('textRequired'),
     );
     await station.signIn(STAFF);

@@ -1,8 +1,11 @@
 import type { OrderCursor } from '../../data/queries/orders';
-import * as corrections from '../../domain/orders/corrections';
+import { RELATED_COLLECTIONS, type RelatedCollection } from '../../data/queries/related';
+import { Book } from '../../domain/book';
+import * as cancelling from '../../domain/orders/cancelling';
+import * as editing from '../../domain/orders/editing';
 import type { OrderFilter } from '../../domain/orders/orderFilter';
 import { isHandedOver } from '../../domain/orders/orderState';
-import type { Customer, Order, Payment, Product, Run } from '../../domain/records';
+import type { Customer, Order, OrderChange, Payment, Product, Records, Run, Sum } from '../../domain/records';
 import { PAGE_SIZE, pageOf } from '../paging';
 import { command, read } from '../useCase';
 
@@ -17,6 +20,8 @@ export const listOrders = read(
 );
 
 export interface PaymentEntry extends Payment {
+  /** The whole sum that it is a part of. */
+  sum: Sum;
   receiverName: string;
   /** Taken on a run that is now remitted, so it cannot be voided. */
   remitted: boolean;
@@ -30,45 +35,81 @@ export interface OrderDetail {
   products: Product[];
   /** Oldest first, void ones included. */
   payments: PaymentEntry[];
+  /** Money handed back when it was lowered. */
+  refunds: Sum[];
+  changes: (OrderChange & { name: string })[];
   run?: Pick<Run, 'id' | 'date' | 'status'> & { driverName: string };
   /** Delivered on a run that is now remitted, so its lines cannot change. */
   locked: boolean;
+  /** Whether it could be undone within its five minutes. */
+  undoable: boolean;
 }
 
-const AROUND_AN_ORDER = ['orders', 'customers', 'profiles', 'products', 'payments', 'runs'] as const;
-
 /** Null for an order that does not exist. */
-export const orderDetail = read('counter', async ({ store }, id: number): Promise<OrderDetail | null> => {
-  const near = await store.related.of({ orderIds: [id] }, AROUND_AN_ORDER);
-  const order = near.orders.find((candidate) => candidate.id === id);
-  if (!order) return null;
-  const nameOf = (profileId: number): string =>
-    near.profiles.find((each) => each.id === profileId)?.name ?? '';
-  const runOf = ({ runId }: Order | Payment): Run | undefined => near.runs.find((each) => each.id === runId);
-  const run = runOf(order);
-  return {
-    order,
-    customer: near.customers.find((customer) => customer.id === order.customerId),
-    authorName: nameOf(order.createdBy),
-    products: near.products,
-    payments: near.payments
-      .sort((a, b) => a.id - b.id)
-      .map((payment) => ({
-        ...payment,
-        receiverName: nameOf(payment.receivedBy),
-        remitted: payment.remittanceId !== undefined || runOf(payment)?.status === 'remitted',
+export const orderDetail = read(
+  'counter',
+  async ({ store, today }, id: number): Promise<OrderDetail | null> => {
+    const wanted = ['orders', 'customers', 'profiles', 'products', 'payments', 'sums', 'runs'] as const;
+    const related = await store.related.of({ orderIds: [id] }, wanted);
+    const book = Book.scratch({ at: '', day: today, by: 0 }, related);
+    const order = book.find('orders', id);
+    if (!order) return null;
+    const nameOf = (profileId: number): string => book.get('profiles', profileId).name;
+    const run = book.find('runs', order.runId);
+    const parts = book.where('payments', (part) => part.orderId === id).sort((a, b) => a.id - b.id);
+    return {
+      order,
+      customer: book.find('customers', order.customerId),
+      authorName: nameOf(order.createdBy),
+      products: related.products,
+      payments: parts.map((part) => ({
+        ...part,
+        sum: book.get('sums', part.sumId),
+        receiverName: nameOf(part.receivedBy),
+        remitted: part.remittanceId !== undefined || book.find('runs', part.runId)?.status === 'remitted',
       })),
-    run: run && { id: run.id, date: run.date, status: run.status, driverName: nameOf(run.driverId) },
-    locked: run?.status === 'remitted' && isHandedOver(order),
-  };
-});
+      refunds: book.where('sums', (sum) => sum.kind === 'refund' && sum.orderId === id),
+      changes: (await store.orders.changes(id)).map((change) => ({ ...change, name: nameOf(change.by) })),
+      run: run && { id: run.id, date: run.date, status: run.status, driverName: nameOf(run.driverId) },
+      locked: run?.status === 'remitted' && isHandedOver(order),
+      undoable: cancelling.isUndoable(book, order),
+    };
+  },
+);
 
-export const editOrder = command('counter', async ({ book, load }, edit: corrections.OrderEdit) => {
-  await load({ orderIds: [edit.orderId], customerIds: [edit.customerId] });
-  return corrections.editOrder(book, edit);
-});
+export type EditRecords = { [C in RelatedCollection]: Records[C][] };
+
+/** All that an edit can touch, for the editor to try the rule on. PIN hashes stay behind. */
+export const recordsForEdit = read(
+  'counter',
+  async (
+    { store },
+    { orderId, customerId }: Pick<editing.OrderEdit, 'orderId' | 'customerId'>,
+  ): Promise<EditRecords> => {
+    const related = await store.related.of(
+      { orderIds: [orderId], customerIds: [customerId] },
+      RELATED_COLLECTIONS,
+    );
+    return {
+      ...related,
+      profiles: related.profiles.map(({ id, name, role, active }) => ({ id, name, role, active })),
+    };
+  },
+);
+
+export const editOrder = command(
+  'counter',
+  async ({ book, load }, edit: editing.OrderEdit) => {
+    await load({ orderIds: [edit.orderId], customerIds: [edit.customerId] });
+    return editing.editOrder(book, edit);
+  },
+  {
+    keyIn: 'orderChanges',
+    repeat: async ({ orderId }, _, store) => (await store.records.find('orders', orderId)) as Order,
+  },
+);
 
 export const cancelOrder = command('counter', async ({ book, load }, orderId: number) => {
   await load({ orderIds: [orderId] });
-  return corrections.cancelOrder(book, orderId);
+  return cancelling.cancelOrder(book, orderId);
 });

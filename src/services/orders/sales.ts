@@ -1,5 +1,5 @@
-import * as corrections from '../../domain/orders/corrections';
-import { sell, type Sale, type Ticket } from '../../domain/orders/orders';
+import * as cancelling from '../../domain/orders/cancelling';
+import { sell, type Sale, type Ticket } from '../../domain/orders/selling';
 import { command, read } from '../useCase';
 
 /** Saving the same ticket again, after a double tap or a crash, gives back the first order. */
@@ -11,10 +11,10 @@ export const saveSale = command(
   },
   {
     keyIn: 'orders',
-    repeat: (order, ticket) => ({
-      order,
-      changeCentavos: Math.max(0, ticket.tenderedCentavos - order.totalCentavos),
-    }),
+    repeat: async (order, ticket, store) => {
+      const keptCentavos = (await store.money.sumOfSale(order.id))?.amountCentavos ?? 0;
+      return { order, changeCentavos: Math.max(0, ticket.tenderedCentavos - keptCentavos) };
+    },
   },
 );
 
@@ -24,5 +24,5 @@ export const isTicketSaved = read('counter', async ({ store }, key: string) => {
 
 export const undoSale = command('counter', async ({ book, load }, orderId: number) => {
   await load({ orderIds: [orderId] });
-  return corrections.undoSale(book, orderId);
+  return cancelling.undoSale(book, orderId);
 });

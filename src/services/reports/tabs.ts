@@ -53,8 +53,7 @@ export function orderRow(
 
 function summaryRows(facts: ReportFacts, words: ReportWords): CellRow[] {
   const { summary, meaning } = words;
-  const { sales, cash, ewallet, expenses } = facts.figures;
-  const collected = { centavos: cash.centavos + ewallet.centavos, flagged: cash.flagged || ewallet.flagged };
+  const { sales, cash, ewallet, collected, expenses } = facts.figures;
   const unpaid = {
     centavos: sumOf(facts.debtors, (debtor) => debtor.balanceCentavos),
     flagged: facts.debtors.some((debtor) => debtor.flagged),

@@ -36,7 +36,7 @@ describe('adjusting a stop', () => {
 
   it('says what was paid ahead for containers that are not taken', async () => {
     const { view } = await atTheDoor(12500);
-    expect(view({ items: taking('3') })).toMatchObject({ dueCentavos: 0, carriedCentavos: 5000 });
+    expect(view({ items: taking('3') })).toMatchObject({ dueCentavos: 0, freedCentavos: 5000 });
   });
 
   it.each<Partial<DoorDraft>>([
@@ -60,18 +60,20 @@ describe('adjusting a stop', () => {
         method: fc.constantFrom('cash', 'ewallet', 'credit'),
         paysOldBalance: fc.boolean(),
         money: fc.record({ cash: typed(0, 300), ewallet: typed(0, 300) }),
+        extra: fc.constantFrom('giveBack', 'oldDebts', 'keep'),
       },
       { requiredKeys: ['method', 'paysOldBalance'] },
     );
     const property = fc.asyncProperty(fc.constantFrom(0, 4000, 12500), drafts, async (paidAhead, draft) => {
       const { station, customerId, address, view } = await atTheDoor(paidAhead);
-      const { entry, owingCentavos, changeCentavos } = view(draft).outcome!;
+      const { entry, owingCentavos, changeCentavos, cashCentavos } = view(draft).outcome!;
       expect(await station.call(deliverStop, { ...address, ...entry })).toEqual({ changeCentavos });
       const [owed] = await station.connection.query(
         'SELECT total(totalCentavos - paidCentavos) AS centavos FROM orders WHERE customerId = ?1 AND (opening OR id = ?2)',
         [customerId, address.orderId],
       );
       expect(owed).toEqual({ centavos: owingCentavos });
+      expect((await station.get('runs', address.runId)).stops[0]!.collectedCentavos).toBe(cashCentavos);
       await station.repository.close();
     });
     await fc.assert(property, { seed: 20270106, numRuns: 60 });

@@ -92,16 +92,15 @@ describe('a delivered stop', () => {
     expect(await station.call(waitingOrders, undefined)).toEqual([]);
   });
 
-  it('carries what was paid ahead and not taken to a new order, and Undo joins them again', async () => {
+  it('keeps what was paid ahead and not taken as an advance, and Undo puts it back', async () => {
     const stop = await oneStop(5, 12500);
     await station.call(deliverStop, { ...stop, items: take(3) });
-    expect(await station.call(waitingOrders, undefined)).toMatchObject([
-      { order: { lines: [{ qty: 2 }], totalCentavos: 5000, paidCentavos: 5000 } },
-    ]);
-    expect(await station.figures()).toMatchObject({ salesToday: 12500, cashToday: 12500, receivables: 0 });
+    expect(await station.call(waitingOrders, undefined)).toEqual([]);
+    expect((await station.customer(customerId)).advanceCentavos).toBe(5000);
+    expect(await station.figures()).toMatchObject({ salesToday: 7500, cashToday: 12500, receivables: 0 });
 
     await station.call(undoStop, stop);
-    expect(await station.call(waitingOrders, undefined)).toEqual([]);
+    expect((await station.customer(customerId)).advanceCentavos).toBeUndefined();
     expect(await station.get('orders', stop.orderId)).toMatchObject({
       totalCentavos: 12500,
       paidCentavos: 12500,

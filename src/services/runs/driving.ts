@@ -1,6 +1,7 @@
 import type { Day } from '../../domain/days';
 import * as roadStops from '../../domain/runs/roadStops';
 import * as rules from '../../domain/runs/stops';
+import * as undoing from '../../domain/runs/undoStop';
 import { command, keyIn } from '../useCase';
 import { loadOwnRun } from './access';
 
@@ -16,7 +17,7 @@ export const failStop = command('drive', async (context, failure: rules.Failure)
 
 export const undoStop = command('drive', async (context, stop: rules.StopAddress) => {
   await loadOwnRun(context, stop.runId);
-  rules.undoStop(context.book, stop);
+  undoing.undoStop(context.book, stop);
 });
 
 export const deliverRest = command('drive', async (context, { runId, day }: { runId: number; day?: Day }) => {

@@ -7,7 +7,7 @@ import { read } from '../useCase';
 
 export async function sheetsOf(store: Store, runs: readonly Run[]): Promise<RunSheet[]> {
   if (runs.length === 0) return [];
-  const wanted = ['orders', 'customers', 'products', 'payments', 'profiles'] as const;
+  const wanted = ['orders', 'customers', 'products', 'payments', 'sums', 'profiles'] as const;
   const records = await store.related.of({ runIds: runs.map((run) => run.id) }, wanted);
   const nameOf = (run: Run): string => records.profiles.find(({ id }) => id === run.driverId)?.name ?? '';
   return runs.map((run) => runSheet(run, nameOf(run), records));

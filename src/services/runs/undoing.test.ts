@@ -12,11 +12,12 @@ import { dropStop } from './planning';
 /** Everything that a stop can change, read from the tables. What Undo leaves on record counts nowhere. */
 async function standing({ connection, figures }: TestStation) {
   const tables = [
-    'SELECT id, containersHeld FROM customers',
+    'SELECT id, containersHeld, advanceCentavos FROM customers',
     'SELECT id, onHand FROM supplies',
     'SELECT * FROM runs',
     "SELECT * FROM orders WHERE status <> 'cancelled'",
-    'SELECT * FROM payments WHERE voided IS NULL',
+    'SELECT id, amountCentavos, cashCentavos, ewalletCentavos, day FROM sums WHERE voided IS NULL',
+    'SELECT orderId, sum(amountCentavos) FROM payments WHERE voided IS NULL GROUP BY 1',
     'SELECT supplyId, day, sum(delta) AS net FROM stockMoves GROUP BY 1, 2 HAVING net <> 0',
     'SELECT customerId, type, sum(change) AS net FROM containerMoves GROUP BY 1, 2 HAVING net <> 0',
   ];
@@ -153,17 +154,13 @@ describe('Undo after other work', () => {
     expect((await station.customer(neighbour)).balanceCentavos).toBe(5000);
   });
 
-  it('rejoins several payments made ahead, of which the latest had gone to the rest of the order', async () => {
+  it('rejoins several payments made ahead, of which the latest had become an advance', async () => {
     for (const method of ['cash', 'ewallet', 'cash'] as const) {
       await station.call(takePayment, { key: key(), orderId: stop.orderId, amountCentavos: 2000, method });
     }
     const before = await standing(station);
     await station.call(deliverStop, { ...stop, items: [{ productId: GALLON, qty: 1 }] });
-    const carried = 'SELECT method, amountCentavos FROM payments WHERE orderId <> ?1 ORDER BY id';
-    expect(await station.connection.query(carried, [stop.orderId])).toEqual([
-      { method: 'cash', amountCentavos: 2000 },
-      { method: 'ewallet', amountCentavos: 1500 },
-    ]);
+    expect((await station.customer(customerId)).advanceCentavos).toBe(3500);
     await station.call(undoStop, stop);
     expect(await standing(station)).toEqual(before);
   });

@@ -45,9 +45,14 @@ describe('Check my data', () => {
       'DELETE FROM payments',
       [
         ['orderPaid', '#1', 7500, 0],
-        ['runCash', RUN, 7500, 0],
+        ['sumParts', '2027-01-15', 7500, 0],
       ],
     ],
+    [
+      "UPDATE runs SET stops = json_set(stops, '$[0].collectedCentavos', 100) WHERE id = 2",
+      [['runCash', RUN, 100, 0]],
+    ],
+    ['UPDATE customers SET depositCentavos = 100', [['deposit', 'Peña', 100, 0]]],
     ['UPDATE orders SET customerId = NULL WHERE id = 2', [['orderStatus', '#2']]],
     ["UPDATE orders SET status = 'open' WHERE id = 2", [['orderOnRun', '#2']]],
     ["UPDATE runs SET stops = '[]' WHERE id = 2", [['orderOnRun', '#2']]],

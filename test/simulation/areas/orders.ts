@@ -1,7 +1,20 @@
-import { entries, type Wanted } from '../books';
-import { STAFF, type Picker, type Work } from '../picker';
+import { entries, keptOf, none, sum, usualExtra, worth, type Bill, type Pair, type Wanted } from '../books';
+import { OWNER, STAFF, type Picker, type Work } from '../picker';
 
-export function work({ maybe, key, customer, amount, method, pastDay, items, on, dice }: Picker): Work {
+export function work({
+  maybe,
+  key,
+  customer,
+  amount,
+  method,
+  extra,
+  counts,
+  pastDay,
+  items,
+  on,
+  dice,
+}: Picker): Work {
+  const staffOrOwner = () => dice.pick([STAFF, OWNER]);
   return {
     saveSale: [
       18,
@@ -13,61 +26,138 @@ export function work({ maybe, key, customer, amount, method, pastDay, items, on,
           method: method(),
         };
         const customerId = maybe(ticket.type === 'walkin' ? 0.5 : 0.98, await customer());
-        return [STAFF, { ...ticket, customerId, tenderedCentavos: amount(), day: maybe(0.1, pastDay()) }];
+        const choices = { extra: extra(), lent: maybe(0.1, counts()), day: maybe(0.1, pastDay()) };
+        return [STAFF, { ...ticket, ...choices, customerId, tenderedCentavos: amount() }];
       },
     ],
-    undoSale: [2, () => on('orders', ({ id }) => [STAFF, id], 1)],
+    undoSale: [3, () => on('orders', ({ id }) => [staffOrOwner(), id], 2)],
     editOrder: [
-      5,
+      7,
       () =>
         on('orders', async ({ id }) => [
-          STAFF,
-          { orderId: id, items: items(), customerId: maybe(0.3, await customer()) },
+          staffOrOwner(),
+          {
+            orderId: id,
+            items: items(),
+            customerId: maybe(0.3, await customer()),
+            day: maybe(0.2, pastDay()),
+            settleBy: maybe(0.5, method()),
+          },
         ]),
     ],
     cancelOrder: [
       3,
-      () => on(dice.pick(['orders', 'orders WHERE paidCentavos = 0']), ({ id }) => [STAFF, id]),
+      () => on(dice.pick(['orders', 'orders WHERE paidCentavos = 0']), ({ id }) => [staffOrOwner(), id]),
     ],
   };
 }
 
+interface Ticket {
+  type: string;
+  items: Wanted[];
+  customerId?: number;
+  tenderedCentavos: number;
+  method: string;
+  extra?: string;
+  lent?: Pair;
+  day?: string;
+}
+
 export const audit = entries({
-  saveSale(sale: {
-    type: string;
-    items: Wanted[];
-    customerId?: number;
-    tenderedCentavos: number;
-    method: string;
-    day?: string;
-  }) {
-    const { customerId, day } = sale;
+  saveSale(sale: Ticket) {
+    const { customerId, day, tenderedCentavos: amount, method } = sale;
     const lines = this.price(sale.items, customerId);
+    const older = customerId === undefined ? [] : this.debtsOf(customerId).filter(this.isOut);
     const bill = this.open({ customerId, day, lines, place: sale.type === 'walkin' ? 'counter' : 'waiting' });
     if (this.isOut(bill)) this.use(bill, [], lines);
-    return this.pay([bill], sale.tenderedCentavos, sale.method, day);
+    if (this.isOut(bill) && sale.lent) this.shift(customerId!, (bill.lent = sale.lent), none());
+    const [due, old] = [this.owed(bill), sum(older, this.owed)];
+    const extra =
+      customerId === undefined ? 'giveBack' : (sale.extra ?? usualExtra(amount, method, due, old));
+    const kept = keptOf(amount, due, old, extra);
+    this.receive({ customerId, bill, day, withSale: true }, method, amount, kept, [bill, ...older]);
+    this.spend(customerId);
+    return amount - kept;
   },
 
   undoSale(orderId: number) {
-    this.money = this.money.filter((money) => money.bill.id !== orderId);
+    this.strike((take) => take.withSale && take.bill?.id === orderId);
     this.cancelOrder(orderId);
   },
 
   cancelOrder(orderId: number) {
     const bill = this.bill(orderId);
+    this.free(bill, Infinity, (money) => money.ahead);
     this.restock(bill);
     if (bill.place === 'onRun') this.leave(bill.door!);
     if (bill.place === 'delivered') this.unshift(bill.door!);
-    bill.place = 'cancelled';
+    if (bill.lent) this.shift(bill.customerId!, none(), bill.lent);
+    Object.assign(bill, { place: 'cancelled', writtenOff: 0 });
+    this.spend(bill.customerId);
   },
 
-  editOrder(edit: { orderId: number; items: Wanted[]; customerId?: number }) {
+  /** Money that was for this bill alone goes with it. */
+  rename(bill: Bill, customerId: number) {
+    const former = bill.customerId;
+    const own = this.takes.filter((take) => take.bill === bill && !take.door);
+    const alone =
+      own.every(
+        (take) => this.unspent(take) === 0 && (take.from ?? []).every((part) => own.includes(part.take)),
+      ) &&
+      this.money.every((money) => !own.includes(money.take) || money.bill === bill) &&
+      this.takes.every(
+        (take) => own.includes(take) || !take.from?.some((part) => part.amount && own.includes(part.take)),
+      );
+    this.free(bill, Infinity, (money) => !alone || !own.includes(money.take));
+    for (const take of own) Object.assign(take, alone ? { customerId } : { withSale: false });
+    if (bill.lent) this.shift(former!, none(), bill.lent);
+    if (bill.lent) this.shift(customerId, bill.lent, none());
+    Object.assign(bill, { customerId, writtenOff: 0 });
+    this.spend(former);
+  },
+
+  editOrder(edit: {
+    orderId: number;
+    items: Wanted[];
+    customerId?: number;
+    day?: string;
+    settleBy?: string;
+  }) {
     const bill = this.bill(edit.orderId);
-    bill.customerId = edit.customerId ?? bill.customerId;
-    const lines = this.price(edit.items, bill.customerId, bill.lines);
+    if (edit.customerId !== undefined && edit.customerId !== bill.customerId)
+      this.rename(bill, edit.customerId);
+    const { customerId } = bill;
+    const lines = this.price(edit.items, customerId, bill.lines);
     if (this.isOut(bill)) this.use(bill, bill.lines, lines);
     if (bill.place === 'delivered')
-      this.shift(bill.customerId!, this.lent(lines), this.lent(bill.lines), bill.door);
+      this.shift(customerId!, this.lent(lines), this.lent(bill.lines), bill.door);
+    if (edit.day && edit.day !== bill.day) {
+      for (const take of this.takes) if (take.withSale && take.bill === bill) take.day = edit.day;
+      if (bill.place === 'counter') this.redateUse(bill, edit.day);
+      bill.day = edit.day;
+    }
+
+    const added = worth(lines) - worth(bill.lines);
     bill.lines = lines;
+    bill.writtenOff = Math.max(0, Math.min(bill.writtenOff, worth(lines) - this.paid(bill)));
+    const from = this.free(bill, -this.owed(bill)).filter(({ ahead }) => !ahead);
+    if (from.length === 0) this.spend(customerId, bill);
+    if (edit.settleBy) {
+      const withSale = Date.parse(this.now.at) - Date.parse(bill.at) <= 300_000;
+      const what = { customerId, bill, withSale, day: withSale ? bill.day : undefined };
+      const [back, more] = [sum(from, ({ amount }) => amount), Math.max(0, Math.min(added, this.owed(bill)))];
+      if (back)
+        this.record({
+          ...what,
+          kind: 'refund',
+          cash: 0,
+          ewallet: 0,
+          [edit.settleBy]: -back,
+          worth: back,
+          from,
+        });
+      this.receive(what, edit.settleBy, more, more, [bill]);
+    }
+    this.spend(customerId);
   },
 });

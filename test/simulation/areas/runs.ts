@@ -1,10 +1,8 @@
 import {
-  countOf,
   entries,
+  keptOf,
   none,
   sum,
-  worth,
-  type Bill,
   type Door,
   type Made,
   type Pair,
@@ -18,6 +16,8 @@ export function work({
   key,
   customer,
   amount,
+  extra,
+  pastDay,
   counts,
   items,
   waiting,
@@ -78,7 +78,12 @@ export function work({
         atStop(true, {
           items: maybe(0.4, items()),
           returned: maybe(0.5, counts()),
-          tendered: maybe(0.6, { cashCentavos: amount(), ewalletCentavos: maybe(0.3, amount()) ?? 0 }),
+          tendered: maybe(0.6, {
+            cashCentavos: amount(),
+            ewalletCentavos: maybe(0.3, amount()) ?? 0,
+            extra: extra(),
+          }),
+          day: maybe(0.1, pastDay()),
         }),
     ],
     failStop: [4, () => atStop(true, { reason: 'Closed', returned: maybe(0.4, counts()) })],
@@ -144,46 +149,34 @@ export const audit = entries({
     stop: Stop & {
       items?: Wanted[];
       returned?: Pair;
-      tendered?: { cashCentavos: number; ewalletCentavos: number };
+      tendered?: { cashCentavos: number; ewalletCentavos: number; extra?: string };
+      day?: string;
     },
   ) {
     const door = this.doorOf(stop);
     const { bill } = door;
-    if (stop.items) {
-      door.planned = bill.lines;
-      bill.lines = this.price(stop.items, bill.customerId, bill.lines);
-      if (this.owed(bill) < 0) door.rest = this.carryOver(bill, door.planned);
-    }
-    const older = this.debtsOf(bill.customerId).filter(this.isOut);
+    const { customerId } = bill;
+    const nothingToCollect = bill.lines.length === 0 && !this.debtsOf(customerId).some(this.isOut);
+    if (stop.items) [door.planned, bill.lines] = [bill.lines, this.price(stop.items, customerId, bill.lines)];
     bill.place = door.outcome = 'delivered';
-    this.use(bill, [], bill.lines);
+    this.free(bill, -this.owed(bill));
+    door.freedTo = this.spend(customerId, bill).filter((money) => money.bill !== bill);
+    const older = this.debtsOf(customerId).filter((each) => each !== bill && this.isOut(each));
+    this.use(bill, [], bill.lines, stop.day);
     const [given, { held }] = [this.lent(bill.lines), this.people.get(bill.customerId!)!];
     const usual = { gallon: Math.min(given.gallon, held.gallon), slim: Math.min(given.slim, held.slim) };
     this.shift(bill.customerId!, given, stop.returned ?? usual, door);
-    const { cashCentavos = this.owed(bill), ewalletCentavos = 0 } = stop.tendered ?? {};
-    const pay = (amount: number, method: string) =>
-      this.pay([bill, ...older], amount, method, undefined, door);
-    return pay(ewalletCentavos, 'ewallet') + pay(cashCentavos, 'cash');
-  },
-
-  /** What was paid ahead and not taken goes to a new order, the latest money first. */
-  carryOver(bill: Bill, planned: Bill['lines']): Bill {
-    const left = planned.map((line) => ({ ...line, qty: line.qty - countOf(bill.lines, line.productId) }));
-    const rest = this.open({
-      customerId: bill.customerId,
-      day: bill.day,
-      lines: left.filter(({ qty }) => qty > 0),
-      place: 'waiting',
-    });
-    for (const money of this.money.filter((each) => each.bill === bill).reverse()) {
-      const excess = this.paid(bill) - worth(bill.lines);
-      if (excess >= money.amount) money.bill = rest;
-      else if (excess > 0) {
-        this.money.push({ ...money, bill: rest, amount: excess, cutFrom: money });
-        money.amount -= excess;
-      }
-    }
-    return rest;
+    const { cashCentavos = this.owed(bill), ewalletCentavos = 0, extra } = stop.tendered ?? {};
+    const take = (amount: number, method: string, usual: string) => {
+      const kept = keptOf(amount, this.owed(bill), sum(older, this.owed), extra ?? usual);
+      this.receive({ customerId, bill, door, day: stop.day }, method, amount, kept, [bill, ...older]);
+      return amount - kept;
+    };
+    const change =
+      take(ewalletCentavos, 'ewallet', 'keep') +
+      take(cashCentavos, 'cash', nothingToCollect ? 'keep' : 'oldDebts');
+    this.spend(customerId);
+    return change;
   },
 
   failStop(stop: Stop & { returned?: Pair }) {
@@ -209,21 +202,17 @@ export const audit = entries({
 
   undoStop(stop: Stop) {
     const door = this.doorOf(stop);
-    const { bill, planned, rest } = door;
-    this.money = this.money.filter((money) => money.door !== door);
+    const { bill, planned, freedTo = [] } = door;
+    this.strike((take) => take.door === door);
     this.unshift(door);
-    if (bill.place === 'cancelled') return void this.leave(door);
+    if (bill.place === 'cancelled') return void [this.leave(door), this.spend(bill.customerId)];
     this.restock(bill);
-    Object.assign(bill, { place: 'onRun', door, lines: planned ?? bill.lines });
-    Object.assign(door, { outcome: 'pending', planned: undefined, rest: undefined });
-    if (!rest) return;
-    rest.place = 'cancelled';
-    for (const part of this.money.filter((money) => money.bill === rest)) {
-      part.bill = bill;
-      if (part.cutFrom?.bill !== bill || !this.money.includes(part.cutFrom)) continue;
-      part.cutFrom.amount += part.amount;
-      this.money.splice(this.money.indexOf(part), 1);
-    }
+    Object.assign(bill, { place: 'onRun', door, lines: planned ?? bill.lines, writtenOff: 0 });
+    Object.assign(door, { outcome: 'pending', planned: undefined, freedTo: undefined });
+    this.free(bill, -this.owed(bill));
+    for (const part of freedTo)
+      if (part.bill.customerId === bill.customerId) this.free(part.bill, part.amount);
+    this.spend(bill.customerId, bill);
   },
 
   confirmRemittance(form: { runId: number; cashCentavos: number; spentCentavos: number; runDate: string }) {

@@ -15,7 +15,7 @@ export const ORDERS_CHECKS = {
     opens: 'Order',
     sql: list(
       ORDER_LABEL,
-      'orders WHERE flagged = 1 OR id IN (SELECT orderId FROM payments WHERE flagged = 1)',
+      'orders WHERE flagged = 1 OR id IN (SELECT orderId FROM payments WHERE flagged = 1 UNION SELECT orderId FROM sums WHERE flagged = 1)',
     ),
   },
 } satisfies Checks;

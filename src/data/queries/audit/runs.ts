@@ -23,7 +23,7 @@ export const RUNS_CHECKS = {
     sql: compare(
       RUN_LABEL,
       `coalesce(${STOP_CASH}, 0)`,
-      "(SELECT sum(amountCentavos) FROM payments WHERE runId = runs.id AND method = 'cash' AND voided IS NULL)",
+      '(SELECT sum(cashCentavos) FROM sums WHERE runId = runs.id AND voided IS NULL)',
       `runs WHERE ${READABLE}`,
     ),
   },

@@ -1,4 +1,5 @@
 import type { Customer, Order, Run } from '../../../domain/records';
+import { BALANCE } from '../../conditions';
 import { Queries } from '../../sql';
 
 /** The ids from the first to the second, both included. */
@@ -51,9 +52,21 @@ export class RelinkingQueries extends Queries {
   /** An order whose payment could not be read is flagged too, and is no longer complete. */
   async flagOrdersOf(payments: IdRange): Promise<void> {
     await this.connection.query(
-      `UPDATE orders SET flagged = 1, status = iif(status = 'completed' AND paidCentavos < totalCentavos,
+      `UPDATE orders SET flagged = 1, status = iif(status = 'completed' AND ${BALANCE} > 0,
          iif(type = 'walkin', 'open', 'delivered'), status)
        WHERE id IN (SELECT orderId FROM payments WHERE id BETWEEN ?1 AND ?2 AND flagged AND voided IS NULL)`,
+      payments,
+    );
+  }
+
+  /** A sum is lowered by its part that could not be read, so that the part counts as ₱0 in every figure. */
+  async flagSumsOf(payments: IdRange): Promise<void> {
+    const lost = `max(0, amountCentavos - coalesce(unspentCentavos, 0) - coalesce(refundedCentavos, 0)
+      - (SELECT coalesce(sum(amountCentavos), 0) FROM payments WHERE sumId = sums.id AND voided IS NULL))`;
+    await this.connection.query(
+      `UPDATE sums SET flagged = 1, amountCentavos = amountCentavos - ${lost},
+         cashCentavos = cashCentavos - iif(method = 'cash', ${lost}, 0), ewalletCentavos = ewalletCentavos - ${lost}
+       WHERE id IN (SELECT sumId FROM payments WHERE id BETWEEN ?1 AND ?2 AND flagged AND voided IS NULL)`,
       payments,
     );
   }

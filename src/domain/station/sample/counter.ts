@@ -1,8 +1,8 @@
-import { takeMoney } from '../../money/payments';
-import { undoSale } from '../../orders/corrections';
+import { takePayment } from '../../money/payments';
+import { undoSale } from '../../orders/cancelling';
 import { priceItems, totalOf, type Item } from '../../orders/lines';
-import { sell, type Ticket } from '../../orders/orders';
 import { balanceOf, isHandedOver } from '../../orders/orderState';
+import { sell, type Ticket } from '../../orders/selling';
 import { sumOf } from '../../quantity';
 import type { Order } from '../../records';
 import type { Shift } from './shift';
@@ -46,7 +46,8 @@ function sellToPasserBy(shift: Shift): void {
 function settleUp(shift: Shift, customerId: number): void {
   const owed = shift.book.where('orders', (order) => order.customerId === customerId && isHandedOver(order));
   const amountCentavos = sumOf(owed, balanceOf);
-  if (amountCentavos > 0) takeMoney(shift.book, owed, { amountCentavos, method: 'cash', key: shift.key() });
+  if (amountCentavos > 0)
+    takePayment(shift.book, { customerId, amountCentavos, method: 'cash', key: shift.key() });
 }
 
 export function workCounter(shift: Shift): void {

@@ -18,7 +18,11 @@ function carriedOver(book: Book, counters: Counters): Book {
   for (const collection of KEPT) next.load(collection, book.where(collection));
   next.load(
     'orders',
-    book.where('orders', (order) => balanceOf(order) > 0 || isWaiting(order)),
+    book.where('orders', (order) => balanceOf(order) > 0 || isWaiting(order) || order.writtenOffCentavos),
+  );
+  next.load(
+    'sums',
+    book.where('sums', (sum) => sum.unspentCentavos),
   );
   return next;
 }

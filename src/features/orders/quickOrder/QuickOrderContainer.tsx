@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Page';
@@ -7,17 +7,23 @@ import { announce } from '../../../components/Toasts';
 import { useGo } from '../../../context/navigation';
 import { useMay, useToday } from '../../../context/session';
 import { useCommand } from '../../../context/useCommand';
+import { useEntryDay } from '../../../context/useEntryDay';
 import { useLive } from '../../../context/useLive';
-import type { Sale } from '../../../domain/orders/orders';
-import { viewTicket } from '../../../forms/orders/ticketDraft';
+import type { Sale } from '../../../domain/orders/selling';
+import { viewTicket, withCustomer } from '../../../forms/orders/ticketDraft';
 import { t } from '../../../i18n';
+import { itemsText } from '../../../i18n/format';
 import { buzzSaved } from '../../../native/haptics';
 import { customerCard } from '../../../services/customers/customers';
 import { listProducts } from '../../../services/inventory/products';
+import { openAccount } from '../../../services/money/payments';
 import { saveSale, undoSale } from '../../../services/orders/sales';
 import { CustomerPicker } from '../../customers';
+import { useGuarded } from '../useGuarded';
+import { useUndoWindow } from '../useUndoWindow';
 import { QuickOrderScreen } from './QuickOrderScreen';
-import { clearDraft, useDraft } from './useDraft';
+import { TakeOverDialog } from './TakeOverDialog';
+import { clearDraft, useDraft, type ChangeDraft } from './useDraft';
 
 function NoProducts(): ReactElement {
   const go = useGo();
@@ -39,23 +45,29 @@ function NoProducts(): ReactElement {
   );
 }
 
-export function QuickOrderContainer({ customerId }: { customerId?: number }): ReactElement {
+export function QuickOrderContainer({ customerId: askedFor }: { customerId?: number }): ReactElement {
   const go = useGo();
   const today = useToday();
+  const [day, setDay] = useEntryDay('sale');
   const [draft, changeDraft] = useDraft();
   const [picking, setPicking] = useState(false);
   const [lastSale, setLastSale] = useState<Sale>();
+  const undoable = useUndoWindow(lastSale?.order);
   const products = useLive(listProducts);
-  const card = useLive(customerCard, draft.customerId ?? 0, { skip: draft.customerId === undefined });
+  const nameless = draft.customerId === undefined;
+  const card = useLive(customerCard, draft.customerId ?? 0, { skip: nameless });
+  const account = useLive(openAccount, draft.customerId ?? 0, { skip: nameless });
   const save = useCommand(saveSale, { instant: true });
-  const undo = useCommand(undoSale);
+  const undo = useGuarded(undoSale);
 
-  // Another screen can start a ticket for a customer.
+  // Another screen can start a ticket for a customer. One that is half made for someone else is asked about.
+  const inTheWay = askedFor !== undefined && draft.items.length > 0 && draft.customerId !== askedFor;
+  const answered = useCallback(() => go.to('QuickOrder', { customerId: undefined }), [go]);
   useEffect(() => {
-    if (customerId === undefined) return;
-    changeDraft((open) => ({ ...open, customerId }));
-    go.to('QuickOrder', { customerId: undefined });
-  }, [customerId, changeDraft, go]);
+    if (askedFor === undefined || inTheWay) return;
+    changeDraft((open) => withCustomer(open, askedFor));
+    answered();
+  }, [askedFor, inTheWay, changeDraft, answered]);
 
   const onSale = products.data?.filter((product) => product.active) ?? [];
   if (onSale.length === 0) {
@@ -67,10 +79,16 @@ export function QuickOrderContainer({ customerId }: { customerId?: number }): Re
   }
 
   const customer = card.data ?? undefined;
-  const view = viewTicket(draft, onSale, customer, today);
-  // Until the picked customer is read, the ticket would have the wrong prices and no name.
-  const ticket = draft.customerId !== undefined && card.data === undefined ? undefined : view.ticket;
+  const view = viewTicket(draft, onSale, customer && { ...customer, ...account.data }, today, day);
+  // Until the picked customer is read, the ticket would have the wrong prices and debts, and no name.
+  const ticket = nameless || (card.data !== undefined && account.data) ? view.ticket : undefined;
 
+  // A tap made while a ticket is being saved belongs to the next one.
+  const change: ChangeDraft = (changed) => {
+    save.clearError();
+    undo.clearError();
+    save.whenIdle(() => changeDraft(changed));
+  };
   const saved = (sale: Sale): void => {
     buzzSaved();
     clearDraft(draft.key);
@@ -90,27 +108,33 @@ export function QuickOrderContainer({ customerId }: { customerId?: number }): Re
         view={view}
         customer={customer}
         today={today}
-        lastSale={view.lines.length === 0 ? lastSale : undefined}
-        busy={undo.busy}
+        day={day}
+        onDay={setDay}
+        lastSale={undoable ? lastSale : undefined}
+        busy={undo.busy || save.busy}
         error={save.error ?? undo.error}
-        onChange={(change) => {
-          // A change now would keep the lines being saved on the next ticket, and sell them twice.
-          if (save.isRunning()) return;
-          save.clearError();
-          undo.clearError();
-          changeDraft(change);
-        }}
+        onChange={change}
         onPickCustomer={() => setPicking(true)}
         onClear={() => clearDraft(draft.key)}
         onSave={ticket && (() => save.run(ticket, saved))}
         onUndo={(sale) => undo.run(sale.order.id, undone)}
       />
+      {undo.approval}
+      {inTheWay && (
+        <TakeOverDialog
+          customerId={askedFor}
+          items={itemsText(view.lines, onSale)}
+          openFor={customer?.name ?? t('common.walkIn')}
+          onReplace={() => clearDraft(draft.key)}
+          onKeep={answered}
+        />
+      )}
       {picking && (
         <CustomerPicker
           onClose={() => setPicking(false)}
           onPick={({ id }) => {
             setPicking(false);
-            changeDraft((open) => ({ ...open, customerId: id }));
+            change((open) => withCustomer(open, id));
           }}
         />
       )}

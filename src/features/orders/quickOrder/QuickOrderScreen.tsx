@@ -12,7 +12,8 @@ import { ProductTiles } from './ProductTiles';
 import { TicketCustomer } from './TicketCustomer';
 import { TicketFoot } from './TicketFoot';
 import { TicketLines } from './TicketLines';
-import { TicketPayment } from './TicketPayment';
+import { TicketOptions } from './TicketOptions';
+import { TicketMethod, TicketPayment, TicketType } from './TicketPayment';
 import type { TicketProps } from './ticketProps';
 
 /** Products on the left and the ticket on the right. Save stays in one place whatever the ticket holds. */
@@ -20,13 +21,27 @@ export function QuickOrderScreen(props: TicketProps): ReactElement {
   const { wide, gutter } = useWindowSize();
   const title = t('common.screens.quickOrder');
   if (!wide) {
+    // The key takes the page back to its top, where the products are, after each sale.
     return (
-      <Page title={title} narrow footer={<TicketFoot {...props} />}>
+      <Page
+        key={props.lastSale?.order.id}
+        title={title}
+        narrow
+        footer={
+          <>
+            {props.view.lines.length > 0 && <TicketMethod {...props} />}
+            <TicketFoot {...props} />
+          </>
+        }
+      >
         <TicketCustomer {...props} />
         <ProductTiles {...props} />
         <Card>
           <TicketLines {...props} />
+          <TicketType {...props} />
+          {props.view.lines.length === 0 && <TicketMethod {...props} />}
           <TicketPayment {...props} />
+          <TicketOptions {...props} />
         </Card>
       </Page>
     );
@@ -46,7 +61,10 @@ export function QuickOrderScreen(props: TicketProps): ReactElement {
             <Stack style={styles.padded}>
               <TicketCustomer {...props} />
               <TicketLines {...props} />
+              <TicketType {...props} />
+              <TicketMethod {...props} />
               <TicketPayment {...props} />
+              <TicketOptions {...props} />
             </Stack>
           </Scroll>
           <Divider />

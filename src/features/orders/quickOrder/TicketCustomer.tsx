@@ -4,7 +4,7 @@ import { Button, IconButton } from '../../../components/Button';
 import { Inline, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { pesos } from '../../../domain/pesos';
-import { withItems } from '../../../forms/orders/ticketDraft';
+import { withCustomer, withItems } from '../../../forms/orders/ticketDraft';
 import { typedItems } from '../../../forms/orders/typedItems';
 import { t } from '../../../i18n';
 import { itemsText, joined } from '../../../i18n/format';
@@ -28,9 +28,13 @@ export function TicketCustomer({
       />
     );
   }
-  const { name, area, balanceCentavos, habit } = customer;
+  const { name, area, balanceCentavos, advanceCentavos, habit } = customer;
   const usual = habit.usualItems.filter((item) => products.some(({ id }) => id === item.productId));
-  const about = joined(area, balanceCentavos > 0 && t('common.owes', { amount: pesos(balanceCentavos) }));
+  const about = joined(
+    area,
+    balanceCentavos > 0 && t('common.owes', { amount: pesos(balanceCentavos) }),
+    advanceCentavos !== undefined && t('orders.quickOrder.hasAdvance', { amount: pesos(advanceCentavos) }),
+  );
   return (
     <Stack gap="sm">
       <Inline>
@@ -46,7 +50,7 @@ export function TicketCustomer({
           icon="x"
           tone="quiet"
           label={t('orders.quickOrder.removeCustomer')}
-          onPress={() => onChange((open) => ({ ...open, customerId: undefined }))}
+          onPress={() => onChange((open) => withCustomer(open, undefined))}
         />
       </Inline>
       {about !== '' && (

@@ -6,10 +6,11 @@ import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
 import { Text } from '../../../components/Text';
 import { isDay } from '../../../domain/days';
-import type { Sale } from '../../../domain/orders/orders';
+import type { Sale } from '../../../domain/orders/selling';
 import { pesos } from '../../../domain/pesos';
 import { refusalText, t } from '../../../i18n';
 import { dayText, joined } from '../../../i18n/format';
+import { splitText } from '../../../i18n/moneyText';
 import type { TicketProps } from './ticketProps';
 
 function savedText({ order, changeCentavos }: Sale): string {
@@ -22,9 +23,9 @@ function savedText({ order, changeCentavos }: Sale): string {
 
 /** The total and Save. Undo appears above them, where a second tap on Save cannot land. */
 export function TicketFoot({
-  draft,
   view,
   today,
+  day,
   lastSale,
   busy,
   error,
@@ -32,7 +33,10 @@ export function TicketFoot({
   onUndo,
   onPickCustomer,
 }: TicketProps): ReactElement {
-  const { day } = draft;
+  const { split } = view;
+  const beyondOrder =
+    split.keptCentavos > split.toDueCentavos || (split.method === 'ewallet' && split.changeCentavos > 0);
+  const earlier = day !== undefined && isDay(day) ? dayText(day, today) : undefined;
   return (
     <>
       {lastSale && (
@@ -56,6 +60,11 @@ export function TicketFoot({
         text={view.problem === 'totalTooLarge' ? refusalText(view.problem) : error}
         testID="order-error"
       />
+      {beyondOrder && view.lines.length > 0 && (
+        <Text look="label" tone="primary" testID="order-records">
+          {t('money.payment.records', { money: splitText(split) })}
+        </Text>
+      )}
       <Inline gap="lg" wrap>
         <Stack gap="none" style={{ minWidth: 120 }}>
           <Text look="label" tone="quiet">
@@ -64,13 +73,10 @@ export function TicketFoot({
           <Peso centavos={view.totalCentavos} look="figure" testID="order-total" />
         </Stack>
         <Button
-          label={
-            day && isDay(day)
-              ? t('orders.quickOrder.saveFor', { day: dayText(day, today) })
-              : t('common.save')
-          }
+          label={earlier ? t('orders.quickOrder.saveFor', { day: earlier }) : t('common.save')}
           icon="check"
           kind="solid"
+          tone={earlier ? 'accent' : undefined}
           large
           fill
           disabled={!onSave}

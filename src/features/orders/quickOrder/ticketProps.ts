@@ -1,5 +1,5 @@
 import type { Day } from '../../../domain/days';
-import type { Sale } from '../../../domain/orders/orders';
+import type { Sale } from '../../../domain/orders/selling';
 import type { Product } from '../../../domain/records';
 import type { TicketDraft, TicketView } from '../../../forms/orders/ticketDraft';
 import type { CustomerCard } from '../../../services/customers/customers';
@@ -13,6 +13,9 @@ export interface TicketProps {
   view: TicketView;
   customer: CustomerCard | undefined;
   today: Day;
+  /** An earlier day for paper sales. It stays from one ticket to the next. */
+  day: Day | undefined;
+  onDay: (day: Day | undefined) => void;
   /** The sale that Undo would take back. */
   lastSale: Sale | undefined;
   busy: boolean;

@@ -8,10 +8,11 @@ import { PesoField } from '../../../components/fields/TextField';
 import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
-import { Chip, Pills } from '../../../components/Pills';
+import { Pills } from '../../../components/Pills';
 import { RecordButton } from '../../../components/RecordButton';
 import { Fact } from '../../../components/Row';
 import type { CommandState } from '../../../components/States';
+import type { Extra } from '../../../domain/money/tender';
 import { isVisit } from '../../../domain/orders/orderState';
 import { pesos } from '../../../domain/pesos';
 import { PAYMENT_METHODS, type Product } from '../../../domain/records';
@@ -20,6 +21,7 @@ import { asPlanned, viewDoor, type DoorDraft, type DoorOutcome } from '../../../
 import { refusalText, t } from '../../../i18n';
 import { stopName, takingsText } from '../../../i18n/stopText';
 import { ContainerCounts } from '../../containers';
+import { OldDebtsChip, ReferenceField, RestChoice } from '../../money';
 import { ItemLines, ItemsEditor } from '../../orders';
 
 interface DoorDialogProps {
@@ -30,7 +32,14 @@ interface DoorDialogProps {
   onClose: () => void;
 }
 
-function Balance({ owingCentavos, changeCentavos }: DoorOutcome): ReactElement {
+function Balance({ owingCentavos, changeCentavos, advanceCentavos }: DoorOutcome): ReactElement {
+  if (advanceCentavos > 0 && changeCentavos === 0) {
+    return (
+      <Fact label={t('runs.drive.door.advance')}>
+        <Peso centavos={advanceCentavos} look="heading" tone="success" testID="door-advance" />
+      </Fact>
+    );
+  }
   if (changeCentavos > 0) {
     return (
       <Fact label={t('runs.drive.door.change')}>
@@ -54,7 +63,7 @@ function Balance({ owingCentavos, changeCentavos }: DoorOutcome): ReactElement {
 export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDialogProps): ReactElement {
   const [draft, setDraft] = useState(() => asPlanned(stop));
   const edit = (fields: Partial<DoorDraft>): void => setDraft({ ...draft, ...fields });
-  const { dueCentavos, carriedCentavos, money, returned, nothingTaken, outcome } = viewDoor(
+  const { dueCentavos, oldCentavos, freedCentavos, money, returned, nothingTaken, outcome } = viewDoor(
     stop,
     products,
     draft,
@@ -65,7 +74,16 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
   const visit = isVisit(stop.order);
   const label = t(visit ? 'runs.drive.door.record' : 'runs.drive.card.delivered');
   const methods = [...PAYMENT_METHODS, ...(visit ? [] : (['credit'] as const))];
+  const splits = outcome?.splits ?? [];
   const paysOld = draft.paysOldBalance && !draft.money;
+  /** Money typed beyond the order stays as typed. Otherwise the amount follows the choice. */
+  const chooseOld = (extra: Extra): void => {
+    const typedMore =
+      draft.money && splits.some((split) => split.keptCentavos + split.changeCentavos > split.toDueCentavos);
+    if (typedMore) return edit({ extra });
+    const method = draft.method === 'credit' ? 'cash' : draft.method;
+    edit({ method, paysOldBalance: extra !== 'giveBack', money: undefined, extra: undefined });
+  };
 
   const footer = outcome ? (
     <>
@@ -73,11 +91,7 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
       <Balance {...outcome} />
       <RecordButton
         label={label}
-        detail={takingsText(
-          outcome.entry.tendered.cashCentavos,
-          outcome.entry.tendered.ewalletCentavos,
-          outcome.entry.returned,
-        )}
+        detail={takingsText(outcome.cashCentavos, outcome.ewalletCentavos, outcome.entry.returned)}
         busy={command.busy}
         onPress={() => onSave(outcome.entry)}
         testID="door-save"
@@ -102,8 +116,8 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
             />
           )}
           <Notice text={nothingTaken ? refusalText('nothingDelivered') : undefined} />
-          {!nothingTaken && carriedCentavos > 0 && (
-            <Notice tone="primary" text={t('runs.drive.door.carried', { amount: pesos(carriedCentavos) })} />
+          {!nothingTaken && freedCentavos > 0 && (
+            <Notice tone="primary" text={t('runs.drive.door.freed', { amount: pesos(freedCentavos) })} />
           )}
           <Divider />
           <Fact label={t('runs.drive.door.due')}>
@@ -121,24 +135,15 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
           }))}
           value={draft.money ? undefined : draft.method}
           onChange={(method) =>
-            edit({ method, money: undefined, paysOldBalance: paysOld && method !== 'credit' })
+            edit({
+              method,
+              money: undefined,
+              extra: undefined,
+              paysOldBalance: paysOld && method !== 'credit',
+            })
           }
         />
-        {stop.oldBalanceCentavos > 0 && (
-          <Chip
-            label={t('runs.drive.door.paysOld', { amount: pesos(stop.oldBalanceCentavos) })}
-            icon={paysOld ? 'check-square' : 'square'}
-            on={paysOld}
-            onPress={() =>
-              edit({
-                paysOldBalance: !paysOld,
-                money: undefined,
-                method: draft.method === 'credit' ? 'cash' : draft.method,
-              })
-            }
-            testID="door-old"
-          />
-        )}
+        <OldDebtsChip oldCentavos={oldCentavos} splits={splits} onChange={chooseOld} testID="door-old" />
         <Inline top>
           {PAYMENT_METHODS.map((method) => (
             <Stack key={method} fill>
@@ -152,6 +157,19 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
             </Stack>
           ))}
         </Inline>
+        <RestChoice
+          splits={splits}
+          oldCentavos={oldCentavos}
+          onChange={(extra) => edit({ extra })}
+          form="door"
+        />
+        {outcome && outcome.ewalletCentavos > 0 && (
+          <ReferenceField
+            value={draft.reference}
+            onChange={(reference) => edit({ reference })}
+            testID="door-reference"
+          />
+        )}
       </Stack>
       <ContainerCounts
         label={t('runs.drive.door.returned')}

@@ -184,7 +184,7 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
   );
   const atHand = (
     <>
-      {current && run.date < today && <DayChoice {...props} />}
+      {!locked && run.date < today && <DayChoice {...props} />}
       {!question && <Notice text={command.error} testID="drive-error" />}
       {current ? (
         <StopCard key={current.orderId} stop={current} sheet={sheet} products={products} driving={driving} />

@@ -135,7 +135,12 @@ export function StopCard({ products, ...props }: StopCardProps): ReactElement {
           <Text look="heading">{orderText(order, products)}</Text>
           {order.paidCentavos > 0 && (
             <Text look="label" tone="success">
-              {t('runs.drive.card.paidAhead', { amount: pesos(order.paidCentavos) })}
+              {t(
+                props.stop.fromAdvanceCentavos === order.paidCentavos
+                  ? 'runs.drive.card.fromAdvance'
+                  : 'runs.drive.card.paidAhead',
+                { amount: pesos(order.paidCentavos) },
+              )}
             </Text>
           )}
         </Stack>

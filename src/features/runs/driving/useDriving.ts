@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { CommandState } from '../../../components/States';
 import { useSaveKey, useToday } from '../../../context/session';
 import { useGateAction } from '../../../context/useCommand';
+import { useEntryDay } from '../../../context/useEntryDay';
 import type { Day } from '../../../domain/days';
 import type { Item } from '../../../domain/orders/lines';
 import type { Containers, Customer } from '../../../domain/records';
@@ -47,7 +48,7 @@ export interface Driving {
 export function useDriving({ run, stops }: RunSheet): Driving {
   const runId = run.id;
   const today = useToday();
-  const [earlierDay, setEarlierDay] = useState<Day>();
+  const [earlierDay, setDay] = useEntryDay(`run-${runId}`);
   const [roadKey, renewRoadKey] = useSaveKey();
   const [chosenId, choose] = useState<number>();
   const [question, setQuestion] = useState<Question>();
@@ -79,7 +80,7 @@ export function useDriving({ run, stops }: RunSheet): Driving {
     question,
     command,
     day: earlierDay ?? today,
-    setDay: (day) => setEarlierDay(day === today ? undefined : day),
+    setDay,
     open,
     ask: (next) => {
       command.clearError();
@@ -90,7 +91,7 @@ export function useDriving({ run, stops }: RunSheet): Driving {
     deliver: (orderId, entry) =>
       perform((gate) => gate.call(driving.deliverStop, { ...entry, runId, orderId, day: earlierDay })),
     fail: (orderId, reason, returned) =>
-      perform((gate) => gate.call(driving.failStop, { runId, orderId, reason, returned })),
+      perform((gate) => gate.call(driving.failStop, { runId, orderId, reason, returned, day: earlierDay })),
     undo: (orderId) =>
       perform(
         (gate) => gate.call(driving.undoStop, { runId, orderId }),
@@ -101,7 +102,7 @@ export function useDriving({ run, stops }: RunSheet): Driving {
     endEarly: (reason) => perform((gate) => gate.call(driving.endRunEarly, { runId, reason })),
     addStop: (customerId, items) =>
       perform(
-        (gate) => gate.call(driving.addRoadStop, { key: roadKey, runId, customerId, items }),
+        (gate) => gate.call(driving.addRoadStop, { key: roadKey, runId, customerId, items, day: earlierDay }),
         ({ id }) => {
           renewRoadKey();
           if (items.length === 0) setQuestion({ kind: 'door', orderId: id });

@@ -20,5 +20,18 @@ export const quickOrder = {
   saved: '#{{number}} saved · {{total}}',
   savedChange: 'Change {{change}}',
   savedDelivery: 'In Unassigned',
+  fromAdvance: '{{amount}} comes from their advance',
+  hasAdvance: 'Has a {{amount}} advance',
+  banknote: 'Paid with {{amount}}',
+  lend: 'Lend containers',
+  lent: 'Containers lent',
+  lendNone: 'Lend none',
+  recent: 'Recent customers',
+  takeOver: {
+    title: 'A ticket is already open',
+    text: 'It has {{items}} for {{name}}, and is not saved.',
+    keep: 'Go on with it',
+    replace: 'Start one for {{name}}',
+  },
   undone: 'Order #{{number}} undone',
 } as const;

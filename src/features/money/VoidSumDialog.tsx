@@ -9,28 +9,29 @@ import { Notice } from '../../components/Notice';
 import { announce } from '../../components/Toasts';
 import { useCommand } from '../../context/useCommand';
 import { pesos } from '../../domain/pesos';
-import type { Customer, Order, Payment } from '../../domain/records';
+import type { Customer, Sum } from '../../domain/records';
 import { MAX_NOTE_LENGTH, requiredText } from '../../domain/text';
 import { t } from '../../i18n';
-import { voidPayment } from '../../services/money/payments';
+import { voidSum } from '../../services/money/payments';
 import { CustomerPicker } from '../customers';
 
 const checkReason = byRule((typed) => requiredText(typed, MAX_NOTE_LENGTH));
 
-interface VoidPaymentDialogProps {
-  order: Order;
-  payment: Payment;
+interface VoidSumDialogProps {
+  sum: Sum;
+  /** It was opened from an order that only a part of it paid. */
+  fromPart?: boolean;
   onClose: () => void;
 }
 
-export function VoidPaymentDialog({ order, payment, onClose }: VoidPaymentDialogProps): ReactElement {
-  const command = useCommand(voidPayment);
+export function VoidSumDialog({ sum, fromPart, onClose }: VoidSumDialogProps): ReactElement {
+  const command = useCommand(voidSum);
   const { control, formState, handleSubmit } = useForm({ mode: 'all', defaultValues: { reason: '' } });
   const [debtor, setDebtor] = useState<Customer>();
   const [picking, setPicking] = useState(false);
-  const nameless = order.customerId === undefined;
+  const nameless = sum.customerId === undefined;
   const save = handleSubmit(({ reason }) =>
-    command.run({ paymentId: payment.id, reason, customerId: debtor?.id }, () => {
+    command.run({ sumId: sum.id, reason, customerId: debtor?.id }, () => {
       announce(t('orders.void.done'));
       onClose();
     }),
@@ -41,7 +42,7 @@ export function VoidPaymentDialog({ order, payment, onClose }: VoidPaymentDialog
   };
   return (
     <ConfirmDialog
-      title={t('orders.void.title', { amount: pesos(payment.amountCentavos) })}
+      title={t('orders.void.title', { amount: pesos(sum.amountCentavos) })}
       text={t('orders.void.text')}
       action={t(nameless && !debtor ? 'orders.void.confirmAndCancel' : 'orders.void.confirm')}
       closeLabel={t('common.back')}
@@ -51,6 +52,9 @@ export function VoidPaymentDialog({ order, payment, onClose }: VoidPaymentDialog
       onAction={() => void save()}
       onClose={onClose}
     >
+      {fromPart && (
+        <Notice tone="accent" text={t('orders.void.whole', { amount: pesos(sum.amountCentavos) })} />
+      )}
       <FormText
         control={control}
         name="reason"
