@@ -98,6 +98,7 @@ export function PurchaseDialog({ supply, purchase, onClose }: PurchaseDialogProp
         name="day"
         label={t('common.date')}
         latest={today}
+        keep={purchase !== undefined}
         hint={beforeCount ? t('inventory.purchase.beforeCount') : undefined}
       />
       <FormToggle control={control} name="asExpense" label={t('inventory.purchase.asExpense')} />

@@ -62,6 +62,7 @@ export function ItemFields({ control, item, items, startMeters, today }: Props):
           label={t('maintenance.startDay')}
           hint={t('maintenance.startHint')}
           latest={today}
+          keep={item !== undefined}
         />
       )}
       <ReadingFields

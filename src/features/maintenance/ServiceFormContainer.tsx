@@ -85,7 +85,13 @@ function ServiceEditor({ title, item, log, asExpense, services }: EditorProps): 
       testID="service-save"
     >
       <Text look="heading">{item.name}</Text>
-      <FormDate control={control} name="date" label={t('common.date')} latest={today} />
+      <FormDate
+        control={control}
+        name="date"
+        label={t('common.date')}
+        latest={today}
+        keep={log !== undefined}
+      />
       <ReadingFields
         control={control}
         meters={meters}

@@ -3,6 +3,7 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { CAPS, GALLON, key, refusal, testStation, type TestStation } from '../../../test/support/station';
 import { adjustSupplies, redateSupplies, returnSupplies } from '../../domain/inventory/stock';
 import type { Book } from '../../domain/book';
+import { saveExpense } from '../expenses/expenses';
 import { checkMyData } from '../station/checkData';
 import { command } from '../useCase';
 import { adjustStock, deleteAdjustment, deletePurchase, savePurchase, stockLog } from './supplies';
@@ -56,6 +57,13 @@ describe('a count', () => {
     expect(await station.caps()).toBe(150);
     await buy(120, TODAY, id);
     expect([await station.caps(), await counts()]).toEqual([270, [[150, -850]]]);
+  });
+
+  it('takes in a purchase whose expense is dated before it', async () => {
+    await count(150);
+    await buy(100);
+    await station.call(saveExpense, { id: 1, date: YESTERDAY, category: 'Supplies', amountCentavos: 100 });
+    expect([await station.caps(), await counts()]).toEqual([150, [[150, -950]]]);
   });
 
   it('stands when a paper sale is dated before it, and falls with the next sale', async () => {

@@ -149,6 +149,14 @@ describe("a meter's reading", () => {
     await expect(service(form)).rejects.toMatchObject({ reason, details });
   });
 
+  it("cannot be made to run backwards by the date of a service's expense", async () => {
+    await addVehicle();
+    await service({ date: '2026-11-01', odometer: 10_000, costCentavos: 100 });
+    await service({ date: '2026-12-01', odometer: 12_000 });
+    const moved = station.call(saveExpense, { id: 1, date: TODAY, category: 'Other', amountCentavos: 100 });
+    await expect(moved).rejects.toMatchObject(refusal('serviceOutOfOrder'));
+  });
+
   it('starts at what a used van reads, and keeps that when its history is entered', async () => {
     await addVehicle(750_000, TODAY);
     await addItem({ id: 1, intervalKm: 1500, start: { day: TODAY, odometer: 75_000 } });
