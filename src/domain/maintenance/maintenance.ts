@@ -91,23 +91,18 @@ export function deleteItem(book: Book, id: number): void {
   book.remove('maintenanceItems', id);
 }
 
-/** Points the item at its latest service. The last two say what an edited or deleted service had. */
-export function followLatestService(
-  book: Book,
-  itemId: number,
-  formerDay?: Day,
-  former: Readings = {},
-): void {
+/** Points the item at its latest service. `former` is an edited or deleted service as it was. */
+function followLatestService(book: Book, itemId: number, former?: MaintenanceLog): void {
   const item = book.get('maintenanceItems', itemId);
   const services = servicesOf(book, itemId);
   const [latest] = services;
   const recorded = lastServiceDay(item);
   // A restored item can have a last service with no log, which an earlier log must not replace.
-  if (recorded && recorded !== formerDay && (latest?.date ?? '') < recorded) return;
+  if (recorded && recorded !== former?.date && (latest?.date ?? '') < recorded) return;
   const follow = (meter: Meter): Partial<MaintenanceItem> => {
     const { atLastService } = METERS[meter];
     const unlessFormer = (reading?: number): number | undefined =>
-      reading === former[meter] ? undefined : reading;
+      reading === former?.[meter] ? undefined : reading;
     const read = services.find((log) => log[meter] !== undefined)?.[meter];
     return {
       [atLastService]: latest && (read ?? unlessFormer(item[atLastService])),
@@ -139,7 +134,7 @@ export function redateService(book: Book, id: number, date: Day): void {
     });
   }
   book.update('maintenanceLogs', id, { date });
-  followLatestService(book, item.id, before.date, before);
+  followLatestService(book, item.id, before);
 }
 
 export function saveService(book: Book, form: ServiceForm): MaintenanceLog {
@@ -158,7 +153,7 @@ export function saveService(book: Book, form: ServiceForm): MaintenanceLog {
   const log = before
     ? book.put('maintenanceLogs', { ...before, ...fields, flagged: undefined })
     : book.add('maintenanceLogs', { ...fields, itemId: item.id, key: form.key });
-  followLatestService(book, item.id, before?.date, before);
+  followLatestService(book, item.id, before);
 
   const cost = {
     date: log.date,
@@ -176,5 +171,5 @@ export function deleteService(book: Book, id: number): void {
   const log = book.get('maintenanceLogs', id);
   keepExpenseInStep(book, { maintenanceLogId: id });
   book.remove('maintenanceLogs', id);
-  followLatestService(book, log.itemId, log.date, log);
+  followLatestService(book, log.itemId, log);
 }
