@@ -2,6 +2,7 @@ import { Queries } from '../sql';
 import type { Check } from './audit/check';
 import { CONTAINERS_CHECKS } from './audit/containers';
 import { CUSTOMERS_CHECKS } from './audit/customers';
+import { DateQueries } from './audit/dates';
 import { EXPENSES_CHECKS } from './audit/expenses';
 import { INVENTORY_CHECKS } from './audit/inventory';
 import { MAINTENANCE_CHECKS } from './audit/maintenance';
@@ -39,6 +40,8 @@ export const CHECK_NAMES = Object.keys(CHECKS) as CheckName[];
 
 /** These read whole tables on purpose, and run only when the owner asks. */
 export class AuditQueries extends Queries {
+  readonly dates = new DateQueries(this.connection);
+
   /** How many records fail the check, and the newest of them. */
   async check(name: CheckName, limit: number): Promise<{ count: number; findings: Finding[] }> {
     const rows = await this.connection.query<Finding & { count: number }>(

@@ -5,17 +5,21 @@ import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Busy, Empty, type CommandState } from '../../../components/States';
+import type { Day } from '../../../domain/days';
 import { sumOf } from '../../../domain/quantity';
 import { t } from '../../../i18n';
 import { numberText, timeText } from '../../../i18n/format';
 import type { Checkup } from '../../../services/station/checkData';
 import { Findings, type OpenRecord } from './Findings';
+import { WrongDays } from './WrongDays';
 
 interface CheckDataScreenProps {
   checkup: Checkup | undefined;
   state: CommandState;
   onCheck: () => void;
   onOpen: OpenRecord;
+  /** Without a day, the owner picks one. */
+  onMove: (wrongDay?: Day) => void;
 }
 
 function Verdict({ checkup, busy }: { checkup: Checkup | undefined; busy: boolean }): ReactElement {
@@ -29,7 +33,8 @@ function Verdict({ checkup, busy }: { checkup: Checkup | undefined; busy: boolea
   if (!checkup)
     return <Empty icon="search" title={t('station.checkData.invite')} hint={t('station.checkData.intro')} />;
   const time = timeText(checkup.at);
-  const count = sumOf(checkup.failed, (check) => check.count);
+  const count =
+    sumOf(checkup.failed, (check) => check.count) + sumOf(checkup.wrongDays, (day) => day.records);
   if (count === 0) {
     return (
       <Empty
@@ -51,7 +56,13 @@ function Verdict({ checkup, busy }: { checkup: Checkup | undefined; busy: boolea
   );
 }
 
-export function CheckDataScreen({ checkup, state, onCheck, onOpen }: CheckDataScreenProps): ReactElement {
+export function CheckDataScreen({
+  checkup,
+  state,
+  onCheck,
+  onOpen,
+  onMove,
+}: CheckDataScreenProps): ReactElement {
   const footer = (
     <>
       <Notice text={state.error} />
@@ -69,9 +80,11 @@ export function CheckDataScreen({ checkup, state, onCheck, onOpen }: CheckDataSc
       <Card testID="check-verdict">
         <Verdict checkup={checkup} busy={state.busy} />
       </Card>
+      {checkup && checkup.wrongDays.length > 0 && <WrongDays days={checkup.wrongDays} onMove={onMove} />}
       {checkup?.failed.map((check) => (
         <Findings key={check.name} check={check} onOpen={onOpen} />
       ))}
+      <Button label={t('station.clock.move.open')} kind="plain" onPress={() => onMove()} testID="move-open" />
     </Page>
   );
 }

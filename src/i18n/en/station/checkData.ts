@@ -11,7 +11,7 @@ import { stationChecks } from './checks';
 export const checkData = {
   invite: 'Does everything add up?',
   intro:
-    'Adds up every order, payment, stock move and container move again, and compares the result with the figures that the app shows. It changes nothing.',
+    'Adds up every order, payment, stock move and container move again, and compares the result with the figures that the app shows. It also looks for records under an impossible date. It changes nothing.',
   start: 'Check my data',
   again: 'Check again',
   checking: 'Checking every record',
