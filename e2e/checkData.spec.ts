@@ -18,6 +18,7 @@ test('Check my data lists what disagrees or is flagged, and leads to it', async 
     data.supplies![0]!.onHand = 990;
     data.products![1]!.priceCentavos = 'thirty';
   });
+  await page.clock.setSystemTime(station.devices.now());
   await startFromBundle(page, bundle);
   await page.goto('/check');
   await byId(page, 'check-start').click();

@@ -41,7 +41,14 @@ test('a reset clock is asked about once, and its sales can be moved to the right
   await expect(field(page, 'Date')).toHaveValue('2000-01-01');
   await page.clock.setSystemTime(RIGHT);
   await expect(field(page, 'Date')).toHaveValue('2027-01-15');
-  await byId(page, 'clock-right').click();
+
+  // The question also comes up over a dialog, whose save then goes on.
+  await page.goto('/settings');
+  await byText(page, 'Station name').click();
+  await byId(page, 'setting-value').fill('Renamed');
+  await byId(page, 'dialog-action').click();
+  await page.getByRole('dialog').getByTestId('clock-right').click();
+  await expect(byText(page, 'Renamed')).toBeVisible();
 
   await page.goto('/check');
   await byId(page, 'check-start').click();
