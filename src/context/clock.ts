@@ -30,8 +30,11 @@ export function answerDateQuestion(dateIsRight: boolean): void {
 }
 
 /** The gate runs this before each save. While the date is in doubt, the save waits for the user's answer. */
-export async function confirmDate(): Promise<void> {
-  if (!lookAtClock().doubtful) return;
+export function confirmDate(): Promise<void> | undefined {
+  return lookAtClock().doubtful ? waitForAnswer() : undefined;
+}
+
+async function waitForAnswer(): Promise<void> {
   const dateIsRight = await new Promise<boolean>((release) =>
     useSession.setState(({ heldSaves }) => ({ heldSaves: [...heldSaves, release] })),
   );

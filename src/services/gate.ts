@@ -16,7 +16,7 @@ export class Gate {
   /** The last profile read, kept to spare each call a query. Every commit clears it, so a change of role counts at once. */
   private known: Profile | undefined;
   private readonly listeners = new Set<() => void>();
-  private confirmDate: (() => Promise<void>) | undefined;
+  private confirmDate: (() => Promise<void> | undefined) | undefined;
 
   constructor(
     private readonly repository: Repository,
@@ -40,7 +40,7 @@ export class Gate {
   }
 
   /** Runs before every command, which it can hold up or refuse. Setup and PIN recovery skip it, so it locks nobody out. */
-  beforeSaving(confirmDate: () => Promise<void>): void {
+  beforeSaving(confirmDate: () => Promise<void> | undefined): void {
     this.confirmDate = confirmDate;
   }
 
@@ -60,7 +60,9 @@ export class Gate {
     as?: Credentials,
   ): Promise<Output> {
     const profileId = as?.profileId ?? this.signedInId;
-    if (useCase.kind === 'command' && useCase.permission !== 'public') await this.confirmDate?.();
+    const answer = useCase.kind === 'command' && useCase.permission !== 'public' && this.confirmDate?.();
+    // Even a brief await would let a later call into the queue ahead of this one.
+    if (answer) await answer;
     if (as) await proveIdentity(this.repository, this.devices, as);
     let next: { profileId: number | undefined } | undefined;
     const output = await this.run(useCase, input, profileId, (id) => (next = { profileId: id }));
