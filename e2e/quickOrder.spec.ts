@@ -85,6 +85,7 @@ test("a regular's usual order is one tap", async ({ page }) => {
 test('an open Dashboard turns over at midnight', async ({ page }) => {
   await page.clock.install({ time: new Date('2031-01-31T23:50:00+08:00') });
   await page.reload();
+  await byId(page, 'clock-right').click();
   await takeOrder(page, { qty: 2 });
   await expectSales(page, '₱50.00');
   await page.clock.fastForward('11:00');

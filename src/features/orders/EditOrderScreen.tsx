@@ -144,6 +144,7 @@ export function EditOrderScreen({
       <FormDate
         control={control}
         name="day"
+        keep
         label={t('common.date')}
         latest={order.day > stamp.day ? order.day : stamp.day}
       />

@@ -115,6 +115,7 @@ export function QuickOrderContainer({ customerId: askedFor }: { customerId?: num
         error={save.error ?? undo.error}
         onChange={change}
         onPickCustomer={() => setPicking(true)}
+        onCustomer={(id) => change((open) => withCustomer(open, id))}
         onClear={() => clearDraft(draft.key)}
         onSave={ticket && (() => save.run(ticket, saved))}
         onUndo={(sale) => undo.run(sale.order.id, undone)}

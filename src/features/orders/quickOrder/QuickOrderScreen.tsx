@@ -9,6 +9,7 @@ import { space } from '../../../design/tokens';
 import { useWindowSize } from '../../../design/windowSize';
 import { t } from '../../../i18n';
 import { ProductTiles } from './ProductTiles';
+import { RecentCustomers } from './RecentCustomers';
 import { TicketCustomer } from './TicketCustomer';
 import { TicketFoot } from './TicketFoot';
 import { TicketLines } from './TicketLines';
@@ -53,6 +54,7 @@ export function QuickOrderScreen(props: TicketProps): ReactElement {
           <Scroll>
             <Stack gap="lg" style={{ padding: gutter }}>
               <ProductTiles {...props} />
+              <RecentCustomers onPick={props.onCustomer} />
             </Stack>
           </Scroll>
         </Stack>

@@ -34,17 +34,19 @@ export function TicketFoot({
   onPickCustomer,
 }: TicketProps): ReactElement {
   const { split } = view;
+  // Green beside a new ticket would say that this one is saved.
+  const lastTone = view.lines.length === 0 ? 'success' : 'quiet';
   const beyondOrder =
     split.keptCentavos > split.toDueCentavos || (split.method === 'ewallet' && split.changeCentavos > 0);
   const earlier = day !== undefined && isDay(day) ? dayText(day, today) : undefined;
   return (
     <>
       {lastSale && (
-        <Notice tone="success" text={savedText(lastSale)} testID="order-saved">
+        <Notice tone={lastTone} text={savedText(lastSale)} testID="order-saved">
           <Button
             label={t('common.undo')}
             kind="plain"
-            tone="success"
+            tone={lastTone}
             busy={busy}
             onPress={() => onUndo(lastSale)}
             testID="order-undo"

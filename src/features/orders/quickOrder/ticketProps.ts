@@ -21,7 +21,9 @@ export interface TicketProps {
   busy: boolean;
   error: string | undefined;
   onChange: ChangeDraft;
+  /** Opens the picker. */
   onPickCustomer: () => void;
+  onCustomer: (customerId: number) => void;
   onClear: () => void;
   /** Undefined while the ticket cannot be saved. */
   onSave: (() => void) | undefined;
