@@ -76,6 +76,12 @@ test.describe('with one debtor', () => {
     await expect(byId(page, 'customer-row')).toBeInViewport({ ratio: 1 });
     await page.keyboard.press('Escape');
     await expect(dialog(page)).toHaveCount(0);
+
+    // The ticket's foot grows by a notice, and must leave its fields in reach.
+    await byId(page, 'product-tile').click();
+    await byId(page, 'order-paid').fill('5');
+    await expect(byText(page, /^Pick a customer for/)).toBeVisible();
+    await expect.poll(() => outOfReach(page, { top: 0, bottom: 0 })).toEqual([]);
   });
 
   test('a second tap presses nothing that came under it, and each tap on + counts', async ({ page }) => {

@@ -12,6 +12,7 @@ import { Inline, Stack } from './Layout';
 import { Notice } from './Notice';
 import { Scroll } from './Page';
 import { Presence } from './presence';
+import { Foot } from './Scrolling';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -43,9 +44,11 @@ function Sheet({ title, onClose, fixed, footer, children }: DialogProps): ReactE
       </Inline>
       {fixed ? body : children ? <Scroll>{body}</Scroll> : null}
       {footer ? (
-        <Stack gap={short ? 'xs' : 'sm'} style={part}>
-          {footer}
-        </Stack>
+        <Foot>
+          <Stack gap={short ? 'xs' : 'sm'} style={part}>
+            {footer}
+          </Stack>
+        </Foot>
       ) : null}
     </View>
   );

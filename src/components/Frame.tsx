@@ -7,6 +7,7 @@ import { size, space } from '../design/tokens';
 import { useKeyboardOpen, useWindowSize } from '../design/windowSize';
 import { t } from '../i18n';
 import { Icon } from './Icon';
+import { Filled } from './Scrolling';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -27,8 +28,22 @@ export const FrameSlots = createContext<Slots>({});
 /** What the app adds to every top bar, whoever is signed in. */
 export const FrameExtras = createContext<{ inBar?: ReactNode; underBar?: ReactNode }>({});
 
-/** A screen's top bar, and the page under it. Most screens use Page, SplitPage or FormPage. */
-export function Frame({ title, children }: { title: string; children: ReactNode }): ReactElement {
+interface FrameProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** For a screen with a layout of its own. Most screens use Page, SplitPage or FormPage. */
+export function Frame({ title, children }: FrameProps): ReactElement {
+  return (
+    <BareFrame title={title}>
+      <Filled>{children}</Filled>
+    </BareFrame>
+  );
+}
+
+/** A screen's top bar, and the room under it. */
+export function BareFrame({ title, children }: FrameProps): ReactElement {
   const styles = useStyles();
   const { onBack, pill, banner, tabsBelow } = useContext(FrameSlots);
   const { inBar, underBar } = useContext(FrameExtras);

@@ -4,28 +4,14 @@ import { ScrollView, View } from 'react-native';
 import { themed } from '../design/theme';
 import { size, space } from '../design/tokens';
 import { useWindowSize } from '../design/windowSize';
-import { Frame } from './Frame';
+import { BareFrame } from './Frame';
 import { Stack } from './Layout';
+import { Filled, Foot } from './Scrolling';
 
 /** Scrolls its content. With the keyboard open, one tap still reaches a button. */
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={useStyles().scroll}>
-      {children}
-    </ScrollView>
-  );
-}
-
-/** Gives its content the height that is left, and scrolls only when that is too little for filters and a List. */
-function Filled({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      style={styles.pane}
-      contentContainerStyle={styles.filled}
-    >
       {children}
     </ScrollView>
   );
@@ -55,16 +41,18 @@ export function Page({ title, narrow, fixed, footer, children }: PageProps): Rea
     </Stack>
   );
   return (
-    <Frame title={title}>
+    <BareFrame title={title}>
       {fixed ? <Filled>{content}</Filled> : <Scroll>{content}</Scroll>}
       {footer ? (
         <View style={styles.footer}>
-          <Stack gap="sm" style={[column, { paddingVertical: short ? space.xs : space.md }]}>
-            {footer}
-          </Stack>
+          <Foot>
+            <Stack gap="sm" style={[column, { paddingVertical: short ? space.xs : space.md }]}>
+              {footer}
+            </Stack>
+          </Foot>
         </View>
       ) : null}
-    </Frame>
+    </BareFrame>
   );
 }
 
@@ -87,7 +75,7 @@ export function SplitPage({ title, list, detail, fixed }: SplitPageProps): React
     </Stack>
   );
   return (
-    <Frame title={title}>
+    <BareFrame title={title}>
       <View style={[styles.column, styles.split]}>
         <Filled>
           <Stack fill style={{ padding: gutter }}>
@@ -98,7 +86,7 @@ export function SplitPage({ title, list, detail, fixed }: SplitPageProps): React
           <View style={styles.pane}>{fixed ? <Filled>{beside}</Filled> : <Scroll>{beside}</Scroll>}</View>
         )}
       </View>
-    </Frame>
+    </BareFrame>
   );
 }
 
@@ -108,5 +96,4 @@ const useStyles = themed((colors) => ({
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
   split: { flex: 1, flexDirection: 'row', maxWidth: size.page + 2 * space.xl },
   pane: { flex: 1, minWidth: 0 },
-  filled: { height: '100%', minHeight: 300 },
 }));
