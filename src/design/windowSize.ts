@@ -34,6 +34,12 @@ export function holdLayout(): () => void {
   return () => useRoom.setState({ heldWidth: undefined });
 }
 
+/** The width that the screens are held at, while the window is narrower. They are cut off there, not squeezed. */
+export function useHeldWidth(): number | undefined {
+  const { width } = useWindowDimensions();
+  return useRoom(({ heldWidth }) => (heldWidth !== undefined && heldWidth > width ? heldWidth : undefined));
+}
+
 /** True inside a dialog, which follows the window while the screens under it are held. */
 export const FollowsWindow = createContext(false);
 

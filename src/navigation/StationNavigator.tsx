@@ -12,7 +12,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { goWith, isTab, TABS, type ScreenName } from '../context/navigation';
 import { useColors, useScheme } from '../design/theme';
-import { useWindowSize } from '../design/windowSize';
+import { useHeldWidth, useWindowSize } from '../design/windowSize';
 import type { Role } from '../domain/records';
 import { t } from '../i18n';
 import { linkingFor, litTab, screensFor, tabsFor } from './linking';
@@ -52,6 +52,7 @@ function Screens({ role }: { role: Role }): ReactElement {
 export function StationNavigator({ role, resumed }: { role: Role; resumed: boolean }): ReactElement {
   const navigation = useNavigationContainerRef<ParamListBase>();
   const { rail } = useWindowSize();
+  const width = useHeldWidth();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const background = useColors().page;
   const [current, setCurrent] = useState<ScreenName>();
@@ -82,7 +83,7 @@ export function StationNavigator({ role, resumed }: { role: Role; resumed: boole
     );
   }, [navigation, base, background, role, resumed]);
   return (
-    <View style={[styles.fill, rail && styles.besideRail]}>
+    <View style={[styles.fill, rail && styles.besideRail, { width }]}>
       {rail && tabBar}
       <View style={styles.fill}>{screens}</View>
       {!rail && tabBar}
