@@ -1,6 +1,7 @@
 import {
   boolean,
   choice,
+  count,
   day,
   group,
   instant,
@@ -25,6 +26,35 @@ export const SUM_KINDS = [
   'depositKept',
   'depositUsed',
 ] as const;
+
+/** What moves the drawer besides the sums taken at the counter. A `void` only notes that a sum was voided. */
+export const DRAWER_MOVE_KINDS = [
+  'runCash',
+  'fromDriver',
+  'toDriver',
+  'paidOut',
+  'ownerIn',
+  'ownerOut',
+  'void',
+] as const;
+
+/** The lines that lead from the float to the expected cash, in the order shown. */
+export const DRAWER_LINES = [
+  'sales',
+  'changeForEwallet',
+  'refunds',
+  'deposits',
+  'countedEarlier',
+  'runCash',
+  'fromDriver',
+  'toDriver',
+  'paidOut',
+  'ownerIn',
+  'ownerOut',
+] as const;
+
+/** The records of a collection with ids above `after`, up to and including `through`. */
+const idRange = group({ after: count, through: count });
 
 /** `reason` is what the owner typed, or one of VOID_CODES. */
 const voided = optional(group({ reason: text, by: reference('profiles'), at: instant }));
@@ -60,6 +90,9 @@ export const MONEY_RECORDS = {
     voided,
     key,
     flagged,
+    /** This much of its cash was already in an earlier close's count, so its own close does not expect it. */
+    countedCloseId: optional(reference('closes')),
+    countedCentavos: optional(money),
   },
   /** The part of a sum that settles one order. */
   payments: {
@@ -95,5 +128,48 @@ export const MONEY_RECORDS = {
     day,
     key,
     flagged,
+  },
+  /** Only ever added to. A mistake is put right by another move that names it. */
+  drawerMoves: {
+    id,
+    kind: choice(DRAWER_MOVE_KINDS),
+    /** Into the drawer, or out of it if negative. */
+    centavos: signedMoney,
+    note,
+    driverId: optional(reference('profiles')),
+    /** Not a reference: a run may be deleted while its moves stay. */
+    runId: optional(integer),
+    /** The sum that a `void` is of. */
+    sumId: optional(reference('sums')),
+    /** The move that this one corrects. If a close holds that one, this shows beside it and moves no cash. */
+    correctsId: optional(reference('drawerMoves')),
+    by: reference('profiles'),
+    at: instant,
+    day,
+    key,
+  },
+  /** Never changed. Each holds the records that were added since the one before, whatever their days. */
+  closes: {
+    id,
+    sums: idRange,
+    moves: idRange,
+    changes: idRange,
+    /** The first close holds only these of its range: the sums of its own day. */
+    firstSumIds: optional(list(integer)),
+    /** What the drawer began with. */
+    floatCentavos: money,
+    lines: list(group({ line: choice(DRAWER_LINES), centavos: signedMoney })),
+    expectedCentavos: signedMoney,
+    countedCentavos: money,
+    /** The notes and coins, if they were counted one by one. */
+    pieces: optional(list(group({ centavos: money, count }))),
+    /** The next close's float. The owner took the rest. */
+    leftCentavos: money,
+    withDriversCentavos: signedMoney,
+    note,
+    by: reference('profiles'),
+    at: instant,
+    day,
+    key,
   },
 };
