@@ -3,21 +3,25 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { FrameExtras } from './src/components/Frame';
 import { KeyboardRoom } from './src/components/KeyboardRoom';
 import { Page } from './src/components/Page';
 import { Busy } from './src/components/States';
-import { Toasts } from './src/components/Toasts';
+import { Overlays } from './src/components/Toasts';
 import { useDeviceSettings } from './src/context/deviceSettings';
 import { noteFault } from './src/context/faults';
 import { followGate, LedgerProvider } from './src/context/LedgerProvider';
 import { loadFonts } from './src/design/fonts';
 import { SchemeContext } from './src/design/theme';
 import { PALETTES } from './src/design/tokens';
-import { RecoveryContainer } from './src/features/backup';
+import { RecoveryContainer, RestoredNotice, UpgradeScreen } from './src/features/backup';
 import { t } from './src/i18n';
+import { letScreenDraw, whileAwake } from './src/native/awake';
 import { RootScreen } from './src/navigation/RootScreen';
+import type { Progress } from './src/services/backup/pace';
 import type { Gate } from './src/services/gate';
 import { startLedger } from './src/startup';
 
@@ -25,13 +29,25 @@ void preventAutoHideAsync();
 
 type Launch = { gate: Gate; profileId: number | undefined } | { error: unknown };
 
+declare global {
+  /** Android recreates its Activity, and mounts the app again, while the script and the open ledger live on. */
+  var launching: Promise<Launch> | undefined;
+}
+
+const useUpgrade = create<{ progress?: Progress }>(() => ({}));
+
+const EXTRAS = { underBar: <RestoredNotice /> };
+
 async function launch(): Promise<Launch> {
   // The ledger opens even if the fonts or this device's settings do not.
   const [ledger] = await Promise.allSettled([
-    startLedger(),
+    whileAwake(() =>
+      startLedger({ onProgress: (progress) => useUpgrade.setState({ progress }), rest: letScreenDraw }),
+    ),
     useDeviceSettings.persist.rehydrate(),
     loadFonts(),
   ]);
+  useUpgrade.setState({ progress: undefined });
   if (ledger.status === 'rejected') {
     noteFault('opening the ledger', ledger.reason);
     return { error: ledger.reason };
@@ -46,21 +62,29 @@ async function launch(): Promise<Launch> {
 
 function Launcher(): ReactElement {
   const [launched, setLaunched] = useState<Launch>();
+  const { progress } = useUpgrade();
+  const ready = launched !== undefined || progress !== undefined;
+  useEffect(() => void (ready && hide()), [ready]);
   useEffect(() => {
-    if (launched) hide();
-    else void launch().then(setLaunched);
+    if (!launched) void (globalThis.launching ??= launch()).then(setLaunched);
   }, [launched]);
+  const launchAgain = (): void => {
+    globalThis.launching = undefined;
+    setLaunched(undefined);
+  };
+  if (progress) return <UpgradeScreen {...progress} />;
   if (!launched)
     return (
       <Page title={t('common.appName')}>
         <Busy />
       </Page>
     );
-  if ('error' in launched)
-    return <RecoveryContainer error={launched.error} onRecovered={() => setLaunched(undefined)} />;
+  if ('error' in launched) return <RecoveryContainer error={launched.error} onRecovered={launchAgain} />;
   return (
     <LedgerProvider gate={launched.gate}>
-      <RootScreen launchProfileId={launched.profileId} />
+      <FrameExtras value={EXTRAS}>
+        <RootScreen launchProfileId={launched.profileId} />
+      </FrameExtras>
     </LedgerProvider>
   );
 }
@@ -80,7 +104,7 @@ export function App(): ReactElement {
             </ErrorBoundary>
           </KeyboardRoom>
         </SafeAreaView>
-        <Toasts />
+        <Overlays />
       </SafeAreaProvider>
     </SchemeContext>
   );

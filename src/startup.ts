@@ -1,15 +1,19 @@
+import { noteFault } from './context/faults';
 import { demand } from './domain/refusal';
 import { claimLedger } from './native/claim';
 import { databases } from './native/database';
 import { devices } from './native/devices';
+import { clearLeftovers } from './services/backup/ledgerFile/leftovers';
 import { openLedger } from './services/backup/ledgerFile/opening';
 import { scheduleDailyCopies } from './services/backup/ledgerFile/schedule';
+import type { Watch } from './services/backup/pace';
 import { Gate } from './services/gate';
 
 /** Opens the ledger, or refuses by name when it is newer, damaged or open in another tab. */
-export async function startLedger(): Promise<Gate> {
+export async function startLedger(upgrade?: Watch): Promise<Gate> {
   demand(await claimLedger(), 'openElsewhere');
-  const ledger = await openLedger({ databases, devices });
+  const ledger = await openLedger({ databases, devices }, upgrade);
+  clearLeftovers({ databases, devices }).catch((error: unknown) => noteFault('clearing leftovers', error));
   scheduleDailyCopies({ databases, devices }, ledger);
   return new Gate(ledger.repository, devices);
 }

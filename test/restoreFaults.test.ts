@@ -6,9 +6,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, it } from 'vitest';
 
 import type { Connection } from '../src/data/connection';
-import { settleImages } from '../src/services/backup/images';
 import { openLedger } from '../src/services/backup/ledgerFile/opening';
 import { previewRestore, restoreBackup } from '../src/services/backup/restoring';
+import { settleRestore } from '../src/services/backup/settling';
 import { listStoredBackups } from '../src/services/backup/storedBackups';
 import type { FileStore } from '../src/services/devices';
 import { Gate } from '../src/services/gate';
@@ -79,10 +79,10 @@ describe('a restore', () => {
       mend();
       outcomes[outcome]++;
       // As the next launch does.
-      await settleImages(app.repository, files);
+      await settleRestore(app.repository, files);
       expect(await contents(app), `step ${at}`).toEqual((outcome === 'restored' ? next : old).contents);
       expect(await files.list('incoming')).toEqual([]);
-      if (outcome === 'restored') expect((await listStoredBackups(files)).beforeRestore).toHaveLength(1);
+      expect((await listStoredBackups(files)).beforeRestore).toHaveLength(outcome === 'restored' ? 1 : 0);
     }
     expect(outcomes.failed).toBeGreaterThan(80);
     expect(outcomes.restored).toBeGreaterThan(5);

@@ -7,4 +7,9 @@ export interface Connection {
   /** Runs any number of statements that take no parameters. */
   execute(sql: string): Promise<void>;
   close(): Promise<void>;
+  /**
+   * Opens the database again if a statement has failed, and says whether it did. In a browser, a connection whose
+   * write ran out of space calls a sound file malformed from then on.
+   */
+  reopenIfFailed?(): Promise<boolean>;
 }

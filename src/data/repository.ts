@@ -2,7 +2,7 @@ import type { Connection } from './connection';
 import { migrate } from './migrations';
 import { Queue } from './queue';
 import { createStore, type Store } from './store';
-import { inTransaction } from './transaction';
+import { inTransaction, type Around } from './transaction';
 import type { OnProgress } from './upgrades/step';
 
 /** The only way to the stored records. All work takes its turn in one queue. */
@@ -15,6 +15,8 @@ export interface Repository {
    * its parent makes the work quadratic. The caller must have checked the references.
    */
   replace<T>(work: (store: Store) => Promise<T>): Promise<T>;
+  /** A write of the app's own notes, such as the time of the last backup. It is not the station's work. */
+  note<T>(work: (store: Store) => Promise<T>): Promise<T>;
   /** Returns a function that stops the listening. */
   onCommit(listener: () => void): () => void;
   close(): Promise<void>;
@@ -35,6 +37,12 @@ const SETTINGS = [
   .map((setting) => `PRAGMA ${setting};`)
   .join(' ');
 
+/** The first write that changes a row ends the state of being as restored. The UPDATE is itself one change. */
+const AS_WORK: Around = [
+  'UPDATE asRestored SET changes = total_changes() + 1',
+  'DELETE FROM asRestored WHERE changes < total_changes()',
+];
+
 export async function openRepository(connection: Connection, onUpgrade?: OnProgress): Promise<Repository> {
   await connection.execute(SETTINGS);
   await migrate(connection, undefined, undefined, onUpgrade);
@@ -43,12 +51,22 @@ export async function openRepository(connection: Connection, onUpgrade?: OnProgr
   const listeners = new Set<() => void>();
   let keysOn = false;
 
-  // Keys go back on before the next write, not after the commit, where a failure would report a done write as lost.
-  function commit<T>(withKeys: boolean, work: (store: Store) => Promise<T>): Promise<T> {
+  function inTurn<T>(work: () => Promise<T>): Promise<T> {
     return queue.run(async () => {
+      if (await connection.reopenIfFailed?.()) {
+        keysOn = false;
+        await connection.execute(SETTINGS);
+      }
+      return work();
+    });
+  }
+
+  // Keys go back on before the next write, not after the commit, where a failure would report a done write as lost.
+  function commit<T>(withKeys: boolean, work: (store: Store) => Promise<T>, around?: Around): Promise<T> {
+    return inTurn(async () => {
       if (withKeys !== keysOn) await connection.execute(`PRAGMA foreign_keys = ${withKeys}`);
       keysOn = withKeys;
-      const result = await inTransaction(connection, () => work(store));
+      const result = await inTransaction(connection, () => work(store), around);
       // Still in this turn, so that no later job runs on what a listener is about to drop.
       for (const listener of listeners) listener();
       return result;
@@ -56,8 +74,9 @@ export async function openRepository(connection: Connection, onUpgrade?: OnProgr
   }
 
   return {
-    read: (work) => queue.run(() => work(store)),
-    write: (work) => commit(true, work),
+    read: (work) => inTurn(() => work(store)),
+    write: (work) => commit(true, work, AS_WORK),
+    note: (work) => commit(true, work),
     replace: (work) => commit(false, work),
     onCommit(listener) {
       listeners.add(listener);

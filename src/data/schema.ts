@@ -40,6 +40,8 @@ export const TABLE_DEFINITIONS: Record<string, string> = {
   ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, definitionOf(collection)])),
   // Has a row from the commit of a restore until its receipt images are in place.
   imageSwap: '(waiting INTEGER) STRICT',
+  // Has a row from a restore until the first change after it.
+  asRestored: '(changes INTEGER) STRICT',
   counters: '(name TEXT PRIMARY KEY, last INTEGER NOT NULL) STRICT, WITHOUT ROWID',
 };
 

@@ -9,46 +9,72 @@ import type { Connection, SqlValue } from '../data/connection';
 import type { Databases } from '../services/backup/ledgerFile/databases';
 import { removeDatabase, setDatabaseAside } from './databaseFiles';
 
-interface ExpoConnection extends Connection {
-  database: SQLiteDatabase;
-}
+// A shared connection can be closed under us when another handle to it is collected.
+const connect = (name: string): Promise<SQLiteDatabase> =>
+  openDatabaseAsync(name, { useNewConnection: true });
 
-async function open(name: string): Promise<ExpoConnection> {
-  // A shared connection can be closed under us when another handle to it is collected.
-  const database = await openDatabaseAsync(name, { useNewConnection: true });
-  // Preparing and finalizing are two more trips to native code, so each statement is prepared once.
-  // Values are always bound, never written into the SQL, so there are only as many as the code holds.
-  const prepared = new Map<string, SQLiteStatement>();
-  const forget = async (sql: string): Promise<void> => {
-    const statement = prepared.get(sql);
-    prepared.delete(sql);
+class ExpoConnection implements Connection {
+  /**
+   * Preparing and finalizing are two more trips to native code, so each statement is prepared once. Values are
+   * always bound, never written into the SQL, so there are only as many as the code holds.
+   */
+  private readonly prepared = new Map<string, SQLiteStatement>();
+  private failed = false;
+
+  constructor(
+    private readonly name: string,
+    public database: SQLiteDatabase,
+  ) {}
+
+  async query<Row>(sql: string, params: readonly SqlValue[] = []): Promise<Row[]> {
+    try {
+      const statement = this.prepared.get(sql) ?? (await this.database.prepareAsync(sql));
+      this.prepared.set(sql, statement);
+      return await (await statement.executeAsync<Row>([...params])).getAllAsync();
+    } catch (error) {
+      this.failed = true;
+      await this.forget(sql);
+      throw error;
+    }
+  }
+
+  async execute(sql: string): Promise<void> {
+    try {
+      await this.database.execAsync(sql);
+    } catch (error) {
+      this.failed = true;
+      throw error;
+    }
+  }
+
+  async close(): Promise<void> {
+    for (const sql of [...this.prepared.keys()]) await this.forget(sql);
+    await this.database.closeAsync();
+  }
+
+  async reopenIfFailed(): Promise<boolean> {
+    if (!this.failed) return false;
+    // It is closed already if the last try could not open it.
+    await this.close().catch(() => undefined);
+    this.database = await connect(this.name);
+    this.failed = false;
+    return true;
+  }
+
+  private async forget(sql: string): Promise<void> {
+    const statement = this.prepared.get(sql);
+    this.prepared.delete(sql);
     // Finalizing a statement that failed reports its failure again.
     await statement?.finalizeAsync().catch(() => undefined);
-  };
-  return {
-    database,
-    async query<Row>(sql: string, params: readonly SqlValue[] = []) {
-      const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
-      prepared.set(sql, statement);
-      try {
-        return await (await statement.executeAsync<Row>([...params])).getAllAsync();
-      } catch (error) {
-        await forget(sql);
-        throw error;
-      }
-    },
-    execute: (sql) => database.execAsync(sql),
-    async close() {
-      for (const sql of [...prepared.keys()]) await forget(sql);
-      await database.closeAsync();
-    },
-  };
+  }
 }
+
+const open = async (name: string): Promise<ExpoConnection> => new ExpoConnection(name, await connect(name));
 
 export const databases: Databases = {
   open,
   async copy(from, to) {
-    const { database } = await open(to);
+    const database = await connect(to);
     try {
       await backupDatabaseAsync({
         sourceDatabase: (from as ExpoConnection).database,

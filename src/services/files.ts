@@ -1,4 +1,5 @@
 import { demand } from '../domain/refusal';
+import { parseJson } from './backup/values';
 import type { FileSink, FileSource, FileStore } from './devices';
 
 export const RECEIPTS_FOLDER = 'receipts';
@@ -32,6 +33,16 @@ export async function readWhole(files: FileStore, path: string): Promise<Uint8Ar
 
 export async function writeWhole(files: FileStore, path: string, bytes: Uint8Array): Promise<void> {
   await closing(await files.create(path), (sink) => sink.write(bytes));
+}
+
+/** For the app's own small notes. Undefined when there is none, or when a kill cut it short. */
+export async function readJson<T>(files: FileStore, path: string): Promise<T | undefined> {
+  return parseJson(new TextDecoder().decode((await readWhole(files, path)) ?? new Uint8Array())) as
+    T | undefined;
+}
+
+export function writeJson(files: FileStore, path: string, value: unknown): Promise<void> {
+  return writeWhole(files, path, new TextEncoder().encode(JSON.stringify(value)));
 }
 
 /** Removes a folder's files, but for those to keep. */

@@ -94,14 +94,15 @@ describe('the database', () => {
 });
 
 describe('picking a file', () => {
-  it('takes any type, reads it, and then drops the copy in the cache', async () => {
+  it('takes any type, reads it, and then drops its own copy and no other', async () => {
     const copy = new File(Paths.cache, 'renamed.bin');
     writeFileSync(copy.path, 'bundle');
     const assets = [{ uri: copy.uri, name: copy.name, lastModified: 0 }];
     jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
     expect(await textOf(pickFile())).toBe('bundle');
-    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: true });
-    expect(copy.exists).toBe(false);
+    expect(await files.list('picked')).toEqual([]);
+    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: false });
+    expect(copy.exists).toBe(true);
   });
 
   it('gives nothing when the user backs out', async () => {
@@ -123,6 +124,14 @@ describe('saving to a folder', () => {
     const copy = await pickCard();
     expect(await saveToFolder('backups/a.akback')).toBe(true);
     expect(readFileSync(copy.path, 'utf8')).toBe('the whole bundle');
+  });
+
+  it('finds the copy where names are opaque ids', async () => {
+    const { parentDirectory: card } = await pickCard();
+    jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async () => {
+      writeFileSync(new File(card, 'msf%3A1042').path, 'the whole bundle');
+    });
+    expect(await saveToFolder('backups/a.akback')).toBe(true);
   });
 
   it('refuses when the card took only part of it', async () => {

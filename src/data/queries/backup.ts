@@ -1,5 +1,6 @@
 import type { Field } from '../../domain/fields';
 import { COLLECTIONS, type Collection, type Numbered } from '../../domain/records';
+import { databaseBytes } from '../anyVersion';
 import { isSound } from '../soundness';
 import { Queries } from '../sql';
 import { TABLES } from '../tables';
@@ -79,9 +80,8 @@ export class BackupQueries extends Queries {
     return this.only(`SELECT ${counts.join(', ')}`, [instant, JSON.stringify(lastIds)]);
   }
 
-  async databaseBytes(): Promise<number> {
-    const { page_count: pages } = await this.only<{ page_count: number }>('PRAGMA page_count');
-    return pages * (await this.only<{ page_size: number }>('PRAGMA page_size')).page_size;
+  databaseBytes(): Promise<number> {
+    return databaseBytes(this.connection);
   }
 
   /** For the steps of an upgrade. */
@@ -99,6 +99,15 @@ export class BackupQueries extends Queries {
 
   markImagesWaiting(waiting: boolean): Promise<void> {
     return this.connection.execute(waiting ? 'INSERT INTO imageSwap VALUES (1)' : 'DELETE FROM imageSwap');
+  }
+
+  /** Whether nothing has been entered or changed since the last restore. */
+  async isAsRestored(): Promise<boolean> {
+    return (await this.connection.query('SELECT 1 FROM asRestored')).length > 0;
+  }
+
+  markAsRestored(): Promise<void> {
+    return this.connection.execute('DELETE FROM asRestored; INSERT INTO asRestored VALUES (0)');
   }
 
   private async only<Row>(sql: string, params?: readonly (string | number)[]): Promise<Row> {

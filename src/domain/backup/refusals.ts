@@ -10,6 +10,7 @@ export type BackupRefusal =
   | 'backupCutShort'
   | 'backupNewer'
   | 'backupTooLarge'
+  | 'backupUnknownRecords'
   | 'backupUnsafeName'
   | 'backupCountsDiffer'
   | 'backupBadRecord'

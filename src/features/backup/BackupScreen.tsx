@@ -10,7 +10,8 @@ import { t } from '../../i18n';
 import type { BackupsOnDevice, BackupStatus } from '../../services/backup/status';
 import { BackupAgeRow } from './BackupAge';
 import { ExportCard } from './ExportCard';
-import { momentText, storedBackupText } from './restore/backupText';
+import { RecoverButton } from './recovery/RecoverButton';
+import { momentText, sizeText, storedBackupText } from './restore/backupText';
 import { RestoreControls } from './restore/RestoreControls';
 import type { RestoreFlow } from './restore/useRestore';
 import type { ExportFlow } from './useExport';
@@ -25,12 +26,13 @@ export function BackupScreen({ state, exporting, restoring }: Props): ReactEleme
   return (
     <Page title={t('common.screens.backup')}>
       <Loaded state={state}>
-        {({ status, onDevice: { exported, beforeRestore, dailyCopies } }) => (
+        {({ status, onDevice: { exported, beforeRestore, setAside, dailyCopies } }) => (
           <Columns>
             <Section title={t('backup.exporting.title')}>
               <Rows>
                 <BackupAgeRow status={status} />
               </Rows>
+              {status.damaged && <RecoverButton />}
               <ExportCard flow={exporting} last={exported[0]} />
             </Section>
             <>
@@ -62,6 +64,24 @@ export function BackupScreen({ state, exporting, restoring }: Props): ReactEleme
                   ))}
                 </Rows>
               </Section>
+              {setAside.length > 0 && (
+                <Section title={t('backup.setAside.title')}>
+                  <Text tone="quiet">{t('backup.setAside.hint')}</Text>
+                  <Rows>
+                    {setAside.map(({ path, name, bytes }) => (
+                      <Row
+                        key={path}
+                        icon="share-2"
+                        tone="quiet"
+                        title={name}
+                        detail={sizeText(bytes)}
+                        onPress={() => exporting.share(path)}
+                        testID="set-aside"
+                      />
+                    ))}
+                  </Rows>
+                </Section>
+              )}
               <Section title={t('backup.copies.title')}>
                 <Rows>
                   <Row
@@ -69,7 +89,10 @@ export function BackupScreen({ state, exporting, restoring }: Props): ReactEleme
                     tone="quiet"
                     title={
                       dailyCopies[0]
-                        ? t('backup.copies.latest', { time: momentText(dailyCopies[0].madeAt) })
+                        ? t('backup.copies.latest', {
+                            time: momentText(dailyCopies[0].madeAt),
+                            name: dailyCopies[0].station?.name,
+                          })
                         : t('backup.noneYet')
                     }
                     detail={t('backup.copies.hint')}

@@ -34,7 +34,22 @@ export const backup = {
     pick: 'Restore from a backup file',
     unreadable: 'That file could not be read. Copy it onto this device and try again.',
     failed: 'The restore did not finish. Check that the device has free space, and try again.',
-    unchanged: 'Your records have not changed.',
+    unchanged: '{{reason}} Your records have not changed.',
+  },
+  restored: {
+    fresh: 'The backup is restored.',
+    backedUp: 'Restored {{name}} as of {{time}}. To go back, open More, Backup, “Made before a restore”.',
+    setAside:
+      'Restored {{name}} as of {{time}}. The ledger that was here is kept whole under More, Backup, “Set aside”.',
+    close: 'Close this notice',
+  },
+  upgrade: {
+    title: 'Updating your ledger',
+    hint: 'This happens once, after the app is updated. If it is interrupted nothing is lost, and it starts again.',
+  },
+  setAside: {
+    title: 'Set aside',
+    hint: 'Ledgers that were damaged, kept as they were. The app cannot open them. Tap one to send it to someone who can help.',
   },
   preview: {
     title: 'Restore this backup?',
@@ -45,6 +60,8 @@ export const backup = {
     losesOther: 'This backup is of another station. All the records of {{name}} on this device would go.',
     losesNothing: 'No records were added since this backup. Any later edits would be undone.',
     keptFirst: 'What is here now is backed up first, so you can go back.',
+    pinsStay: 'PINs and the recovery code stay as they are today.',
+    ownPinStays: 'You get in as you do today. The other profiles have the PINs that are in the backup.',
     flagged: 'Records with an amount that cannot be read: {{number}}. Each shows as ₱0.00, with a flag.',
     missingImages: 'Receipts whose photo is not in this backup: {{number}}.',
     setPin: 'Set a new owner PIN',
@@ -68,6 +85,8 @@ export const backup = {
     checking: 'Checking the backup',
     keeping: 'Backing up what is here now',
     replacing: 'Restoring the records',
+    copying: 'Making a safety copy',
+    upgrading: 'Updating the records',
   },
   noneYet: 'None yet',
   keepOpen: 'Keep the app open until this is done.',
@@ -75,17 +94,19 @@ export const backup = {
   megabytes: '{{number}} MB',
   beforeRestore: {
     title: 'Made before a restore',
-    empty: 'Each restore first backs up what it replaces. The last three are listed here.',
+    empty: 'Each restore first backs up what it replaces. It is listed here, for you to go back to.',
   },
   copies: {
     title: 'Daily copies',
     hint: 'The app keeps the last two on this device, and offers them if the ledger is ever damaged. They are lost with the device.',
-    latest: 'Latest: {{time}}',
+    latest: 'Latest: {{name}}, {{time}}',
   },
   recovery: {
     openElsewhere: 'Open in another tab',
     databaseNewer: 'This app is too old for the ledger',
     databaseDamaged: 'The ledger is damaged',
+    noSpace: 'The ledger needs more space to open',
+    now: 'Recover now',
     failed: 'The ledger did not open',
     failedHint: 'Your records have not changed. Check that the device has free space, and try again.',
     copies: 'Go back to a daily copy',
@@ -115,7 +136,7 @@ export const backupRefusals = {
   damageFound: 'Part of the ledger on this device is damaged. Close the app and open it again to recover it.',
   copyDamaged: 'That copy is damaged too. Choose another, or a backup file.',
   openElsewhere: 'The ledger is open in another tab. Use that tab, or close it and try again.',
-  notABackup: 'This is not a Water Station Ledger backup. Choose a file that ends in .akback.',
+  notABackup: 'This is not a Water Station Ledger backup, or it is too damaged to read. Try another file.',
   backupRepacked:
     'This backup is inside another zip, or was zipped again with a password or an unusual method. Choose the .akback file itself.',
   backupDamaged: 'This backup is damaged and cannot be read. Try another copy of it.',
@@ -123,6 +144,8 @@ export const backupRefusals = {
   backupNewer: 'This backup was made by a newer version of the app. Update the app, then restore it.',
   backupTooLarge:
     'This backup is too large. The limits are 4 GB in all, 2 GB of records, 65,000 photos and 64 MB a photo.',
+  backupUnknownRecords:
+    'This backup is full of records that the app does not know, so it was not made by this app. Use another.',
   backupUnsafeName:
     'This backup holds a file with an unsafe name, so it was not made by this app. Use another.',
   backupCountsDiffer:

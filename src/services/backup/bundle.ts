@@ -43,7 +43,9 @@ async function readManifest(source: FileSource, entry: ZipEntry): Promise<Manife
   demand(typeof schemaVersion === 'number' && Number.isInteger(schemaVersion), 'backupDamaged');
   demand(schemaVersion <= SCHEMA_VERSION, 'backupNewer');
   const counted = [counts, counters].every(
-    (each) => isObject(each) && Object.values(each).every(Number.isSafeInteger),
+    (each) =>
+      isObject(each) &&
+      Object.values(each).every((count) => Number.isSafeInteger(count) && Number(count) >= 0),
   );
   demand(
     schemaVersion >= 1 && isInstant(exportedAt) && counted && Array.isArray(missingImages),

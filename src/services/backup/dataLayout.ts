@@ -7,10 +7,12 @@ import { joinBytes } from './zip/bytes';
 export interface Batch {
   collection: string;
   records: Raw[];
+  /** Of their text. */
+  length: number;
 }
 
 const NEWLINE = 10;
-const OPENING = /^"(\w+)"\s*:\s*\[(\],?)?$/;
+const OPENING = /^"(\w{1,60})"\s*:\s*\[(\],?)?$/;
 /** So that a file of nothing else is refused at once. */
 const MAX_BLANK_LINES = 1000;
 
@@ -60,7 +62,8 @@ export class DataLayout {
       }
       const record = parseJson(line.endsWith(',') ? line.slice(0, -1) : line);
       demand(isObject(record), 'backupDamaged');
-      if (!batch) batches.push((batch = { collection: this.place.collection, records: [] }));
+      if (!batch) batches.push((batch = { collection: this.place.collection, records: [], length: 0 }));
+      batch.length += line.length;
       batch.records.push(record);
     }
     for (const { collection, records } of batches) {
@@ -75,6 +78,7 @@ export class DataLayout {
       const [, collection, closed] = OPENING.exec(line) ?? [];
       demand(collection !== undefined && !this.counts.has(collection), 'backupDamaged');
       this.counts.set(collection, 0);
+      demand(this.counts.size <= LIMITS.collections, 'backupUnknownRecords');
       if (!closed) this.place = { collection };
       return;
     }

@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 
 import { fold } from '../../domain/text';
-import { emptyFolder, sizeOf } from '../files';
+import { sizeOf } from '../files';
 import { task } from '../useCase';
 import { backupQueue } from './backupQueue';
-import { settleImages } from './images';
 import { noticingDamage } from './ledgerFile/damage';
 import { paceOf, type Watch } from './pace';
-import { EXPORTS_FOLDER } from './storedBackups';
+import { settleRestore } from './settling';
+import { dropOlderExports, EXPORTS_FOLDER } from './storedBackups';
 import { planBundle, writeBundle } from './writeBundle';
 
 export interface BackupFile {
@@ -28,14 +28,14 @@ export const exportBackup = task('manage', ({ repository, devices }, watch: Watc
   backupQueue.run(() =>
     noticingDamage(repository, devices.files, async (): Promise<BackupFile> => {
       const { files } = devices;
-      await settleImages(repository, files);
-      const { name, plan } = await repository.write(async (store) => {
+      await settleRestore(repository, files);
+      const { name, plan } = await repository.note(async (store) => {
         const planned = await planBundle(store, devices, false);
         const { station, manifest } = planned;
         const named = fileName(station.name, manifest.exportedAt);
         const paces = [paceOf(watch, 'writing'), paceOf(watch, 'verifying')] as const;
-        await writeBundle(store, files, planned, `${EXPORTS_FOLDER}/${named}`, paces);
-        await emptyFolder(files, EXPORTS_FOLDER, [named]);
+        await writeBundle(store, files, planned, { path: `${EXPORTS_FOLDER}/${named}` }, paces);
+        await dropOlderExports(files, `${EXPORTS_FOLDER}/${named}`, station);
         await store.records.save('stations', [{ ...station, lastBackupAt: manifest.exportedAt }]);
         return { name: named, plan: planned };
       });

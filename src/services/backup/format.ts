@@ -15,6 +15,14 @@ export const LIMITS = {
   manifestBytes: 8 * MEGABYTE,
   lineBytes: 8 * MEGABYTE,
   imageBytes: 64 * MEGABYTE,
+  /** Twenty times the longest text that any form takes. */
+  textLength: 20_000,
+  /** What recognition read from a receipt, which no form limits. */
+  recognisedLength: 1_000_000,
+  collections: 1000,
+  /** Of collections that the app does not know, and skips. */
+  unknownRecords: 100_000,
+  unknownBytes: 16 * MEGABYTE,
 };
 
 export interface Manifest {
@@ -27,7 +35,7 @@ export interface Manifest {
   /** Images that the device had already lost. Any other that is absent means a damaged bundle. */
   missingImages?: string[];
   /** On the backup that is made before a restore, which never left the device. */
-  automatic?: { stationName: string };
+  automatic?: { stationName: string; noNewWork?: boolean };
 }
 
 /** A name that stays inside its folder, also once it is part of a file:// URI. */

@@ -1,14 +1,13 @@
-import type { Repository } from '../../data/repository';
 import { sumOf } from '../../domain/quantity';
 import type { FileStore } from '../devices';
-import { closing, emptyFolder, receiptPath, RECEIPTS_FOLDER } from '../files';
+import { closing, receiptPath } from '../files';
 import type { Bundle } from './bundle';
 import { counting, type Pace } from './pace';
 import { crc32 } from './zip/crc32';
 import { readEntry, readPieces, type ZipEntry } from './zip/reader';
 
 /** A restore's images wait here until its records are committed. */
-const INCOMING = 'incoming';
+export const INCOMING = 'incoming';
 
 async function alreadyHeld(files: FileStore, name: string, entry: ZipEntry): Promise<boolean> {
   const held = await files.open(receiptPath(name));
@@ -44,18 +43,4 @@ export async function stageImages(files: FileStore, { source, images }: Bundle, 
     );
     await advance(1);
   }
-}
-
-/**
- * Makes the images agree with the records. Files cannot join a transaction, so a restore commits a mark with its
- * records: with the mark the waiting images move in, and without it they are dropped. It can stop at any point
- * and run again, and launch runs it.
- */
-export async function settleImages(repository: Repository, files: FileStore): Promise<void> {
-  if (!(await repository.read((store) => store.backup.imagesWaiting()))) return emptyFolder(files, INCOMING);
-  await repository.write(async (store) => {
-    for (const name of await files.list(INCOMING)) await files.move(`${INCOMING}/${name}`, receiptPath(name));
-    await emptyFolder(files, RECEIPTS_FOLDER, await store.backup.imageNames());
-    await store.backup.markImagesWaiting(false);
-  });
 }

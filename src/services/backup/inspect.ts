@@ -1,3 +1,4 @@
+import { isActiveOwner } from '../../domain/backup/access';
 import { COLLECTIONS, type Collection, type Profile, type Station } from '../../domain/records';
 import { demand, refuse } from '../../domain/refusal';
 import type { FileSource } from '../devices';
@@ -12,7 +13,8 @@ import { readEntry } from './zip/reader';
 /** A bundle that has been read from end to end and will restore. Its images are those that a receipt names. */
 export interface CheckedBundle extends Bundle {
   station: Station;
-  /** The first active owner, who is signed in after the restore. */
+  profiles: Profile[];
+  /** The first active owner. */
   owner: Profile;
   /** As a user counts: without deleted customers. */
   counts: Record<Collection, number>;
@@ -35,7 +37,7 @@ class Survey {
   readonly imageNames = new Set<string>();
   private readonly remittedRuns = new IdSet();
   station: Station | undefined;
-  owner: Profile | undefined;
+  readonly profiles: Profile[] = [];
   flagged = 0;
 
   take(batch: RecordBatch): void {
@@ -54,7 +56,7 @@ class Survey {
     }
     switch (batch.collection) {
       case 'profiles':
-        this.owner ??= batch.records.find(({ role, active }) => role === 'owner' && active);
+        for (const profile of batch.records) this.profiles.push(profile);
         break;
       case 'customers':
         this.counts.customers -= batch.records.filter(({ deleted }) => deleted).length;
@@ -92,7 +94,8 @@ export async function inspect(source: FileSource, pace: Pace): Promise<CheckedBu
     (batch) => survey.take(batch),
     (collection, id) => survey.referred[collection as Collection].add(id),
   );
-  const { station, owner, counts, lastIds, flagged } = survey;
+  const { station, profiles, counts, lastIds, flagged } = survey;
+  const owner = profiles.find(isActiveOwner);
   demand(station && counts.stations === 1, 'backupDamaged');
   for (const collection of COLLECTIONS) {
     const id = survey.referred[collection].firstNotIn(survey.ids[collection]);
@@ -107,5 +110,5 @@ export async function inspect(source: FileSource, pace: Pace): Promise<CheckedBu
   const advance = counting(between(pace, share, 1), imageBytes(images));
   for (const entry of images.values()) await readEntry(source, entry, (bytes) => advance(bytes.length));
   const missingImages = survey.imageNames.size - images.size;
-  return { ...bundle, images, station, owner, counts, lastIds, flagged, missingImages };
+  return { ...bundle, images, station, profiles, owner, counts, lastIds, flagged, missingImages };
 }

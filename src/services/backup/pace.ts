@@ -1,6 +1,6 @@
 import { demand } from '../../domain/refusal';
 
-export type Stage = 'writing' | 'verifying' | 'checking' | 'keeping' | 'replacing';
+export type Stage = 'writing' | 'verifying' | 'checking' | 'keeping' | 'replacing' | 'copying' | 'upgrading';
 
 export interface Progress {
   stage: Stage;
@@ -12,21 +12,27 @@ export interface Progress {
 export interface Watch {
   onProgress?(progress: Progress): void;
   signal?: { aborted: boolean };
+  /** Awaited after each short slice of the work, so that the screen can draw and taps arrive. */
+  rest?(): Promise<void>;
 }
 
 /** Told how far one piece of work is, from 0 to 1. It refuses once the user has cancelled. */
 export type Pace = (fraction: number) => Promise<void>;
 
 const REPORT_EVERY_MS = 120;
+const SLICE_MS = 16;
 
-export function paceOf({ onProgress, signal }: Watch, stage: Stage): Pace {
-  let reportedAt = 0;
+export function paceOf({ onProgress, signal, rest }: Watch, stage: Stage): Pace {
+  let [reportedAt, restedAt] = [-Infinity, -Infinity];
   return async (fraction) => {
-    if (onProgress && Math.abs(Date.now() - reportedAt) >= REPORT_EVERY_MS) {
-      onProgress({ stage, fraction: Math.min(1, fraction) });
-      // On Hermes only a timer lets the screen draw and a tap on Cancel arrive.
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      reportedAt = Date.now();
+    const now = performance.now();
+    if (now - reportedAt >= REPORT_EVERY_MS) {
+      reportedAt = now;
+      onProgress?.({ stage, fraction: Math.min(1, fraction) });
+    }
+    if (rest && now - restedAt >= SLICE_MS) {
+      await rest();
+      restedAt = performance.now();
     }
     demand(!signal?.aborted, 'cancelled');
   };

@@ -1,7 +1,9 @@
+import { sumOf } from '../../domain/quantity';
 import { COLLECTIONS, type Collection, type Records } from '../../domain/records';
 import { demand } from '../../domain/refusal';
 import type { Bundle } from './bundle';
 import { DataLayout } from './dataLayout';
+import { LIMITS } from './format';
 import { counting, type Pace } from './pace';
 import { RecordCheck, type OnReference } from './recordCheck';
 import { readEntry } from './zip/reader';
@@ -26,11 +28,16 @@ export async function readRecords(
     demand(agrees(found, stated.get(collection) ?? 0), 'backupCountsDiffer', { collection });
   };
 
+  const unknown = [...stated].filter(([collection]) => !checks.has(collection));
+  demand(sumOf(unknown, ([, count]) => count) <= LIMITS.unknownRecords, 'backupUnknownRecords');
+  let unknownBytes = 0;
+
   await readEntry(source, data, async (bytes) => {
-    for (const { collection, records } of layout.read(bytes)) {
+    for (const { collection, records, length } of layout.read(bytes)) {
       demandCount(collection, (found, said) => found <= said);
       const check = checks.get(collection);
       if (check) await take({ collection, records: records.map((each) => check.read(each)) } as RecordBatch);
+      else demand((unknownBytes += length) <= LIMITS.unknownBytes, 'backupUnknownRecords');
     }
     await advance(bytes.length);
   });

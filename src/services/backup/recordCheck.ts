@@ -4,6 +4,7 @@ import { STATION_DEFAULTS } from '../../domain/people/profiles';
 import { MAX_CENTAVOS } from '../../domain/pesos';
 import { RECORDS, type Collection, type Records } from '../../domain/records';
 import { refuse } from '../../domain/refusal';
+import { LIMITS } from './format';
 import { isInstant, isKnownDay, isObject, type Raw } from './values';
 
 /** Told of each id that a record refers to. */
@@ -13,8 +14,13 @@ type Test = (value: unknown) => boolean;
 
 const isInteger = Number.isSafeInteger as (value: unknown) => value is number;
 
+const textUpTo =
+  (most: number): Test =>
+  (value) =>
+    typeof value === 'string' && value.length <= most;
+
 const PLAIN: Record<string, Test> = {
-  text: (value) => typeof value === 'string',
+  text: textUpTo(LIMITS.textLength),
   day: isKnownDay,
   instant: isInstant,
   integer: isInteger,
@@ -50,6 +56,7 @@ export class RecordCheck<C extends Collection> {
   private readonly test: Test;
   private unreadable = false;
   private faultyField = '';
+  private count = 0;
 
   constructor(
     private readonly collection: C,
@@ -60,13 +67,15 @@ export class RecordCheck<C extends Collection> {
 
   read(record: Raw): Records[C] {
     this.unreadable = false;
+    this.count++;
     COMPLETE[this.collection]?.(record);
     // A first guess. Every paid total is summed from the payments once they are all in.
     if (this.collection === 'orders' && !isInteger(record.paidCentavos)) {
       record.paidCentavos = record.status === 'completed' ? record.totalCentavos : 0;
     }
     if (!this.test(record)) {
-      const id = String(JSON.stringify(record.id)).slice(0, 40);
+      // Without an id to go by, a record is known by its place in its collection.
+      const id = isInteger(record.id) ? record.id : `#${this.count}`;
       refuse('backupBadRecord', { collection: this.collection, id, field: this.faultyField });
     }
     if (this.unreadable) record.flagged = true;
@@ -78,7 +87,10 @@ export class RecordCheck<C extends Collection> {
       name,
       optional: field.optional,
       isMoney: field.kind === 'money',
-      test: this.fieldTest(field, LOOSE_REFERENCES.has(name) ? undefined : onReference),
+      test:
+        name === 'ocrText'
+          ? textUpTo(LIMITS.recognisedLength)
+          : this.fieldTest(field, LOOSE_REFERENCES.has(name) ? undefined : onReference),
     }));
     return (group) => {
       if (!isObject(group)) return false;

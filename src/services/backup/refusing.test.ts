@@ -14,6 +14,7 @@ import { busyStation } from '../../../test/support/busyStation';
 import { bytesSource } from '../../../test/support/nodeFiles';
 import { freshInstall, refusal } from '../../../test/support/station';
 import { Refusal } from '../../domain/refusal';
+import { MAX_NOTE_LENGTH } from '../../domain/text';
 import { overview } from '../insights/dashboard';
 import { exportBackup } from './exporting';
 import { previewRestore } from './restoring';
@@ -104,6 +105,23 @@ const BAD: [what: string, reason: string, make: () => Promise<Uint8Array>][] = [
   ['an unknown status', 'backupBadRecord', changed(({ data }) => (data.orders![0]!.status = 'lost'))],
   ['a day that never was', 'backupBadRecord', changed(({ data }) => (data.runs![0]!.date = '2027-02-30'))],
   ['a lost image', 'backupLacksImage', changed(({ images }) => delete images['one.jpg'])],
+  ['a file whose start is zeroed', 'backupDamaged', async () => new Uint8Array(good).fill(0, 0, 64)],
+  ['a 7 MB name', 'backupBadRecord', changed(({ data }) => (data.customers![0]!.name = 'a'.repeat(7e6)))],
+  [
+    '100 million unknown records',
+    'backupUnknownRecords',
+    withText('manifest.json', (text) => text.replace('"orders":7', '"orders":7,"junk":100000000')),
+  ],
+  [
+    'unknown records that it does not list',
+    'backupCountsDiffer',
+    withText('data.json', (text) => text.replace('{\n', '{\n"junk":[\n{}\n],\n')),
+  ],
+  [
+    'a few huge unknown records',
+    'backupUnknownRecords',
+    changed(({ data }) => (data.junk = Array(3).fill({ text: 'a'.repeat(7e6) }))),
+  ],
   ['no owner', 'backupNoOwner', changed(({ data }) => (data.profiles![0]!.active = false))],
 ];
 
@@ -113,6 +131,21 @@ describe('a file that cannot be restored', () => {
     await expect(restore(app.gate, await make())).rejects.toMatchObject(refusal(reason));
     expect(await contents(app)).toEqual(before);
     expect(await app.devices.files.list('before-restore')).toEqual([]);
+  });
+
+  it('names a record that has no id by its place', async () => {
+    const bytes = await altered(good, ({ data }) => delete data.stations![0]!.id);
+    const details = { collection: 'stations', id: '#1', field: 'id' };
+    await expect(restore(app.gate, bytes)).rejects.toMatchObject({ details });
+  });
+
+  it('is not one with the longest texts that the app can store, or with a few unknown records', async () => {
+    const bytes = await altered(good, ({ data }) => {
+      data.customers![0]!.addressNote = 'ñ'.repeat(MAX_NOTE_LENGTH);
+      data.receipts![0]!.ocrText = 'TOTAL 1.00\n'.repeat(20_000);
+      data.remarks = [{ id: 1 }];
+    });
+    expect((await restore((await freshInstall()).gate, bytes)).bundle.counts.receipts).toBe(2);
   });
 
   it('is refused past 4 GB without being read', async () => {

@@ -1,8 +1,9 @@
 import type { Missed } from '../../data/queries/backup';
+import { accessAfterRestore, type Access, type RestoredAccess } from '../../domain/backup/access';
 import { may } from '../../domain/people/permissions';
 import type { Station } from '../../domain/records';
 import { demand } from '../../domain/refusal';
-import type { FileSource } from '../devices';
+import type { Devices, FileSource } from '../devices';
 import { withPin } from '../people/identity';
 import { task, type TaskContext } from '../useCase';
 import { backupQueue } from './backupQueue';
@@ -48,21 +49,44 @@ export const previewRestore = task(
 
 export interface Restore extends Watch {
   bundle: CheckedBundle;
-  /** Only on a fresh install, for an owner who has forgotten the PIN in the backup. */
+  /** Only where there is no PIN of today to keep, for an owner who has forgotten the PIN in the backup. */
   newPin?: string;
 }
 
+/** The profiles to restore: with today's PINs or, where there are none to keep, with a new one for the owner. */
+export async function accessFor(
+  devices: Devices,
+  today: Access | undefined,
+  { bundle, newPin }: Restore,
+): Promise<RestoredAccess & { recoveryCode?: string }> {
+  demand(!today || newPin === undefined, 'notAllowed');
+  const access = accessAfterRestore(today, bundle.station.id, bundle.profiles);
+  if (newPin === undefined) return access;
+  const { profile, recoveryCode } = await withPin(devices, bundle.owner, newPin);
+  const profiles = access.profiles.map((each) => (each.id === profile.id ? profile : each));
+  return { ...access, profiles, recoveryCode };
+}
+
+export interface Restored {
+  recoveryCode?: string;
+  /** What became of the records that were replaced, if there were any. */
+  replaced?: 'backedUp' | 'setAside';
+}
+
 export const restoreBackup = task('public', (context, input: Restore) =>
-  backupQueue.run(async () => {
-    const { repository, devices } = context;
+  backupQueue.run(async (): Promise<Restored> => {
+    const { repository, devices, actor } = context;
     const station = await stationToReplace(context);
-    const { bundle, newPin, ...watch } = input;
-    demand(!station || newPin === undefined, 'notAllowed');
-    const change = newPin === undefined ? undefined : await withPin(devices, bundle.owner, newPin);
-    await noticingDamage(repository, devices.files, () =>
-      swapIn(repository, devices, bundle, { ...watch, owner: change?.profile }),
+    const today = station && {
+      stationId: station.id,
+      profiles: await repository.read((store) => store.records.all('profiles')),
+      ownerId: actor?.id,
+    };
+    const { profiles, ownerId, recoveryCode } = await accessFor(devices, today, input);
+    const { setAside } = await noticingDamage(repository, devices.files, () =>
+      swapIn(repository, devices, input.bundle, profiles, input),
     );
-    context.signInAs(bundle.owner.id);
-    return { recoveryCode: change?.recoveryCode };
+    context.signInAs(ownerId);
+    return { recoveryCode, replaced: station && (setAside ? 'setAside' : 'backedUp') };
   }),
 );

@@ -1,4 +1,4 @@
-import { dayOf, daysBetween } from '../../domain/days';
+import { dayOf, daysBetween, type Day } from '../../domain/days';
 import { read } from '../useCase';
 import { listCopies, type DailyCopy } from './ledgerFile/dailyCopies';
 import { damageMark } from './ledgerFile/damage';
@@ -16,12 +16,18 @@ export interface BackupStatus {
   damaged: boolean;
 }
 
+/** A backup or a copy that is dated after today was made under a wrong clock, and counts as none. */
+export function isPast(instant: string | undefined, today: Day): boolean {
+  return instant !== undefined && dayOf(new Date(instant)) <= today;
+}
+
 export const backupStatus = read('manage', async ({ store, devices, today }): Promise<BackupStatus> => {
   const station = await store.records.station();
-  const since = station?.lastBackupAt ?? station?.createdAt;
+  const lastBackupAt = isPast(station?.lastBackupAt, today) ? station?.lastBackupAt : undefined;
+  const since = lastBackupAt ?? station?.createdAt;
   const days = since ? Math.max(0, daysBetween(dayOf(new Date(since)), today)) : 0;
   return {
-    lastBackupAt: station?.lastBackupAt,
+    lastBackupAt,
     days,
     overdue: days > BACKUP_WARNING_DAYS,
     damaged: (await damageMark(devices.files)) !== undefined,
@@ -32,7 +38,14 @@ export interface BackupsOnDevice extends StoredBackups {
   dailyCopies: DailyCopy[];
 }
 
-export const backupsOnDevice = read('manage', async ({ devices }): Promise<BackupsOnDevice> => ({
-  ...(await listStoredBackups(devices.files)),
-  dailyCopies: await listCopies(devices.files),
-}));
+/** The last backup file and the daily copies are this station's. What a restore replaced may be of any. */
+export const backupsOnDevice = read('manage', async ({ store, devices, today }): Promise<BackupsOnDevice> => {
+  const ownId = (await store.records.station())?.id;
+  const stored = await listStoredBackups(devices.files);
+  const copies = await listCopies(devices.files);
+  return {
+    ...stored,
+    exported: stored.exported.filter(({ stationId }) => stationId === ownId),
+    dailyCopies: copies.filter(({ station, madeAt }) => station?.id === ownId && isPast(madeAt, today)),
+  };
+});

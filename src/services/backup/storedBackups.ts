@@ -1,20 +1,28 @@
+import { beforeRestoreToKeep, type KeptBackup } from '../../domain/backup/keeping';
+import { sumOf } from '../../domain/quantity';
+import type { Station } from '../../domain/records';
+import { demand } from '../../domain/refusal';
 import type { FileStore } from '../devices';
-import { withFile } from '../files';
-import { openBundle } from './bundle';
+import { sizeOf, withFile } from '../files';
+import { openBundle, type Bundle } from './bundle';
+import { readRecords } from './readRecords';
 
 /** The last backup file that the owner made. */
 export const EXPORTS_FOLDER = 'backups';
+/** Files that are being written. Whatever is here at launch was left by a kill. */
+export const UNFINISHED_FOLDER = 'unfinished';
+/** Ledgers that could not be opened or backed up. The app never removes them. */
+export const SET_ASIDE_FOLDER = 'set-aside';
 const BEFORE_RESTORE_FOLDER = 'before-restore';
-const KEPT_BEFORE_RESTORE = 3;
 
 /** A backup on this device. */
-export interface StoredBackup {
+export interface StoredBackup extends KeptBackup {
   path: string;
   bytes: number;
   exportedAt: string;
   orders: number;
-  /** For one that was made before a restore. */
-  stationName?: string;
+  stationName: string;
+  sample?: boolean;
 }
 
 const pathOf = (number: number): string => `${BEFORE_RESTORE_FOLDER}/before-restore-${number}.akback`;
@@ -25,35 +33,87 @@ async function numbers(files: FileStore): Promise<number[]> {
   return names.map((name) => Number(name.replace(/\D/g, ''))).sort((a, b) => b - a);
 }
 
-export async function nextBeforeRestorePath(files: FileStore): Promise<string> {
-  return pathOf(((await numbers(files))[0] ?? 0) + 1);
+/** The app writes the station first, so reading stops at the first piece of the records. */
+async function stationOf(bundle: Bundle): Promise<Station> {
+  let station: Station | undefined;
+  await readRecords(
+    bundle,
+    async () => undefined,
+    (batch) => {
+      if (batch.collection === 'stations') station = batch.records[0];
+      demand(false, 'cancelled');
+    },
+  ).catch(() => undefined);
+  demand(station, 'backupDamaged');
+  return station;
 }
 
-export async function pruneBeforeRestore(files: FileStore): Promise<void> {
-  for (const number of (await numbers(files)).slice(KEPT_BEFORE_RESTORE)) await files.remove(pathOf(number));
+function describeOne(files: FileStore, path: string): Promise<StoredBackup> {
+  return withFile(files, path, async (source) => {
+    const bundle = await openBundle(source);
+    const { id, name, sample } = await stationOf(bundle);
+    const { exportedAt, counts, automatic } = bundle.manifest;
+    return {
+      path,
+      bytes: source.size,
+      exportedAt,
+      orders: counts.orders ?? 0,
+      records: sumOf(Object.values(counts), Number),
+      stationId: id,
+      stationName: name,
+      sample,
+      noNewWork: sample || automatic?.noNewWork,
+    };
+  });
 }
 
 /** A file that cannot be read is left out, as it could not be restored. */
 async function describe(files: FileStore, paths: readonly string[]): Promise<StoredBackup[]> {
-  const found: StoredBackup[] = [];
-  for (const path of paths) {
-    const bundle = await withFile(files, path, openBundle).catch(() => undefined);
-    if (!bundle) continue;
-    const { exportedAt, counts, automatic } = bundle.manifest;
-    found.push({ path, bytes: bundle.source.size, exportedAt, orders: counts.orders ?? 0, ...automatic });
-  }
-  return found;
+  const found = await Promise.allSettled(paths.map((path) => describeOne(files, path)));
+  return found.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : []));
+}
+
+const pathsIn = async (files: FileStore, folder: string): Promise<string[]> =>
+  (await files.list(folder)).map((name) => `${folder}/${name}`);
+
+const listBeforeRestore = async (files: FileStore): Promise<StoredBackup[]> =>
+  describe(files, (await numbers(files)).map(pathOf));
+
+/** Adds the backup of what a restore has replaced to the list, and drops those that are no longer needed. */
+export async function keepBeforeRestore(files: FileStore, from: string): Promise<void> {
+  await files.move(from, pathOf(((await numbers(files))[0] ?? 0) + 1));
+  const backups = await listBeforeRestore(files);
+  const kept = beforeRestoreToKeep(backups);
+  for (const backup of backups) if (!kept.includes(backup)) await files.remove(backup.path);
+}
+
+/** A backup of the sample never takes the place of a real station's. */
+export async function dropOlderExports(files: FileStore, newest: string, of: Station): Promise<void> {
+  const older = (await pathsIn(files, EXPORTS_FOLDER)).filter((path) => path !== newest);
+  const real = of.sample ? (await describe(files, older)).filter(({ sample }) => !sample) : [];
+  for (const path of older) if (!real.some((each) => each.path === path)) await files.remove(path);
+}
+
+export async function nextSetAsidePath(files: FileStore, ending: 'db' | 'akback'): Promise<string> {
+  return `${SET_ASIDE_FOLDER}/ledger-${(await files.list(SET_ASIDE_FOLDER)).length + 1}.${ending}`;
 }
 
 export interface StoredBackups {
   exported: StoredBackup[];
   beforeRestore: StoredBackup[];
+  setAside: { path: string; name: string; bytes: number }[];
 }
 
 export async function listStoredBackups(files: FileStore): Promise<StoredBackups> {
-  const exported = (await files.list(EXPORTS_FOLDER)).map((name) => `${EXPORTS_FOLDER}/${name}`);
+  const setAside: StoredBackups['setAside'] = [];
+  for (const name of (await files.list(SET_ASIDE_FOLDER)).sort()) {
+    const path = `${SET_ASIDE_FOLDER}/${name}`;
+    const bytes = await sizeOf(files, path);
+    if (bytes && !name.endsWith('-shm')) setAside.push({ path, name, bytes });
+  }
   return {
-    exported: await describe(files, exported),
-    beforeRestore: await describe(files, (await numbers(files)).slice(0, KEPT_BEFORE_RESTORE).map(pathOf)),
+    exported: await describe(files, await pathsIn(files, EXPORTS_FOLDER)),
+    beforeRestore: await listBeforeRestore(files),
+    setAside,
   };
 }

@@ -5,11 +5,11 @@ import { SCHEMA_VERSION, type Collection, type Profile } from '../../domain/reco
 import type { Devices } from '../devices';
 import { derive } from './derive';
 import { blameFullDisk, demandFreeSpace } from './freeSpace';
-import { imageBytes, newImages, settleImages, stageImages } from './images';
+import { imageBytes, newImages, stageImages } from './images';
 import { recordsShare, type CheckedBundle } from './inspect';
 import { between, paceOf, type Pace, type Watch } from './pace';
 import { readRecords } from './readRecords';
-import { nextBeforeRestorePath, pruneBeforeRestore } from './storedBackups';
+import { REPLACED, settleRestore } from './settling';
 import { planBundle, writeBundle } from './writeBundle';
 
 /** Rows and indexes take about this much for each byte of data.json. */
@@ -18,7 +18,7 @@ const STORED_PER_BYTE = 1.3;
 async function replaceRecords(
   store: Store,
   bundle: CheckedBundle,
-  owner: Profile,
+  profiles: readonly Profile[],
   pace: Pace,
 ): Promise<void> {
   const { station, manifest } = bundle;
@@ -33,24 +33,26 @@ async function replaceRecords(
   for (const counters of [given, manifest.counters ?? {}]) await store.records.raiseCounters(counters);
   const lastBackupAt = manifest.automatic ? station.lastBackupAt : manifest.exportedAt;
   await store.records.save('stations', [{ ...station, schemaVersion: SCHEMA_VERSION, lastBackupAt }]);
-  await store.records.save('profiles', [owner]);
+  await store.records.save('profiles', profiles);
+  await store.backup.markAsRestored();
   await store.backup.markImagesWaiting(true);
 }
 
 /**
  * Puts a checked bundle in the ledger's place, all or nothing. The backup of what was there is made in the same
- * transaction, so no sale can fall between the two.
+ * transaction, so no sale can fall between the two. A ledger that fails the backup's check is set aside whole.
  */
 export async function swapIn(
   repository: Repository,
   devices: Devices,
   bundle: CheckedBundle,
-  { owner = bundle.owner, ...watch }: Watch & { owner?: Profile },
-): Promise<void> {
+  profiles: readonly Profile[],
+  watch: Watch,
+): Promise<{ setAside: boolean }> {
   const { files } = devices;
   const [keeping, replacing] = [paceOf(watch, 'keeping'), paceOf(watch, 'replacing')];
-  await settleImages(repository, files);
-  const keptPath = await nextBeforeRestorePath(files);
+  await settleRestore(repository, files);
+  let keptPath: string | undefined;
   try {
     await repository.replace(async (store) => {
       const plan = (await store.records.station()) && (await planBundle(store, devices, true));
@@ -64,21 +66,19 @@ export async function swapIn(
       const growth = Math.max(0, rows - (await store.backup.databaseBytes()));
       await demandFreeSpace(files, (plan?.bytes ?? 0) + imageBytes(images) + rows + growth);
       if (plan) {
-        await writeBundle(store, files, plan, keptPath, [
+        keptPath = await writeBundle(store, files, plan, REPLACED, [
           between(keeping, 0.1, 0.55),
           between(keeping, 0.55, 1),
         ]);
       }
       const imagesShare = (1 - recordsShare({ ...bundle, images })) / 2;
       await stageImages(files, { ...bundle, images }, between(replacing, 0, imagesShare));
-      await replaceRecords(store, bundle, owner, between(replacing, imagesShare, 1));
+      await replaceRecords(store, bundle, profiles, between(replacing, imagesShare, 1));
     });
   } catch (error) {
-    // Nothing changed, so this backup would only push out one that matters.
-    await blameFullDisk(files, error).finally(() =>
-      Promise.allSettled([files.remove(keptPath), settleImages(repository, files)]),
-    );
+    await blameFullDisk(files, error).finally(() => Promise.allSettled([settleRestore(repository, files)]));
   }
   // The restore is done whatever happens here. The next launch, export or restore finishes what is left.
-  await Promise.allSettled([settleImages(repository, files), pruneBeforeRestore(files)]);
+  await Promise.allSettled([settleRestore(repository, files)]);
+  return { setAside: keptPath === REPLACED.ifFaulty };
 }

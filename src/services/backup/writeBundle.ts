@@ -3,17 +3,18 @@ import { sumOf } from '../../domain/quantity';
 import { COLLECTIONS, SCHEMA_VERSION, type Station } from '../../domain/records';
 import { demand, Refusal, refuse } from '../../domain/refusal';
 import type { Devices, FileStore } from '../devices';
-import { closing, receiptPath, RECEIPTS_FOLDER, sizeOf, withFile } from '../files';
+import { closing, emptyFolder, receiptPath, RECEIPTS_FOLDER, sizeOf, withFile } from '../files';
 import { APP_NAME, DATA_ENTRY, MANIFEST_ENTRY, type Manifest } from './format';
 import { blameFullDisk, demandFreeSpace } from './freeSpace';
 import { inspect } from './inspect';
 import { counting, type Pace } from './pace';
+import { UNFINISHED_FOLDER } from './storedBackups';
 import type { Take } from './zip/bytes';
-import { readPieces } from './zip/reader';
+import { listZip, readEntry, readPieces } from './zip/reader';
 import { writeZip, type NewEntry } from './zip/writer';
 
 /** A bundle gets its own name only once it has been read back. */
-const UNFINISHED = 'unfinished/bundle';
+const UNFINISHED = `${UNFINISHED_FOLDER}/bundle`;
 /** A generous guess at a compressed record. */
 const BYTES_A_RECORD = 30;
 /** How many bytes of an image take as long as one record. It only shapes the progress bar. */
@@ -52,7 +53,12 @@ export async function planBundle(store: Store, devices: Devices, automatic: bool
       counts,
       ...(Object.keys(counters).length > 0 && { counters }),
       ...(missingImages.length > 0 && { missingImages }),
-      ...(automatic && { automatic: { stationName: station.name } }),
+      ...(automatic && {
+        automatic: {
+          stationName: station.name,
+          noNewWork: station.sample || (await store.backup.isAsRestored()),
+        },
+      }),
     },
     imageSizes,
     records,
@@ -96,33 +102,55 @@ function entriesOf(store: Store, files: FileStore, plan: BundlePlan, pace: Pace)
   ];
 }
 
-async function verify(files: FileStore, pace: Pace): Promise<void> {
-  try {
-    await withFile(files, UNFINISHED, (source) => inspect(source, pace));
-  } catch (error) {
-    if (!(error instanceof Refusal) || error.reason === 'cancelled') throw error;
-    refuse(error.reason === 'backupTooLarge' ? 'ledgerTooLarge' : 'backupUnverified');
-  }
+/** Whether the file is what was written, whatever its records are like. */
+function isIntact(files: FileStore, pace: Pace): Promise<boolean> {
+  return withFile(files, UNFINISHED, async (source) => {
+    for (const entry of await listZip(source)) await readEntry(source, entry, () => pace(1));
+    return true;
+  }).catch((error: unknown) => !refusalOf(error));
 }
 
-/** Writes the whole ledger, reads it back as a restore would, and only then puts it at `path`. */
+/** A refusal of the file. Any other error is thrown again. */
+function refusalOf(error: unknown): Refusal {
+  if (error instanceof Refusal && error.reason !== 'cancelled') return error;
+  throw error;
+}
+
+export interface Destination {
+  path: string;
+  /** Where a true copy goes if its records would not restore. Without it, such a copy is refused. */
+  ifFaulty?: string;
+}
+
+async function verifiedPath(files: FileStore, { path, ifFaulty }: Destination, pace: Pace): Promise<string> {
+  const refused = await withFile(files, UNFINISHED, (source) => inspect(source, pace)).then(
+    () => undefined,
+    refusalOf,
+  );
+  if (!refused) return path;
+  if (ifFaulty && (await isIntact(files, pace))) return ifFaulty;
+  refuse(refused.reason === 'backupTooLarge' ? 'ledgerTooLarge' : 'backupUnverified');
+}
+
+/** Writes the whole ledger, reads it back as a restore would, and only then puts it in its place, which it gives. */
 export async function writeBundle(
   store: Store,
   files: FileStore,
   plan: BundlePlan,
-  path: string,
+  destination: Destination,
   [writing, verifying]: readonly [Pace, Pace],
-): Promise<void> {
+): Promise<string> {
   try {
-    await files.remove(UNFINISHED);
+    await emptyFolder(files, UNFINISHED_FOLDER);
     await demandFreeSpace(files, plan.bytes);
     const entries = entriesOf(store, files, plan, writing);
     await closing(await files.create(UNFINISHED), (sink) =>
       writeZip(sink, entries, new Date(plan.manifest.exportedAt)),
     );
-    await verify(files, verifying);
+    const path = await verifiedPath(files, destination, verifying);
     await files.move(UNFINISHED, path);
+    return path;
   } catch (error) {
-    await blameFullDisk(files, error).finally(() => files.remove(UNFINISHED));
+    return blameFullDisk(files, error).finally(() => files.remove(UNFINISHED));
   }
 }

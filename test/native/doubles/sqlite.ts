@@ -53,5 +53,6 @@ export async function backupDatabaseAsync(options: { sourceDatabase: Handle; des
 
 /** As when the app's process ends. */
 export function closeDatabases() {
+  globalThis.launching = undefined;
   for (const database of opened.splice(0)) database.close();
 }

@@ -3,16 +3,17 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useDeviceSettings } from '../../../context/deviceSettings';
 import { Refusal } from '../../../domain/refusal';
-import { t } from '../../../i18n';
+import { errorText, t } from '../../../i18n';
 import { databases } from '../../../native/database';
 import { devices } from '../../../native/devices';
 import { Recovery, type RecoveryChoices } from '../../../services/backup/ledgerFile/recovery';
+import { afterRestore } from '../restore/RestoredNotice';
 import { useLongWork } from '../restore/useLongWork';
 import { useRestore } from '../restore/useRestore';
 import { RecoveryScreen, type Trouble } from './RecoveryScreen';
 
-const NAMED = ['openElsewhere', 'databaseNewer', 'databaseDamaged'] as const;
-const NO_CHOICES: RecoveryChoices = { copies: [], backups: [], mayOpen: false };
+const NAMED = ['openElsewhere', 'databaseNewer', 'databaseDamaged', 'noSpace'] as const;
+const NO_CHOICES: RecoveryChoices = { copies: [], backups: [], mayOpen: false, keepsPins: false };
 
 function troubleOf(error: unknown): Trouble {
   return NAMED.find((name) => error instanceof Refusal && error.reason === name) ?? 'failed';
@@ -43,12 +44,16 @@ export function RecoveryContainer({
     work.run(() => step().then(then), t('backup.recovery.notRecovered'));
   const restoring = useRestore({
     check: async (source, watch) => ({ bundle: await recovery.check(source, watch) }),
-    restore: ({ bundle, ...watch }) => recovery.restore(bundle, watch).then(replaced),
+    restore: async (input) => {
+      afterRestore(input, await recovery.restore(input));
+      onRecovered();
+    },
   });
 
   return (
     <RecoveryScreen
       trouble={trouble}
+      hint={trouble === 'failed' ? t('backup.recovery.failedHint') : errorText(error, '')}
       // A browser's SQLite that failed to start stays failed until the page is loaded again, and a newer app may be there.
       onRetry={() => void reloadAppAsync()}
       ways={

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Page';
 import { Empty } from '../../../components/States';
-import { refusalText, t } from '../../../i18n';
+import { t } from '../../../i18n';
 import { FaultLogButton } from '../FaultLogButton';
 import { WaysOut, type WaysOutProps } from './WaysOut';
 
@@ -11,6 +11,7 @@ const LOOKS = {
   openElsewhere: { icon: 'copy', tone: 'primary' },
   databaseNewer: { icon: 'download', tone: 'accent' },
   databaseDamaged: { icon: 'alert-octagon', tone: 'danger' },
+  noSpace: { icon: 'hard-drive', tone: 'accent' },
   failed: { icon: 'alert-circle', tone: 'danger' },
 } as const;
 
@@ -18,13 +19,13 @@ export type Trouble = keyof typeof LOOKS;
 
 interface Props {
   trouble: Trouble;
+  hint: string;
   onRetry: () => void;
   /** For a ledger that is damaged or newer. */
   ways?: WaysOutProps;
 }
 
-export function RecoveryScreen({ trouble, onRetry, ways }: Props): ReactElement {
-  const hint = trouble === 'failed' ? t('backup.recovery.failedHint') : refusalText(trouble);
+export function RecoveryScreen({ trouble, hint, onRetry, ways }: Props): ReactElement {
   return (
     <Page title={t('common.appName')} narrow>
       <Empty {...LOOKS[trouble]} title={t(`backup.recovery.${trouble}`)} hint={hint}>

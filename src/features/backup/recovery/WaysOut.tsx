@@ -38,6 +38,7 @@ export function WaysOut({ choices, restoring, work, ...on }: WaysOutProps): Reac
                 key={copy.number}
                 icon="copy"
                 title={t('backup.recovery.copy', { time: momentText(copy.madeAt) })}
+                detail={copy.station?.name}
                 onPress={() => setAsking(copy)}
                 testID="recovery-copy"
               />
@@ -60,7 +61,7 @@ export function WaysOut({ choices, restoring, work, ...on }: WaysOutProps): Reac
             ))}
           </Rows>
         )}
-        <RestoreControls flow={restoring} />
+        <RestoreControls flow={restoring} offersPin={!choices.keepsPins} />
       </Section>
       <Section title={t('backup.recovery.others')}>
         <Rows>

@@ -33,6 +33,9 @@ function Losses({ stationName, sameStation, lost }: NonNullable<RestorePreview['
       <Text look="caption" tone="quiet">
         {t('backup.preview.keptFirst')}
       </Text>
+      <Text look="caption" tone="quiet">
+        {t(sameStation ? 'backup.preview.pinsStay' : 'backup.preview.ownPinStays')}
+      </Text>
     </>
   );
 }

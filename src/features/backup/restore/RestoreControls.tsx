@@ -8,13 +8,14 @@ import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { isPin } from '../../../domain/people/pins';
 import { t } from '../../../i18n';
+import { RecoverButton } from '../recovery/RecoverButton';
 import { PreviewFacts } from './PreviewFacts';
 import type { RestoreFlow } from './useRestore';
 import { WorkProgress } from './WorkProgress';
 
 interface Props {
   flow: RestoreFlow;
-  /** On a fresh install, for a backup whose owner has a PIN. */
+  /** Where there is no PIN of today to keep, for a backup whose owner has a PIN. */
   offersPin?: boolean;
 }
 
@@ -81,9 +82,10 @@ export function RestoreControls({ flow, offersPin }: Props): ReactElement {
         testID="restore-pick"
       />
       <Notice
-        text={flow.error && `${flow.error} ${t('backup.restoring.unchanged')}`}
+        text={flow.error && t('backup.restoring.unchanged', { reason: flow.error })}
         testID="restore-error"
       />
+      {flow.foundDamage && <RecoverButton />}
       {(flow.preview || flow.progress) && <RestoreDialog flow={flow} offersPin={offersPin} />}
     </Stack>
   );

@@ -10,10 +10,14 @@ export function momentText(instant: string): string {
   return dayjs(instant).format('MMM D, YYYY, h:mm A');
 }
 
+export function sizeText(bytes: number): string {
+  return t('backup.megabytes', { number: numberText(Math.ceil((bytes / MEGABYTE) * 10) / 10) });
+}
+
 export function storedBackupText({ stationName, orders, bytes }: StoredBackup): string {
   return joined(
     stationName,
     t('backup.counted', { name: t('backup.records.orders'), number: numberText(orders) }),
-    t('backup.megabytes', { number: numberText(Math.ceil((bytes / MEGABYTE) * 10) / 10) }),
+    sizeText(bytes),
   );
 }

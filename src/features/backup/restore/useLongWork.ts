@@ -3,12 +3,15 @@ import { useEffect, useRef, useState } from 'react';
 import { noteFault } from '../../../context/faults';
 import { Refusal } from '../../../domain/refusal';
 import { errorText } from '../../../i18n';
+import { letScreenDraw, whileAwake } from '../../../native/awake';
 import type { Progress, Watch } from '../../../services/backup/pace';
 
 export interface LongWork {
   busy: boolean;
   progress?: Progress;
   error?: string;
+  /** The work ran into damage in the ledger, which the next launch offers to recover. */
+  foundDamage?: boolean;
   /** Ignored while other work runs. `faultText` is for a failure that no rule names. */
   run(work: (watch: Watch) => Promise<void>, faultText: string): void;
   cancel(): void;
@@ -16,7 +19,9 @@ export interface LongWork {
 
 /** Work with a progress bar and a Cancel button. It needs no gate, so it also serves a ledger that will not open. */
 export function useLongWork(): LongWork {
-  const [state, setState] = useState<Pick<LongWork, 'busy' | 'progress' | 'error'>>({ busy: false });
+  const [state, setState] = useState<Pick<LongWork, 'busy' | 'progress' | 'error' | 'foundDamage'>>({
+    busy: false,
+  });
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
 
@@ -24,15 +29,15 @@ export function useLongWork(): LongWork {
     running.current = new AbortController();
     setState({ busy: true });
     try {
-      await work({
-        signal: running.current.signal,
-        onProgress: (progress) => setState({ busy: true, progress }),
-      });
+      const { signal } = running.current;
+      const onProgress = (progress: Progress): void => setState({ busy: true, progress });
+      await whileAwake(() => work({ signal, onProgress, rest: letScreenDraw }));
       setState({ busy: false });
     } catch (error) {
       noteFault('backing up or restoring', error);
-      const cancelled = error instanceof Refusal && error.reason === 'cancelled';
-      setState({ busy: false, error: cancelled ? undefined : errorText(error, faultText) });
+      const reason = error instanceof Refusal ? error.reason : undefined;
+      const text = reason === 'cancelled' ? undefined : errorText(error, faultText);
+      setState({ busy: false, error: text, foundDamage: reason === 'damageFound' });
     }
     running.current = undefined;
   }

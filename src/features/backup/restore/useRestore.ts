@@ -18,6 +18,7 @@ export interface RestoreFlow {
   progress?: Progress;
   busy: boolean;
   error?: string;
+  foundDamage?: boolean;
   pick(): void;
   /** Previews a backup that is already in app storage. */
   choose(path: string): void;
@@ -48,6 +49,7 @@ export function useRestore(steps: Steps): RestoreFlow {
     progress: work.progress,
     busy: work.busy,
     error: work.error,
+    foundDamage: work.foundDamage,
     pick: () => {
       // The work starts only once there is a file, as a browser may never report that its picker was closed.
       const picking = pickFile();

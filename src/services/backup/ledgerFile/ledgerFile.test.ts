@@ -2,18 +2,22 @@ import { readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'nod
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { exported } from '../../../../test/support/bundles';
+import { addReceipt, exported, restore } from '../../../../test/support/bundles';
 import { nodeStorage } from '../../../../test/support/nodeDatabases';
 import { bytesSource } from '../../../../test/support/nodeFiles';
 import { scratchFolder } from '../../../../test/support/scratchFolder';
-import { OWNER, refusal } from '../../../../test/support/station';
+import { OWNER, refusal, testStation } from '../../../../test/support/station';
 import { saveCustomer } from '../../customers/customers';
+import { writeWhole } from '../../files';
 import { Gate } from '../../gate';
+import { saveProfile } from '../../people/profiles';
+import { openSample } from '../../station/sample';
 import { setUpStation } from '../../station/station';
 import { exportBackup } from '../exporting';
-import { backupStatus } from '../status';
+import { backupsOnDevice, backupStatus } from '../status';
 import { databaseOf, keepDailyCopy, listCopies } from './dailyCopies';
 import { LEDGER } from './databases';
+import { clearLeftovers } from './leftovers';
 import { openLedger } from './opening';
 import { Recovery } from './recovery';
 import { QUIET_MS, scheduleDailyCopies } from './schedule';
@@ -50,7 +54,7 @@ async function deviceAfter(days: number) {
     backup,
     launch,
     recovery: new Recovery(storage),
-    nextDay: () => day++,
+    nextDay: (days = 1) => (day += days),
     copyDays: async () =>
       (await listCopies(storage.devices.files)).map(({ madeAt }) => new Date(madeAt).getDate()),
     /** Spoils a page that launch does not read. */
@@ -72,6 +76,30 @@ describe('daily copies', () => {
     expect(await device.copyDays()).toEqual([5, 4]);
     const stored = await device.storage.devices.files.list('.');
     expect(stored.filter((name) => name.startsWith('copy-'))).toHaveLength(2);
+  });
+
+  it('belong to a station, and one of another station or of a later day does not stand for today', async () => {
+    const device = await deviceAfter(2);
+    const app = await device.launch();
+    const listed = async () => (await app.gate.call(backupsOnDevice, undefined)).dailyCopies;
+    await restore(app.gate, await exported((await testStation()).gate));
+    expect(await listed()).toEqual([]);
+    device.nextDay();
+    await app.copy();
+    device.nextDay(-1);
+    expect(await listed()).toEqual([]);
+    await app.copy();
+    expect(await listed()).toMatchObject([{ number: 4, station: { name: 'Test Station' } }]);
+    await app.close();
+  });
+
+  it('are never made of the sample', async () => {
+    const storage = nodeStorage(scratchFolder());
+    const { repository, connection } = await openLedger(storage);
+    await new Gate(repository, storage.devices).call(openSample, undefined);
+    await keepDailyCopy(storage, repository, connection);
+    await repository.close();
+    expect(await listCopies(storage.devices.files)).toEqual([]);
   });
 
   it('wait for a lull, which a long write is not', async () => {
@@ -138,17 +166,38 @@ describe('a ledger that will not open', () => {
     await expect(device.launch()).rejects.toMatchObject(refusal('databaseNewer'));
     expect((await device.recovery.choices()).copies.map(({ number }) => number)).toEqual([3]);
 
-    await device.recovery.restore(await device.recovery.check(bytesSource(device.backup), {}), {});
+    await device.recovery.restore({ bundle: await device.recovery.check(bytesSource(device.backup), {}) });
     expect(await device.customers()).toBe(3);
     await device.recovery.startEmpty();
     expect(await device.customers()).toBe(0);
+  });
+
+  it.each(['copy', 'backup'])("keeps today's PIN through a %s, while that can be read", async (way) => {
+    const { launch, storage, recovery, backup, spoilIndex } = await deviceAfter(1);
+    const app = await launch();
+    await app.gate.call(saveProfile, { id: OWNER, name: 'Owner', role: 'owner', pin: '5555' });
+    await addReceipt({ ...app, ...storage }, 'later.jpg', new Uint8Array(9));
+    await app.close();
+    spoilIndex();
+    const { copies, keepsPins } = await recovery.choices();
+    expect(keepsPins).toBe(true);
+    if (way === 'copy') await recovery.goBackTo(copies[0]!);
+    else await recovery.restore({ bundle: await recovery.check(bytesSource(backup), {}) });
+    const { repository } = await openLedger(storage);
+    const gate = new Gate(repository, storage.devices);
+    await expect(gate.signIn({ profileId: OWNER })).rejects.toMatchObject(refusal('invalidPin'));
+    await gate.signIn({ profileId: OWNER, pin: '5555' });
+    await repository.close();
+    expect(await storage.devices.files.list(way === 'copy' ? 'receipts' : 'set-aside-receipts')).toEqual([
+      'later.jpg',
+    ]);
   });
 
   it('stays refused when a recovery stops half way', async () => {
     const device = await deviceAfter(1);
     rmSync(device.path);
     const bundle = await device.recovery.check(bytesSource(device.backup), {});
-    await expect(device.recovery.restore(bundle, { signal: { aborted: true } })).rejects.toThrow();
+    await expect(device.recovery.restore({ bundle, signal: { aborted: true } })).rejects.toThrow();
     await expect(device.launch()).rejects.toMatchObject(refusal('databaseDamaged'));
     expect((await device.recovery.choices()).mayOpen).toBe(false);
   });
@@ -175,6 +224,16 @@ describe('a ledger that will not open', () => {
     storage.databases.open = async () => ({ ...connection, execute });
     await expect(openLedger(storage)).rejects.toThrow('disk full');
   });
+});
+
+it('clears what a kill has left half made', async () => {
+  const { storage, launch } = await deviceAfter(2);
+  const parts = ['unfinished/bundle.crswap', 'picked/1', 'incoming/a.jpg', 'replaced/backup', 'copy-0.db'];
+  for (const path of parts) await writeWhole(storage.devices.files, path, new Uint8Array(9));
+  await (await launch()).close();
+  await clearLeftovers(storage);
+  for (const path of parts) expect(await storage.devices.files.open(path), path).toBeUndefined();
+  expect(await listCopies(storage.devices.files)).toHaveLength(2);
 });
 
 it('names damage that an export runs into', async () => {

@@ -2,41 +2,54 @@ import type { Connection } from '../../../data/connection';
 import { storedVersion } from '../../../data/migrations';
 import { openRepository, type Repository } from '../../../data/repository';
 import { isSound } from '../../../data/soundness';
+import { SCHEMA_VERSION } from '../../../domain/records';
 import { demand, Refusal, refuse } from '../../../domain/refusal';
+import type { FileStore } from '../../devices';
 import { demandFreeSpace } from '../freeSpace';
-import { settleImages } from '../images';
+import type { Watch } from '../pace';
+import { settleRestore } from '../settling';
+import { SET_ASIDE_FOLDER } from '../storedBackups';
 import { listCopies } from './dailyCopies';
 import { damageMark } from './damage';
 import { LEDGER, type Storage } from './databases';
+import { upgradeLedger } from './upgrading';
 
 export interface OpenLedger {
   connection: Connection;
   repository: Repository;
 }
 
-/** Opens the ledger in a time that does not grow with it. One that is damaged or newer is refused and left as it is. */
-export async function openLedger({ databases, devices }: Storage): Promise<OpenLedger> {
+async function hadLedger(files: FileStore): Promise<boolean> {
+  return (await listCopies(files)).length > 0 || (await files.list(SET_ASIDE_FOLDER)).length > 0;
+}
+
+/**
+ * Opens the ledger in a time that does not grow with it, but for an upgrade, which `watch` follows. One that is
+ * damaged or newer is refused and left as it is.
+ */
+export async function openLedger(storage: Storage, watch: Watch = {}): Promise<OpenLedger> {
+  const { databases, devices } = storage;
   const { files } = devices;
   demand(!(await damageMark(files)), 'databaseDamaged');
   const connection = await databases.open(LEDGER);
   try {
+    const version = await storedVersion(connection);
     // An empty database beside copies of a full one is a lost file, not a first launch.
-    demand(
-      (await storedVersion(connection)) > 0 || (await listCopies(files)).length === 0,
-      'databaseDamaged',
-    );
-    const repository = await openRepository(connection);
+    demand(version > 0 || !(await hadLedger(files)), 'databaseDamaged');
+    const older = version > 0 && version < SCHEMA_VERSION;
+    const repository = await (older ? upgradeLedger(storage, connection, watch) : openRepository(connection));
     // These touch every table, and all that the first screen needs.
     await repository.read(async ({ records }) => [
       await records.station(),
       await records.all('profiles'),
       await records.counters(),
     ]);
-    // Images that cannot be moved now must not keep the station from selling.
-    await settleImages(repository, files).catch(() => undefined);
+    // Files that cannot be moved now must not keep the station from selling.
+    await settleRestore(repository, files).catch(() => undefined);
     return { connection, repository };
   } catch (error) {
     // A full disk fails here too, and that ledger needs space, not replacing.
+    await connection.reopenIfFailed?.();
     const damaged = !(error instanceof Refusal) && !(await isSound(connection));
     await connection.close();
     if (damaged) {

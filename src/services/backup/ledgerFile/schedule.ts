@@ -1,3 +1,4 @@
+import { backupQueue } from '../backupQueue';
 import { keepDailyCopy } from './dailyCopies';
 import type { Storage } from './databases';
 import type { OpenLedger } from './opening';
@@ -18,7 +19,7 @@ export function scheduleDailyCopies(storage: Storage, { repository, connection }
     if (resting || timer !== fired) return;
     resting = true;
     try {
-      await keepDailyCopy(storage, repository, connection);
+      await backupQueue.run(() => keepDailyCopy(storage, repository, connection));
       resting = false;
     } catch {
       setTimeout(() => (resting = false), RETRY_MS);

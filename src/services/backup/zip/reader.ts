@@ -34,13 +34,13 @@ async function view(source: FileSource, offset: number, length: number): Promise
 
 async function findDirectory(source: FileSource): Promise<{ count: number; size: number; offset: number }> {
   const isZip = source.size >= 4 && (await view(source, 0, 4)).getUint32(0, true) === ENTRY_HEADER.mark;
-  demand(isZip, 'notABackup');
-  demand(source.size <= LIMITS.fileBytes, 'backupTooLarge');
+  demand(source.size <= LIMITS.fileBytes, isZip ? 'backupTooLarge' : 'notABackup');
   const length = Math.min(source.size, DIRECTORY_END.bytes + LONGEST_COMMENT);
   const tail = await view(source, source.size - length, length);
   let at = length - DIRECTORY_END.bytes;
   while (at >= 0 && tail.getUint32(at, true) !== DIRECTORY_END.mark) at--;
-  demand(at >= 0, 'backupCutShort');
+  // With only its start spoiled, an archive still has its directory, which tells whether it is a backup.
+  demand(at >= 0, isZip ? 'backupCutShort' : 'notABackup');
   const count = tail.getUint16(at + 10, true);
   const size = tail.getUint32(at + 12, true);
   demand(count <= LIMITS.entries && size <= MAX_DIRECTORY_BYTES, 'backupTooLarge');
