@@ -138,41 +138,83 @@ test('a second tab is told that the ledger is open elsewhere, and takes over onc
   await expect(second.getByTestId('station-name')).toBeVisible();
 });
 
-test('a damaged ledger is set aside, and a daily copy takes its place', async ({ page }) => {
-  const backup = await stationBackup();
-  const stored = (folder: string) =>
-    page.evaluate(async (name) => {
-      const directory = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle(name, { create: true });
-      const sizes: number[] = [];
-      for await (const file of directory.values()) sizes.push((await file.getFile()).size);
-      return sizes;
-    }, folder);
-  await page.clock.install();
-  await startFromBundle(page, backup);
-  await page.clock.fastForward(QUIET_MS);
-  await expect.poll(() => stored('copies')).toHaveLength(1);
+const storedSizes = (page: Page, folder: string) =>
+  page.evaluate(async (name) => {
+    const directory = await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle(name, { create: true });
+    const sizes: number[] = [];
+    for await (const file of directory.values())
+      if (file.kind === 'file') sizes.push((await file.getFile()).size);
+    return sizes;
+  }, folder);
 
+/** Closes the app, and writes zeros into the ledger's file. Its first 4096 bytes are expo-sqlite's own header. */
+async function zeroLedger(page: Page, bytes: number) {
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
   await expect(() =>
-    page.evaluate(async () => {
+    page.evaluate(async (length) => {
       const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
       for await (const file of pool.values()) {
+        if (file.kind !== 'file') continue;
         if (!(await (await file.getFile()).slice(0, 11).text()).startsWith('/ledger.db\0')) continue;
         const stream = await file.createWritable({ keepExistingData: true });
-        await stream.write({ type: 'write', position: 4096, data: 'not a database any more' });
+        await stream.write(new Uint8Array(length));
         await stream.close();
       }
-    }),
+    }, bytes),
   ).toPass();
-
   await page.goto('/dashboard');
   await expect(page.getByText('The ledger is damaged')).toBeVisible();
+}
+
+test('a damaged ledger is set aside whole, and a daily copy takes its place', async ({ page }) => {
+  const backup = await stationBackup();
+  await page.clock.install();
+  await startFromBundle(page, backup);
+  await page.clock.fastForward(QUIET_MS);
+  await expect.poll(() => storedSizes(page, 'copies')).toHaveLength(1);
+
+  await zeroLedger(page, 4096);
+  await page.getByText('Open it anyway').click();
+  await expect(page.getByTestId('profile-pill')).toBeVisible();
+
+  await zeroLedger(page, 8192);
+  await expect(page.getByTestId('recovery-copy')).toContainText('Linaw');
   await page.getByTestId('recovery-copy').click();
   await page.getByTestId('dialog-action').click();
   await expect(page.getByTestId('profile-pill')).toBeVisible();
   expect(await contentsOf(await exportFile(page))).toEqual(await contentsOf(backup));
-  expect((await stored('set-aside'))[0]).toBeGreaterThan(100_000);
+  await expect(page.getByTestId('set-aside')).toHaveCount(1);
+  expect((await storedSizes(page, 'set-aside'))[0]).toBeGreaterThan(100_000);
+});
+
+test('a restore that runs out of space works once there is some, and says where the way back is', async ({
+  context,
+  page,
+  baseURL,
+}) => {
+  const [small, large] = [await stationBackup(), await stationBackup({ seed: 2, days: 60 })];
+  // The app asks for the free space first, so the disk must fill after it has answered.
+  await page.addInitScript(() => (navigator.storage.estimate = async () => ({})));
+  await startFromBundle(page, small);
+  await page.goto('/backup');
+  const devtools = await context.newCDPSession(page);
+  const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin: baseURL! });
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: usage + 1_500_000 });
+  await pickBackup(page, large);
+  await page.getByTestId('restore-confirm').click();
+  await expect(page.getByTestId('restore-error')).toContainText('free space');
+
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
+  await pickBackup(page, large);
+  await page.getByTestId('restore-confirm').click();
+  await expect(page.getByTestId('restore-done').filter({ visible: true })).toContainText(
+    'Made before a restore',
+  );
+  expect((await contentsOf(await exportFile(page))).data.orders).toEqual(
+    (await contentsOf(large)).data.orders,
+  );
+  await expect(page.getByTestId('before-restore')).toHaveCount(1);
 });

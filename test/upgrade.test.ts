@@ -132,8 +132,10 @@ describe('the first launch after release 1.0', () => {
     const fail = (ledger: Connection) => ledger.execute("UPDATE orders SET status = 'failed' WHERE id = 1");
     await expect(device.inside(fail)).rejects.toThrow('CHECK');
 
-    await device.launch();
-    expect(await device.state()).toEqual(await upgradedState());
+    const plain = await versionOneDevice();
+    const rows = (ledger: Connection) => contentsOf(ledger, plain.storage.devices.files);
+    for (const each of [device, plain]) await each.launch();
+    expect(await device.inside(rows)).toEqual(await plain.inside(rows));
     await device.inside(async (ledger) => {
       await fail(ledger);
       expect(await ledger.query('PRAGMA foreign_key_check')).toEqual([]);

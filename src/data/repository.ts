@@ -37,10 +37,10 @@ const SETTINGS = [
   .map((setting) => `PRAGMA ${setting};`)
   .join(' ');
 
-/** The first write that changes a row ends the state of being as restored. The UPDATE is itself one change. */
+/** The first write that changes a row ends the state of being as restored. */
 const AS_WORK: Around = [
-  'UPDATE asRestored SET changes = total_changes() + 1',
-  'DELETE FROM asRestored WHERE changes < total_changes()',
+  '/* Counting this change too. */ UPDATE asRestored SET changes = total_changes() + 1',
+  '/* If the work changed a row. */ DELETE FROM asRestored WHERE changes < total_changes()',
 ];
 
 export async function openRepository(connection: Connection, onUpgrade?: OnProgress): Promise<Repository> {

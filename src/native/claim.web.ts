@@ -9,20 +9,20 @@ declare global {
   var ledgerClaim: Promise<boolean> | undefined;
 }
 
-async function claim(): Promise<boolean> {
+async function claim(rescue: () => Promise<void>): Promise<boolean> {
   const held = await new Promise<boolean>((resolve) => {
     const holdForever = (): Promise<never> => new Promise(() => resolve(true));
     navigator.locks
       .request('water-station-ledger', { signal: AbortSignal.timeout(PATIENCE_MS) }, holdForever)
       .catch(() => resolve(false));
   });
-  if (held) await rescueDatabases();
+  if (held) await rescue();
   return held;
 }
 
 /** SQLite in a browser serves one tab, and must not start before this. The lock is held until this tab closes. */
-export async function claimLedger(): Promise<boolean> {
-  const held = await (globalThis.ledgerClaim ??= claim());
+export async function claimLedger(rescue = rescueDatabases): Promise<boolean> {
+  const held = await (globalThis.ledgerClaim ??= claim(rescue));
   // Without this a browser may clear the ledger when the disk runs low. Firefox asks the user, so it is not awaited.
   if (held) void navigator.storage.persist();
   else globalThis.ledgerClaim = undefined;

@@ -91,7 +91,7 @@ export function BackupScreen({ state, exporting, restoring }: Props): ReactEleme
                       dailyCopies[0]
                         ? t('backup.copies.latest', {
                             time: momentText(dailyCopies[0].madeAt),
-                            name: dailyCopies[0].station?.name,
+                            name: dailyCopies[0].station?.name ?? '',
                           })
                         : t('backup.noneYet')
                     }

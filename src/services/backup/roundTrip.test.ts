@@ -86,6 +86,7 @@ describe('a backup', () => {
     expect(await statusOn('2027-01-24T09:00')).toMatchObject({ days: 1, overdue: false });
 
     const other = await freshInstall();
+    other.setClock('2027-01-24T09:00');
     await restore(other.gate, bytes);
     expect((await other.call(backupStatus, undefined)).lastBackupAt).toBe('2027-01-22T17:00:00.000Z');
   });
