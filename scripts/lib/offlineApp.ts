@@ -1,5 +1,6 @@
 // Turns Expo's export into an app that starts early, installs, and runs with its server stopped.
 import { buildSync } from 'esbuild';
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import { getManifest } from 'workbox-build';
@@ -32,6 +33,15 @@ function only(found: readonly string[], what: string): string {
   throw new Error(`The browser build should have one ${what}, and has ${found.length}.`);
 }
 
+/** Writes expo-sqlite's worker with the app's start after it, under a name that holds its hash. */
+function writeSqliteWorker(build: string, library: string, wasm: string): string {
+  const start = bundle('sqliteStart.ts', { SQLITE_WASM: wasm });
+  const script = `${readFileSync(join(build, library), 'utf8')}\n${start}`;
+  const path = library.replace(/worker-\w+/, `sqlite-${createHash('md5').update(script).digest('hex')}`);
+  writeFileSync(join(build, path), script);
+  return path;
+}
+
 /** Has the page start its fonts and SQLite by itself, beside the app's script and not after it. */
 export function writePageStart(build: string): void {
   const pagePath = join(build, 'index.html');
@@ -48,12 +58,14 @@ export function writePageStart(build: string): void {
   const faces = Object.entries(FONT_FILES).map(
     ([family, file]) => `@font-face{font-family:"${family}";src:url("${pathOf(file)}")}`,
   );
+  const library = pathOf(/\/worker-\w+\.js$/);
   const script = bundle('pageStart.ts', {
     APP_SCRIPT: pathOf(
       /\/index-\w+\.js$/,
       paths.filter((path) => page.includes(`"${path}"`)),
     ),
-    SQLITE_WORKER: pathOf(/\/worker-\w+\.js$/),
+    EXPO_SQLITE_WORKER: library,
+    SQLITE_WORKER: writeSqliteWorker(build, library, pathOf(/\/wa-sqlite\.\w+\.wasm$/)),
   });
   // expo-font takes the families in a style of this id as loaded, so the launch does not wait for them.
   const head = `<style id="expo-generated-fonts">${faces.join('')}</style><script>${script}</script>`;

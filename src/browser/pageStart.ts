@@ -3,6 +3,7 @@ import { startSqliteEarly } from './earlySqlite';
 
 declare const APP_SCRIPT: string;
 declare const SQLITE_WORKER: string;
+declare const EXPO_SQLITE_WORKER: string;
 
 /** Storing the build reads some 14 MB, so it waits until the first screen is likely to be up. */
 const STORE_AFTER_MS = 500;
@@ -15,7 +16,7 @@ async function storeBuild(): Promise<void> {
   await serviceWorker.register('/service-worker.js');
 }
 
-startSqliteEarly(SQLITE_WORKER);
+startSqliteEarly(SQLITE_WORKER, EXPO_SQLITE_WORKER);
 document.fonts.forEach((face) => void face.load());
 addEventListener('load', () => {
   // It fails when the server has stopped or the disk is full. The app runs on, and the next launch tries again.
