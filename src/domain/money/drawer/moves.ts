@@ -1,5 +1,5 @@
 import type { Book } from '../../book';
-import type { Records } from '../../records';
+import type { Records, Sum } from '../../records';
 
 export type DrawerMove = Records['drawerMoves'];
 
@@ -13,4 +13,13 @@ export function moveDrawer(
 ): DrawerMove | undefined {
   if (move.centavos === 0 && move.kind !== 'void') return undefined;
   return book.add('drawerMoves', { ...move, ...book.stamp, day: book.today });
+}
+
+/**
+ * Gives a void its place among the closes. An undone sale's cash is handed back, so it leaves the drawer even if a
+ * close has counted it. Any other void says that the money never came.
+ */
+export function noteVoid(book: Book, sum: Sum, reason: string): void {
+  const handedBack = reason === 'saleUndone' ? (sum.cashCentavos ?? 0) : 0;
+  moveDrawer(book, { kind: 'void', sumId: sum.id, centavos: 0 - handedBack });
 }
