@@ -20,6 +20,7 @@ export interface Bill {
   at: string;
   writtenOff: number;
   lent?: Pair;
+  onCredit?: boolean;
   /** Deleted from the ledger. Its place is "cancelled", and its id is never given again. */
   removed?: boolean;
 }
@@ -33,10 +34,18 @@ export interface Door {
   given?: Pair;
   planned?: Line[];
   freedTo?: Money[];
+  onRoad?: boolean;
+  /** Full containers taken off the vehicle here, and how many of those it was not known to carry. */
+  handed?: Pair;
+  beyond?: Pair;
 }
 
 export interface Trip {
   doors: Door[];
+  spares: Pair;
+  saidLeft?: boolean;
+  /** Once it has left. What is on board is counted as it moves, and never worked out from the others. */
+  load?: Record<'loaded' | 'added' | 'passedOn' | 'takenOff' | 'onBoard', Pair>;
   remitted?: { expected: number; received: number };
 }
 
@@ -84,7 +93,7 @@ export const countOf = (lines: Wanted[], id: number) =>
 export class Books {
   now = { day: '', at: '' };
   goods = new Map<number, Goods>();
-  people = new Map<number, { held: Pair; prices: Map<number, number> }>();
+  people = new Map<number, { held: Pair; prices: Map<number, number>; paysLater?: boolean }>();
   supplies = new Map<number, { thousandths: number; recipe: Wanted[] }>();
   bills: Bill[] = [];
   /** In the order written. Void money is taken out. */
@@ -110,7 +119,42 @@ export class Books {
       .get(runId)!
       .doors.filter((door) => door.outcome === 'pending')
       .map((door) => ({ runId, orderId: door.bill.id }));
-  leave = (door: Door) => door.run.doors.splice(door.run.doors.indexOf(door), 1);
+  isUnordered = ({ bill, onRoad }: Door) =>
+    bill.lines.length === 0 || (onRoad && !this.money.some((money) => money.bill === bill && !money.ahead));
+
+  leave(door: Door, staysOnBoard = door.outcome === 'pending' && !door.onRoad): void {
+    const { doors, load } = door.run;
+    doors.splice(doors.indexOf(door), 1);
+    if (load && staysOnBoard)
+      for (const type of TYPES) load.takenOff[type] += this.lent(door.bill.lines)[type];
+    this.settle(door.run);
+  }
+
+  setOff(run: Trip): void {
+    const loaded = this.lent(run.doors.flatMap((door) => (door.onRoad ? [] : door.bill.lines)));
+    for (const type of TYPES) loaded[type] += run.spares[type];
+    run.load ??= { loaded, onBoard: { ...loaded }, added: none(), passedOn: none(), takenOff: none() };
+  }
+
+  /** A run with nothing marked has not left, unless someone said so. */
+  settle(run: Trip): void {
+    if (!run.saidLeft && run.doors.every((door) => door.outcome === 'pending')) run.load = undefined;
+  }
+
+  /** Sets how many full containers a door got. A remitted run stays as it was. */
+  handOver(door: Door, count: Pair): void {
+    const { load, remitted } = door.run;
+    if (!load || remitted) return;
+    const [handed, beyond] = [(door.handed ??= none()), (door.beyond ??= none())];
+    for (const type of TYPES) {
+      const more = count[type] - handed[type];
+      const unknown = more > 0 ? Math.max(0, more - load.onBoard[type]) : Math.max(more, -beyond[type]);
+      beyond[type] += unknown;
+      load.added[type] += unknown;
+      load.onBoard[type] += unknown - more;
+      handed[type] = count[type];
+    }
+  }
 
   open(bill: Omit<Bill, 'id' | 'used' | 'day' | 'at' | 'writtenOff'> & { day?: string }): Bill {
     this.bills.push({

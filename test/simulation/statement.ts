@@ -1,4 +1,4 @@
-import { sum, type Bill, type Books } from './books';
+import { sum, TYPES, type Bill, type Books } from './books';
 
 type Query = (sql: string) => Promise<unknown[]>;
 
@@ -49,6 +49,18 @@ export function expectedRows(books: Books) {
       .map(([id, { held }]) => [id, held.gallon, held.slim])
       .filter(([, gallon, slim]) => gallon || slim),
     supplies: [...books.supplies].map(([id, { thousandths }]) => [id, thousandths]),
+    loads: [...books.trips].flatMap(([id, { load }]) =>
+      load
+        ? [
+            [
+              id,
+              ...TYPES.flatMap((type) =>
+                [load.loaded, load.added, load.passedOn, load.onBoard].map((pair) => pair[type]),
+              ),
+            ],
+          ]
+        : [],
+    ),
     runs: [...books.trips].map(([id, run]) => {
       const pending = run.doors.filter((door) => door.outcome === 'pending').length;
       const status = run.remitted
@@ -71,6 +83,19 @@ export function expectedRows(books: Books) {
   };
 }
 
+/** Loaded, added and passed on, and what their sum leaves on board. */
+function storedLoad(type: string): string {
+  const of = (column: string) => `coalesce(${column} ->> '${type}', 0)`;
+  const atStops = (field: string) => `(SELECT total(value ->> '$.${field}.${type}') FROM json_each(stops))`;
+  const added = `${of('added')} + ${atStops('beyondLoad')}`;
+  return [
+    of('loaded'),
+    added,
+    of('passedOn'),
+    `${of('loaded')} + ${added} - ${of('passedOn')} - ${atStops('delivered')}`,
+  ].join();
+}
+
 export async function storedRows(query: Query) {
   const rows = async (sql: string) =>
     (await query(`${sql} ORDER BY 1`)).map((row) => Object.values(row as object));
@@ -87,6 +112,7 @@ export async function storedRows(query: Query) {
     customers: await rows(`SELECT id, containersHeld ->> 'gallon' AS gallon, containersHeld ->> 'slim' AS slim
       FROM customers WHERE deleted IS NOT 1 AND (gallon OR slim)`),
     supplies: await rows('SELECT id, round(onHand * 1000) FROM supplies'),
+    loads: await rows(`SELECT id, ${TYPES.map(storedLoad).join()} FROM runs WHERE loaded IS NOT NULL`),
     runs: await rows(`SELECT runs.id, status, json_array_length(stops),
       (SELECT total(value ->> 'collectedCentavos') FROM json_each(stops)), expectedCentavos, diffCentavos
       FROM runs LEFT JOIN remittances ON runId = runs.id`),

@@ -23,6 +23,19 @@ export function sumContainers(counts: readonly (Containers | undefined)[]): Cont
   return byType((type) => sumOf(counts, (each) => each?.[type] ?? 0));
 }
 
+/** For each type, how many `counts` has beyond `others`. */
+export function excessOf(counts: Containers, others: Containers): Containers {
+  return byType((type) => Math.max(0, counts[type] - others[type]));
+}
+
+export function leastOf(...counts: Containers[]): Containers {
+  return byType((type) => Math.min(...counts.map((each) => each[type])));
+}
+
+export function hasAny(counts: Containers): boolean {
+  return counts.gallon + counts.slim > 0;
+}
+
 export function checkContainers(counts: Containers): Containers {
   return byType((type) => checkCount(counts[type]));
 }
@@ -40,7 +53,7 @@ export function containersIn(items: readonly Item[], products: readonly Product[
 
 /** The usual swap: an empty for each full one, as far as the customer has them. */
 export function usualReturn(delivered: Containers, held: Containers): Containers {
-  return byType((type) => Math.min(delivered[type], held[type]));
+  return leastOf(delivered, held);
 }
 
 /** The usual swap at several stops marked at once. Full ones left at a customer's first stop are not empties at their second. */

@@ -6,7 +6,8 @@ import { strikeSums } from '../money/sums';
 import { reinstate } from '../money/writeOffs';
 import type { Order, OrderChange } from '../records';
 import { demand } from '../refusal';
-import { removeStop, replaceStop, stopOf } from '../runs/runState';
+import { handingOver, takeOff } from '../runs/load';
+import { replaceStop, stopOf } from '../runs/runState';
 import { demandOwner, isFresh, isGuarded, isOwner } from './authority';
 import { isHandedOver, isVisit, reviseOrder } from './orderState';
 
@@ -19,19 +20,19 @@ export function liveOrder(book: Book, orderId: number): Order {
 /** Takes the order off its pending stop, or reverses the containers that it moved. Returns the run that it stays on. */
 function leaveRun(book: Book, order: Order): number | undefined {
   const run = book.find('runs', order.runId);
-  if (run && order.status === 'assigned') return void removeStop(book, run.id, order.id);
+  if (run && order.status === 'assigned') return void takeOff(book, run.id, order.id);
   if (isHandedOver(order)) reverseContainers(book, run?.id, order.id);
   if (run && isHandedOver(order) && run.status !== 'remitted') {
     replaceStop(book, run.id, {
-      ...stopOf(run, order.id),
-      delivered: NO_CONTAINERS,
+      ...handingOver(stopOf(run, order.id), NO_CONTAINERS, NO_CONTAINERS),
       returned: NO_CONTAINERS,
     });
   }
   return order.runId;
 }
 
-function cancel(book: Book, orderId: number, kind: OrderChange['kind']): Order {
+/** Cancels, whoever asks. */
+export function cancel(book: Book, orderId: number, kind: OrderChange['kind']): Order {
   const order = liveOrder(book, orderId);
   reinstate(book, [order]);
   freeParts(book, orderId, order.paidCentavos, (part) => part.fromAdvance);

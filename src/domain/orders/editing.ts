@@ -10,6 +10,7 @@ import { reinstate, writtenOffOf } from '../money/writeOffs';
 import { sumOf } from '../quantity';
 import type { Line, Order, PaymentMethod } from '../records';
 import { demand } from '../refusal';
+import { handingOver, loadNow } from '../runs/load';
 import { replaceStop, stopOf, unlockedRun } from '../runs/runState';
 import { demandOwner, isFresh, isGuarded } from './authority';
 import { liveOrder } from './cancelling';
@@ -44,7 +45,11 @@ function redeliver(book: Book, order: Order, lines: Line[]): void {
   if (runId !== undefined) {
     const stop = stopOf(unlockedRun(book, runId), orderId);
     before = stop.delivered ?? before;
-    replaceStop(book, runId, { ...stop, delivered: after });
+    replaceStop(
+      book,
+      runId,
+      handingOver({ ...stop, delivered: before }, after, loadNow(book, runId).onBoard),
+    );
   }
   if (customerId === undefined) return;
   shiftContainers(

@@ -1,5 +1,5 @@
 import type { Book } from '../book';
-import { checkContainers, moveContainers, NO_CONTAINERS } from '../containers/containers';
+import { checkContainers, containersIn, moveContainers, NO_CONTAINERS } from '../containers/containers';
 import type { Day } from '../days';
 import { deductSupplies } from '../inventory/stock';
 import { accountOf, type Account } from '../money/account';
@@ -8,11 +8,12 @@ import { receive } from '../money/sums';
 import { splitTender, usualAtCounter, type Owed, type Split, type Tender } from '../money/tender';
 import type { Containers, Order } from '../records';
 import { demand } from '../refusal';
+import { checkTerms, type DeliveryTerms } from './deliveryTerms';
 import { checkedTotal, priceItems, type Item } from './lines';
 import { liveCustomer, openOrder } from './orders';
-import { oldDebts } from './orderState';
+import { isHandedOver, oldDebts } from './orderState';
 
-export interface Ticket extends Omit<Tender, 'amountCentavos'> {
+export interface Ticket extends Omit<Tender, 'amountCentavos'>, DeliveryTerms {
   key: string;
   type: Order['type'];
   items: Item[];
@@ -22,6 +23,8 @@ export interface Ticket extends Omit<Tender, 'amountCentavos'> {
   day?: Day;
   /** Containers that a walk-in customer takes on loan. */
   lent?: Containers;
+  /** For a delivery from paper that is already made: the empties that came back. It needs no run. */
+  delivered?: { returned: Containers };
 }
 
 export interface Sale {
@@ -71,7 +74,9 @@ export function sell(book: Book, ticket: Ticket): Sale {
     const { split, needsCustomer } = quoteSale(ticket, owed);
     demand(!needsCustomer, 'customerRequired');
 
-    const order = openOrder(book, lines, { customerId, type, key });
+    const delivered = type === 'delivery' ? ticket.delivered : undefined;
+    const terms = type === 'delivery' && (delivered ? { status: 'delivered' as const } : checkTerms(ticket));
+    const order = openOrder(book, lines, { customerId, type, key, ...terms });
     const orderId = order.id;
     receive(
       book,
@@ -81,16 +86,23 @@ export function sell(book: Book, ticket: Ticket): Sale {
       oldDebts(earlier, order),
     );
     spendAdvance(book, customerId);
-    if (type === 'walkin') {
-      deductSupplies(book, order, order.day);
-      if (customer && lent)
-        moveContainers(
-          book,
-          { customerId: customer.id, reason: 'loan', orderId },
-          checkContainers(lent),
-          NO_CONTAINERS,
-        );
+    if (isHandedOver(order)) deductSupplies(book, order, order.day);
+    if (customer && delivered) {
+      const cause = { customerId: customer.id, reason: 'stop', orderId } as const;
+      moveContainers(
+        book,
+        cause,
+        containersIn(lines, book.where('products')),
+        checkContainers(delivered.returned),
+      );
     }
+    if (customer && lent && type === 'walkin')
+      moveContainers(
+        book,
+        { customerId: customer.id, reason: 'loan', orderId },
+        checkContainers(lent),
+        NO_CONTAINERS,
+      );
     return { order: book.get('orders', orderId), changeCentavos: split.changeCentavos };
   });
 }

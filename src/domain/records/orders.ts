@@ -25,6 +25,11 @@ export const ORDERS_RECORDS = {
     key,
     flagged,
     writtenOffCentavos: optional(money),
+    /** These three are for a delivery. With no day, it is due at once. */
+    deliverOn: optional(day),
+    driverNote: note,
+    /** Saved as Credit, so the driver collects nothing for it. */
+    onCredit: optional(boolean),
   },
   /** Who edited or cancelled an order, and what it was before. */
   orderChanges: {

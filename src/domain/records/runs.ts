@@ -26,6 +26,8 @@ const stop = {
   at: optional(instant),
   /** Full containers handed over, kept here so that a remitted run stays as it was recorded. */
   delivered: optional(containers),
+  /** How many of those were more than the run was known to have on board. */
+  beyondLoad: optional(containers),
   /** The order's lines before the driver changed a quantity, for Undo. */
   plannedLines: optional(lines),
   /** Added by the driver, so its containers come out of the spares. */
@@ -37,6 +39,18 @@ const stop = {
   /** Only version 1 wrote this: the order that carries what was paid ahead and not taken. */
   remainderOrderId: optional(reference('orders')),
 };
+
+const handIn = group({ cashCentavos: money, spentCentavos: money, spentCategory: note, note, at: instant });
+
+/** A stop that was marked and then undone, with the money that it had recorded. */
+const undone = group({
+  /** Not a reference: the customer may be deleted. */
+  customerId: optional(integer),
+  outcome: choice(['delivered', 'failed']),
+  cashCentavos: signedMoney,
+  ewalletCentavos: money,
+  at: instant,
+});
 
 export const RUNS_RECORDS = {
   routes: {
@@ -57,28 +71,41 @@ export const RUNS_RECORDS = {
     routeId: optional(integer),
     /** Full containers taken beyond the orders. */
     spares: optional(containers),
-    /** Full containers that left the station, fixed at the first stop. */
+    /** Full containers that left the station, fixed on leaving or at the first stop. */
     loaded: optional(containers),
-    /** Full containers counted back in at the station. */
+    /** Full containers counted back in at the station. Left out if nobody counted them. */
     broughtBack: optional(containers),
-    /** What the driver entered, waiting for the owner to confirm. */
-    handIn: optional(
-      group({ cashCentavos: money, spentCentavos: money, spentCategory: note, note, at: instant }),
-    ),
+    /** What was entered, waiting for the owner to confirm. */
+    handIn: optional(handIn),
     key,
     flagged,
+    /** When someone said that it left. A run that starts with its first stop has none. */
+    leftAt: optional(instant),
+    /** Full containers that came on board, or went to another run, after it left. */
+    added: optional(containers),
+    passedOn: optional(containers),
+    /** Still on board for stops that were taken off. Stops added later use these first. */
+    takenOff: optional(containers),
+    emptiesBack: optional(containers),
+    /** A hand-in from before the stops last changed. It must be entered again. */
+    outdatedHandIn: optional(handIn),
+    /** How much of its cash staff or the owner have recorded receiving. */
+    receivedCashCentavos: optional(money),
+    undone: optional(list(undone)),
   },
   remittances: {
     id,
     runId: reference('runs'),
     expectedCentavos: signedMoney,
-    /** Cash handed over plus money spent on the road. */
+    /** Cash handed over, plus what was spent on the road out of the run's cash. */
     receivedCentavos: money,
     diffCentavos: signedMoney,
     note,
     confirmedBy: reference('profiles'),
     at: instant,
     spentCentavos: optional(money),
+    /** What the driver paid out beyond the run's cash, for expenses or as change. */
+    owedToDriverCentavos: optional(money),
     flagged,
   },
 };

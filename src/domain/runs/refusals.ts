@@ -11,5 +11,7 @@ export type RunsRefusal =
   | 'stopNotMarked'
   | 'stopsChanged'
   | 'nothingDelivered'
+  | 'moreThanOnBoard'
+  | 'alreadyDelivered'
   | 'orderMovedOn'
   | 'remainderMovedOn';

@@ -17,50 +17,70 @@ export interface HandIn {
   spentCentavos: number;
   spentCategory?: string;
   note?: string;
+  /** Each is left out if nobody counted. */
   broughtBack?: Containers;
+  emptiesBack?: Containers;
 }
 
-/** Negative for a shortage. */
-export function differenceOf(
+export type Reckoning = Pick<Remittance, 'receivedCentavos' | 'diffCentavos' | 'owedToDriverCentavos'>;
+
+/** How a hand-in comes out. What the driver paid beyond the run's cash was their own money, and is no overage. */
+export function reckon(
   expectedCentavos: number,
-  handIn: Pick<HandIn, 'cashCentavos' | 'spentCentavos'>,
-): number {
-  return handIn.cashCentavos + handIn.spentCentavos - expectedCentavos;
+  { cashCentavos, spentCentavos }: Pick<HandIn, 'cashCentavos' | 'spentCentavos'>,
+): Reckoning {
+  const heldCentavos = Math.max(0, expectedCentavos);
+  const receivedCentavos = cashCentavos + Math.min(spentCentavos, heldCentavos);
+  return {
+    receivedCentavos,
+    diffCentavos: receivedCentavos - heldCentavos,
+    owedToDriverCentavos: Math.max(0, spentCentavos - expectedCentavos) || undefined,
+  };
 }
 
-function checked(book: Book, entry: HandIn): Required<Pick<Run, 'handIn'>> & Pick<Run, 'broughtBack'> {
-  demand(unlockedRun(book, entry.runId).status === 'done', 'runNotDone');
-  return {
+/** The cash that changed hands, without what was spent. */
+export function cashHandedOver(remittance: Remittance): number {
+  const { receivedCentavos, expectedCentavos, spentCentavos = 0, owedToDriverCentavos } = remittance;
+  return receivedCentavos - (owedToDriverCentavos ? Math.max(0, expectedCentavos) : spentCentavos);
+}
+
+/** Records that the station now has this much of the run's cash in all. */
+export function receiveCash(book: Book, runId: number, centavos: number): void {
+  book.update('runs', runId, { receivedCashCentavos: centavos || undefined });
+}
+
+/** Keeps what was entered until the owner confirms it. A driver's own entry is only their word: no cash is received. */
+export function handIn(book: Book, entry: HandIn): Run {
+  const { runId } = entry;
+  demand(unlockedRun(book, runId).status === 'done', 'runNotDone');
+  const cashCentavos = checkAmount(entry.cashCentavos);
+  if (book.get('profiles', book.stamp.by).role !== 'driver') receiveCash(book, runId, cashCentavos);
+  return book.update('runs', runId, {
     handIn: {
-      cashCentavos: checkAmount(entry.cashCentavos),
+      cashCentavos,
       spentCentavos: checkAmount(entry.spentCentavos),
       spentCategory: optionalText(entry.spentCategory, MAX_NAME_LENGTH),
       note: optionalText(entry.note),
       at: book.stamp.at,
     },
+    outdatedHandIn: undefined,
     broughtBack: entry.broughtBack && checkContainers(entry.broughtBack),
-  };
-}
-
-/** Keeps what the driver entered until the owner confirms it. */
-export function handIn(book: Book, entry: HandIn): Run {
-  return book.update('runs', entry.runId, checked(book, entry));
+    emptiesBack: entry.emptiesBack && checkContainers(entry.emptiesBack),
+  });
 }
 
 /** Locks the run. Its money was counted when each stop was marked, so this only marks it as remitted. */
 export function remit(book: Book, entry: HandIn): Remittance {
-  const { runId } = entry;
-  const { handIn: entered, broughtBack } = checked(book, entry);
-  const { spentCentavos, note } = entered;
-  const run = book.update('runs', runId, { status: 'remitted', handIn: undefined, broughtBack });
+  const { runId, spentCentavos } = entry;
+  const entered = handIn(book, entry).handIn;
+  const run = book.update('runs', runId, { status: 'remitted', handIn: undefined });
   const expectedCentavos = expectedCash(run);
   const remittance = book.add('remittances', {
     runId,
     expectedCentavos,
-    receivedCentavos: entered.cashCentavos + spentCentavos,
-    diffCentavos: differenceOf(expectedCentavos, entered),
+    ...reckon(expectedCentavos, entry),
     spentCentavos: spentCentavos || undefined,
-    note,
+    note: entered?.note,
     confirmedBy: book.stamp.by,
     at: book.stamp.at,
     flagged: run.flagged,
@@ -74,7 +94,7 @@ export function remit(book: Book, entry: HandIn): Remittance {
   if (spentCentavos > 0) {
     book.add('expenses', {
       date: run.date < book.stamp.day ? run.date : book.stamp.day,
-      category: entered.spentCategory ?? ROAD_CATEGORY,
+      category: entered?.spentCategory ?? ROAD_CATEGORY,
       amountCentavos: spentCentavos,
       note: `Spent on the road by ${book.get('profiles', run.driverId).name}`,
       remittanceId: remittance.id,

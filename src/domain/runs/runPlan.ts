@@ -1,10 +1,13 @@
 import type { Book } from '../book';
-import { checkContainers, containersIn, sumContainers } from '../containers/containers';
-import { checkDay, type Day } from '../days';
-import { cancelOrder } from '../orders/cancelling';
+import { checkContainers, leastOf } from '../containers/containers';
+import { checkDay, checkPastDay, type Day } from '../days';
+import { livePayments } from '../money/parts';
+import { cancel } from '../orders/cancelling';
 import { isVisit, isWaiting, reviseOrder } from '../orders/orderState';
-import type { Containers, Run } from '../records';
+import type { Containers, Run, Stop } from '../records';
 import { demand } from '../refusal';
+import { changeSpares, containersFor, hasLeft, loadNow, takeOff, takeOn, tally } from './load';
+import { receiveCash } from './remittance';
 import { isPending, pendingStop, removeStop, setStops, stopOf, unlockedRun } from './runState';
 
 export function checkDriver(book: Book, driverId: number): number {
@@ -52,45 +55,44 @@ export function planRun(book: Book, plan: RunPlan): Run {
   return assignOrders(book, id, plan.orderIds);
 }
 
-function release(book: Book, runId: number, orderId: number): void {
+/** Takes a pending stop off its run, and sends its order back to Unassigned. */
+export function release(book: Book, runId: number, orderId: number, remove: typeof takeOff = takeOff): void {
   demand(isPending(stopOf(unlockedRun(book, runId), orderId)), 'stopAlreadyMarked');
-  removeStop(book, runId, orderId);
+  remove(book, runId, orderId);
   reviseOrder(book, orderId, { status: 'open', runId: undefined });
 }
 
-/** The order goes back to Unassigned. A visit has nothing to wait for, so it is cancelled. */
+/** Whether a stop has an order only so that the driver could record it. Unless it is delivered, nobody waits for it. */
+export function isUnordered(book: Book, stop: Stop): boolean {
+  const paid = livePayments(book, (part) => part.orderId === stop.orderId && !part.fromAdvance);
+  return isVisit(book.get('orders', stop.orderId)) || (stop.onRoad === true && paid.length === 0);
+}
+
+/** The order goes back to Unassigned, or is cancelled if nobody ordered it. */
 export function dropStop(book: Book, runId: number, orderId: number): Run {
+  const unordered = isUnordered(book, stopOf(unlockedRun(book, runId), orderId));
   release(book, runId, orderId);
-  if (isVisit(book.get('orders', orderId))) cancelOrder(book, orderId);
+  if (unordered) cancel(book, orderId, 'cancel');
   return book.get('runs', runId);
 }
 
-/** Changes what a run that has already left is known to carry. */
-function reload(book: Book, runId: number, change: Containers, sign: 1 | -1): void {
-  const { loaded } = book.get('runs', runId);
-  if (!loaded) return;
-  const moved = (type: keyof Containers): number => Math.max(0, loaded[type] + sign * change[type]);
-  book.update('runs', runId, { loaded: { gallon: moved('gallon'), slim: moved('slim') } });
-}
-
-export function containersFor(book: Book, orderIds: readonly number[]): Containers {
-  const products = book.where('products');
-  return sumContainers(orderIds.map((id) => containersIn(book.get('orders', id).lines, products)));
-}
-
-/** Orders added at the counter take their containers with them, even if the run has started. */
+/** Orders added at the counter take their containers with them, even if the run has left. */
 export function addStops(book: Book, runId: number, orderIds: readonly number[]): Run {
   demand(orderIds.length > 0, 'noStops');
   assignOrders(book, runId, orderIds);
-  reload(book, runId, containersFor(book, orderIds), 1);
+  takeOn(book, runId, containersFor(book, orderIds));
   return book.get('runs', runId);
 }
 
-/** Passes pending stops, and the full containers for them, to another run. */
+/** Passes pending stops to another run, with as many of their full containers as are on board. */
 export function passStops(book: Book, fromRunId: number, toRunId: number, orderIds: readonly number[]): Run {
-  for (const orderId of orderIds) release(book, fromRunId, orderId);
-  reload(book, fromRunId, containersFor(book, orderIds), -1);
-  return addStops(book, toRunId, orderIds);
+  demand(orderIds.length > 0, 'noStops');
+  for (const orderId of orderIds) release(book, fromRunId, orderId, removeStop);
+  if (!hasLeft(book.get('runs', fromRunId))) return addStops(book, toRunId, orderIds);
+  const passed = leastOf(containersFor(book, orderIds), loadNow(book, fromRunId).onBoard);
+  tally(book, fromRunId, 'passedOn', passed);
+  tally(book, toRunId, 'added', passed);
+  return assignOrders(book, toRunId, orderIds);
 }
 
 /** Puts the pending stops in this order. Marked stops keep their places. */
@@ -117,12 +119,9 @@ export function editRun(book: Book, { runId, driverId, date, spares }: RunEdit):
     demand(run.status === 'planned', 'runStarted');
     book.update('runs', runId, { driverId: checkDriver(book, driverId) });
   }
-  if (date !== undefined) book.update('runs', runId, { date: checkDay(date) });
-  if (spares) {
-    reload(book, runId, checkContainers(spares), 1);
-    if (run.spares) reload(book, runId, run.spares, -1);
-    book.update('runs', runId, { spares });
-  }
+  if (date !== undefined && date !== run.date)
+    book.update('runs', runId, { date: hasLeft(run) ? checkPastDay(date, book.today) : checkDay(date) });
+  if (spares) changeSpares(book, runId, checkContainers(spares));
   return book.get('runs', runId);
 }
 
@@ -130,6 +129,7 @@ export function deleteRun(book: Book, runId: number): void {
   const run = unlockedRun(book, runId);
   demand(run.status === 'planned', 'runStarted');
   for (const stop of run.stops) dropStop(book, runId, stop.orderId);
+  receiveCash(book, runId, 0);
   // Stops that were marked and undone left void sums and reversed moves. They outlive the run.
   for (const collection of ['sums', 'payments', 'containerMoves'] as const) {
     for (const { id } of book.where(collection, (record) => record.runId === runId)) {

@@ -1,9 +1,11 @@
 import { byType, containersIn, NO_CONTAINERS, sumContainers, usualReturn } from '../containers/containers';
+import { isOnCredit, toCollectFor } from '../orders/deliveryTerms';
 import { totalOf } from '../orders/lines';
 import { balanceOf, oldDebts } from '../orders/orderState';
 import { sumOf } from '../quantity';
 import type { Containers, Customer, Order, Payment, Product, Run, Stop, Sum } from '../records';
 import { demand } from '../refusal';
+import { hasLeft, loadOf, type Load } from './load';
 import { expectedCash, isPending } from './runState';
 
 /** A stop with everything that a driver needs at the door. */
@@ -14,6 +16,7 @@ export interface StopSheet extends Stop {
   full: Containers;
   /** What one tap on Delivered would record. */
   toCollectCentavos: number;
+  onCredit: boolean;
   usualReturn: Containers;
   oldBalanceCentavos: number;
   /** What the customer's advance has paid of this order. */
@@ -31,14 +34,11 @@ export interface RunProgress {
 }
 
 /** Where a run's containers are, by type. */
-export interface RunContainers {
-  loaded: Containers;
-  delivered: Containers;
+export interface RunContainers extends Load {
   empties: Containers;
-  /** Full ones that should still be on the vehicle. */
-  onBoard: Containers;
-  /** Known once the full ones are counted back in. Negative if more came back than expected. */
+  /** Each is known once that kind is counted back in. Negative if more came back than expected. */
   missing?: Containers;
+  missingEmpties?: Containers;
 }
 
 export interface RunSheet {
@@ -92,7 +92,8 @@ function stopSheet(run: Run, stop: Stop, records: RunRecords): StopSheet {
     order,
     customer,
     full,
-    toCollectCentavos: isPending(stop) ? balanceOf(order) : 0,
+    toCollectCentavos: isPending(stop) ? toCollectFor(order, customer) : 0,
+    onCredit: isOnCredit(order, customer),
     usualReturn: usualReturn(full, customer?.containersHeld ?? NO_CONTAINERS),
     oldBalanceCentavos: sumOf(oldDebts(records.orders, order), balanceOf),
     ewalletCentavos: sumOf(takenHere, (sum) => sum.ewalletCentavos ?? 0),
@@ -101,26 +102,22 @@ function stopSheet(run: Run, stop: Stop, records: RunRecords): StopSheet {
 }
 
 function reconcile(run: Run, stops: readonly StopSheet[]): RunContainers {
-  const fullOf = (test: (stop: StopSheet) => boolean): Containers =>
-    sumContainers(stops.filter(test).map((stop) => stop.full));
-  const delivered = fullOf((stop) => stop.outcome === 'delivered');
-  const planned = run.loaded ?? sumContainers([fullOf((stop) => !stop.onRoad), run.spares]);
-  // A driver who delivered more than the sheet said must have carried more.
-  const loaded = byType((type) => Math.max(planned[type], delivered[type]));
-  const onBoard = byType((type) => loaded[type] - delivered[type]);
-  const { broughtBack } = run;
+  const full = new Map(stops.map((stop) => [stop.orderId, stop.full]));
+  const load = loadOf(run, (stop) => full.get(stop.orderId) ?? NO_CONTAINERS);
+  const empties = sumContainers(stops.map((stop) => stop.returned));
+  const lack = (expected: Containers, counted: Containers | undefined): Containers | undefined =>
+    counted && byType((type) => expected[type] - counted[type]);
   return {
-    loaded,
-    delivered,
-    empties: sumContainers(stops.map((stop) => stop.returned)),
-    onBoard,
-    missing: broughtBack && byType((type) => onBoard[type] - broughtBack[type]),
+    ...load,
+    empties,
+    missing: lack(load.onBoard, run.broughtBack),
+    missingEmpties: lack(empties, run.emptiesBack),
   };
 }
 
-/** What drivers are carrying: runs that have started, until their driver hands in. */
+/** What drivers are carrying: runs that have left, until they are handed in. */
 export function onTheRoad(sheets: readonly RunSheet[]): { full: Containers; empty: Containers } {
-  const out = sheets.filter(({ run }) => (run.status === 'active' || run.status === 'done') && !run.handIn);
+  const out = sheets.filter(({ run }) => hasLeft(run) && run.status !== 'remitted' && !run.handIn);
   return {
     full: sumContainers(out.map(({ containers }) => containers.onBoard)),
     empty: sumContainers(out.map(({ containers }) => containers.empties)),

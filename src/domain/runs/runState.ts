@@ -36,15 +36,37 @@ function statusOf(stops: readonly Stop[]): Run['status'] {
   return stops.some(isPending) ? 'active' : 'done';
 }
 
+/** The fields of a run whose load still follows its stops. */
+export const NOT_LEFT = {
+  leftAt: undefined,
+  loaded: undefined,
+  added: undefined,
+  passedOn: undefined,
+  takenOff: undefined,
+} as const;
+
+/** What was handed in and counted no longer describes the run. The cash already received stays received. */
+export function outdateHandIn(book: Book, runId: number): void {
+  const { handIn } = book.get('runs', runId);
+  if (!handIn) return;
+  book.update('runs', runId, {
+    handIn: undefined,
+    outdatedHandIn: handIn,
+    broughtBack: undefined,
+    emptiesBack: undefined,
+  });
+}
+
 /** Gives a run these stops, numbered in this order, and the status that follows from them. */
 export function setStops(book: Book, runId: number, stops: readonly Stop[]): Run {
   demand(stops.length <= MAX_STOPS, 'tooManyStops', { max: MAX_STOPS });
-  const { loaded } = unlockedRun(book, runId);
+  const { leftAt } = unlockedRun(book, runId);
   const status = statusOf(stops);
+  outdateHandIn(book, runId);
   return book.update('runs', runId, {
     status,
     stops: stops.map((stop, index) => ({ ...stop, seq: index + 1 })),
-    loaded: status === 'planned' ? undefined : loaded,
+    ...(status === 'planned' && leftAt === undefined && NOT_LEFT),
   });
 }
 

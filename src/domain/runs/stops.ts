@@ -2,25 +2,26 @@ import type { Book } from '../book';
 import {
   checkContainers,
   containersIn,
+  hasAny,
   moveContainers,
   NO_CONTAINERS,
-  sumContainers,
   usualReturn,
-  usualReturns,
 } from '../containers/containers';
 import type { Day } from '../days';
 import { deductSupplies } from '../inventory/stock';
 import { freeParts, spendAdvance } from '../money/parts';
 import { receive } from '../money/sums';
+import { cancel } from '../orders/cancelling';
+import { isOnCredit } from '../orders/deliveryTerms';
 import { checkedTotal, priceItems, type Item } from '../orders/lines';
-import { openDelivery } from '../orders/orders';
 import { balanceOf, isVisit, oldDebts, reviseOrder } from '../orders/orderState';
 import { sumOf } from '../quantity';
 import type { Containers, Line, Order, Run, Stop } from '../records';
 import { demand } from '../refusal';
 import { MAX_NOTE_LENGTH, requiredText } from '../text';
-import { assignOrders, containersFor, reorderStops } from './runPlan';
-import { isPending, pendingStop, replaceStop, stopOf, unlockedRun } from './runState';
+import { handingOver, loadNow, setOff } from './load';
+import { dropStop, isUnordered } from './runPlan';
+import { isPending, replaceStop, stopOf, unlockedRun } from './runState';
 import { dueAtDoor, quoteDoor, type AtDoor, type DoorQuote, type DoorTender } from './stopMoney';
 
 export interface StopAddress {
@@ -29,14 +30,24 @@ export interface StopAddress {
 }
 
 /** What happened at the door. Whatever is left out went as planned. */
-export interface Delivery extends StopAddress {
+export interface DoorEntry {
   items?: Item[];
-  /** Left out: the order's balance, in cash. Money beyond the order settles older debts. */
+  /** In place of `items`, for what was already priced at the door. */
+  lines?: Line[];
+  /** Left out: the order's balance in cash, or nothing on credit. Money beyond the order settles older debts. */
   tendered?: DoorTender;
   returned?: Containers;
+}
+
+/** What holds for all the stops that one action marks. */
+export interface Marking {
   /** For a paper list entered on a later day. */
   day?: Day;
+  /** The answer yes to the refusal `moreThanOnBoard`. */
+  beyondLoad?: boolean;
 }
+
+export interface Delivery extends StopAddress, DoorEntry, Marking {}
 
 export interface Failure extends StopAddress {
   reason: string;
@@ -44,20 +55,16 @@ export interface Failure extends StopAddress {
   day?: Day;
 }
 
-function pendingIds(run: Run): number[] {
+export function pendingIds(run: Run): number[] {
   return run.stops.filter(isPending).map((stop) => stop.orderId);
 }
 
-/** Checks that the stop can be marked. The first one marked fixes what the run left the station with. */
+/** Checks that the stop can be marked. The first one marked starts the run. */
 function arrive(book: Book, { runId, orderId }: StopAddress): Stop {
   const run = unlockedRun(book, runId);
   const stop = stopOf(run, orderId);
   demand(isPending(stop), 'stopAlreadyMarked');
-  if (run.status === 'planned') {
-    // A sale on the road comes out of the spares, so it adds nothing to the load.
-    const ordered = pendingIds(run).filter((id) => !stopOf(run, id).onRoad);
-    book.update('runs', runId, { loaded: sumContainers([containersFor(book, ordered), run.spares]) });
-  }
+  if (run.status === 'planned') setOff(book, runId);
   return stop;
 }
 
@@ -71,9 +78,12 @@ function swapContainers(book: Book, runId: number, order: Order, given: Containe
   );
 }
 
-function linesTaken(book: Book, order: Order, items: readonly Item[]): Line[] {
-  demand(items.length > 0 || isVisit(order), 'nothingDelivered');
-  return priceItems(items, book.where('products'), book.find('customers', order.customerId), order.lines);
+/** Undefined if the order was taken as it stands. */
+function linesTaken(book: Book, order: Order, { items, lines }: DoorEntry): Line[] | undefined {
+  const customer = book.find('customers', order.customerId);
+  const taken = lines ?? (items && priceItems(items, book.where('products'), customer, order.lines));
+  demand(taken?.length !== 0 || isVisit(order), 'nothingDelivered');
+  return taken;
 }
 
 /** Gives the order its total, and takes the money. Returns what the stop must remember of that. */
@@ -97,23 +107,27 @@ function settleAtDoor(
 
 /** Returns the change to give. */
 export function deliverStop(book: Book, delivery: Delivery): number {
-  const { runId, orderId, items } = delivery;
+  const { runId, orderId } = delivery;
   return book.backdated(delivery.day, () => {
     const stop = arrive(book, delivery);
     const planned = book.get('orders', orderId);
     const customer = book.find('customers', planned.customerId);
-    const lines = items ? linesTaken(book, planned, items) : planned.lines;
+    const changed = linesTaken(book, planned, delivery);
+    const lines = changed ?? planned.lines;
+    const delivered = containersIn(lines, book.where('products'));
+    const handed = handingOver(stop, delivered, loadNow(book, runId).onBoard);
+    demand(!handed.beyondLoad || delivery.beyondLoad, 'moreThanOnBoard');
     const door = {
       order: planned,
-      totalCentavos: items ? checkedTotal(lines) : planned.totalCentavos,
+      totalCentavos: changed ? checkedTotal(lines) : planned.totalCentavos,
       advanceCentavos: customer?.advanceCentavos ?? 0,
       oldCentavos: sumOf(oldDebts(book.where('orders'), planned), balanceOf),
     };
-    const tender = delivery.tendered ?? { cashCentavos: dueAtDoor(door).dueCentavos, ewalletCentavos: 0 };
+    const askedCentavos = isOnCredit(planned, customer) ? 0 : dueAtDoor(door).dueCentavos;
+    const tender = delivery.tendered ?? { cashCentavos: askedCentavos, ewalletCentavos: 0 };
     const { cashCentavos, changeCentavos, freedTo } = settleAtDoor(book, runId, door, tender);
     const order = reviseOrder(book, orderId, { lines });
 
-    const delivered = containersIn(lines, book.where('products'));
     const returned = checkContainers(
       delivery.returned ?? usualReturn(delivered, customer?.containersHeld ?? NO_CONTAINERS),
     );
@@ -122,22 +136,24 @@ export function deliverStop(book: Book, delivery: Delivery): number {
 
     const outcome = { outcome: 'delivered', at: book.stamp.at, collectedCentavos: cashCentavos } as const;
     replaceStop(book, runId, {
-      ...stop,
+      ...handed,
       ...outcome,
-      plannedLines: items && planned.lines,
+      plannedLines: changed && planned.lines,
       freedTo,
-      delivered,
       returned,
     });
     return changeCentavos;
   });
 }
 
+/** A road sale or a visit that fails with no empties was never recorded, and leaves nothing behind. */
 export function failStop(book: Book, failure: Failure): void {
   const { runId, orderId } = failure;
-  const stop = arrive(book, failure);
+  const stop = book.backdated(failure.day, () => arrive(book, failure));
   const failReason = requiredText(failure.reason, MAX_NOTE_LENGTH);
   const returned = checkContainers(failure.returned ?? NO_CONTAINERS);
+  const unordered = isUnordered(book, stop);
+  if (unordered && !hasAny(returned)) return void dropStop(book, runId, orderId);
   const { lines, customerId, failReason: earlierReason } = book.get('orders', orderId);
   const order = reviseOrder(book, orderId, { status: 'open', failReason });
   book.backdated(failure.day, () => swapContainers(book, runId, order, NO_CONTAINERS, returned));
@@ -150,39 +166,9 @@ export function failStop(book: Book, failure: Failure): void {
     returned,
     at: book.stamp.at,
   });
-}
-
-/** For a driver back with a paper list, once the exceptions are entered. */
-export function deliverRest(book: Book, runId: number, day?: Day): void {
-  const orderIds = pendingIds(unlockedRun(book, runId));
-  const returns = usualReturns(
-    orderIds.map((id) => ({
-      full: containersFor(book, [id]),
-      customer: book.find('customers', book.get('orders', id).customerId),
-    })),
-  );
-  orderIds.forEach((orderId, index) => deliverStop(book, { runId, orderId, day, returned: returns[index] }));
+  if (unordered) cancel(book, orderId, 'cancel');
 }
 
 export function endRunEarly(book: Book, runId: number, reason: string): void {
   for (const orderId of pendingIds(unlockedRun(book, runId))) failStop(book, { runId, orderId, reason });
-}
-
-export interface RoadStop {
-  key: string;
-  runId: number;
-  customerId: number;
-  /** None for a stop that only collects money or empties. */
-  items: Item[];
-  day?: Day;
-}
-
-/** Makes an order on the road and puts it first among the pending stops. */
-export function addRoadStop(book: Book, { key, runId, customerId, items, day }: RoadStop): Order {
-  const waiting = pendingIds(unlockedRun(book, runId));
-  const { id } = book.backdated(day, () => openDelivery(book, customerId, items, key));
-  assignOrders(book, runId, [id]);
-  replaceStop(book, runId, { ...pendingStop(id), onRoad: true });
-  reorderStops(book, runId, [id, ...waiting]);
-  return book.get('orders', id);
 }

@@ -3,14 +3,15 @@ import { reverseContainers } from '../containers/containers';
 import { bringBack } from '../customers/deletedCustomer';
 import { returnSupplies } from '../inventory/stock';
 import { freeParts, spendAdvance } from '../money/parts';
-import { strikeSums } from '../money/sums';
+import { liveSums, strikeSums } from '../money/sums';
 import { reinstate } from '../money/writeOffs';
 import { cancelOrder } from '../orders/cancelling';
 import { checkedTotal } from '../orders/lines';
 import { isWaiting, reviseOrder } from '../orders/orderState';
-import type { Order, Stop } from '../records';
+import { sumOf } from '../quantity';
+import type { Order, Stop, Sum } from '../records';
 import { demand } from '../refusal';
-import { isPending, pendingStop, removeStop, replaceStop, stopOf, unlockedRun } from './runState';
+import { pendingStop, removeStop, replaceStop, stopOf, unlockedRun } from './runState';
 import type { StopAddress } from './stops';
 
 /** Takes what was paid ahead and not taken back from the orders that it went on to pay. */
@@ -47,10 +48,19 @@ export function undoStop(book: Book, { runId, orderId }: StopAddress): void {
   const stop = stopOf(unlockedRun(book, runId), orderId);
   const { status, number, customerId, runId: currentRunId = runId } = book.get('orders', orderId);
   const cancelled = status === 'cancelled';
-  demand(!isPending(stop), 'stopNotMarked');
+  demand(stop.outcome !== 'pending', 'stopNotMarked');
   demand(cancelled || currentRunId === runId, 'orderMovedOn', { number });
 
-  strikeSums(book, (sum) => sum.runId === runId && sum.orderId === orderId, 'stopUndone');
+  const takenHere = (sum: Sum): boolean => sum.runId === runId && sum.orderId === orderId;
+  const mark = {
+    customerId,
+    outcome: stop.outcome,
+    cashCentavos: stop.collectedCentavos,
+    ewalletCentavos: sumOf(liveSums(book, takenHere), (sum) => sum.ewalletCentavos ?? 0),
+    at: book.stamp.at,
+  };
+  book.update('runs', runId, { undone: [...(book.get('runs', runId).undone ?? []), mark] });
+  strikeSums(book, takenHere, 'stopUndone');
   // Cancelling a delivered order has already reversed its stock and containers.
   if (!cancelled || stop.outcome === 'failed') reverseContainers(book, runId, orderId);
   if (cancelled) {

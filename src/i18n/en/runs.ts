@@ -136,6 +136,8 @@ export const runsRefusals = {
   stopNotMarked: 'This stop is not marked yet.',
   stopsChanged: 'The stops on this run have changed. Look at them again.',
   nothingDelivered: 'Nothing was taken. Mark the stop as failed instead.',
+  moreThanOnBoard: 'That is more than this run has on board.',
+  alreadyDelivered: 'Order #{{number}} is no longer waiting to be delivered.',
   orderMovedOn: 'Order #{{number}} has since gone on another run, so this stop cannot be undone.',
   remainderMovedOn:
     'The rest of this order, #{{number}}, has since gone on another run or to another customer.',

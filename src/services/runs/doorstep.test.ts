@@ -67,7 +67,9 @@ describe('adjusting a stop', () => {
     const property = fc.asyncProperty(fc.constantFrom(0, 4000, 12500), drafts, async (paidAhead, draft) => {
       const { station, customerId, address, view } = await atTheDoor(paidAhead);
       const { entry, owingCentavos, changeCentavos, cashCentavos } = view(draft).outcome!;
-      expect(await station.call(deliverStop, { ...address, ...entry })).toEqual({ changeCentavos });
+      expect(await station.call(deliverStop, { ...address, ...entry, beyondLoad: true })).toEqual({
+        changeCentavos,
+      });
       const [owed] = await station.connection.query(
         'SELECT total(totalCentavos - paidCentavos) AS centavos FROM orders WHERE customerId = ?1 AND (opening OR id = ?2)',
         [customerId, address.orderId],

@@ -231,7 +231,7 @@ describe('a run', () => {
     await station.call(reorderStops, { runId, orderIds: [d.id, c.id, a.id] });
     await station.call(dropStop, { runId, orderId: c.id });
     expect([await stopsOf(runId), await unassigned()]).toEqual([[d.id, b.id, a.id], [c.id]]);
-    expect((await sheet(runId)).containers).toMatchObject({ loaded: gallons(10), onBoard: gallons(8) });
+    expect((await sheet(runId)).containers).toMatchObject({ loaded: gallons(6), added: gallons(4), onBoard: gallons(8) });
     await expect(station.call(dropStop, { runId, orderId: b.id })).rejects.toMatchObject(
       refusal('stopAlreadyMarked'),
     );
@@ -253,7 +253,10 @@ describe('a run', () => {
     const [runId, toRunId] = [await station.plan([a, b]), await station.plan([c], OTHER_DRIVER)];
     await station.call(deliverStop, { runId, orderId: a.id });
     await station.call(passStops, { runId, toRunId, orderIds: [b.id] });
-    expect(await sheet(runId)).toMatchObject({ run: { status: 'done' }, containers: { loaded: gallons(1) } });
+    expect(await sheet(runId)).toMatchObject({
+      run: { status: 'done' },
+      containers: { loaded: gallons(3), passedOn: gallons(2), onBoard: gallons(0) },
+    });
     expect(await sheet(toRunId)).toMatchObject({
       containers: { loaded: gallons(6) },
       toCollectCentavos: 15000,

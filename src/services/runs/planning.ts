@@ -1,6 +1,7 @@
 import type { Store } from '../../data/store';
 import { habitOf } from '../../domain/customers/habits';
 import { addDays, type Day } from '../../domain/days';
+import * as terms from '../../domain/orders/deliveryTerms';
 import { may } from '../../domain/people/permissions';
 import type { Customer, Order, Product, Route } from '../../domain/records';
 import { demand } from '../../domain/refusal';
@@ -134,6 +135,14 @@ export const editRun = command('counter', async ({ book, load }, edit: rules.Run
   await load({ runIds: [edit.runId] });
   return rules.editRun(book, edit);
 });
+
+export const changeTerms = command(
+  'counter',
+  async ({ book, load }, { orderId, ...changed }: terms.DeliveryTerms & { orderId: number }) => {
+    await load({ orderIds: [orderId] });
+    return terms.changeTerms(book, orderId, changed);
+  },
+);
 
 export const deleteRun = command('counter', async ({ book, load }, runId: number) => {
   await load({ runIds: [runId] });

@@ -2,7 +2,7 @@ import * as rules from '../../domain/runs/remittance';
 import { command, read } from '../useCase';
 import { loadOwnRun } from './access';
 
-export const enterRemittance = command('drive', async (context, entry: rules.HandIn) => {
+export const enterRemittance = command('signedIn', async (context, entry: rules.HandIn) => {
   await loadOwnRun(context, entry.runId);
   return rules.handIn(context.book, entry);
 });
@@ -14,6 +14,6 @@ export const confirmRemittance = command('manage', async ({ book, load }, entry:
 
 /** What money spent on the road can be put down to. */
 export const roadCategories = read(
-  'drive',
+  'signedIn',
   async ({ store }) => (await store.records.station())?.expenseCategories ?? [],
 );

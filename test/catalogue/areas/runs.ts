@@ -7,7 +7,6 @@ import * as routes from '../../../src/services/runs/routes';
 import * as sheets from '../../../src/services/runs/sheets';
 import { key } from '../../support/station';
 import {
-  ANY_DRIVER,
   COUNTER,
   COUNTER_OR_OWN_DRIVER,
   example,
@@ -54,27 +53,27 @@ export const RUNS = [
     driverId: PEOPLE.otherDriver,
   })),
   example(COUNTER, planning.deleteRun, newRun),
-  example(OWN_DRIVER, driving.deliverStop, ({ pendingStop }) => pendingStop()),
-  example(OWN_DRIVER, driving.failStop, async ({ pendingStop }) => ({
+  example(COUNTER_OR_OWN_DRIVER, driving.deliverStop, ({ pendingStop }) => pendingStop()),
+  example(COUNTER_OR_OWN_DRIVER, driving.failStop, async ({ pendingStop }) => ({
     ...(await pendingStop()),
     reason: 'Closed',
     returned: { gallon: 1, slim: 0 },
   })),
-  example(OWN_DRIVER, driving.undoStop, async ({ call, pendingStop }) => {
+  example(COUNTER_OR_OWN_DRIVER, driving.undoStop, async ({ call, pendingStop }) => {
     const stop = await pendingStop();
     await call(driving.deliverStop, stop);
     return stop;
   }),
-  example(OWN_DRIVER, driving.deliverRest, async (stage) => ({ runId: await newRun(stage) })),
+  example(COUNTER_OR_OWN_DRIVER, driving.deliverRest, async (stage) => ({ runId: await newRun(stage) })),
   example(COUNTER_OR_OWN_DRIVER, driving.endRunEarly, async (stage) => ({
     runId: await newRun(stage),
     reason: 'Flat tyre',
   })),
-  example(OWN_DRIVER, driving.addRoadStop, roadStop),
-  example(OWN_DRIVER, remitting.enterRemittance, handIn),
+  example(COUNTER_OR_OWN_DRIVER, driving.addRoadStop, roadStop),
+  example(COUNTER_OR_OWN_DRIVER, remitting.enterRemittance, handIn),
   example(OWNER_ONLY, remitting.confirmRemittance, handIn),
-  example(ANY_DRIVER, remitting.roadCategories, noInput),
-  example(OWN_DRIVER, driving.removeRoadStop, async (stage) => {
+  example(SIGNED_IN, remitting.roadCategories, noInput),
+  example(COUNTER_OR_OWN_DRIVER, driving.removeRoadStop, async (stage) => {
     const stop = await roadStop(stage);
     return { runId: stop.runId, orderId: (await stage.call(driving.addRoadStop, stop)).id };
   }),
@@ -82,6 +81,21 @@ export const RUNS = [
   example(OWN_DRIVER, driverRecord.driverRuns, ({ today }) => ({
     ...windowEnding(today()),
     driverId: PEOPLE.driver,
+  })),
+  example(COUNTER_OR_OWN_DRIVER, driving.leaveStation, newRun),
+  example(COUNTER_OR_OWN_DRIVER, driving.stayAtStation, async (stage) => {
+    const runId = await newRun(stage);
+    await stage.call(driving.leaveStation, runId);
+    return runId;
+  }),
+  example(COUNTER_OR_OWN_DRIVER, driving.checkIn, async ({ pendingStop }) => {
+    const { runId, orderId } = await pendingStop();
+    return { runId, stops: [{ orderId }, { orderId: orderId + 1, failReason: 'Closed' }] };
+  }),
+  example(COUNTER, planning.changeTerms, async ({ delivery, today }) => ({
+    orderId: await delivery(),
+    deliverOn: today(),
+    driverNote: 'Before 11',
   })),
   example(COUNTER, planning.recentRuns, noInput),
   example(COUNTER, planning.planningBoard, ({ today }) => ({ routeId: 1, date: today() })),

@@ -27,7 +27,8 @@ export function work({
         };
         const customerId = maybe(ticket.type === 'walkin' ? 0.5 : 0.98, await customer());
         const choices = { extra: extra(), lent: maybe(0.1, counts()), day: maybe(0.1, pastDay()) };
-        return [STAFF, { ...ticket, ...choices, customerId, tenderedCentavos: amount() }];
+        const terms = { onCredit: maybe(0.2, true), delivered: maybe(0.15, { returned: counts() }) };
+        return [STAFF, { ...ticket, ...choices, ...terms, customerId, tenderedCentavos: amount() }];
       },
     ],
     undoSale: [3, () => on('orders', ({ id }) => [staffOrOwner(), id], 2)],
@@ -60,6 +61,8 @@ interface Ticket {
   method: string;
   extra?: string;
   lent?: Pair;
+  onCredit?: boolean;
+  delivered?: { returned: Pair };
   day?: string;
 }
 
@@ -68,9 +71,15 @@ export const audit = entries({
     const { customerId, day, tenderedCentavos: amount, method } = sale;
     const lines = this.price(sale.items, customerId);
     const older = customerId === undefined ? [] : this.debtsOf(customerId).filter(this.isOut);
-    const bill = this.open({ customerId, day, lines, place: sale.type === 'walkin' ? 'counter' : 'waiting' });
+    const place = sale.type === 'walkin' ? 'counter' : sale.delivered ? 'delivered' : 'waiting';
+    const bill = this.open({ customerId, day, lines, place, onCredit: sale.onCredit });
+    if (place === 'delivered') {
+      // A delivery from paper has a door, on no run.
+      bill.door = { run: { doors: [], spares: none() }, bill, outcome: 'delivered', applied: none() };
+      this.shift(customerId!, this.lent(lines), sale.delivered!.returned, bill.door);
+    }
     if (this.isOut(bill)) this.use(bill, [], lines);
-    if (this.isOut(bill) && sale.lent) this.shift(customerId!, (bill.lent = sale.lent), none());
+    if (place === 'counter' && sale.lent) this.shift(customerId!, (bill.lent = sale.lent), none());
     const [due, old] = [this.owed(bill), sum(older, this.owed)];
     const extra =
       customerId === undefined ? 'giveBack' : (sale.extra ?? usualExtra(amount, method, due, old));
@@ -91,6 +100,7 @@ export const audit = entries({
     this.restock(bill);
     if (bill.place === 'onRun') this.leave(bill.door!);
     if (bill.place === 'delivered') this.unshift(bill.door!);
+    if (bill.place === 'delivered') this.handOver(bill.door!, none());
     if (bill.lent) this.shift(bill.customerId!, none(), bill.lent);
     Object.assign(bill, { place: 'cancelled', writtenOff: 0 });
     this.spend(bill.customerId);
@@ -131,9 +141,10 @@ export const audit = entries({
     if (this.isOut(bill)) this.use(bill, bill.lines, lines);
     if (bill.place === 'delivered')
       this.shift(customerId!, this.lent(lines), this.lent(bill.lines), bill.door);
+    if (bill.place === 'delivered') this.handOver(bill.door!, this.lent(lines));
     if (edit.day && edit.day !== bill.day) {
       for (const take of this.takes) if (take.withSale && take.bill === bill) take.day = edit.day;
-      if (bill.place === 'counter') this.redateUse(bill, edit.day);
+      if (this.isOut(bill) && !bill.door?.run.doors.length) this.redateUse(bill, edit.day);
       bill.day = edit.day;
     }
 

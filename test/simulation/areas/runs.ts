@@ -3,6 +3,7 @@ import {
   keptOf,
   none,
   sum,
+  TYPES,
   type Door,
   type Made,
   type Pair,
@@ -69,7 +70,14 @@ export function work({
       () =>
         onRun(async (run) => [
           run.driverId,
-          { key: key(), runId: run.id, customerId: await customer(), items: maybe(0.6, items()) ?? [] },
+          {
+            key: key(),
+            runId: run.id,
+            customerId: await customer(),
+            items: maybe(0.6, items()) ?? [],
+            door: maybe(0.5, {}),
+            beyondLoad: true,
+          },
         ]),
     ],
     deliverStop: [
@@ -84,13 +92,30 @@ export function work({
             extra: extra(),
           }),
           day: maybe(0.1, pastDay()),
+          beyondLoad: maybe(0.8, true),
         }),
     ],
     failStop: [4, () => atStop(true, { reason: 'Closed', returned: maybe(0.4, counts()) })],
     undoStop: [10, () => atStop(false, {})],
-    deliverRest: [1, () => onRun((run) => [run.driverId, { runId: run.id }])],
+    deliverRest: [1, () => onRun((run) => [run.driverId, { runId: run.id, beyondLoad: true }])],
+    checkIn: [
+      1,
+      () =>
+        onRun((run) => {
+          const stops = stopsOf(run, true).map((orderId) => ({
+            orderId,
+            failReason: maybe(0.3, 'Closed'),
+            items: maybe(0.3, items()),
+            returned: counts(),
+          }));
+          return [STAFF, { runId: run.id, stops, beyondLoad: maybe(0.8, true) }];
+        }),
+    ],
+    leaveStation: [2, () => onRun((run) => [STAFF, run.id])],
+    stayAtStation: [1, () => onRun((run) => [STAFF, run.id])],
+    changeTerms: [1, async () => [STAFF, { orderId: (await waiting())[0] ?? 1, onCredit: maybe(0.6, true) }]],
     endRunEarly: [1, () => onRun((run) => [STAFF, { runId: run.id, reason: 'Flat tyre' }])],
-    enterRemittance: [2, () => handIn()],
+    enterRemittance: [2, () => handIn(maybe(0.5, STAFF))],
     confirmRemittance: [4, () => handIn(OWNER)],
     removeRoadStop: [2, () => atStop(true, {})],
   };
@@ -105,11 +130,48 @@ export const audit = entries({
       ({ orderId, customerId, items = [] }) =>
         orderId ?? this.open({ customerId, lines: this.price(items, customerId), place: 'waiting' }).id,
     );
-    this.trips.set(run.id, { doors: [] });
-    this.addStops({ runId: run.id, orderIds });
+    this.trips.set(run.id, { doors: [], spares: none() });
+    this.assign({ runId: run.id, orderIds });
   },
 
   addStops({ runId, orderIds }: { runId: number; orderIds: number[] }) {
+    const { load } = this.trips.get(runId)!;
+    const needed = this.lent(orderIds.flatMap((id) => this.bill(id).lines));
+    for (const type of load ? TYPES : []) {
+      const reused = Math.min(needed[type], load!.takenOff[type], load!.onBoard[type]);
+      load!.takenOff[type] -= reused;
+      load!.added[type] += needed[type] - reused;
+      load!.onBoard[type] += needed[type] - reused;
+    }
+    this.assign({ runId, orderIds });
+  },
+
+  leaveStation(runId: number) {
+    const run = this.trips.get(runId)!;
+    run.saidLeft ||= !run.load;
+    this.setOff(run);
+  },
+
+  stayAtStation(runId: number) {
+    Object.assign(this.trips.get(runId)!, { saidLeft: false, load: undefined });
+  },
+
+  editRun({ runId, spares }: { runId: number; spares: Pair }) {
+    const run = this.trips.get(runId)!;
+    const { load } = run;
+    for (const type of load ? TYPES : []) {
+      const change = Math.max(spares[type] - run.spares[type], -load!.onBoard[type], -load!.loaded[type]);
+      load!.loaded[type] += change;
+      load!.onBoard[type] += change;
+    }
+    run.spares = spares;
+  },
+
+  changeTerms({ orderId, onCredit }: { orderId: number; onCredit?: boolean }) {
+    this.bill(orderId).onCredit = onCredit;
+  },
+
+  assign({ runId, orderIds }: { runId: number; orderIds: number[] }) {
     const run = this.trips.get(runId)!;
     for (const bill of orderIds.map(this.bill)) {
       Object.assign(bill, { place: 'onRun', door: { run, bill, outcome: 'pending', applied: none() } });
@@ -117,11 +179,22 @@ export const audit = entries({
     }
   },
 
-  addRoadStop({ runId, customerId, items }: { runId: number; customerId: number; items: Wanted[] }) {
+  addRoadStop({
+    runId,
+    customerId,
+    items,
+    door,
+  }: {
+    runId: number;
+    customerId: number;
+    items: Wanted[];
+    door?: object;
+  }) {
     const { id } = this.open({ customerId, lines: this.price(items, customerId), place: 'waiting' });
-    this.addStops({ runId, orderIds: [id] });
+    this.assign({ runId, orderIds: [id] });
     const { doors } = this.trips.get(runId)!;
-    doors.unshift(doors.pop()!);
+    doors.unshift(Object.assign(doors.pop()!, { onRoad: true }));
+    if (door) this.deliverStop({ runId, orderId: id });
   },
 
   reorderStops({ runId, orderIds }: { runId: number; orderIds: number[] }) {
@@ -131,13 +204,24 @@ export const audit = entries({
 
   dropStop(stop: Stop) {
     const door = this.doorOf(stop);
+    if (this.isUnordered(door)) return void this.cancelOrder(stop.orderId);
     this.leave(door);
-    door.bill.place = door.bill.lines.length > 0 ? 'waiting' : 'cancelled';
+    door.bill.place = 'waiting';
   },
 
   passStops({ runId, toRunId, orderIds }: { runId: number; toRunId: number; orderIds: number[] }) {
-    for (const orderId of orderIds) this.leave(this.doorOf({ runId, orderId }));
-    this.addStops({ runId: toRunId, orderIds });
+    for (const orderId of orderIds) this.leave(this.doorOf({ runId, orderId }), false);
+    const [from, to] = [runId, toRunId].map((id) => this.trips.get(id)!.load);
+    if (!from) return void this.addStops({ runId: toRunId, orderIds });
+    const needed = this.lent(orderIds.flatMap((id) => this.bill(id).lines));
+    for (const type of TYPES) {
+      const passed = Math.min(needed[type], from.onBoard[type]);
+      from.passedOn[type] += passed;
+      from.onBoard[type] -= passed;
+      if (to) to.added[type] += passed;
+      if (to) to.onBoard[type] += passed;
+    }
+    this.assign({ runId: toRunId, orderIds });
   },
 
   deleteRun(runId: number) {
@@ -156,6 +240,7 @@ export const audit = entries({
     const door = this.doorOf(stop);
     const { bill } = door;
     const { customerId } = bill;
+    this.setOff(door.run);
     const nothingToCollect = bill.lines.length === 0 && !this.debtsOf(customerId).some(this.isOut);
     if (stop.items) [door.planned, bill.lines] = [bill.lines, this.price(stop.items, customerId, bill.lines)];
     bill.place = door.outcome = 'delivered';
@@ -166,7 +251,9 @@ export const audit = entries({
     const [given, { held }] = [this.lent(bill.lines), this.people.get(bill.customerId!)!];
     const usual = { gallon: Math.min(given.gallon, held.gallon), slim: Math.min(given.slim, held.slim) };
     this.shift(bill.customerId!, given, stop.returned ?? usual, door);
-    const { cashCentavos = this.owed(bill), ewalletCentavos = 0, extra } = stop.tendered ?? {};
+    this.handOver(door, given);
+    const onCredit = bill.onCredit || this.people.get(customerId!)!.paysLater;
+    const { cashCentavos = onCredit ? 0 : this.owed(bill), ewalletCentavos = 0, extra } = stop.tendered ?? {};
     const take = (amount: number, method: string, usual: string) => {
       const kept = keptOf(amount, this.owed(bill), sum(older, this.owed), extra ?? usual);
       this.receive({ customerId, bill, door, day: stop.day }, method, amount, kept, [bill, ...older]);
@@ -181,9 +268,17 @@ export const audit = entries({
 
   failStop(stop: Stop & { returned?: Pair }) {
     const door = this.doorOf(stop);
+    const unordered = this.isUnordered(door);
+    if (unordered && !stop.returned?.gallon && !stop.returned?.slim) return void this.dropStop(stop);
+    this.setOff(door.run);
     door.outcome = 'failed';
     door.bill.place = 'waiting';
     this.shift(door.bill.customerId!, none(), stop.returned ?? none(), door);
+    if (unordered) this.cancelOrder(stop.orderId);
+  },
+
+  checkIn({ runId, stops }: { runId: number; stops: { orderId: number; failReason?: string }[] }) {
+    for (const stop of stops) this[stop.failReason ? 'failStop' : 'deliverStop']({ ...stop, runId });
   },
 
   deliverRest({ runId }: { runId: number }) {
@@ -205,10 +300,12 @@ export const audit = entries({
     const { bill, planned, freedTo = [] } = door;
     this.strike((take) => take.door === door);
     this.unshift(door);
+    this.handOver(door, none());
     if (bill.place === 'cancelled') return void [this.leave(door), this.spend(bill.customerId)];
     this.restock(bill);
     Object.assign(bill, { place: 'onRun', door, lines: planned ?? bill.lines, writtenOff: 0 });
     Object.assign(door, { outcome: 'pending', planned: undefined, freedTo: undefined });
+    this.settle(door.run);
     this.free(bill, -this.owed(bill));
     for (const part of freedTo)
       if (part.bill.customerId === bill.customerId) this.free(part.bill, part.amount);
@@ -217,10 +314,10 @@ export const audit = entries({
 
   confirmRemittance(form: { runId: number; cashCentavos: number; spentCentavos: number; runDate: string }) {
     const run = this.trips.get(form.runId)!;
-    run.remitted = {
-      expected: this.cashOn(run),
-      received: sum([form.cashCentavos, form.spentCentavos], Number),
-    };
+    const expected = this.cashOn(run);
+    // What the driver paid beyond the run's cash is owed to them, and is not theirs to be over by.
+    const owed = Math.max(0, form.spentCentavos - expected);
+    run.remitted = { expected, received: form.cashCentavos + form.spentCentavos - owed };
     this.spending.set(`run ${form.runId}`, { day: form.runDate, amount: form.spentCentavos });
   },
 

@@ -35,7 +35,7 @@ export const RUNS_CHECKS = {
   remittanceDifference: {
     opens: 'Run',
     pesos: true,
-    sql: compare(RUN_LABEL, 'diffCentavos', 'receivedCentavos - expectedCentavos', REMITTANCES),
+    sql: compare(RUN_LABEL, 'diffCentavos', 'receivedCentavos - max(0, expectedCentavos)', REMITTANCES),
   },
   runLock: {
     opens: 'Run',

@@ -7,7 +7,7 @@ import { Peso } from '../../../components/Peso';
 import { Fact, Row } from '../../../components/Row';
 import type { CommandState } from '../../../components/States';
 import { Text } from '../../../components/Text';
-import { differenceOf, type HandIn } from '../../../domain/runs/remittance';
+import { reckon, type HandIn } from '../../../domain/runs/remittance';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
 import type { Credentials } from '../../../services/people/identity';
@@ -54,7 +54,7 @@ export function OwnerConfirms({
         <Peso centavos={expectedCentavos} flagged={sheet.run.flagged} />
       </Fact>
       <HandedOver {...entry} />
-      <Difference centavos={differenceOf(expectedCentavos, entry)} testID="owner-difference" />
+      <Difference centavos={reckon(expectedCentavos, entry).diffCentavos} testID="owner-difference" />
       <MissingNotice sheet={sheet} broughtBack={entry.broughtBack} />
       <Text look="caption" tone="quiet">
         {t('runs.remit.locks')}

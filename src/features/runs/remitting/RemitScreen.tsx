@@ -10,7 +10,7 @@ import { Notice } from '../../../components/Notice';
 import type { CommandState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useWindowSize } from '../../../design/windowSize';
-import { differenceOf, type HandIn } from '../../../domain/runs/remittance';
+import { reckon, type HandIn } from '../../../domain/runs/remittance';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { readContainers } from '../../../forms/containers/typedContainers';
 import {
@@ -69,7 +69,7 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
 
   const waits = !confirms && run.handIn !== undefined && !unsaved;
   const driversStep = run.handIn ? 'runs.remit.saveChanges' : 'runs.remit.handIn';
-  const difference = <Difference centavos={entry && differenceOf(progress.cashCentavos, entry)} />;
+  const difference = <Difference centavos={entry && reckon(progress.cashCentavos, entry).diffCentavos} />;
   const action = (
     <Button
       label={t(confirms ? 'runs.remit.confirm' : waits ? 'runs.remit.ownerConfirms' : driversStep)}
