@@ -17,7 +17,7 @@ const STEPS = 800;
 /** Set SIMULATION_SEEDS to a larger number for a longer search. */
 const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 4) }, (_, index) => index + 1);
 /** The auditor has no entry for these, because they move no money, stock or containers. */
-const NO_ENTRY = ['setUpStation', 'saveProfile', 'saveMaintenanceItem', 'editRun', 'enterRemittance'];
+const NO_ENTRY = ['setUpStation', 'saveProfile', 'saveMaintenanceItem', 'enterRemittance'];
 const MANILA_MS = 8 * 3_600_000;
 
 const useCases = await findUseCases();

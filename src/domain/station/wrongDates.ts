@@ -7,7 +7,10 @@ import { FIRST_REAL_DAY, LONGEST_GAP_DAYS } from './clock';
 const [MINUTE_MS, DAY_MS] = [60_000, 86_400_000];
 
 /** The days that may rightly lie in the future. Every other day and instant is of something that has happened. */
-const PLANNED_DAYS: { [C in Collection]?: readonly (keyof Records[C])[] } = { runs: ['date'] };
+const PLANNED_DAYS: { [C in Collection]?: readonly (keyof Records[C])[] } = {
+  runs: ['date'],
+  orders: ['deliverOn'],
+};
 
 /** In a path, stands for every item of a list. */
 export const EACH = '*';

@@ -231,7 +231,11 @@ describe('a run', () => {
     await station.call(reorderStops, { runId, orderIds: [d.id, c.id, a.id] });
     await station.call(dropStop, { runId, orderId: c.id });
     expect([await stopsOf(runId), await unassigned()]).toEqual([[d.id, b.id, a.id], [c.id]]);
-    expect((await sheet(runId)).containers).toMatchObject({ loaded: gallons(6), added: gallons(4), onBoard: gallons(8) });
+    expect((await sheet(runId)).containers).toMatchObject({
+      loaded: gallons(6),
+      added: gallons(4),
+      onBoard: gallons(8),
+    });
     await expect(station.call(dropStop, { runId, orderId: b.id })).rejects.toMatchObject(
       refusal('stopAlreadyMarked'),
     );

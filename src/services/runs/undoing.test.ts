@@ -21,7 +21,10 @@ async function standing({ connection, figures }: TestStation) {
     'SELECT supplyId, day, sum(delta) AS net FROM stockMoves GROUP BY 1, 2 HAVING net <> 0',
     'SELECT customerId, type, sum(change) AS net FROM containerMoves GROUP BY 1, 2 HAVING net <> 0',
   ];
-  return { tables: await Promise.all(tables.map((sql) => connection.query(sql))), figures: await figures() };
+  // A run keeps a list of what was undone, which is the one thing that Undo leaves.
+  const rows = async (sql: string) =>
+    (await connection.query<object>(sql)).map((row) => ({ ...row, undone: null }));
+  return { tables: await Promise.all(tables.map(rows)), figures: await figures() };
 }
 
 const upTo = (max: number) => fc.integer({ min: 0, max });
@@ -74,7 +77,7 @@ describe('any stop followed by Undo', () => {
       const mark = (orderId: number, what: (typeof given.tries)[number]) =>
         'reason' in what
           ? station.call(failStop, { ...what, runId, orderId })
-          : station.call(deliverStop, { ...what, runId, orderId });
+          : station.call(deliverStop, { ...what, runId, orderId, beyondLoad: true });
       if (given.earlierStop) await mark(orders[0]!.id, given.earlierStop);
 
       const before = await standing(station);

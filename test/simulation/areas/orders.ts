@@ -78,7 +78,7 @@ export const audit = entries({
       bill.door = { run: { doors: [], spares: none() }, bill, outcome: 'delivered', applied: none() };
       this.shift(customerId!, this.lent(lines), sale.delivered!.returned, bill.door);
     }
-    if (this.isOut(bill)) this.use(bill, [], lines);
+    if (this.isOut(bill)) this.use(bill, [], lines, bill.day);
     if (place === 'counter' && sale.lent) this.shift(customerId!, (bill.lent = sale.lent), none());
     const [due, old] = [this.owed(bill), sum(older, this.owed)];
     const extra =
