@@ -7,6 +7,11 @@ test('an unpaid order is found, paid, edited, voided and cancelled', async ({ pa
   await takeOrder(page, { qty: 4, customer: 'Ana', isNew: true, paid: '0' });
   await openTab(page, 'orders');
   await byId(page, 'filter-unpaid').click();
+  await openTab(page, 'customers');
+  await openTab(page, 'orders');
+  await expect(byId(page, 'filter-unpaid')).toBeChecked();
+  await byId(page, 'order-search').fill('#1');
+  await expect(byId(page, 'orders-total')).toHaveText('Orders: 1 · Sales ₱100.00 · Unpaid ₱100.00');
   await byId(page, 'order-row').click();
   await expect(byId(page, 'order-status')).toHaveText('Unpaid');
 

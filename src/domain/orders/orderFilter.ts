@@ -8,6 +8,8 @@ export interface OrderFilter extends Partial<DayRange> {
   status?: Order['status'];
   customerId?: number;
   unpaidOnly?: boolean;
+  /** An order's number, or anything that finds its customer. */
+  text?: string;
 }
 
 export function isNarrowed(filter: OrderFilter): boolean {

@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { useGo } from '../../context/navigation';
 import { together, useLive, usePaged } from '../../context/useLive';
 import { useSelection } from '../../context/useSelection';
 import type { Day } from '../../domain/days';
-import type { OrderFilter } from '../../domain/orders/orderFilter';
+import { isNarrowed, type OrderFilter } from '../../domain/orders/orderFilter';
 import { listProducts } from '../../services/inventory/products';
-import { listOrders } from '../../services/orders/orders';
+import { listOrders, orderTotals } from '../../services/orders/orders';
 import { OrderPanel } from './OrderPanel';
 import { OrdersScreen } from './OrdersScreen';
 
@@ -22,14 +22,15 @@ export function OrdersContainer(params: Params): ReactElement {
   const [chosen, setChosen] = useState({ params, filter: filterFor(params) });
   const { filter } = chosen;
   const orders = usePaged(listOrders, { ...filter, after: undefined });
+  const totals = useLive(orderTotals, useDeferredValue(filter), { smooth: true });
   const products = useLive(listProducts);
   const selection = useSelection('Order', orders.data?.[0]?.id);
   const narrow = (next: OrderFilter): void => {
     setChosen({ params, filter: next });
     selection.reset();
   };
-  // A tab stays mounted, so each arrival from a tile or a customer has to replace the filter.
-  if (chosen.params !== params) narrow(filterFor(params));
+  // A tab stays mounted. Arriving from a tile or a customer replaces the filter, and a tap on the tab keeps it.
+  if (chosen.params !== params && isNarrowed(filterFor(params))) narrow(filterFor(params));
   const both = together({ orders, products });
   return (
     <OrdersScreen
@@ -37,6 +38,7 @@ export function OrdersContainer(params: Params): ReactElement {
       onFilter={narrow}
       orders={{ ...both, data: both.data?.orders, more: orders.more }}
       products={products.data ?? []}
+      totals={totals.data}
       selection={selection}
       onSell={() => go.to('QuickOrder')}
       detail={

@@ -1,15 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { SearchField } from '../../components/fields/TextField';
 import { List } from '../../components/List';
 import { SplitPage } from '../../components/Page';
 import { Empty } from '../../components/States';
+import { Text } from '../../components/Text';
 import type { Paged } from '../../context/useLive';
 import type { Selection } from '../../context/useSelection';
 import { isNarrowed, type OrderFilter } from '../../domain/orders/orderFilter';
+import { pesos } from '../../domain/pesos';
 import type { Product } from '../../domain/records';
 import { t } from '../../i18n';
-import type { OrderEntry } from '../../services/orders/orders';
+import { joined, numberText } from '../../i18n/format';
+import type { ListTotals, OrderEntry } from '../../services/orders/orders';
 import { OrderFilters } from './OrderFilters';
 import { OrderRow } from './OrderRow';
 
@@ -18,9 +22,20 @@ interface OrdersScreenProps {
   onFilter: (filter: OrderFilter) => void;
   orders: Paged<OrderEntry>;
   products: readonly Product[];
+  /** Null when there are too many to add up. */
+  totals: ListTotals | null | undefined;
   selection: Selection;
   onSell: () => void;
   detail: ReactNode;
+}
+
+function totalsText(totals: ListTotals | null): string {
+  if (!totals) return t('orders.totals.tooMany');
+  return joined(
+    t('orders.totals.orders', { number: numberText(totals.orders) }),
+    t('orders.totals.sales', { amount: pesos(totals.salesCentavos) }),
+    totals.unpaidCentavos > 0 && t('orders.totals.unpaid', { amount: pesos(totals.unpaidCentavos) }),
+  );
 }
 
 export function OrdersScreen({
@@ -28,6 +43,7 @@ export function OrdersScreen({
   onFilter,
   orders,
   products,
+  totals,
   selection,
   onSell,
   detail,
@@ -43,7 +59,16 @@ export function OrdersScreen({
   );
   const list = (
     <>
+      <SearchField
+        label={t('orders.search')}
+        value={filter.text ?? ''}
+        onChange={(text) => onFilter({ ...filter, text })}
+        testID="order-search"
+      />
       <OrderFilters filter={filter} onChange={onFilter} />
+      <Text look="label" tone="quiet" testID="orders-total">
+        {totals === undefined ? ' ' : totalsText(totals)}
+      </Text>
       <List
         // Another filter starts at the top.
         key={JSON.stringify(filter)}

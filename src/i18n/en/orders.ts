@@ -8,6 +8,13 @@ export const orders = {
   empty: 'No orders yet',
   emptyHint: 'Every sale that you save in Quick Order shows here.',
   noMatch: 'No orders match',
+  search: 'Search customer or order number',
+  totals: {
+    orders: 'Orders: {{number}}',
+    sales: 'Sales {{amount}}',
+    unpaid: 'Unpaid {{amount}}',
+    tooMany: 'Pick dates to see a total.',
+  },
   clearFilters: 'Clear filters',
   missing: 'This order does not exist',
   filter: {

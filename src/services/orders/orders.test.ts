@@ -9,7 +9,7 @@ import { takePayment } from '../money/payments';
 import { PAGE_SIZE } from '../paging';
 import { deliverStop, failStop } from '../runs/driving';
 import { confirmRemittance } from '../runs/remitting';
-import { cancelOrder, editOrder, listOrders, orderDetail } from './orders';
+import { cancelOrder, editOrder, listOrders, orderDetail, orderTotals } from './orders';
 
 let station: TestStation;
 let customerId: number;
@@ -50,6 +50,26 @@ describe('the list of orders', () => {
       ['Ben', 'unassigned'],
       ['Ana', 'unpaid'],
     ]);
+  });
+
+  it('finds orders by number or by customer, and adds up what is listed', async () => {
+    await station.sell(1);
+    await station.sell(2, { customerId, tenderedCentavos: 1000 });
+    await station.call(cancelOrder, (await station.order(customerId, 3)).id);
+    await station.order(await station.addCustomer('Peña', { addressNote: 'Blk 1', openingCentavos: 500 }), 4);
+    expect(await numbers({ text: 'ana' })).toEqual([3, 2]);
+    expect(await numbers({ text: 'pena', status: 'open', unpaidOnly: true })).toEqual([5, 4]);
+    expect([await numbers({ text: '#1' }), await numbers({ text: '1' })]).toEqual([[1], [5, 4, 1]]);
+    expect(await station.call(orderTotals, {})).toEqual({
+      orders: 5,
+      salesCentavos: 17500,
+      unpaidCentavos: 14500,
+    });
+    expect(await station.call(orderTotals, { text: 'ana' })).toEqual({
+      orders: 2,
+      salesCentavos: 5000,
+      unpaidCentavos: 4000,
+    });
   });
 
   it('finds a failed delivery until it goes on another run', async () => {

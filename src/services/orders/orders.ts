@@ -1,4 +1,4 @@
-import type { OrderCursor } from '../../data/queries/orders';
+import type { ListTotals, OrderCursor } from '../../data/queries/orders';
 import { RELATED_COLLECTIONS, type RelatedCollection } from '../../data/queries/related';
 import { Book } from '../../domain/book';
 import * as cancelling from '../../domain/orders/cancelling';
@@ -9,13 +9,25 @@ import type { Customer, Order, OrderChange, Payment, Product, Records, Run, Sum 
 import { PAGE_SIZE, pageOf } from '../paging';
 import { command, read } from '../useCase';
 
-export type { OrderEntry } from '../../data/queries/orders';
+export type { ListTotals, OrderEntry } from '../../data/queries/orders';
 
 export const listOrders = read(
   'counter',
   async ({ store }, { after, ...filter }: OrderFilter & { after?: OrderCursor }) => {
     const entries = await store.orders.page(filter, PAGE_SIZE, after);
     return pageOf(entries, ({ day, id }): OrderCursor => ({ day, id }));
+  },
+);
+
+/** Two months at 150 orders a day. Adding up all of history would grow slower every year. */
+export const MAX_TOTALLED_ORDERS = 10_000;
+
+/** Null when the filter lets through more orders than are added up. */
+export const orderTotals = read(
+  'counter',
+  async ({ store }, filter: OrderFilter): Promise<ListTotals | null> => {
+    const totals = await store.orders.totals(filter, MAX_TOTALLED_ORDERS + 1);
+    return totals.orders > MAX_TOTALLED_ORDERS ? null : totals;
   },
 );
 

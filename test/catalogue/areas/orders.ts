@@ -7,6 +7,7 @@ import type { Stage } from '../stage';
 const paidWalkIn = ({ ticket }: Stage) => ({ ...ticket(), type: 'walkin', tenderedCentavos: 20000 }) as const;
 
 export const ORDERS = [
+  example(COUNTER, orders.orderTotals, ({ today }) => ({ from: today(), to: today(), text: 'san' })),
   example(COUNTER, orders.recordsForEdit, async ({ latest }) => ({ orderId: await latest('orders') })),
   example(COUNTER, sales.saveSale, paidWalkIn),
   example(COUNTER, sales.isTicketSaved, key),
