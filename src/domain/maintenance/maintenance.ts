@@ -92,7 +92,7 @@ export function deleteItem(book: Book, id: number): void {
 }
 
 /** Points the item at its latest service. `former` is an edited or deleted service as it was. */
-function followLatestService(book: Book, itemId: number, former?: MaintenanceLog): void {
+export function followLatestService(book: Book, itemId: number, former?: MaintenanceLog): void {
   const item = book.get('maintenanceItems', itemId);
   const services = servicesOf(book, itemId);
   const [latest] = services;

@@ -22,12 +22,14 @@ export function OldDebtsChip({
 }: ChoiceProps & { oldCentavos: number; testID: string }): ReactElement | null {
   if (oldCentavos === 0) return null;
   const on = splits.some((split) => split.toOldCentavos > 0);
+  // Whatever is still left of an e-wallet sum stays an advance, unless it is given back on purpose.
+  const usual = splits.every((split) => split.method === 'ewallet') ? 'keep' : 'oldDebts';
   return (
     <Chip
       label={t('money.tender.paysOld', { amount: pesos(oldCentavos) })}
       icon={on ? 'check-square' : 'square'}
       on={on}
-      onPress={() => onChange(on ? 'giveBack' : 'oldDebts')}
+      onPress={() => onChange(on ? 'giveBack' : usual)}
       testID={testID}
     />
   );

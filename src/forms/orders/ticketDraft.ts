@@ -36,13 +36,12 @@ export function withItems(draft: TicketDraft, items: TypedItem[], touchedId?: nu
   return { ...draft, items, activeProductId: active?.productId };
 }
 
+/** Old debts stay ticked. What is left beyond them goes back to the usual for the method: change, or an advance. */
 export function withMethod(draft: TicketDraft, method: TicketDraft['method']): TicketDraft {
-  return {
-    ...draft,
-    method,
-    paid: method === 'credit' ? undefined : draft.paid,
-    extra: method === 'credit' ? undefined : draft.extra,
-  };
+  if (method === draft.method) return draft;
+  if (method === 'credit') return { ...draft, method, paid: undefined, extra: undefined };
+  const paysOld = draft.extra === 'oldDebts' || draft.extra === 'keep';
+  return { ...draft, method, extra: paysOld ? (method === 'cash' ? 'oldDebts' : 'keep') : undefined };
 }
 
 /** What was chosen about one customer's debts and containers does not pass to the next. */

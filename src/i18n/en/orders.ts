@@ -11,8 +11,8 @@ export const orders = {
   search: 'Search customer or order number',
   totals: {
     orders: 'Orders: {{number}}',
-    sales: 'Sales {{amount}}',
-    unpaid: 'Unpaid {{amount}}',
+    sales: 'Sales\u00a0{{amount}}',
+    unpaid: 'Unpaid\u00a0{{amount}}',
     tooMany: 'Pick dates to see a total.',
   },
   clearFilters: 'Clear filters',

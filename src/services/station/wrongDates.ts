@@ -38,7 +38,7 @@ export const moveToRightDay = command('manage', async ({ store, book, devices, t
   await store.records.apply(changes);
   for (const { id, itemId } of changes.saved.maintenanceLogs ?? []) {
     await loadService({ store, book }, id);
-    followLatestService(book, itemId, move.rightDay);
+    followLatestService(book, itemId);
   }
   return { records: moved.length };
 });
