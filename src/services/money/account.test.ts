@@ -187,7 +187,7 @@ describe('an advance', () => {
 
   it('covers products swapped on a stop that was paid ahead', async () => {
     const stop = await stopFor(5, 12500);
-    await station.call(deliverStop, { ...stop, items: [{ productId: SLIM, qty: 2 }] });
+    await station.call(deliverStop, { ...stop, items: [{ productId: SLIM, qty: 2 }], beyondLoad: true });
     expect(await account()).toMatchObject({ balanceCentavos: 0, advanceCentavos: 6500 });
   });
 
@@ -386,7 +386,7 @@ it('gives all that a road sale makes the earlier day that it is recorded on', as
     items: refills(2),
     day,
   });
-  await station.call(deliverStop, { runId, orderId, day });
+  await station.call(deliverStop, { runId, orderId, day, beyondLoad: true });
   for (const table of ['sums', 'payments', 'stockMoves', 'containerMoves']) {
     expect(
       await station.connection.query(`SELECT DISTINCT day FROM ${table} WHERE orderId = ?1`, [orderId]),
