@@ -23,7 +23,8 @@ const UNUSED_PERMISSIONS = [
 ];
 const blocked = development ? UNUSED_PERMISSIONS : [...UNUSED_PERMISSIONS, 'INTERNET'];
 
-const cameraPermission = 'The camera photographs receipts. The pictures stay on this device.';
+const cameraPermission =
+  'The camera photographs receipts, and reads the codes that pass a run between the tablet and a driver’s phone. The pictures stay on this device.';
 const photosPermission = 'A receipt that you choose is copied into the ledger on this device.';
 
 const config: ExpoConfig = {
@@ -50,7 +51,8 @@ const config: ExpoConfig = {
     bundleIdentifier: id,
     buildNumber: String(buildNumber),
     supportsTablet: true,
-    config: { usesNonExemptEncryption: false },
+    // usesNonExemptEncryption is left unset, so that App Store Connect asks the publisher. The app has a cipher of its
+    // own for a driver's phone, and whether that is exempt depends on where it is sold.
   },
   web: { bundler: 'metro', output: 'single', lang: 'en-PH', favicon: './assets/favicon.png' },
   plugins: [
@@ -58,11 +60,12 @@ const config: ExpoConfig = {
     ...(development ? [] : ['./plugins/withOwnSigningKey.ts']),
     [
       'expo-camera',
+      // The reader of QR codes is bundled, so it needs no network.
       {
         cameraPermission,
         microphonePermission: false,
         recordAudioAndroid: false,
-        barcodeScannerEnabled: false,
+        barcodeScannerEnabled: true,
       },
     ],
     // `cameraPermission: false` here would block the camera for the whole app.

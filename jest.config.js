@@ -10,7 +10,7 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/setup.ts'],
   // These packages ship only ES modules or JSX.
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|@react-navigation|expo|@expo|@shopify/flash-list))',
+    '/node_modules/(?!(react-native|@react-native|@react-navigation|expo|@expo|@shopify/flash-list|@noble|@scure|qr/|fflate|@exodus|saxen))',
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
 });

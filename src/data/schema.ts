@@ -1,5 +1,6 @@
 import type { Field } from '../domain/fields';
 import { COLLECTIONS, RECORDS, type Collection } from '../domain/records';
+import { PHONE_TABLES } from './queries/phone';
 import { sparseIndex } from './sql';
 import { AREA_INDEXES } from './store';
 import { TABLES } from './tables';
@@ -43,6 +44,7 @@ export const TABLE_DEFINITIONS: Record<string, string> = {
   // Has a row from a restore until the first change after it.
   asRestored: '(changes INTEGER) STRICT',
   counters: '(name TEXT PRIMARY KEY, last INTEGER NOT NULL) STRICT, WITHOUT ROWID',
+  ...PHONE_TABLES,
 };
 
 export const INDEX_DEFINITIONS = [

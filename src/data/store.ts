@@ -9,6 +9,7 @@ import { InventoryQueries } from './queries/inventory';
 import { MaintenanceQueries } from './queries/maintenance';
 import { MoneyQueries } from './queries/money';
 import { OrderQueries } from './queries/orders';
+import { PhoneQueries } from './queries/phone';
 import { RecordQueries } from './queries/records';
 import { RelatedQueries } from './queries/related';
 import { ReportQueries } from './queries/reports';
@@ -28,6 +29,7 @@ const AREAS = {
   maintenance: MaintenanceQueries,
   money: MoneyQueries,
   orders: OrderQueries,
+  phone: PhoneQueries,
   records: RecordQueries,
   related: RelatedQueries,
   reports: ReportQueries,

@@ -7,6 +7,7 @@ import type { MaintenanceRefusal } from './maintenance/refusals';
 import type { MoneyRefusal } from './money/refusals';
 import type { OrdersRefusal } from './orders/refusals';
 import type { PeopleRefusal } from './people/refusals';
+import type { PhoneRefusal } from './phone/refusals';
 import type { ReportsRefusal } from './reports/refusals';
 import type { RunsRefusal } from './runs/refusals';
 import type { StationRefusal } from './station/refusals';
@@ -36,6 +37,7 @@ export type RefusalName =
   | MoneyRefusal
   | OrdersRefusal
   | PeopleRefusal
+  | PhoneRefusal
   | ReportsRefusal
   | RunsRefusal
   | StationRefusal;

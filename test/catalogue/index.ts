@@ -8,6 +8,7 @@ import { MAINTENANCE } from './areas/maintenance';
 import { MONEY } from './areas/money';
 import { ORDERS } from './areas/orders';
 import { PEOPLE } from './areas/people';
+import { PHONE } from './areas/phone';
 import { REPORTS } from './areas/reports';
 import { RUNS } from './areas/runs';
 import { STATION } from './areas/station';
@@ -25,6 +26,7 @@ export const EXAMPLES = [
   MONEY,
   ORDERS,
   PEOPLE,
+  PHONE,
   REPORTS,
   RUNS,
   STATION,

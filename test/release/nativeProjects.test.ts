@@ -73,6 +73,11 @@ describe('the release for Android', () => {
     expect(mergedPermissions(release(MANIFEST))).toEqual(['CAMERA', 'VIBRATE']);
   });
 
+  it('bundles the reader of QR codes', () => {
+    expect(release('android/gradle.properties')).not.toContain('barcode-scanner-enabled=false');
+    expect(release('ios/Podfile.properties.json')).not.toContain('barcode-scanner-enabled');
+  });
+
   it('is left out of cloud backup', () => {
     expect(release(MANIFEST)).toContain('android:allowBackup="false"');
   });
@@ -127,6 +132,10 @@ describe('the release for iOS', () => {
     expect(app('/Info.plist')).toMatch(/NSCameraUsageDescription<\/key>\s*<string>[^<]*receipt/);
     expect(app('/Info.plist')).toMatch(/NSPhotoLibraryUsageDescription<\/key>\s*<string>[^<]*receipt/);
     expect(app('/Info.plist')).not.toContain('NSMicrophoneUsageDescription');
+  });
+
+  it('does not declare that it has no cipher of its own', () => {
+    expect(app('/Info.plist')).not.toContain('ITSAppUsesNonExemptEncryption');
   });
 
   it('runs on an iPad, under the id that installed copies update under', () => {

@@ -14,9 +14,10 @@ export type PhoneRefusal =
   | 'runUnknown'
   | 'reportRepeated'
   | 'reportOutdated'
+  | 'reportEmpty'
   | 'reportNeedsOwner'
-  | 'reportChanged'
   | 'progressRepeated'
+  | 'progressUnknown'
   // On the phone.
   | 'codeForTablet'
   | 'codeOtherPhone'

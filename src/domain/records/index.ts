@@ -8,6 +8,7 @@ import { MAINTENANCE_RECORDS } from './maintenance';
 import { MONEY_RECORDS } from './money';
 import { ORDERS_RECORDS } from './orders';
 import { PEOPLE_RECORDS } from './people';
+import { PHONE_RECORDS } from './phone';
 import { RUNS_RECORDS } from './runs';
 import { STATION_RECORDS } from './station';
 
@@ -32,6 +33,7 @@ export const RECORDS = {
   ...CONTAINERS_RECORDS,
   ...MAINTENANCE_RECORDS,
   ...EXPENSES_RECORDS,
+  ...PHONE_RECORDS,
 };
 
 export type Collection = keyof typeof RECORDS;

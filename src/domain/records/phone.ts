@@ -25,9 +25,9 @@ export const PHONE_RECORDS = {
     /** Rises each time that the pass is shown. */
     issue: count,
     /** Each stop as it was last sent, to tell what changed at the counter since. */
-    sent: list(group({ orderId: integer, totalCentavos: money })),
-    /** The newest report accepted from each phone that holds the pass. */
-    reports: list(group({ copy: count, revision: count, at: instant })),
+    sent: list(group({ ref: integer, orderId: integer, customerRef: integer, totalCentavos: money })),
+    /** The newest report accepted from each phone that holds the pass, and how many undone stops it listed. */
+    reports: list(group({ copy: count, revision: count, at: instant, undone: count })),
     /** Which order each of a phone's marks went to, and what it said. */
     marks: list(group({ copy: count, ref: integer, orderId: integer, digest: text })),
     /** The customers who had to be added or found by name. */

@@ -9,6 +9,7 @@ import { maintenance, maintenanceRefusals } from './maintenance';
 import { money, moneyRefusals } from './money';
 import { orders, ordersRefusals } from './orders';
 import { people, peopleRefusals } from './people';
+import { phone, phoneRefusals } from './phone';
 import { reports, reportsRefusals } from './reports';
 import { runs, runsRefusals } from './runs';
 import { station, stationRefusals } from './station';
@@ -25,6 +26,7 @@ export const en = {
   money,
   orders,
   people,
+  phone,
   reports,
   runs,
   station,
@@ -39,6 +41,7 @@ export const en = {
     ...moneyRefusals,
     ...ordersRefusals,
     ...peopleRefusals,
+    ...phoneRefusals,
     ...reportsRefusals,
     ...runsRefusals,
     ...stationRefusals,
