@@ -6,6 +6,7 @@ import { EXPENSES_SCREENS } from '../features/expenses/screens';
 import { INSIGHTS_SCREENS } from '../features/insights/screens';
 import { INVENTORY_SCREENS } from '../features/inventory/screens';
 import { MAINTENANCE_SCREENS } from '../features/maintenance/screens';
+import { MONEY_SCREENS } from '../features/money/screens';
 import { ORDERS_SCREENS } from '../features/orders/screens';
 import { PEOPLE_SCREENS } from '../features/people/screens';
 import { REPORTS_SCREENS } from '../features/reports/screens';
@@ -20,6 +21,7 @@ const TABLE = {
   ...INSIGHTS_SCREENS,
   ...INVENTORY_SCREENS,
   ...MAINTENANCE_SCREENS,
+  ...MONEY_SCREENS,
   ...ORDERS_SCREENS,
   ...PEOPLE_SCREENS,
   ...REPORTS_SCREENS,
