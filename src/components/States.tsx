@@ -48,7 +48,7 @@ export interface ReadState<Data> {
 }
 
 export interface CommandState {
-  /** Pass it to the button. It lasts through the double-tap time, so a second tap lands on nothing. */
+  /** Pass it to the button. It lasts through the double-tap time and the reading back, so a second tap lands on nothing. */
   busy: boolean;
   /** Why the last try saved nothing. Show it in a Notice. */
   error: string | undefined;

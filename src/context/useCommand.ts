@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { QueryClientContext, type QueryClient } from '@tanstack/react-query';
+import { useContext, useRef, useState } from 'react';
 
 import { showWaiting } from '../components/SaveSpinner';
 import type { CommandState } from '../components/States';
@@ -29,11 +30,18 @@ interface Options {
   faultText?: string;
 }
 
+/** Ends when the answers on the screen have been read again. A failed read is shown by its own screen. */
+async function readBack(client: QueryClient | undefined): Promise<void> {
+  const reads = client?.getQueryCache().findAll({ type: 'active', stale: true, fetchStatus: 'fetching' }) ?? [];
+  await Promise.allSettled(reads.map((read) => read.promise));
+}
+
 export function useGateAction<Input, Output>(
   act: (gate: Gate, input: Input, as?: Credentials) => Promise<Output>,
   { instant, faultText }: Options = {},
 ): Runner<Input, Output> {
   const gate = useGate();
+  const client = useContext(QueryClientContext);
   const locked = useRef(false);
   const queued = useRef<(() => void)[]>([]);
   const [busy, setBusy] = useState(false);
@@ -43,7 +51,6 @@ export function useGateAction<Input, Output>(
     locked.current = true;
     setBusy(!instant);
     setError(undefined);
-    // Until the save has been read back, its own button is still there for a second tap to land on.
     const pause = instant ? undefined : new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     let endWaiting: (() => void) | undefined;
     const timer = setTimeout(() => {
@@ -59,7 +66,8 @@ export function useGateAction<Input, Output>(
         return setError(errorText(outcome.reason, faultText ?? t('common.notSaved')));
       }
       onDone?.(outcome.value);
-      await pause;
+      // Until the save has been read back, its own button is still there for another tap to land on.
+      if (pause) await pause.then(() => readBack(client));
     } finally {
       locked.current = false;
       setBusy(false);
