@@ -32,5 +32,3 @@ export function Overlays(): ReactElement {
     </>
   );
 }
-
-export { Overlays as Toasts };

@@ -32,7 +32,8 @@ interface Options {
 
 /** Ends when the answers on the screen have been read again. A failed read is shown by its own screen. */
 async function readBack(client: QueryClient | undefined): Promise<void> {
-  const reads = client?.getQueryCache().findAll({ type: 'active', stale: true, fetchStatus: 'fetching' }) ?? [];
+  const reads =
+    client?.getQueryCache().findAll({ type: 'active', stale: true, fetchStatus: 'fetching' }) ?? [];
   await Promise.allSettled(reads.map((read) => read.promise));
 }
 
