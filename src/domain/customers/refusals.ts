@@ -1,1 +1,13 @@
-export type CustomersRefusal = 'customerOwes' | 'customerAwaitsDelivery' | 'customerHoldsContainers';
+export type CustomersRefusal =
+  | 'customerOwes'
+  | 'customerAwaitsDelivery'
+  | 'customerHoldsContainers'
+  | 'importTooLarge'
+  | 'importTooManyRows'
+  | 'importEmpty'
+  | 'importNotAList'
+  | 'importOldExcel'
+  | 'importDamaged'
+  | 'importBrokenQuote'
+  | 'importNobodyNew'
+  | 'importUsed';

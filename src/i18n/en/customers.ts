@@ -1,4 +1,5 @@
 import type { CustomersRefusal } from '../../domain/customers/refusals';
+import { importing } from './customers/importing';
 
 export const customers = {
   title: 'Customer',
@@ -114,6 +115,7 @@ export const customers = {
     another: 'Save and add another',
     added: '{{name}} added',
   },
+  import: importing,
   receivables: {
     total_one: 'Owed by {{count}} customer',
     total_other: 'Owed by {{count}} customers',
@@ -130,4 +132,15 @@ export const customersRefusals = {
   customerAwaitsDelivery: 'This customer has an order still to deliver. Deliver or cancel it first.',
   customerHoldsContainers:
     'This customer still holds containers. Record their return, or archive the customer.',
+  importTooLarge:
+    'This file holds more than {{max}} MB. Save the customers alone, without pictures or other tabs.',
+  importTooManyRows: 'This list has more than 20,000 rows. Split it, and import each part.',
+  importEmpty: 'There is nothing in this list.',
+  importNotAList: 'This is not a list of customers. Choose a .xlsx, .csv or .vcf file.',
+  importOldExcel:
+    'This is an old Excel file, or it has a password. Save it again as .xlsx or .csv, with no password.',
+  importDamaged: 'This workbook is damaged or incomplete. Save or copy it again.',
+  importBrokenQuote: 'Row {{row}} has a quotation mark that is never closed. Remove it, and try again.',
+  importNobodyNew: 'Everyone on this list is already here.',
+  importUsed: 'This import cannot be taken back, because {{name}} has been used since.',
 } as const satisfies Record<CustomersRefusal, string>;
