@@ -1,7 +1,7 @@
-import { fold } from '../text';
+import { searchable } from '../text';
 
 export interface AreaGroup<T> {
-  /** The same for "Poblacion" and "población". Empty for those with no area. */
+  /** The same for "Sto. Niño" and "sto nino". Empty for those with no area. */
   key: string;
   area?: string;
   members: T[];
@@ -12,7 +12,7 @@ export function byArea<T>(items: readonly T[], areaOf: (item: T) => string | und
   const groups = new Map<string, AreaGroup<T>>();
   for (const item of items) {
     const area = areaOf(item);
-    const key = fold(area ?? '');
+    const key = searchable(area ?? '');
     const group = groups.get(key) ?? { key, area, members: [] };
     group.members.push(item);
     groups.set(key, group);
