@@ -1,3 +1,4 @@
+import { csvOf, longList, workbookOf } from '../test/support/lists';
 import { addProduct, byId, byText, openSample, openTab, setUpStation } from './support/app';
 import { expect, test } from './support/test';
 
@@ -103,4 +104,47 @@ test('the list filters by habit and area, and a renamed customer stays on show',
   const area = (await byId(page, 'customers-area').getAttribute('aria-label'))!;
   await expect(byId(page, 'customer-row').filter({ hasNotText: area })).toHaveCount(0);
   await expect(byId(page, 'customer-text').nth(1)).toBeVisible();
+});
+
+test('a list is previewed, imported once and taken back', async ({ page }) => {
+  const choose = async (bytes: Uint8Array) => {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      byId(page, 'import-pick').click(),
+    ]);
+    await chooser.setFiles({
+      name: 'list',
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    });
+  };
+  await setUpStation(page);
+  await byId(page, 'start-import').click();
+  await choose(Buffer.from('%PDF-1.7'));
+  await expect(byId(page, 'import-error')).toContainText('not a list of customers');
+
+  await choose(workbookOf({ Suki: [...longList(3), ['Unclear', '', '', '', '1.250']] }));
+  await expect(byId(page, 'import-owed')).toHaveText('₱153.00');
+  await expect(byId(page, 'import-problem')).toHaveText([/Row 5 · Unclear.*1\.250/]);
+  await byId(page, 'import-row').first().click();
+  await expect(byId(page, 'import-owed')).toHaveText('₱127.50');
+  await byId(page, 'import-confirm').click();
+  await expect(byId(page, 'import-done')).toContainText('2 customers imported');
+
+  await choose(Buffer.from(csvOf(longList(3), ';'), 'latin1'));
+  await expect(byId(page, 'import-row')).toHaveText([/Suki Ibañez 0/]);
+  await expect(byId(page, 'import-known')).toHaveCount(2);
+  await byId(page, 'import-cancel').click();
+
+  await byId(page, 'import-text').fill('Rosa Lim\t120');
+  await byId(page, 'import-read').click();
+  await byId(page, 'import-column').last().selectOption({ label: 'What they owe' });
+  await expect(byId(page, 'import-owed')).toHaveText('₱120.00');
+  await byId(page, 'import-confirm').click();
+
+  await byId(page, 'import-past').filter({ hasText: '2 customers' }).getByTestId('import-undo').click();
+  await byId(page, 'dialog-action').click();
+  await expect(byId(page, 'import-past')).toHaveCount(1);
+  await openTab(page, 'customers');
+  await expect(byId(page, 'customer-row')).toHaveText([/Rosa Lim.*Owes ₱120.00/]);
 });

@@ -4,7 +4,9 @@ import type { Day } from '../../domain/days';
 import type { ContainerMove, Customer } from '../../domain/records';
 import { BALANCE, SALE, UNPAID_ORDERS } from '../conditions';
 import type { SqlValue } from '../connection';
-import { Queries } from '../sql';
+import { Queries, sparseIndex } from '../sql';
+import { ImportQueries } from './customers/imports';
+import { isReferredTo } from './customers/references';
 
 export interface CustomerEntry extends Customer {
   balanceCentavos: number;
@@ -62,7 +64,12 @@ function habitSales(columns: string, customerId: string): string {
 const RECENT_SALES = 300;
 
 export class CustomerQueries extends Queries {
-  static override readonly indexes = ['CREATE INDEX customers_search ON customers (search);'];
+  static override readonly indexes = [
+    'CREATE INDEX customers_search ON customers (search);',
+    sparseIndex('customers', 'importKey'),
+  ];
+
+  readonly imports = new ImportQueries(this.connection);
 
   private async entries(from: string, params: SqlValue[]): Promise<CustomerEntry[]> {
     const rows = await this.selectWith<'customers', { balanceCentavos: number }>(
@@ -171,8 +178,7 @@ export class CustomerQueries extends Queries {
 
   async ties(customerId: number): Promise<CustomerTies> {
     const [row] = await this.connection.query<Record<keyof CustomerTies, number>>(
-      `SELECT EXISTS (SELECT 1 FROM orders WHERE customerId = ?1)
-           OR EXISTS (SELECT 1 FROM containerMoves WHERE customerId = ?1) AS onRecord,
+      `SELECT ${isReferredTo('customers', '?1')} AS onRecord,
          EXISTS (SELECT 1 FROM orders INDEXED BY orders_status
                  WHERE status IN ('open', 'assigned', 'failed') AND type = 'delivery' AND customerId = ?1)
            AS awaitsDelivery`,

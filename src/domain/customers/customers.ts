@@ -37,9 +37,11 @@ export function saveCustomer(book: Book, form: CustomerForm): Customer {
       ? book.add('customers', { ...contact, ...fresh })
       : book.update('customers', liveCustomer(book, form.id).id, { ...contact, key: form.key });
   const { openingCentavos = 0, openingContainers: counts = NO_CONTAINERS } = form;
-  if (checkAmount(openingCentavos) > 0) openBalance(book, id, openingCentavos, form.openingDay);
+  const { key } = form;
+  if (checkAmount(openingCentavos) > 0)
+    book.update('orders', openBalance(book, id, openingCentavos, form.openingDay).id, { key });
   if (counts.gallon !== 0 || counts.slim !== 0)
-    moveAtCounter(book, { customerId: id, reason: 'opening', counts });
+    moveAtCounter(book, { customerId: id, reason: 'opening', counts, key });
   return book.get('customers', id);
 }
 

@@ -20,6 +20,8 @@ export const CUSTOMERS_RECORDS = {
     advanceCentavos: optional(money),
     /** Held against their containers. It is in the drawer, and is not the station's. */
     depositCentavos: optional(money),
+    /** The key of the import that added them. */
+    importKey: key,
     key,
     flagged,
   },

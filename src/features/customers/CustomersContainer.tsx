@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useGo } from '../../context/navigation';
+import { useMay } from '../../context/session';
 import { usePaged } from '../../context/useLive';
 import { useSelection } from '../../context/useSelection';
 import { searchCustomers } from '../../services/customers/customers';
@@ -11,6 +12,7 @@ import { CustomersScreen } from './CustomersScreen';
 
 export function CustomersContainer(): ReactElement {
   const go = useGo();
+  const mayImport = useMay('manage');
   const [search, setSearch] = useState<Search>({ text: '' });
   const { text, only, area } = search;
   const filter = { text, areas: area?.spellings, archived: only === 'archived', late: only === 'late' };
@@ -27,6 +29,7 @@ export function CustomersContainer(): ReactElement {
       customers={customers}
       selection={selection}
       onAdd={() => go.to('NewCustomer')}
+      onImport={mayImport ? () => go.to('ImportCustomers') : undefined}
       onReceivables={() => go.to('Receivables')}
       detail={id !== undefined && <CustomerPanel key={id} id={id} onAct={selection.hold} onDeleted={reset} />}
     />

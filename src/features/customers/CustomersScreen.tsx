@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { Divider } from '../../components/Card';
 import { SearchField } from '../../components/fields/TextField';
 import { Inline, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
@@ -10,6 +11,7 @@ import { Empty } from '../../components/States';
 import type { Paged } from '../../context/useLive';
 import type { Selection } from '../../context/useSelection';
 import { space } from '../../design/tokens';
+import { useWindowSize } from '../../design/windowSize';
 import { t } from '../../i18n';
 import type { ListedCustomer } from '../../services/customers/lists';
 import { ContactButtons } from './ContactButtons';
@@ -22,11 +24,13 @@ interface CustomersScreenProps {
   customers: Paged<ListedCustomer>;
   selection: Selection;
   onAdd: () => void;
+  /** For the owner only. */
+  onImport?: () => void;
   onReceivables: () => void;
   detail: ReactNode;
 }
 
-function Nobody({ search, onAdd }: Pick<CustomersScreenProps, 'search' | 'onAdd'>): ReactElement {
+function Nobody({ search, onAdd, onImport }: CustomersScreenProps): ReactElement {
   const { text, only, area } = search;
   if (text.trim() || (area && !only)) {
     return (
@@ -49,15 +53,25 @@ function Nobody({ search, onAdd }: Pick<CustomersScreenProps, 'search' | 'onAdd'
   return (
     <Empty icon="users" title={t('customers.empty')} hint={t('customers.emptyHint')}>
       <Button label={t('customers.add')} icon="user-plus" onPress={onAdd} />
+      {onImport && <Button label={t('customers.import.title')} icon="download" onPress={onImport} />}
     </Empty>
   );
 }
 
 export function CustomersScreen(props: CustomersScreenProps): ReactElement {
-  const { search, onSearch, selection, onAdd } = props;
+  const { search, onSearch, selection, onAdd, onImport } = props;
+  const { rail } = useWindowSize();
+  const importing = onImport && {
+    label: t('customers.import.title'),
+    onPress: onImport,
+    testID: 'customers-import',
+  };
   const [contactProblem, setContactProblem] = useState<string>();
   // A filtered list is one to ring round.
   const toReach = search.only ? search.only !== 'archived' : search.area !== undefined;
+  // Where there is no room beside Add, it scrolls away with the whole list.
+  const importAboveRows =
+    !rail && !search.text && !search.only && !search.area && props.customers.data?.length;
   const list = (
     <>
       <Inline>
@@ -69,6 +83,9 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
             testID="customer-search"
           />
         </Stack>
+        {importing && rail && (
+          <Button {...importing} label={t('customers.import.action')} spoken={importing.label} />
+        )}
         <Button
           label={t('common.add')}
           spoken={t('customers.add')}
@@ -105,7 +122,15 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
             ) : null}
           </Inline>
         )}
-        empty={<Nobody search={search} onAdd={onAdd} />}
+        header={
+          importing && importAboveRows ? (
+            <>
+              <Button {...importing} kind="plain" icon="download" />
+              <Divider />
+            </>
+          ) : undefined
+        }
+        empty={<Nobody {...props} />}
       />
     </>
   );

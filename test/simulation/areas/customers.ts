@@ -15,6 +15,26 @@ export function work({ maybe, key, customer, amount, counts, on, dice }: Picker)
         },
       ],
     ],
+    importCustomers: [
+      1,
+      () => {
+        const people = Array.from({ length: dice.between(1, 3) }, () => ({
+          name: key(),
+          openingCentavos: amount(),
+          openingContainers: counts(),
+        }));
+        return [OWNER, { key: key(), people: [...people, ...(maybe(0.5, people) ?? [])] }];
+      },
+    ],
+    undoImport: [
+      2,
+      () =>
+        on(
+          'customers WHERE importKey IS NOT NULL',
+          (row) => [OWNER, (row as { importKey?: string }).importKey],
+          3,
+        ),
+    ],
     setOwnPrices: [
       1,
       async () => [
@@ -44,11 +64,35 @@ export function work({ maybe, key, customer, amount, counts, on, dice }: Picker)
   };
 }
 
+/** The customers that each import added and that are still there, by its key. */
+const imports = new Map<string, Set<number>>();
+
 export const audit = entries({
   saveCustomer(form: { openingCentavos?: number; openingContainers?: Pair }, { id }: Made) {
     this.people.set(id, { held: { ...none(), ...form.openingContainers }, prices: new Map() });
     if (form.openingCentavos)
       this.open({ customerId: id, lines: [], opening: form.openingCentavos, place: 'counter' });
+  },
+
+  importCustomers({ key, people }: { key: string; people: { name: string }[] }) {
+    const ids = new Set<number>();
+    for (const person of new Map(people.map((each) => [each.name, each])).values()) {
+      const id = Math.max(...this.people.keys()) + 1;
+      this.saveCustomer!(person, { id });
+      ids.add(id);
+    }
+    imports.set(key, ids);
+  },
+
+  undoImport(key: string) {
+    for (const id of imports.get(key)!) {
+      for (const bill of this.bills.filter(({ customerId, removed }) => customerId === id && !removed)) {
+        if (!bill.opening || this.paid(bill) > 0)
+          throw new Error(`Customer ${id} was taken back after being used.`);
+        Object.assign(bill, { place: 'cancelled', removed: true });
+      }
+      this.people.get(id)!.held = none();
+    }
   },
 
   setOwnPrices(form: { customerId: number; prices: { productId: number; priceCentavos: number }[] }) {
@@ -64,6 +108,7 @@ export const audit = entries({
   },
 
   deleteCustomer({ id }: Made) {
+    for (const ids of imports.values()) ids.delete(id);
     if (this.debtsOf(id).length > 0) throw new Error(`Customer ${id} was deleted while owing.`);
     this.people.set(id, { held: none(), prices: new Map() });
   },

@@ -27,6 +27,15 @@ export function FirstSteps({ hasProducts, go }: { hasProducts: boolean; go: Go }
           onPress={() => (hasProducts ? go.to('QuickOrder') : go.to('NewProduct'))}
         />
       </Inline>
+      <Inline>
+        <Button
+          label={t('customers.import.title')}
+          icon="download"
+          kind="plain"
+          onPress={() => go.to('ImportCustomers')}
+          testID="start-import"
+        />
+      </Inline>
     </Card>
   );
 }
