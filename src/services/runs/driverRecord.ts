@@ -8,6 +8,11 @@ import { sheetsOf, type RunDetail } from './sheets';
 
 export type { DriverTotals } from '../../data/queries/runs/drivers';
 
+/** What a list of a driver's runs shows of each. */
+export interface PastRun extends Pick<RunDetail, 'run' | 'progress' | 'remittance'> {
+  containers: Pick<RunDetail['containers'], 'delivered' | 'missing'>;
+}
+
 const checkDays = ({ from, to }: DayRange): DayRange => ({ from: checkDay(from), to: checkDay(to) });
 
 export const driverTotals = read('manage', ({ store }, range: DayRange) =>
