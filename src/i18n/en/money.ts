@@ -1,6 +1,9 @@
 import type { MoneyRefusal } from '../../domain/money/refusals';
+import { drawer, drawerRefusals, figures } from './money/drawer';
 
 export const money = {
+  drawer,
+  figures,
   payment: {
     add: 'Add payment',
     owed: 'Owed',
@@ -45,6 +48,7 @@ export const money = {
 } as const;
 
 export const moneyRefusals = {
+  ...drawerRefusals,
   nothingOwed: 'Nothing is owed.',
   paidBeforeOrder: 'That day is before the order was made. Pick a later day.',
   refundFirst: 'Some of this money was handed back. The owner must void that refund first.',

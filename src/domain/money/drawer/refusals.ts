@@ -1,0 +1,2 @@
+export type DrawerRefusal =
+  'moreThanCounted' | 'alreadyClosed' | 'nothingOver' | 'cannotTakeBack' | 'paidOutHasReceipt';
