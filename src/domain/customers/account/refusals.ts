@@ -1,0 +1,2 @@
+export type AccountRefusal =
+  'statementBackwards' | 'unknownPlaceholder' | 'reminderNeedsAmount' | 'invalidGcash';
