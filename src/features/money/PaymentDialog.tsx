@@ -27,8 +27,8 @@ import { OldDebtsChip, ReferenceField, RestChoice } from './TenderFields';
 
 interface PaymentDialogProps {
   title: string;
-  /** One order of a customer's, or all that they owe. */
-  towards: { orderId?: number; customerId: number };
+  /** One order, or all that a customer owes. */
+  towards: { customerId?: number; order?: Order };
   /** Told what was saved. Show its change with a ChangeNotice, which stays after the dialog has gone. */
   onSaved?: (settled: Settled) => void;
   onClose: () => void;
@@ -38,12 +38,13 @@ type Choices = Pick<CounterPayment, 'extra' | 'paysWrittenOff' | 'reference'>;
 
 function PaymentForm({
   title,
-  towards,
+  towards: { customerId, order },
   orders,
   onSaved,
   onClose,
 }: PaymentDialogProps & { orders: Order[] }): ReactElement {
   const today = useToday();
+  const towards = { customerId, orderId: order?.id };
   const [entryDay, setEntryDay] = useEntryDay('payment');
   const [key] = useSaveKey();
   const command = useCommand(takePayment);
@@ -189,8 +190,11 @@ function PaymentForm({
 
 /** Takes money at the counter, and shows where it goes before it is saved. */
 export function PaymentDialog(props: PaymentDialogProps): ReactElement | null {
-  const { data, error, retry } = useOnce(openAccount, props.towards.customerId);
-  if (data) return <PaymentForm {...props} orders={data.orders} />;
+  const { customerId, order } = props.towards;
+  const { data, error, retry } = useOnce(openAccount, customerId ?? 0);
+  // A restored walk-in can be unpaid and have no customer.
+  const nameless = order && customerId === undefined ? [order] : undefined;
+  if (data) return <PaymentForm {...props} orders={nameless ?? data.orders} />;
   if (!error) return null;
   return (
     <ConfirmDialog

@@ -114,10 +114,10 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
       <OrderChanges changes={detail.changes} />
 
       {undo.approval}
-      {asking === 'payment' && order.customerId !== undefined && (
+      {asking === 'payment' && (
         <PaymentDialog
           title={t('money.payment.add')}
-          towards={{ orderId: order.id, customerId: order.customerId }}
+          towards={{ order, customerId: order.customerId }}
           onSaved={setSettled}
           onClose={close}
         />
