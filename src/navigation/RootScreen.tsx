@@ -3,17 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { Loaded } from '../components/States';
 import { StationContext, useProfile, useSession, useStation } from '../context/session';
 import { useLive } from '../context/useLive';
+import { isDriversPhone } from '../domain/phone/driversPhone';
 import { RecoveryCodeDialog, SignInContainer } from '../features/people';
 import { ClockQuestion, SetupContainer } from '../features/station';
 import { stationAndProfiles } from '../services/station/station';
+import { PhoneNavigator } from './PhoneNavigator';
 import { StationNavigator } from './StationNavigator';
 
 function CurrentScreen({ launchProfileId }: { launchProfileId: number | undefined }): ReactElement {
-  const { station } = useStation();
+  const { station, profiles } = useStation();
   const profile = useProfile();
   const signIns = useSession((session) => session.signIns);
   // Setup saves the station a moment before it signs the owner in. Keeping it up avoids a flash of the profile list.
   const [settingUp] = useState(!station);
+  if (isDriversPhone(profiles)) return <PhoneNavigator />;
   if (settingUp) return <SetupContainer />;
   if (!profile) return <SignInContainer />;
   return (

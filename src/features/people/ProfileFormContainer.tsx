@@ -14,6 +14,7 @@ import { ROLES, type Role } from '../../domain/records';
 import { t } from '../../i18n';
 import { saveProfile } from '../../services/people/profiles';
 import type { ProfileCard } from '../../services/station/station';
+import { DriverPhones } from '../phone';
 
 function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role: Role }): ReactElement {
   const go = useGo();
@@ -110,6 +111,7 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
           hint={t('station.settings.profile.activeHint')}
         />
       )}
+      {profile && <DriverPhones profile={profile} />}
     </FormPage>
   );
 }

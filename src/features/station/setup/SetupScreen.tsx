@@ -12,6 +12,7 @@ import { Fact } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { RestorePanel } from '../../backup';
+import { PhoneSetupButton } from '../../phone';
 
 export interface SetupValues {
   name: string;
@@ -81,6 +82,7 @@ export function SetupScreen({
         onPress={onSample}
         testID="sample-open"
       />
+      <PhoneSetupButton />
       <RestorePanel />
     </Page>
   );
