@@ -1,10 +1,11 @@
 import { Linking } from 'react-native';
 
 import { isMobile, phoneNumbers } from '../domain/customers/phones';
+import { replaceNonCharacters } from '../domain/text';
 
-function open(scheme: 'tel' | 'sms', number: string | undefined): Promise<boolean> {
+function open(scheme: 'tel' | 'sms', number: string | undefined, query = ''): Promise<boolean> {
   if (!number) return Promise.resolve(false);
-  return Linking.openURL(`${scheme}:${number}`).then(
+  return Linking.openURL(`${scheme}:${number}${query}`).then(
     () => true,
     () => false,
   );
@@ -16,7 +17,8 @@ export function callPhone(field: string): Promise<boolean> {
 }
 
 /** Opens a new text to the first mobile number in a phone field, and says whether it could. */
-export function textPhone(field: string): Promise<boolean> {
+export function textPhone(field: string, message?: string): Promise<boolean> {
   const numbers = phoneNumbers(field);
-  return open('sms', numbers.find(isMobile) ?? numbers[0]);
+  const query = message && `?body=${encodeURIComponent(replaceNonCharacters(message, ''))}`;
+  return open('sms', numbers.find(isMobile) ?? numbers[0], query);
 }

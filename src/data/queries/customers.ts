@@ -5,6 +5,7 @@ import type { ContainerMove, Customer } from '../../domain/records';
 import { BALANCE, SALE, UNPAID_ORDERS } from '../conditions';
 import type { SqlValue } from '../connection';
 import { Queries, sparseIndex } from '../sql';
+import { AccountQueries } from './customers/account';
 import { ImportQueries } from './customers/imports';
 import { isReferredTo } from './customers/references';
 
@@ -67,8 +68,10 @@ export class CustomerQueries extends Queries {
   static override readonly indexes = [
     'CREATE INDEX customers_search ON customers (search);',
     sparseIndex('customers', 'importKey'),
+    ...AccountQueries.indexes,
   ];
 
+  readonly account = new AccountQueries(this.connection);
   readonly imports = new ImportQueries(this.connection);
 
   private async entries(from: string, params: SqlValue[]): Promise<CustomerEntry[]> {

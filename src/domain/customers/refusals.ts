@@ -1,4 +1,7 @@
+import type { AccountRefusal } from './account/refusals';
+
 export type CustomersRefusal =
+  | AccountRefusal
   | 'customerOwes'
   | 'customerAwaitsDelivery'
   | 'customerHoldsContainers'

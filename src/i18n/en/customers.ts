@@ -1,7 +1,9 @@
 import type { CustomersRefusal } from '../../domain/customers/refusals';
+import { account, accountRefusals } from './customers/account';
 import { importing } from './customers/importing';
 
 export const customers = {
+  account,
   title: 'Customer',
   add: 'Add customer',
   addNew: 'Add as new',
@@ -128,6 +130,7 @@ export const customers = {
 } as const;
 
 export const customersRefusals = {
+  ...accountRefusals,
   customerOwes: 'This customer still owes {{balanceCentavos}}. Archive them instead.',
   customerAwaitsDelivery: 'This customer has an order still to deliver. Deliver or cancel it first.',
   customerHoldsContainers:
