@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { addDriver, addProduct, byId, byText, setUpStation, switchProfile, takeOrder } from './support/app';
+import { dayOf } from '../src/domain/days';
+import { confirmPlan } from '../src/services/runs/planning';
+import { exported } from '../test/support/bundles';
+import { DRIVER, key, testStation, withStops } from '../test/support/station';
+import { addDriver, addProduct, button, byId, byText, openTab, setUpStation, switchProfile, takeOrder } from './support/app';
+import { startFromBundle } from './support/bundle';
 import { planAllWaiting } from './support/runs';
 import { expect, test } from './support/test';
 
@@ -100,4 +105,79 @@ test('a remittance takes only valid money, waits for the owner, and then locks t
   await expect(byId(page, 'run-locked')).toBeVisible();
   await expect(byId(page, 'stop-row')).toHaveCount(1);
   await expect(page.getByRole('button', { name: /Undo/ })).toHaveCount(0);
+});
+
+/** Staff at a run for Ana, Ben, Cora and an office that pays later. Each holds 3 gallons, and ordered 3. */
+async function openPaperRun(page: Page) {
+  const today = dayOf(new Date());
+  const station = await testStation();
+  station.setClock(`${today}T00:00`);
+  const orderIds = [];
+  for (const name of ['Ana', 'Ben', 'Cora', 'Office']) {
+    const form = { openingContainers: { gallon: 3, slim: 0 }, paysLater: name === 'Office' };
+    orderIds.push((await station.order(await station.addCustomer(name, form), 3)).id);
+  }
+  await station.call(confirmPlan, withStops({ key: key(), driverId: DRIVER, date: today, orderIds }));
+  await startFromBundle(page, await exported(station.gate));
+  await switchProfile(page, 'Counter');
+  await openTab(page, 'deliveries');
+  await byId(page, 'run-card').click();
+}
+
+test('staff check in four stops with three exceptions in six taps, and a later change outdates the hand-in', async ({ page }) => {
+  await openPaperRun(page);
+  await byId(page, 'run-left').click();
+  await expect(byText(page, /Left .*\d/)).toBeVisible();
+  await expect(byId(page, 'run-to-collect')).toHaveText('₱225.00');
+
+  const taps = await tapCounter(page);
+  const row = (name: string) => byId(page, 'check-in-row').filter({ hasText: name });
+  await byId(page, 'run-check-in').click();
+  await row('Ana').getByRole('button', { name: /^Fewer.*Gallon refill/ }).click();
+  await row('Ben').getByTestId('check-in-ewallet').click();
+  await row('Cora').getByTestId('check-in-failed').click();
+  await row('Cora').getByRole('checkbox', { name: 'Closed' }).click();
+  await expect(byId(page, 'check-in-total')).toHaveText('₱50.00 cash · ₱75.00 e-wallet · 8 gallon back');
+  await byId(page, 'check-in-save').click();
+  await expect(byId(page, 'remit-expected')).toHaveText('₱50.00');
+  expect(await taps()).toBe(6);
+  await expect(byId(page, 'remit-stop')).toContainText([/₱50.00/, /e-wallet/, /Failed: Closed/, /₱75.00 owed/]);
+
+  await expect(byId(page, 'remit-back-gallon')).toHaveValue('');
+  await byId(page, 'remit-all-there').click();
+  await expect(byId(page, 'remit-back-gallon')).toHaveValue('4');
+  await expect(byId(page, 'remit-empties-gallon')).toHaveValue('8');
+  await byId(page, 'remit-received').fill('50');
+  await byId(page, 'remit-confirm').click();
+  await expect(byId(page, 'remit-waiting')).toBeVisible();
+
+  await page.goto('/runs/1/drive');
+  await button(page, 'Undo the stop at Cora').click();
+  await byId(page, 'dialog-action').click();
+  await byId(page, 'stop-change').click();
+  await byId(page, 'line-quantity').fill('30');
+  await byId(page, 'door-save').click();
+  await expect(byText(page, /has 4 gallon on board/)).toBeVisible();
+  await byId(page, 'beyond-load').click();
+  await byId(page, 'drive-remit').click();
+  await expect(byId(page, 'remit-outdated')).toContainText('₱50.00');
+  await expect(byId(page, 'remit-received')).toHaveValue('');
+  await expect(byId(page, 'remit-undone')).toContainText(['Cora']);
+});
+
+test('a visit or a road sale that is not recorded leaves nothing behind', async ({ page }) => {
+  await openPaperRun(page);
+  await byId(page, 'run-drive').click();
+  await byId(page, 'road-visit').click();
+  await byId(page, 'customer-row').filter({ hasText: 'Ben' }).first().click();
+  await expect(byId(page, 'door-save')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(byId(page, 'stop-name')).toHaveText('Ana');
+  await byId(page, 'road-sale').click();
+  await byId(page, 'customer-row').filter({ hasText: 'Cora' }).first().click();
+  await byId(page, 'line-add').first().click();
+  await byId(page, 'dialog-action').click();
+  await expect(byId(page, 'stop-delivered')).toContainText('₱25.00 cash');
+  await page.goto('/orders');
+  await expect(byId(page, 'order-row')).toHaveCount(4);
 });

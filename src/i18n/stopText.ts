@@ -1,3 +1,4 @@
+import { pesos } from '../domain/pesos';
 import { CONTAINER_TYPES, type Containers } from '../domain/records';
 import type { StopSheet } from '../domain/runs/runSheet';
 import { t } from '.';
@@ -26,6 +27,15 @@ export function takingsText(cashCentavos: number, ewalletCentavos: number, retur
   );
 }
 
+export function owedText(centavos: number): string | undefined {
+  return centavos > 0 ? t('runs.drive.records.owed', { amount: pesos(centavos) }) : undefined;
+}
+
+/** Delivered, and its order cancelled since. */
+export function isCancelled({ outcome, order }: StopSheet): boolean {
+  return outcome === 'delivered' && order.status === 'cancelled';
+}
+
 /** What was recorded at a stop that is marked. */
 export function outcomeText(stop: StopSheet): string {
   if (stop.outcome === 'failed')
@@ -33,6 +43,9 @@ export function outcomeText(stop: StopSheet): string {
       t('runs.drive.records.failed', { reason: stop.failReason ?? '' }),
       emptiesText(stop.returned),
     );
-  if (stop.order.status === 'cancelled') return t('runs.drive.records.cancelled');
-  return takingsText(stop.collectedCentavos, stop.ewalletCentavos, stop.returned);
+  if (isCancelled(stop)) return t('runs.drive.records.cancelled');
+  return joined(
+    takingsText(stop.collectedCentavos, stop.ewalletCentavos, stop.returned),
+    owedText(stop.owedCentavos),
+  );
 }

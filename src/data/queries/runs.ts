@@ -1,7 +1,31 @@
 import type { Day } from '../../domain/days';
-import type { Order, Remittance, Run } from '../../domain/records';
-import { SALE, UNREMITTED } from '../conditions';
+import type { Order, Records, Remittance, Run } from '../../domain/records';
+import { SALE, UNPAID_ORDERS, UNREMITTED } from '../conditions';
 import { Queries } from '../sql';
+import { TABLES, toRecord } from '../tables';
+
+const among = (parameter: number): string => `IN (SELECT value FROM json_each(?${parameter}))`;
+
+/** ?1 is the runs, ?2 their stops' orders, ?3 those still to do, and ?4 the customers that only the runs name. */
+const SHEET_RECORDS = {
+  orders: `id IN (SELECT value FROM json_each(?2)
+    UNION SELECT id FROM ${UNPAID_ORDERS} AND customerId IN (SELECT customerId FROM orders WHERE id ${among(3)}))`,
+  customers: `id IN (SELECT customerId FROM orders WHERE id ${among(2)} UNION SELECT value FROM json_each(?4))`,
+  payments: `orderId ${among(3)} AND fromAdvance`,
+  sums: `runId ${among(1)} AND ewalletCentavos`,
+  products: 'true',
+  profiles: 'true',
+};
+
+export type SheetRecords = { [C in keyof typeof SHEET_RECORDS]: Records[C][] };
+
+const SHEETS = Object.entries(SHEET_RECORDS)
+  .map(
+    ([name, condition]) =>
+      `SELECT '${name}' AS name, json_group_array(json_array(${TABLES[name as keyof SheetRecords].columns})) AS records
+       FROM ${name} WHERE ${condition}`,
+  )
+  .join(' UNION ALL ');
 
 export interface RemittedRun {
   run: Run;
@@ -20,6 +44,29 @@ export class RunQueries extends Queries {
   /** Oldest first. They stay here past midnight until they are remitted. */
   unremitted(): Promise<Run[]> {
     return this.select('runs', `runs INDEXED BY runs_unremitted WHERE ${UNREMITTED} ORDER BY date, id`);
+  }
+
+  /** In one statement, all that the sheets of these runs show. */
+  async sheetRecords(runs: readonly Run[]): Promise<SheetRecords> {
+    const stops = runs.flatMap((run) => run.stops);
+    const ids = [
+      runs.map((run) => run.id),
+      stops.map((stop) => stop.orderId),
+      stops.filter((stop) => stop.outcome === 'pending').map((stop) => stop.orderId),
+      [...stops.map((stop) => stop.failedOrder), ...runs.flatMap((run) => run.undone)].flatMap(
+        (mark) => mark?.customerId ?? [],
+      ),
+    ];
+    const rows = await this.connection.query<{ name: keyof SheetRecords; records: string }>(
+      SHEETS,
+      ids.map((list) => JSON.stringify(list)),
+    );
+    return Object.fromEntries(
+      rows.map(({ name, records }) => [
+        name,
+        (JSON.parse(records) as unknown[][]).map((values) => toRecord(name, values)),
+      ]),
+    ) as SheetRecords;
   }
 
   /** The deliveries in Unassigned, oldest first. */

@@ -28,6 +28,8 @@ const stop = {
   delivered: optional(containers),
   /** How many of those were more than the run was known to have on board. */
   beyondLoad: optional(containers),
+  /** What was still unpaid of a delivered order when the run was remitted. */
+  owedCentavos: optional(money),
   /** The order's lines before the driver changed a quantity, for Undo. */
   plannedLines: optional(lines),
   /** Added by the driver, so its containers come out of the spares. */

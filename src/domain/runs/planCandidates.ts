@@ -21,26 +21,35 @@ interface Offered {
 
 /** What could become a stop: an order that waits, or a customer's usual order that does not exist yet. */
 export type Candidate = Offered &
-  ({ order: Order; customer?: Customer } | { order?: undefined; customer: Customer; nextDay?: Day });
+  (
+    | { order: Order; customer?: Customer }
+    | { order?: undefined; customer: Customer; nextDay?: Day; noUsual: boolean }
+  );
 
 export function waitingCandidate(order: Order, customer: Customer | undefined, onRoute = false): Candidate {
   return { id: `order-${order.id}`, order, customer, lines: order.lines, preset: onRoute, onRoute };
 }
 
-/** The customer's usual order at their own price, ticked if they are due by `date`. */
+/** Whether someone this many days past their expected day starts ticked. */
+export function isDueAfter(daysLate: number | undefined): boolean {
+  return daysLate !== undefined && daysLate >= 0 && daysLate <= LAPSED_DAYS;
+}
+
+/** The customer's usual order at their own price, ticked if they are due by `date`. With no usual order, one refill. */
 export function suggestion(
   customer: Customer,
   { usualItems, nextDay }: Habit,
   products: readonly Product[],
   date: Day,
 ): Candidate | undefined {
-  const items = usualItems.filter((item) =>
-    products.some(({ id, active }) => id === item.productId && active),
-  );
-  if (items.length === 0 || customer.archived || customer.deleted) return undefined;
-  const preset = nextDay !== undefined && nextDay <= date && daysBetween(nextDay, date) <= LAPSED_DAYS;
-  const lines = priceItems(items, products, customer);
-  return { id: `usual-${customer.id}`, customer, lines, nextDay, preset, onRoute: true };
+  const onSale = products.filter(({ active }) => active);
+  const first = onSale.find(({ kind }) => kind === 'refill') ?? onSale[0];
+  if (!first || customer.archived || customer.deleted) return undefined;
+  const usual = usualItems.filter((item) => onSale.some(({ id }) => id === item.productId));
+  const noUsual = usual.length === 0;
+  const lines = priceItems(noUsual ? [{ productId: first.id, qty: 1 }] : usual, products, customer);
+  const preset = !noUsual && nextDay !== undefined && isDueAfter(daysBetween(nextDay, date));
+  return { id: `usual-${customer.id}`, customer, lines, nextDay, noUsual, preset, onRoute: true };
 }
 
 export type PlannedStop = { orderId: number } | { customerId: number; items: Item[] };

@@ -1,6 +1,8 @@
 import type { Book } from '../book';
 import { checkContainers } from '../containers/containers';
+import { moveDrawer } from '../money/drawer/moves';
 import { livePayments } from '../money/parts';
+import { balanceOf } from '../orders/orderState';
 import { checkAmount } from '../pesos';
 import type { Containers, Remittance, Run } from '../records';
 import { demand } from '../refusal';
@@ -44,8 +46,10 @@ export function cashHandedOver(remittance: Remittance): number {
   return receivedCentavos - (owedToDriverCentavos ? Math.max(0, expectedCentavos) : spentCentavos);
 }
 
-/** Records that the station now has this much of the run's cash in all. */
+/** Records that the station now has this much of the run's cash in all. The drawer moves by the difference. */
 export function receiveCash(book: Book, runId: number, centavos: number): void {
+  const { driverId, receivedCashCentavos = 0 } = book.get('runs', runId);
+  moveDrawer(book, { kind: 'runCash', centavos: centavos - receivedCashCentavos, runId, driverId });
   book.update('runs', runId, { receivedCashCentavos: centavos || undefined });
 }
 
@@ -72,8 +76,13 @@ export function handIn(book: Book, entry: HandIn): Run {
 /** Locks the run. Its money was counted when each stop was marked, so this only marks it as remitted. */
 export function remit(book: Book, entry: HandIn): Remittance {
   const { runId, spentCentavos } = entry;
-  const entered = handIn(book, entry).handIn;
-  const run = book.update('runs', runId, { status: 'remitted', handIn: undefined });
+  const { handIn: entered, stops: marked } = handIn(book, entry);
+  const stops = marked.map((stop) =>
+    stop.outcome === 'delivered'
+      ? { ...stop, owedCentavos: balanceOf(book.get('orders', stop.orderId)) || undefined }
+      : stop,
+  );
+  const run = book.update('runs', runId, { status: 'remitted', handIn: undefined, stops });
   const expectedCentavos = expectedCash(run);
   const remittance = book.add('remittances', {
     runId,

@@ -18,7 +18,10 @@ export interface StopSheet extends Stop {
   toCollectCentavos: number;
   onCredit: boolean;
   usualReturn: Containers;
+  /** Only for a stop that is still to do. */
   oldBalanceCentavos: number;
+  /** What a delivered order is left owing. */
+  owedCentavos: number;
   /** What the customer's advance has paid of this order. */
   fromAdvanceCentavos: number;
   ewalletCentavos: number;
@@ -45,19 +48,35 @@ export interface RunSheet {
   run: Run;
   driverName: string;
   stops: StopSheet[];
+  undone: (NonNullable<Run['undone']>[number] & { name?: string })[];
   progress: RunProgress;
   containers: RunContainers;
   toCollectCentavos: number;
   ewalletCentavos: number;
 }
 
-/** The records behind one or more runs. `orders` also holds their customers' unpaid orders. */
+/** The records behind one or more runs. `orders` also holds what the customers still to be visited owe. */
 export interface RunRecords {
   orders: readonly Order[];
   customers: readonly Customer[];
   products: readonly Product[];
+  /** Only the parts paid from an advance, and the sums with e-wallet money, are looked at. */
   payments: readonly Payment[];
   sums: readonly Sum[];
+}
+
+/** The same records, found by id. */
+export interface RunLookup extends RunRecords {
+  order: ReadonlyMap<number, Order>;
+  customer: ReadonlyMap<number | undefined, Customer>;
+}
+
+export function lookupOf(records: RunRecords): RunLookup {
+  return {
+    ...records,
+    order: new Map(records.orders.map((order) => [order.id, order])),
+    customer: new Map(records.customers.map((customer) => [customer.id, customer])),
+  };
 }
 
 export function progressOf(run: Run): RunProgress {
@@ -74,12 +93,12 @@ export function progressOf(run: Run): RunProgress {
   };
 }
 
-function stopSheet(run: Run, stop: Stop, records: RunRecords): StopSheet {
-  const current = records.orders.find(({ id }) => id === stop.orderId);
+export function stopSheet(run: Run, stop: Stop, records: RunLookup): StopSheet {
+  const current = records.order.get(stop.orderId);
   demand(current, 'notFound');
   const { lines, customerId } = stop.failedOrder ?? current;
   const order = stop.failedOrder ? { ...current, lines, customerId, totalCentavos: totalOf(lines) } : current;
-  const customer = records.customers.find(({ id }) => id === customerId);
+  const customer = records.customer.get(customerId);
   const full = stop.delivered ?? containersIn(lines, records.products);
   const takenHere = records.sums.filter(
     (sum) => sum.runId === run.id && sum.orderId === order.id && !sum.voided,
@@ -95,7 +114,9 @@ function stopSheet(run: Run, stop: Stop, records: RunRecords): StopSheet {
     toCollectCentavos: isPending(stop) ? toCollectFor(order, customer) : 0,
     onCredit: isOnCredit(order, customer),
     usualReturn: usualReturn(full, customer?.containersHeld ?? NO_CONTAINERS),
-    oldBalanceCentavos: sumOf(oldDebts(records.orders, order), balanceOf),
+    oldBalanceCentavos: isPending(stop) ? sumOf(oldDebts(records.orders, order), balanceOf) : 0,
+    owedCentavos:
+      stop.outcome === 'delivered' && run.status !== 'remitted' ? balanceOf(order) : (stop.owedCentavos ?? 0),
     ewalletCentavos: sumOf(takenHere, (sum) => sum.ewalletCentavos ?? 0),
     fromAdvanceCentavos: sumOf(fromAdvance, (part) => part.amountCentavos),
   };
@@ -124,12 +145,17 @@ export function onTheRoad(sheets: readonly RunSheet[]): { full: Containers; empt
   };
 }
 
-export function runSheet(run: Run, driverName: string, records: RunRecords): RunSheet {
-  const stops = run.stops.map((stop) => stopSheet(run, stop, records)).sort((a, b) => a.seq - b.seq);
+/** The sheets of many runs can share one `lookup`. */
+export function runSheet(run: Run, driverName: string, records: RunRecords, lookup = lookupOf(records)): RunSheet {
+  const stops = run.stops.map((stop) => stopSheet(run, stop, lookup)).sort((a, b) => a.seq - b.seq);
   return {
     run,
     driverName,
     stops,
+    undone: (run.undone ?? []).map((mark) => ({
+      ...mark,
+      name: lookup.customer.get(mark.customerId)?.name,
+    })),
     progress: progressOf(run),
     containers: reconcile(run, stops),
     toCollectCentavos: sumOf(stops, (stop) => stop.toCollectCentavos),

@@ -14,6 +14,8 @@ interface ContainerCountsProps {
   label: string;
   value: TypedContainers;
   onChange: (value: TypedContainers) => void;
+  /** For counts that may be blank: takes the place of the usual check. */
+  verdict?: { error: string | undefined };
   /** The fields get `<testID>-gallon` and `<testID>-slim`. */
   testID?: string;
 }
@@ -23,10 +25,14 @@ export function ContainerCounts({
   label,
   value,
   onChange,
+  verdict,
   testID = 'containers',
 }: ContainerCountsProps): ReactElement {
   return (
-    <Field label={label} error={checks.count(value.gallon) ?? checks.count(value.slim)}>
+    <Field
+      label={label}
+      error={verdict ? verdict.error : (checks.count(value.gallon) ?? checks.count(value.slim))}
+    >
       {CONTAINER_TYPES.map((type) => (
         <Inline key={type}>
           <Icon name={type} tone="primary" size={26} />
@@ -34,6 +40,7 @@ export function ContainerCounts({
           <Stepper
             label={`${label}, ${t(`common.container.${type}`)}`}
             value={value[type]}
+            wrong={verdict && !verdict.error ? false : undefined}
             onChange={(text) => onChange({ ...value, [type]: text })}
             testID={`${testID}-${type}`}
           />

@@ -17,28 +17,35 @@ const RUN_REASONS = ['vehicle', 'stock', 'weather'] as const;
 
 const isReason = (typed: string): boolean => typed.trim() !== '' && !checks.note(typed);
 
-function Reason({
-  quick,
-  value,
-  onChange,
-}: {
+export const stopReasons = (): string[] => STOP_REASONS.map((key) => t(`runs.drive.fail.reasons.${key}`));
+
+interface ReasonProps {
   quick: string[];
   value: string;
   onChange: (reason: string) => void;
-}): ReactElement {
+}
+
+export function QuickReasons({ quick, value, onChange }: ReasonProps): ReactElement {
+  return (
+    <Inline wrap>
+      {quick.map((reason) => (
+        <Chip
+          key={reason}
+          label={reason}
+          on={reason === value}
+          onPress={() => onChange(reason)}
+          testID="fail-quick"
+        />
+      ))}
+    </Inline>
+  );
+}
+
+function Reason(props: ReasonProps): ReactElement {
+  const { value, onChange } = props;
   return (
     <>
-      <Inline wrap>
-        {quick.map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            on={reason === value}
-            onPress={() => onChange(reason)}
-            testID="fail-quick"
-          />
-        ))}
-      </Inline>
+      <QuickReasons {...props} />
       <TextField
         label={t('runs.drive.fail.reason')}
         value={value}
@@ -74,11 +81,7 @@ export function FailDialog({ name, onSave, ...asking }: FailDialogProps): ReactE
       onAction={() => returned && onSave(reason, returned)}
       testID="fail-save"
     >
-      <Reason
-        quick={STOP_REASONS.map((key) => t(`runs.drive.fail.reasons.${key}`))}
-        value={reason}
-        onChange={setReason}
-      />
+      <Reason quick={stopReasons()} value={reason} onChange={setReason} />
       <ContainerCounts
         label={t('runs.drive.door.returned')}
         value={typed}

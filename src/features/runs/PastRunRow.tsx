@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
-import { byType } from '../../domain/containers/containers';
+import { excessOf, hasAny, NO_CONTAINERS, sumContainers } from '../../domain/containers/containers';
 import { signedPesos } from '../../domain/pesos';
 import { t } from '../../i18n';
 import { containersText, dayText, joined } from '../../i18n/format';
@@ -17,15 +17,16 @@ export function differenceTone(centavos: number): 'danger' | 'accent' | 'success
 /** A run in a driver's record: what it delivered, and how its cash came out. */
 export function PastRunRow({ detail, onPress }: { detail: RunDetail; onPress: () => void }): ReactElement {
   const { run, progress, containers, remittance } = detail;
-  const missing = byType((type) => Math.max(0, containers.missing?.[type] ?? 0));
+  const missing = sumContainers(
+    [containers.missing, containers.missingEmpties].map((lack) => lack && excessOf(lack, NO_CONTAINERS)),
+  );
   return (
     <Row
       title={dayText(run.date)}
       detail={joined(
         progressText(progress),
         containersText(containers.delivered),
-        missing.gallon + missing.slim > 0 &&
-          t('runs.remit.record.missing', { containers: containersText(missing) }),
+        hasAny(missing) && t('runs.remit.record.missing', { containers: containersText(missing) }),
       )}
       onPress={onPress}
       testID="past-run"

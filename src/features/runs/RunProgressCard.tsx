@@ -10,6 +10,7 @@ import { useToday } from '../../context/session';
 import type { Tone } from '../../design/tokens';
 import { dayOf } from '../../domain/days';
 import type { Run } from '../../domain/records';
+import { hasLeft } from '../../domain/runs/load';
 import type { RunProgress, RunSheet } from '../../domain/runs/runSheet';
 import { isPending } from '../../domain/runs/runState';
 import { t } from '../../i18n';
@@ -27,6 +28,7 @@ export function RunBadge({ run }: { run: Run }): ReactElement {
     run.handIn && run.status === 'done'
       ? t('insights.dashboard.run.toConfirm')
       : t(`common.runStatus.${run.status}`);
+  if (run.status === 'planned' && hasLeft(run)) return <Badge label={t('runs.left.badge')} tone="primary" />;
   return <Badge label={label} tone={STATUS_TONES[run.status]} />;
 }
 
@@ -68,6 +70,7 @@ export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): React
             run.date !== today &&
               (!progress.lastMovedAt || dayOf(new Date(progress.lastMovedAt)) !== run.date) &&
               dayText(run.date, today),
+            run.leftAt && t('runs.left.at', { time: timeText(run.leftAt) }),
             next && t('insights.dashboard.run.next', { name: next.name }),
             progress.lastMovedAt &&
               t('insights.dashboard.run.moved', { time: timeText(progress.lastMovedAt) }),
@@ -79,7 +82,7 @@ export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): React
         </Inline>
       </Inline>
       <Text {...quiet}>
-        {run.status === 'planned'
+        {!hasLeft(run)
           ? t('insights.dashboard.run.toLoad', { load: containersText(containers.loaded) })
           : t('insights.dashboard.run.containers', {
               out: containersText(containers.delivered),

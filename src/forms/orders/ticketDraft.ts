@@ -1,13 +1,15 @@
+import { containersIn, NO_CONTAINERS, usualReturn } from '../../domain/containers/containers';
 import { isDay, type Day } from '../../domain/days';
 import type { Account } from '../../domain/money/account';
 import type { Extra, Owed, Split } from '../../domain/money/tender';
+import type { DeliveryTerms } from '../../domain/orders/deliveryTerms';
 import { priceFor, totalOf } from '../../domain/orders/lines';
 import { owedOnSale, quoteSale, type Ticket } from '../../domain/orders/selling';
 import { MAX_CENTAVOS, readPesos, typedPesos } from '../../domain/pesos';
 import { readCount } from '../../domain/quantity';
 import type { Customer, Line, Order, PaymentMethod, Product } from '../../domain/records';
 import type { RefusalName } from '../../domain/refusal';
-import { readContainers, type TypedContainers } from '../containers/typedContainers';
+import { readContainers, typedContainers, type TypedContainers } from '../containers/typedContainers';
 import type { TypedItem } from './typedItems';
 
 /** A Quick Order as it stands on screen. Typed figures stay as text, so that nothing typed is lost. */
@@ -24,6 +26,10 @@ export interface TicketDraft {
   extra?: Extra;
   reference?: string;
   lent?: TypedContainers;
+  deliverOn?: Day;
+  driverNote?: string;
+  /** A delivery from paper that is already made. Until they are typed, its empties follow the items. */
+  delivered?: { returned?: TypedContainers };
 }
 
 export function emptyDraft(key: string): TicketDraft {
@@ -48,7 +54,7 @@ export function withMethod(draft: TicketDraft, method: TicketDraft['method']): T
 export function withCustomer(draft: TicketDraft, customerId: number | undefined): TicketDraft {
   return customerId === draft.customerId
     ? draft
-    : { ...draft, customerId, extra: undefined, lent: undefined };
+    : { ...draft, customerId, extra: undefined, lent: undefined, delivered: draft.delivered && {} };
 }
 
 /** Typing an amount on a credit ticket makes it a cash payment. */
@@ -65,6 +71,8 @@ export interface TicketView {
   paidText: string;
   changeCentavos: number;
   balanceCentavos: number;
+  /** The empties of a delivery that is already made. */
+  returned?: TypedContainers;
   /** Why it cannot be saved yet, or else the ticket to save. */
   problem?: RefusalName;
   ticket?: Ticket;
@@ -81,7 +89,8 @@ export function withExtra(draft: TicketDraft, extra: Extra, { split }: TicketVie
   };
 }
 
-type Buyer = Pick<Customer, 'id' | 'prices'> & Partial<Pick<Account, 'advanceCentavos' | 'oldCentavos'>>;
+type Buyer = Pick<Customer, 'id' | 'prices'> &
+  Partial<Pick<Customer, 'containersHeld' | 'paysLater'> & Pick<Account, 'advanceCentavos' | 'oldCentavos'>>;
 
 export function viewTicket(
   draft: TicketDraft,
@@ -101,9 +110,11 @@ export function viewTicket(
   const { advanceCentavos = 0, oldCentavos = 0 } = customer ?? {};
   const owed = owedOnSale(totalCentavos, customer && { advanceCentavos, oldCentavos });
   const paysOld = extra === 'oldDebts' || extra === 'keep';
+  const delivered = type === 'delivery' ? draft.delivered : undefined;
+  const paysNow = type === 'walkin' || (delivered !== undefined && !customer?.paysLater);
   const asked = paysOld
     ? owed.dueCentavos + owed.oldCentavos
-    : type === 'walkin' && draft.method !== 'credit'
+    : paysNow && draft.method !== 'credit'
       ? owed.dueCentavos
       : 0;
   const typed = draft.paid === undefined ? asked : readPesos(draft.paid);
@@ -121,15 +132,39 @@ export function viewTicket(
     balanceCentavos,
     paidText: draft.paid ?? typedPesos(asked),
     changeCentavos: split.changeCentavos,
+    returned:
+      delivered &&
+      (delivered.returned ??
+        typedContainers(
+          usualReturn(containersIn(lines, products), customer?.containersHeld ?? NO_CONTAINERS),
+        )),
   };
+  const returned = view.returned && readContainers(view.returned);
+  const terms: DeliveryTerms =
+    type === 'delivery' && !delivered
+      ? { deliverOn: draft.deliverOn, driverNote: draft.driverNote, onCredit: draft.method === 'credit' }
+      : {};
 
   if (typed === undefined) return { ...view, problem: 'invalidAmount' };
   if (lines.length === 0) return { ...view, problem: 'noLines' };
   if (lines.some((line) => line.qty < 1)) return { ...view, problem: 'invalidQuantity' };
   if (totalCentavos > MAX_CENTAVOS) return { ...view, problem: 'totalTooLarge' };
   if (needsCustomer) return { ...view, problem: 'customerRequired' };
-  if (lends && !lent) return { ...view, problem: 'invalidCount' };
+  if ((lends && !lent) || (delivered && !returned)) return { ...view, problem: 'invalidCount' };
+  if (terms.deliverOn !== undefined && !isDay(terms.deliverOn)) return { ...view, problem: 'invalidDay' };
   if (day !== undefined && !(isDay(day) && day <= today)) return { ...view, problem: 'invalidDay' };
   const items = lines.map(({ productId, qty }) => ({ productId, qty }));
-  return { ...view, ticket: { ...entry, key, day, items, reference, customerId: customer?.id } };
+  return {
+    ...view,
+    ticket: {
+      ...entry,
+      ...terms,
+      delivered: returned && { returned },
+      key,
+      day,
+      items,
+      reference,
+      customerId: customer?.id,
+    },
+  };
 }

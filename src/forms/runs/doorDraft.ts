@@ -39,7 +39,14 @@ export interface DoorView extends DoorDue {
 }
 
 export function asPlanned(stop: StopSheet): DoorDraft {
-  return { items: typedItems(stop.order.lines), method: 'cash', paysOldBalance: false };
+  const method = stop.onCredit && !isVisit(stop.order) ? 'credit' : 'cash';
+  return { items: typedItems(stop.order.lines), method, paysOldBalance: false };
+}
+
+/** Choosing how it was paid makes the amount follow the items again. */
+export function paidBy(draft: DoorDraft, method: DoorDraft['method']): DoorDraft {
+  const paysOldBalance = draft.paysOldBalance && !draft.money && method !== 'credit';
+  return { ...draft, method, money: undefined, extra: undefined, paysOldBalance };
 }
 
 export function viewDoor(stop: StopSheet, products: readonly Product[], draft: DoorDraft): DoorView {

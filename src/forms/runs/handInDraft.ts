@@ -1,5 +1,5 @@
 import { readPesos, typedPesos } from '../../domain/pesos';
-import type { Run } from '../../domain/records';
+import type { Containers, ContainerType, Run } from '../../domain/records';
 import { ROAD_CATEGORY, type HandIn } from '../../domain/runs/remittance';
 import type { RunSheet } from '../../domain/runs/runSheet';
 import { readContainers, typedContainers, type TypedContainers } from '../containers/typedContainers';
@@ -10,37 +10,62 @@ export interface HandInDraft {
   spent: string;
   spentCategory: string;
   note: string;
-  /** Until they are counted, the full containers are those that should be on board. */
-  broughtBack?: TypedContainers;
+  broughtBack: TypedContainers;
+  emptiesBack: TypedContainers;
 }
 
-/** The cash starts blank, so that it is counted and not copied from what is expected. */
-export function handInDraft({ handIn }: Run): HandInDraft {
+const typedCount = (counts: Containers | undefined): TypedContainers =>
+  counts ? typedContainers(counts) : { gallon: '', slim: '' };
+
+/** The cash and the counts start blank, so that they are counted and not copied from what is expected. */
+export function handInDraft({ handIn, outdatedHandIn, broughtBack, emptiesBack }: Run): HandInDraft {
+  // A change to the stops does not change what was spent, or the note.
+  const { spentCentavos, spentCategory = ROAD_CATEGORY, note = '' } = handIn ?? outdatedHandIn ?? {};
   return {
     cash: handIn ? typedPesos(handIn.cashCentavos) : '',
-    spent: handIn?.spentCentavos ? typedPesos(handIn.spentCentavos) : '',
-    spentCategory: handIn?.spentCategory ?? ROAD_CATEGORY,
-    note: handIn?.note ?? '',
+    spent: spentCentavos ? typedPesos(spentCentavos) : '',
+    spentCategory,
+    note,
+    broughtBack: typedCount(broughtBack),
+    emptiesBack: typedCount(emptiesBack),
   };
 }
 
-export function countedBack({ run, containers }: RunSheet, form: HandInDraft): TypedContainers {
-  return form.broughtBack ?? typedContainers(run.broughtBack ?? containers.onBoard);
+/** Blank is "not counted". A type of which none should come back may stay blank beside the other. */
+export function readCountBack(
+  typed: TypedContainers,
+  expected: Containers,
+): { counts?: Containers; wrong: boolean } {
+  const isBlank = (type: ContainerType): boolean => typed[type].trim() === '';
+  if (isBlank('gallon') && isBlank('slim')) return { wrong: false };
+  const textOf = (type: ContainerType): string => (isBlank(type) && expected[type] === 0 ? '0' : typed[type]);
+  const counts = readContainers({ gallon: textOf('gallon'), slim: textOf('slim') });
+  return { counts, wrong: !counts };
 }
 
 /** Undefined while an amount or a count is wrong. */
-export function readHandIn(sheet: RunSheet, form: HandInDraft): HandIn | undefined {
+export function readHandIn({ run, containers }: RunSheet, form: HandInDraft): HandIn | undefined {
   const cashCentavos = readPesos(form.cash);
   const spentCentavos = form.spent.trim() === '' ? 0 : readPesos(form.spent);
-  const broughtBack = readContainers(countedBack(sheet, form));
-  if (cashCentavos === undefined || spentCentavos === undefined || !broughtBack) return undefined;
-  const { spentCategory, note } = form;
-  return { runId: sheet.run.id, cashCentavos, spentCentavos, spentCategory, note: note.trim(), broughtBack };
+  const full = readCountBack(form.broughtBack, containers.onBoard);
+  const empty = readCountBack(form.emptiesBack, containers.empties);
+  if (cashCentavos === undefined || spentCentavos === undefined || full.wrong || empty.wrong)
+    return undefined;
+  return {
+    runId: run.id,
+    cashCentavos,
+    spentCentavos,
+    spentCategory: form.spentCategory,
+    note: form.note.trim(),
+    broughtBack: full.counts,
+    emptiesBack: empty.counts,
+  };
 }
 
 /** Whether the form says anything that the run does not already hold. */
 export function isUnsaved(sheet: RunSheet, form: HandInDraft): boolean {
-  const [typed, saved] = [readHandIn(sheet, form), readHandIn(sheet, handInDraft(sheet.run))];
-  if (typed || saved) return JSON.stringify(typed) !== JSON.stringify(saved);
-  return form.cash + form.spent + form.note !== '' || form.broughtBack !== undefined;
+  const [typed, saved] = [form, handInDraft(sheet.run)].map((draft) =>
+    JSON.stringify(readHandIn(sheet, draft) ?? draft),
+  );
+  return typed !== saved;
 }

@@ -1,7 +1,7 @@
 import { containersIn, sumContainers } from '../../domain/containers/containers';
+import { isOnCredit, toCollectFor } from '../../domain/orders/deliveryTerms';
 import { priceItems, totalOf, type Item } from '../../domain/orders/lines';
-import { balanceOf } from '../../domain/orders/orderState';
-import { sumOf } from '../../domain/quantity';
+import { MAX_COUNT, sumOf } from '../../domain/quantity';
 import type { Containers, Product } from '../../domain/records';
 import type { Candidate, PlannedStop } from '../../domain/runs/planCandidates';
 import { inSequence, ticked } from '../../domain/sorting';
@@ -57,8 +57,23 @@ export function draftStops(candidates: readonly Candidate[], draft: PlanDraft): 
   return inSequence(chosen, draft.sequence, ({ id }) => id);
 }
 
-export function toCollect({ order, lines }: Candidate): number {
-  return order ? balanceOf(order) : totalOf(lines);
+/** Ticks a suggestion or, once it is ticked, adds one to its first line. */
+export function withOneMore(
+  draft: PlanDraft,
+  candidate: Candidate,
+  current: readonly Candidate[],
+): PlanDraft {
+  if (!current.some(({ id }) => id === candidate.id)) return tick(draft, [candidate], true, current);
+  const items = candidate.lines.map(({ productId, qty }, index) => ({
+    productId,
+    qty: index === 0 ? Math.min(MAX_COUNT, qty + 1) : qty,
+  }));
+  return { ...draft, items: { ...draft.items, [candidate.id]: items } };
+}
+
+export function toCollect({ order, customer, lines }: Candidate): number {
+  if (order) return toCollectFor(order, customer);
+  return isOnCredit(undefined, customer) ? 0 : totalOf(lines);
 }
 
 export interface DraftLoad {

@@ -1,9 +1,11 @@
 import type { RunsRefusal } from '../../domain/runs/refusals';
+import { checkIn } from './runs/checkIn';
 import { drive } from './runs/drive';
 import { remit } from './runs/remit';
 import { routes } from './runs/routes';
 
 export const runs = {
+  checkIn,
   drive,
   remit,
   routes,
@@ -24,7 +26,36 @@ export const runs = {
   failed: 'Failed: {{reason}}',
   paid: 'Paid',
   recent: 'Remitted lately',
-  asDriverHint: 'Pick a driver and mark their stops',
+  later: 'For later days ({{number}})',
+  onCredit: '{{amount}} on credit',
+  terms: {
+    title: 'Delivery',
+    deliverOn: 'Deliver on',
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    otherDay: 'Another day',
+    day: 'Day to deliver',
+    note: 'Note for the driver',
+    onCredit: 'On credit',
+    onCreditHint: 'The driver collects nothing for it.',
+    cashOnDelivery: 'Cash on delivery',
+    noNote: 'No note for the driver',
+    delivered: 'Already delivered',
+    deliveredHint: 'From paper. It needs no run.',
+    savedDelivered: 'Delivered',
+    savedFor: 'To deliver: {{day}}',
+  },
+  left: {
+    action: 'Left the station',
+    back: 'Not left yet',
+    badge: 'On the road',
+    at: 'Left {{time}}',
+  },
+  beyondLoad: {
+    title: 'More than is on board',
+    text: 'This run has {{containers}} on board. Check the quantity. If it is right, the rest is recorded as added to the load.',
+    action: 'Deliver anyway',
+  },
   noDriver: 'Add a driver',
   noDriverHint: 'Each run has a driver. A name is enough.',
   noDriverStaff: 'There is no driver yet. Ask the owner to add one in Settings.',
@@ -58,6 +89,9 @@ export const runs = {
     suggested: 'Suggested',
     expected: 'Expected: {{day}}',
     change: 'Change the order for {{name}}',
+    noUsual: 'No usual order yet',
+    oneMore: 'One more for {{name}}',
+    group: '{{title}} ({{number}})',
     noStops: 'No stops yet',
     noStopsHint: 'Tick the orders for this run. Then drag them into driving order.',
     stops: 'Stops: {{number}}',
@@ -82,6 +116,10 @@ export const runs = {
     noStopsHint: 'Add some from Unassigned, or delete the run.',
     delivered: 'Delivered',
     failed: 'Failed',
+    cancelled: 'Cancelled',
+    added: 'Added',
+    passedOn: 'Passed on',
+    missingEmpties: 'Empties missing',
     loadSheet: 'Load sheet',
     forOrders: 'For the orders',
     spares: 'Spares',
@@ -107,7 +145,7 @@ export const runs = {
     openOrder: 'Open the order',
     drop: 'Take off this run',
     dropText: 'Taking it off sends the order back to Unassigned.',
-    dropVisit: 'Taking it off cancels this visit.',
+    dropVisit: 'Nobody ordered this stop, so taking it off cancels it.',
     endEarly: 'End early',
     delete: 'Delete run',
     deleteTitle: 'Delete this run?',
@@ -119,6 +157,7 @@ export const runs = {
     nothing: 'Nothing to collect',
     oldBalance: 'Old balance {{amount}}',
     holds: 'Holds {{containers}}',
+    note: 'Note: {{note}}',
   },
 } as const;
 

@@ -32,17 +32,17 @@ async function waitingIn(store: Store): Promise<WaitingOrder[]> {
 /** Unassigned: the deliveries that are on no run. */
 export const waitingOrders = read('counter', ({ store }) => waitingIn(store));
 
-/** Every waiting order, and a usual order for each of these customers who has nothing coming. Theirs are first. */
-export async function candidatesFor(
+/** Every order that waits for this date, and a usual order for each of these customers who has nothing coming. Theirs are first. */
+async function candidatesFor(
   store: Store,
   customerIds: readonly number[],
   products: readonly Product[],
   date: Day,
 ): Promise<drafts.Candidate[]> {
   const onRoute = new Set<number | undefined>(customerIds);
-  const waiting = (await waitingIn(store)).map(({ order, customer }) =>
-    drafts.waitingCandidate(order, customer, onRoute.has(order.customerId)),
-  );
+  const waiting = (await waitingIn(store))
+    .filter(({ order }) => !terms.isForLater(order, date))
+    .map(({ order, customer }) => drafts.waitingCandidate(order, customer, onRoute.has(order.customerId)));
   if (customerIds.length === 0) return waiting;
   const awaiting = new Set(await store.runs.awaitingCustomers());
   const free = customerIds.filter((id) => !awaiting.has(id));

@@ -1,9 +1,11 @@
 import type { RouteCustomer } from '../../data/queries/runs/routes';
+import { daysLate } from '../../domain/customers/habits';
+import { isForLater } from '../../domain/orders/deliveryTerms';
 import type { Route } from '../../domain/records';
 import { demand } from '../../domain/refusal';
+import { isDueAfter } from '../../domain/runs/planCandidates';
 import * as rules from '../../domain/runs/routes';
 import { command, read } from '../useCase';
-import { candidatesFor } from './planning';
 
 export type { RouteCustomer };
 
@@ -24,17 +26,22 @@ export interface RouteToday extends Route {
   due: number;
 }
 
-/** The routes that go out on today's weekday, with what a run from each would start with. */
+/** The routes that go out on today's weekday, with how many on each are waiting or due. */
 export const todaysRoutes = read('counter', async ({ store, today }): Promise<RouteToday[]> => {
   const routes = (await store.records.all('routes')).filter((route) => rules.runsOn(route, today));
   if (routes.length === 0) return [];
-  const everyone = [...new Set(routes.flatMap((route) => route.customerIds))];
-  const candidates = await candidatesFor(store, everyone, await store.records.all('products'), today);
+  const awaiting = new Set(await store.runs.awaitingCustomers());
+  const free = new Set(routes.flatMap((route) => route.customerIds).filter((id) => !awaiting.has(id)));
+  const paces = await store.routes.paces([...free]);
+  const due = new Set(paces.filter((pace) => isDueAfter(daysLate(pace, today))).map(({ id }) => id));
+  const waiting = (await store.runs.waitingOrders()).filter((order) => !isForLater(order, today));
   return routes.map((route) => {
     const members = new Set<number | undefined>(route.customerIds);
-    const stops = candidates.filter(({ preset, customer }) => preset && members.has(customer?.id));
-    const waiting = stops.filter(({ order }) => order).length;
-    return { ...route, waiting, due: stops.length - waiting };
+    return {
+      ...route,
+      waiting: waiting.filter((order) => members.has(order.customerId)).length,
+      due: route.customerIds.filter((id) => due.has(id)).length,
+    };
   });
 });
 

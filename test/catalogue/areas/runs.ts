@@ -34,6 +34,7 @@ const handIn = async ({ doneRun }: Stage) => ({
 export const RUNS = [
   example(SIGNED_IN, sheets.openRuns, noInput),
   example(COUNTER_OR_OWN_DRIVER, sheets.runDetail, newRun),
+  example(COUNTER_OR_OWN_DRIVER, sheets.roadStopDraft, roadStop),
   example(COUNTER, planning.waitingOrders, noInput),
   example(COUNTER, planning.addStops, async (stage) => ({
     runId: await newRun(stage),

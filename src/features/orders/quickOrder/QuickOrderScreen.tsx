@@ -11,6 +11,7 @@ import { t } from '../../../i18n';
 import { ProductTiles } from './ProductTiles';
 import { RecentCustomers } from './RecentCustomers';
 import { TicketCustomer } from './TicketCustomer';
+import { TicketDelivery } from './TicketDelivery';
 import { TicketFoot } from './TicketFoot';
 import { TicketLines } from './TicketLines';
 import { TicketOptions } from './TicketOptions';
@@ -42,6 +43,7 @@ export function QuickOrderScreen(props: TicketProps): ReactElement {
           <TicketType {...props} />
           {props.view.lines.length === 0 && <TicketMethod {...props} />}
           <TicketPayment {...props} />
+          <TicketDelivery {...props} />
           <TicketOptions {...props} />
         </Card>
       </Page>
@@ -66,6 +68,7 @@ export function QuickOrderScreen(props: TicketProps): ReactElement {
               <TicketType {...props} />
               <TicketMethod {...props} />
               <TicketPayment {...props} />
+              <TicketDelivery {...props} />
               <TicketOptions {...props} />
             </Stack>
           </Scroll>

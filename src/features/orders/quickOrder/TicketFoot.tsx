@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
 import { Text } from '../../../components/Text';
 import { isDay } from '../../../domain/days';
+import { isHandedOver } from '../../../domain/orders/orderState';
 import type { Sale } from '../../../domain/orders/selling';
 import { pesos } from '../../../domain/pesos';
 import { refusalText, t } from '../../../i18n';
@@ -13,11 +14,17 @@ import { dayText, joined } from '../../../i18n/format';
 import { splitText } from '../../../i18n/moneyText';
 import type { TicketProps } from './ticketProps';
 
+function whereText(order: Sale['order']): string {
+  if (isHandedOver(order)) return t('runs.terms.savedDelivered');
+  if (order.deliverOn) return t('runs.terms.savedFor', { day: dayText(order.deliverOn) });
+  return t('orders.quickOrder.savedDelivery');
+}
+
 function savedText({ order, changeCentavos }: Sale): string {
   return joined(
     t('orders.quickOrder.saved', { number: order.number, total: pesos(order.totalCentavos) }),
     changeCentavos > 0 && t('orders.quickOrder.savedChange', { change: pesos(changeCentavos) }),
-    order.type === 'delivery' && t('orders.quickOrder.savedDelivery'),
+    order.type === 'delivery' && whereText(order),
   );
 }
 

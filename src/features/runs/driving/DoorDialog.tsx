@@ -17,7 +17,7 @@ import { isVisit } from '../../../domain/orders/orderState';
 import { pesos } from '../../../domain/pesos';
 import { PAYMENT_METHODS, type Product } from '../../../domain/records';
 import type { StopSheet } from '../../../domain/runs/runSheet';
-import { asPlanned, viewDoor, type DoorDraft, type DoorOutcome } from '../../../forms/runs/doorDraft';
+import { asPlanned, paidBy, viewDoor, type DoorDraft, type DoorOutcome } from '../../../forms/runs/doorDraft';
 import { refusalText, t } from '../../../i18n';
 import { stopName, takingsText } from '../../../i18n/stopText';
 import { ContainerCounts } from '../../containers';
@@ -27,8 +27,10 @@ import { ItemLines, ItemsEditor } from '../../orders';
 interface DoorDialogProps {
   stop: StopSheet;
   products: readonly Product[];
-  command: CommandState;
-  onSave: (entry: DoorOutcome['entry']) => void;
+  /** Left out, it opens as planned. */
+  start?: DoorDraft;
+  command?: CommandState;
+  onSave: (entry: DoorOutcome['entry'], draft: DoorDraft) => void;
   onClose: () => void;
 }
 
@@ -60,8 +62,15 @@ function Balance({ owingCentavos, changeCentavos, advanceCentavos }: DoorOutcome
 }
 
 /** Every way that a delivery can differ from the plan. It opens as planned, so only the difference is entered. */
-export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDialogProps): ReactElement {
-  const [draft, setDraft] = useState(() => asPlanned(stop));
+export function DoorDialog({
+  stop,
+  products,
+  start,
+  command,
+  onSave,
+  onClose,
+}: DoorDialogProps): ReactElement {
+  const [draft, setDraft] = useState(() => start ?? asPlanned(stop));
   const edit = (fields: Partial<DoorDraft>): void => setDraft({ ...draft, ...fields });
   const { dueCentavos, oldCentavos, freedCentavos, money, returned, nothingTaken, outcome } = viewDoor(
     stop,
@@ -75,7 +84,6 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
   const label = t(visit ? 'runs.drive.door.record' : 'runs.drive.card.delivered');
   const methods = [...PAYMENT_METHODS, ...(visit ? [] : (['credit'] as const))];
   const splits = outcome?.splits ?? [];
-  const paysOld = draft.paysOldBalance && !draft.money;
   /** Money typed beyond the order stays as typed. Otherwise the amount follows the choice. */
   const chooseOld = (extra: Extra): void => {
     const typedMore =
@@ -87,13 +95,13 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
 
   const footer = outcome ? (
     <>
-      <Notice text={command.error} />
+      <Notice text={command?.error} />
       <Balance {...outcome} />
       <RecordButton
         label={label}
         detail={takingsText(outcome.cashCentavos, outcome.ewalletCentavos, outcome.entry.returned)}
-        busy={command.busy}
-        onPress={() => onSave(outcome.entry)}
+        busy={command?.busy ?? false}
+        onPress={() => onSave(outcome.entry, draft)}
         testID="door-save"
       />
     </>
@@ -134,14 +142,7 @@ export function DoorDialog({ stop, products, command, onSave, onClose }: DoorDia
             testID: `door-by-${value}`,
           }))}
           value={draft.money ? undefined : draft.method}
-          onChange={(method) =>
-            edit({
-              method,
-              money: undefined,
-              extra: undefined,
-              paysOldBalance: paysOld && method !== 'credit',
-            })
-          }
+          onChange={(method) => setDraft(paidBy(draft, method))}
         />
         <OldDebtsChip oldCentavos={oldCentavos} splits={splits} onChange={chooseOld} testID="door-old" />
         <Inline top>

@@ -4,11 +4,10 @@ import { Page } from '../../../components/Page';
 import { Loaded } from '../../../components/States';
 import { useGo } from '../../../context/navigation';
 import { useToday } from '../../../context/session';
-import { together, useLive } from '../../../context/useLive';
+import { useLive } from '../../../context/useLive';
 import type { Product } from '../../../domain/records';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
-import { listProducts } from '../../../services/inventory/products';
 import { runDetail } from '../../../services/runs/sheets';
 import { DriveQuestion } from './DriveQuestion';
 import { DriveScreen } from './DriveScreen';
@@ -22,13 +21,14 @@ function OnTheRoad(props: { sheet: RunSheet; products: Product[] }): ReactElemen
     <>
       <DriveScreen {...props} driving={driving} today={useToday()} onRemit={onRemit} />
       <DriveQuestion {...props} driving={driving} />
+      {driving.command.question}
     </>
   );
 }
 
 export function DriveContainer({ id }: { id: number }): ReactElement {
-  const state = together({ sheet: useLive(runDetail, id), products: useLive(listProducts) });
-  if (state.data && !state.error) return <OnTheRoad {...state.data} />;
+  const state = useLive(runDetail, id);
+  if (state.data && !state.error) return <OnTheRoad sheet={state.data} products={state.data.products} />;
   return (
     <Page title={t('runs.drive.title')}>
       <Loaded state={state}>{() => null}</Loaded>

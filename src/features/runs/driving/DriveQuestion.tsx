@@ -6,7 +6,7 @@ import { Fact } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { sumContainers, usualReturns } from '../../../domain/containers/containers';
 import type { Product } from '../../../domain/records';
-import type { RunSheet } from '../../../domain/runs/runSheet';
+import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
 import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
 import { containersText } from '../../../i18n/format';
@@ -30,6 +30,18 @@ export function DriveQuestion({ sheet, products, driving }: DriveQuestionProps):
   const asking = { command, onClose };
   const pending = sheet.stops.filter(isPending);
 
+  const door = (stop: StopSheet, close: () => void): ReactElement => (
+    <DoorDialog
+      command={command}
+      stop={stop}
+      products={products}
+      onSave={(entry) => driving.deliver(stop.orderId, entry)}
+      onClose={close}
+    />
+  );
+
+  const { roadStop } = driving;
+  if (roadStop && !driving.selling) return door(roadStop, () => driving.remove(roadStop.orderId));
   if (!question) return null;
   switch (question.kind) {
     case 'pickForSale':
@@ -37,15 +49,7 @@ export function DriveQuestion({ sheet, products, driving }: DriveQuestionProps):
         <CustomerPicker onClose={onClose} onPick={(customer) => driving.ask({ kind: 'sale', customer })} />
       );
     case 'pickForVisit':
-      return (
-        <CustomerPicker
-          onClose={onClose}
-          onPick={({ id }) => {
-            onClose();
-            driving.addStop(id, []);
-          }}
-        />
-      );
+      return <CustomerPicker onClose={onClose} onPick={({ id }) => driving.addStop(id, [])} />;
     case 'sale':
       return (
         <RoadSaleDialog
@@ -80,19 +84,12 @@ export function DriveQuestion({ sheet, products, driving }: DriveQuestionProps):
   }
 
   const { kind, orderId } = question;
-  const stop = sheet.stops.find((candidate) => candidate.orderId === orderId);
+  const stop = [roadStop, ...sheet.stops].find((candidate) => candidate?.orderId === orderId);
   if (!stop) return null;
   const name = stopName(stop);
   switch (kind) {
     case 'door':
-      return (
-        <DoorDialog
-          {...asking}
-          stop={stop}
-          products={products}
-          onSave={(entry) => driving.deliver(orderId, entry)}
-        />
-      );
+      return door(stop, onClose);
     case 'fail':
       return (
         <FailDialog

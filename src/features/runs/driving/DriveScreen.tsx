@@ -2,24 +2,24 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
-import { Field } from '../../../components/fields/Field';
 import { Inline, Stack } from '../../../components/Layout';
 import { List } from '../../../components/List';
 import { Notice } from '../../../components/Notice';
 import { Page, SplitPage } from '../../../components/Page';
 import { Peso } from '../../../components/Peso';
-import { Pills } from '../../../components/Pills';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Empty } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useWindowSize } from '../../../design/windowSize';
 import type { Day } from '../../../domain/days';
-import type { Product } from '../../../domain/records';
+import type { Product, Run } from '../../../domain/records';
+import { hasLeft } from '../../../domain/runs/load';
 import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
-import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
-import { containersText, dayText, joined } from '../../../i18n/format';
+import { containersText, joined } from '../../../i18n/format';
 import { outcomeText, stopName } from '../../../i18n/stopText';
+import { DayChoice } from '../DayChoice';
+import { LeftButton } from '../LeftButton';
 import { progressText } from '../RunProgressCard';
 import { StopCard } from './StopCard';
 import { StopRow } from './StopRow';
@@ -105,11 +105,12 @@ function LastStop({ sheet, driving }: DriveScreenProps): ReactElement | null {
   );
 }
 
-function RunActions({ driving }: { driving: Driving }): ReactElement {
+function RunActions({ driving, run }: { driving: Driving; run: Run }): ReactElement {
   const button = { fill: true, busy: driving.command.busy } as const;
   const ask = (kind: 'pickForSale' | 'pickForVisit' | 'rest' | 'end') => () => driving.ask({ kind });
   return (
     <Stack gap="sm">
+      {!hasLeft(run) && <LeftButton run={run} />}
       <Inline wrap>
         <Button
           {...button}
@@ -149,20 +150,6 @@ function RunActions({ driving }: { driving: Driving }): ReactElement {
   );
 }
 
-function DayChoice({ sheet, driving, today }: DriveScreenProps): ReactElement {
-  const options = [sheet.run.date, today].map((value) => ({ value, label: dayText(value, today) }));
-  return (
-    <Field label={t('runs.drive.recordOn')}>
-      <Pills
-        label={t('runs.drive.recordOn')}
-        options={options}
-        value={driving.day}
-        onChange={driving.setDay}
-      />
-    </Field>
-  );
-}
-
 export function DriveScreen(props: DriveScreenProps): ReactElement {
   const { sheet, products, driving, today } = props;
   const { run, stops } = sheet;
@@ -178,21 +165,20 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
       products={products}
       onCard={stop === current}
       locked={locked}
-      busy={command.busy && !isPending(stop)}
       onOpen={driving.open}
     />
   );
   const atHand = (
     <>
-      {!locked && run.date < today && <DayChoice {...props} />}
+      <DayChoice run={run} today={today} value={driving.day} onChange={driving.setDay} />
       {!question && <Notice text={command.error} testID="drive-error" />}
       {current ? (
         <StopCard key={current.orderId} stop={current} sheet={sheet} products={products} driving={driving} />
       ) : (
-        run.status !== 'planned' && <Finished {...props} />
+        run.status !== 'planned' && !driving.selling && <Finished {...props} />
       )}
       {!locked && <LastStop {...props} />}
-      {!locked && <RunActions driving={driving} />}
+      {!locked && !driving.selling && <RunActions driving={driving} run={run} />}
     </>
   );
 
@@ -212,7 +198,7 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
   }
   // The key takes the page back to its top, where the card is, when another stop is picked from the list.
   return (
-    <Page key={driving.chosenId} title={title} narrow>
+    <Page key={driving.selling ? 'sale' : driving.chosenId} title={title} narrow>
       <Progress sheet={sheet} />
       {atHand}
       <Section title={t('runs.drive.stops')}>

@@ -9,7 +9,7 @@ import { RecordButton } from '../../../components/RecordButton';
 import { Fact } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { NO_CONTAINERS } from '../../../domain/containers/containers';
-import { isVisit } from '../../../domain/orders/orderState';
+import { balanceOf, isVisit } from '../../../domain/orders/orderState';
 import { pesos } from '../../../domain/pesos';
 import type { Product } from '../../../domain/records';
 import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
@@ -31,13 +31,14 @@ function Whereabouts({ stop, sheet, driving }: Omit<StopCardProps, 'products'>):
   const [noDialler, setNoDialler] = useState(false);
   const { phone, area, addressNote } = stop.customer ?? {};
   const place = joined(addressNote, area);
-  const inTurn = sheet.stops.find(isPending) === stop;
+  const turn =
+    stop === driving.roadStop ? 'unsaved' : sheet.stops.find(isPending) === stop ? 'next' : 'chosen';
   return (
     <>
       <Inline top>
         <Stack gap="none" fill>
           <Text look="label" tone="accent">
-            {t(inTurn ? 'runs.drive.card.next' : 'runs.drive.card.chosen', {
+            {t(`runs.drive.card.${turn}`, {
               seq: stop.seq,
               total: sheet.stops.length,
             })}
@@ -57,6 +58,7 @@ function Whereabouts({ stop, sheet, driving }: Omit<StopCardProps, 'products'>):
           />
         ) : null}
       </Inline>
+      <Notice tone="primary" text={stop.order.driverNote} testID="stop-note" />
       {noDialler && phone ? <Notice tone="quiet" text={t('runs.drive.card.noDialler', { phone })} /> : null}
     </>
   );
@@ -99,15 +101,17 @@ function StopActions({ stop, driving }: Pick<StopCardProps, 'stop' | 'driving'>)
             testID="stop-change"
           />
         )}
-        <Button
-          label={t('runs.drive.card.failed')}
-          icon="x"
-          tone="danger"
-          fill
-          busy={busy}
-          onPress={() => driving.ask({ kind: 'fail', orderId })}
-          testID="stop-failed"
-        />
+        {stop !== driving.roadStop && (
+          <Button
+            label={t('runs.drive.card.failed')}
+            icon="x"
+            tone="danger"
+            fill
+            busy={busy}
+            onPress={() => driving.ask({ kind: 'fail', orderId })}
+            testID="stop-failed"
+          />
+        )}
         {stop.onRoad && (
           <Button
             label={t('runs.drive.card.remove')}
@@ -133,6 +137,11 @@ export function StopCard({ products, ...props }: StopCardProps): ReactElement {
       <Inline top wrap gap="md" style={{ justifyContent: 'flex-end' }}>
         <Stack gap="none" style={{ flexGrow: 1, flexBasis: 130 }}>
           <Text look="heading">{orderText(order, products)}</Text>
+          {props.stop.onCredit && balanceOf(order) > 0 && (
+            <Text look="label" tone="accent" testID="stop-credit">
+              {t('runs.drive.card.credit', { amount: pesos(balanceOf(order)) })}
+            </Text>
+          )}
           {order.paidCentavos > 0 && (
             <Text look="label" tone="success">
               {t(

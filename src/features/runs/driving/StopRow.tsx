@@ -8,15 +8,13 @@ import type { StopSheet } from '../../../domain/runs/runSheet';
 import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
 import { itemsText, joined, orderText } from '../../../i18n/format';
-import { outcomeText, stopName } from '../../../i18n/stopText';
+import { isCancelled, outcomeText, stopName } from '../../../i18n/stopText';
 
 interface StopRowProps {
   stop: StopSheet;
   products: readonly Product[];
   onCard: boolean;
   locked: boolean;
-  /** Only a marked stop's row shows it. */
-  busy: boolean;
   onOpen: (stop: StopSheet) => void;
 }
 
@@ -26,7 +24,6 @@ export const StopRow = memo(function StopRow({
   products,
   onCard,
   locked,
-  busy,
   onOpen,
 }: StopRowProps): ReactElement {
   const { order } = stop;
@@ -35,7 +32,7 @@ export const StopRow = memo(function StopRow({
     return (
       <Row
         {...row}
-        detail={joined(orderText(order, products), stop.customer?.addressNote)}
+        detail={joined(orderText(order, products), stop.customer?.addressNote, order.driverNote)}
         icon="map-pin"
         tone={onCard ? 'accent' : 'quiet'}
         selected={onCard}
@@ -50,15 +47,14 @@ export const StopRow = memo(function StopRow({
     <Row
       {...row}
       detail={joined(!failed && itemsText(order.lines, products), outcomeText(stop))}
-      icon={failed ? 'x' : 'check'}
-      tone={failed ? 'danger' : 'success'}
+      icon={failed || isCancelled(stop) ? 'x' : 'check'}
+      tone={failed ? 'danger' : isCancelled(stop) ? 'quiet' : 'success'}
     >
       {!locked && (
         <Button
           label={t('common.undo')}
           spoken={t('runs.drive.undo.named', { name: stopName(stop) })}
           kind="plain"
-          busy={busy}
           onPress={() => onOpen(stop)}
           testID="stop-undo"
         />

@@ -35,6 +35,8 @@ interface ChecklistProps<Item> {
   describe: (item: Item) => { title: string; detail?: string; end?: ReactNode; button?: ReactNode };
   /** Groups start closed, for a long list. */
   folded?: boolean;
+  /** No row for each group, where the screen has another way to tick one. */
+  flat?: boolean;
   header?: ReactElement;
   empty: ReactElement;
 }
@@ -43,14 +45,14 @@ type Entry<Item> = { group: CheckGroup<Item>; item?: Item };
 
 /** Things to tick, one by one or a group at a time. Like a List, it fills its parent. */
 export function Checklist<Item extends { id: string | number }>(props: ChecklistProps<Item>): ReactElement {
-  const { groups, isTicked, onTick, describe, folded, header, empty } = props;
+  const { groups, isTicked, onTick, describe, folded, flat, header, empty } = props;
   const styles = useStyles();
   const [opened, setOpened] = useState<string[]>([]);
   const isOpen = (group: CheckGroup<Item>): boolean => !folded || opened.includes(group.key);
   const entries = groups
     .filter(({ members }) => members.length > 0)
     .flatMap((group): Entry<Item>[] => [
-      { group },
+      ...(flat ? [] : [{ group }]),
       ...(isOpen(group) ? group.members.map((item) => ({ group, item })) : []),
     ]);
 

@@ -23,7 +23,7 @@ export function DeliveriesContainer(): ReactElement {
     recent: useLive(recentRuns),
     products: useLive(listProducts),
   });
-  // Read last and not waited for: it works out the habit of every customer on today's routes.
+  // Read last and not waited for: it works out the pace of every customer on today's routes.
   const routes = useLive(todaysRoutes);
   const plan = (
     <Button

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
 import { FirstRows } from '../../../components/FirstRows';
-import { Columns } from '../../../components/Layout';
+import type { IconName } from '../../../components/Icon';
+import { Columns, Inline } from '../../../components/Layout';
 import { Peso } from '../../../components/Peso';
 import { Row } from '../../../components/Row';
 import { Empty } from '../../../components/States';
 import type { Go } from '../../../context/navigation';
-import { useWindowSize } from '../../../design/windowSize';
-import type { Day } from '../../../domain/days';
+import { daysBetween, type Day } from '../../../domain/days';
+import { isForLater } from '../../../domain/orders/deliveryTerms';
 import { signedPesos } from '../../../domain/pesos';
 import type { Product } from '../../../domain/records';
 import { waitingCandidate } from '../../../domain/runs/planCandidates';
@@ -86,6 +88,11 @@ function OpenRuns({ runs, go }: Props): ReactElement {
 }
 
 function Unassigned({ waiting, products, today, go }: Props): ReactElement {
+  const dayOf = ({ order }: WaitingOrder): Day => order.deliverOn ?? order.day;
+  const due = waiting.filter(({ order }) => !isForLater(order, today));
+  const later = waiting
+    .filter(({ order }) => isForLater(order, today))
+    .sort((a, b) => daysBetween(dayOf(b), dayOf(a)));
   const row = ({ order, customer }: WaitingOrder): ReactElement => (
     <Row
       key={order.id}
@@ -93,29 +100,35 @@ function Unassigned({ waiting, products, today, go }: Props): ReactElement {
       detail={joined(
         orderText(order, products),
         customer?.area,
-        order.day !== today && dayText(order.day, today),
+        dayOf({ order }) !== today && dayText(dayOf({ order }), today),
+        order.driverNote,
       )}
       onPress={() => go.to('Order', { id: order.id })}
-      testID="unassigned-order"
+      testID={isForLater(order, today) ? 'later-order' : 'unassigned-order'}
     >
-      <ToCollect order={order} />
+      <ToCollect stop={{ order, customer }} />
       {order.failReason ? (
         <Badge label={t('runs.failed', { reason: order.failReason })} tone="danger" />
       ) : null}
     </Row>
   );
   return (
-    <Section
-      title={
-        waiting.length > 0 ? t('runs.unassignedCount', { number: waiting.length }) : t('runs.unassigned')
-      }
-    >
-      <FirstRows
-        items={waiting}
-        renderRow={row}
-        empty={<Empty icon="inbox" title={t('runs.noneWaiting')} hint={t('runs.noneWaitingHint')} />}
-      />
-    </Section>
+    <>
+      <Section
+        title={due.length > 0 ? t('runs.unassignedCount', { number: due.length }) : t('runs.unassigned')}
+      >
+        <FirstRows
+          items={due}
+          renderRow={row}
+          empty={<Empty icon="inbox" title={t('runs.noneWaiting')} hint={t('runs.noneWaitingHint')} />}
+        />
+      </Section>
+      {later.length > 0 && (
+        <Section title={t('runs.later', { number: later.length })}>
+          <FirstRows items={later} renderRow={row} empty={<></>} />
+        </Section>
+      )}
+    </>
   );
 }
 
@@ -144,58 +157,34 @@ function Recent({ recent, today, go }: Props): ReactElement | null {
 }
 
 function Ways({ mayDrive, mayManage, go }: Props): ReactElement {
+  const way = (
+    name: 'myRuns' | 'routes' | 'containers' | 'drivers',
+    icon: IconName,
+    testID: string,
+    onPress: () => void,
+  ): ReactElement => <Button label={t(`common.screens.${name}`)} fill {...{ icon, testID, onPress }} />;
   return (
-    <Rows>
-      {mayDrive && (
-        <Row
-          icon="truck"
-          title={t('common.screens.myRuns')}
-          detail={t('runs.asDriverHint')}
-          onPress={() => go.to('MyRuns')}
-          testID="to-my-runs"
-        />
-      )}
-      <Row
-        icon="map"
-        title={t('common.screens.routes')}
-        detail={t('insights.dashboard.hub.routes')}
-        onPress={() => go.to('Routes')}
-        testID="to-routes"
-      />
-      <Row
-        icon="gallon"
-        title={t('common.screens.containers')}
-        detail={t('insights.dashboard.hub.containers')}
-        onPress={() => go.to('Containers')}
-        testID="to-containers"
-      />
-      {mayManage && (
-        <Row
-          icon="user-check"
-          title={t('common.screens.drivers')}
-          detail={t('insights.dashboard.hub.drivers')}
-          onPress={() => go.to('DriverRecord')}
-          testID="to-drivers"
-        />
-      )}
-    </Rows>
+    <Inline wrap>
+      {way('routes', 'map', 'to-routes', () => go.to('Routes'))}
+      {way('containers', 'gallon', 'to-containers', () => go.to('Containers'))}
+      {mayDrive && way('myRuns', 'truck', 'to-my-runs', () => go.to('MyRuns'))}
+      {mayManage && way('drivers', 'user-check', 'to-drivers', () => go.to('DriverRecord'))}
+    </Inline>
   );
 }
 
 export function DeliveriesScreen(props: Props): ReactElement {
-  const { wide } = useWindowSize();
   return (
-    <Columns>
-      <>
+    <>
+      <Ways {...props} />
+      <Columns>
         <OpenRuns {...props} />
-        {wide && <Ways {...props} />}
-      </>
-      <>
-        <TodaysRoutes {...props} />
-        <Unassigned {...props} />
-        {!wide && <Ways {...props} />}
-        <Recent {...props} />
-      </>
-    </Columns>
+        <>
+          <TodaysRoutes {...props} />
+          <Unassigned {...props} />
+          <Recent {...props} />
+        </>
+      </Columns>
+    </>
   );
 }

@@ -7,8 +7,9 @@ import { Inline, Stack } from '../../../components/Layout';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
 import { Text, type TextProps } from '../../../components/Text';
-import { byType, NO_CONTAINERS } from '../../../domain/containers/containers';
+import { byType, excessOf, hasAny, NO_CONTAINERS } from '../../../domain/containers/containers';
 import { CONTAINER_TYPES, type Containers } from '../../../domain/records';
+import { hasLeft } from '../../../domain/runs/load';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
 import { containersText, numberText } from '../../../i18n/format';
@@ -19,6 +20,9 @@ interface CountsProps extends Pick<TextProps, 'look' | 'tone'> {
     | 'spares'
     | 'toLoad'
     | 'loaded'
+    | 'added'
+    | 'passedOn'
+    | 'missingEmpties'
     | 'delivered'
     | 'onBoard'
     | 'broughtBack'
@@ -61,30 +65,32 @@ function ToLoad({ run, containers: { loaded } }: RunSheet): ReactElement {
 }
 
 function Reconciled({ run: { broughtBack }, containers }: RunSheet): ReactElement {
-  const beyond = (sign: 1 | -1): Containers =>
-    byType((type) => Math.max(0, sign * (containers.missing?.[type] ?? 0)));
-  const [missing, extra] = [beyond(1), beyond(-1)];
+  const { added, passedOn, onBoard, missingEmpties = NO_CONTAINERS } = containers;
+  const [missing, extra] = [
+    excessOf(onBoard, broughtBack ?? onBoard),
+    excessOf(broughtBack ?? onBoard, onBoard),
+  ];
+  const lostEmpties = excessOf(missingEmpties, NO_CONTAINERS);
   return (
     <>
       <Counts name="loaded" counts={containers.loaded} />
+      {hasAny(added) && <Counts name="added" counts={added} />}
       <Counts name="delivered" counts={containers.delivered} />
-      <Counts name={broughtBack ? 'broughtBack' : 'onBoard'} counts={broughtBack ?? containers.onBoard} />
+      {hasAny(passedOn) && <Counts name="passedOn" counts={passedOn} />}
+      <Counts name={broughtBack ? 'broughtBack' : 'onBoard'} counts={broughtBack ?? onBoard} />
       {broughtBack && (
-        <Counts
-          name="missing"
-          counts={missing}
-          tone={missing.gallon + missing.slim > 0 ? 'danger' : undefined}
-        />
+        <Counts name="missing" counts={missing} tone={hasAny(missing) ? 'danger' : undefined} />
       )}
-      {extra.gallon + extra.slim > 0 && <Counts name="extra" counts={extra} tone="accent" />}
+      {hasAny(extra) && <Counts name="extra" counts={extra} tone="accent" />}
       <Counts name="empties" counts={containers.empties} />
+      {hasAny(lostEmpties) && <Counts name="missingEmpties" counts={lostEmpties} tone="danger" />}
     </>
   );
 }
 
-/** What to load before a run starts, and where each container went after that. */
+/** What to load before a run leaves, and where each container went after that. */
 export function LoadSheet({ sheet }: { sheet: RunSheet }): ReactElement {
-  const planned = sheet.run.status === 'planned';
+  const planned = !hasLeft(sheet.run);
   return (
     <Section title={t(planned ? 'runs.run.loadSheet' : 'runs.run.containers')}>
       <Card>

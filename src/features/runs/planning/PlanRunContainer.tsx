@@ -11,7 +11,8 @@ import { isDay } from '../../../domain/days';
 import { draftStops, plannedStop, UNTOUCHED, withDraftItems } from '../../../forms/runs/planDraft';
 import { t } from '../../../i18n';
 import { confirmPlan, planningBoard, type PlanningBoard } from '../../../services/runs/planning';
-import { PlanRunScreen, type PlanChoices } from './PlanRunScreen';
+import type { PlanChoices } from './planProps';
+import { PlanRunScreen } from './PlanRunScreen';
 import { useDrivers } from './useDrivers';
 
 export function PlanRunContainer({ routeId }: { routeId?: number }): ReactElement {
@@ -40,7 +41,7 @@ export function PlanRunContainer({ routeId }: { routeId?: number }): ReactElemen
       });
     return (
       <PlanRunScreen
-        {...{ route, products, candidates, stops }}
+        {...{ route, products, candidates, stops, today }}
         drivers={options}
         choices={{ ...choices, driverId }}
         onChange={(change) => setChoices((last) => ({ ...last, ...change }))}

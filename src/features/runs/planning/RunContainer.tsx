@@ -4,11 +4,9 @@ import { Page } from '../../../components/Page';
 import { Loaded } from '../../../components/States';
 import { announce } from '../../../components/Toasts';
 import { useGo } from '../../../context/navigation';
-import { useMay } from '../../../context/session';
-import { together, useLive } from '../../../context/useLive';
+import { useLive } from '../../../context/useLive';
 import { t } from '../../../i18n';
 import { shareText } from '../../../native/shareText';
-import { listProducts } from '../../../services/inventory/products';
 import { runDetail } from '../../../services/runs/sheets';
 import { DeleteRunDialog, EditRunDialog, EndEarlyDialog, StopDialog } from './RunDialogs';
 import { RunScreen, type RunTask } from './RunScreen';
@@ -26,11 +24,10 @@ const DIALOGS = {
 
 export function RunContainer({ id }: { id: number }): ReactElement {
   const go = useGo();
-  const mayDrive = useMay('drive');
   const [task, setTask] = useState<RunTask>();
   const [shareError, setShareError] = useState<string>();
-  const state = together({ sheet: useLive(runDetail, id), products: useLive(listProducts) });
-  const name = state.data?.sheet.driverName;
+  const state = useLive(runDetail, id);
+  const name = state.data?.driverName;
   const close = (): void => setTask(undefined);
   const Task = typeof task === 'string' ? DIALOGS[task] : undefined;
 
@@ -45,16 +42,16 @@ export function RunContainer({ id }: { id: number }): ReactElement {
   return (
     <Page title={name ? t('runs.run.titled', { name }) : t('runs.run.title')}>
       <Loaded state={state}>
-        {(data) => (
+        {({ products, ...sheet }) => (
           <>
             <RunScreen
-              {...data}
-              {...{ go, mayDrive, shareError }}
+              {...{ sheet, products }}
+              {...{ go, shareError }}
               onTask={setTask}
-              onShare={() => share(runText(data.sheet, data.products))}
+              onShare={() => share(runText(sheet, products))}
             />
-            {Task && <Task {...data} onClose={close} />}
-            {typeof task === 'object' && <StopDialog {...data} stop={task} onClose={close} />}
+            {Task && <Task {...{ sheet, products }} onClose={close} />}
+            {typeof task === 'object' && <StopDialog {...{ sheet, products }} stop={task} onClose={close} />}
           </>
         )}
       </Loaded>

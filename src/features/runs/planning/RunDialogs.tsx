@@ -105,7 +105,7 @@ export function StopDialog({
     >
       <Button label={t('runs.run.openOrder')} icon="file-text" onPress={openOrder} />
       <Text look="caption" tone="quiet">
-        {t(isVisit(order) ? 'runs.run.dropVisit' : 'runs.run.dropText')}
+        {t(isVisit(order) || stop.onRoad ? 'runs.run.dropVisit' : 'runs.run.dropText')}
       </Text>
     </ConfirmDialog>
   );

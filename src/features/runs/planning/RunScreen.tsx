@@ -10,11 +10,13 @@ import { Empty } from '../../../components/States';
 import type { Go } from '../../../context/navigation';
 import { useWindowSize } from '../../../design/windowSize';
 import type { Product } from '../../../domain/records';
+import { hasLeft } from '../../../domain/runs/load';
 import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
 import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
 import { joined, orderText } from '../../../i18n/format';
-import { outcomeText, stopName } from '../../../i18n/stopText';
+import { isCancelled, outcomeText, stopName } from '../../../i18n/stopText';
+import { LeftButton } from '../LeftButton';
 import { RunProgressCard } from '../RunProgressCard';
 import { LoadSheet } from './LoadSheet';
 import { ToCollect } from './ToCollect';
@@ -26,19 +28,18 @@ export type RunTask = Change | StopSheet;
 interface Props {
   sheet: RunSheet;
   products: Product[];
-  mayDrive: boolean;
   shareError?: string;
   go: Go;
   onTask: (task: RunTask) => void;
   onShare: () => void;
 }
 
-function Onward({ sheet: { run }, mayDrive, go, onShare }: Props): ReactElement {
+function Onward({ sheet: { run, progress }, go, onShare }: Props): ReactElement {
   const { id, status } = run;
   const finished = status === 'done' || status === 'remitted';
   return (
     <Inline wrap>
-      {mayDrive && finished && (
+      {finished && (
         <Button
           label={t(status === 'done' ? 'runs.run.remit' : 'runs.run.remittance')}
           icon="check-circle"
@@ -48,7 +49,7 @@ function Onward({ sheet: { run }, mayDrive, go, onShare }: Props): ReactElement 
           testID="run-remit"
         />
       )}
-      {mayDrive && status !== 'remitted' && (
+      {status !== 'remitted' && (
         <Button
           label={t('runs.run.drive')}
           icon="truck"
@@ -56,6 +57,16 @@ function Onward({ sheet: { run }, mayDrive, go, onShare }: Props): ReactElement 
           fill
           onPress={() => go.to('Drive', { id })}
           testID="run-drive"
+        />
+      )}
+      <LeftButton run={run} />
+      {progress.pending > 0 && (
+        <Button
+          label={t('runs.checkIn.open')}
+          icon="clipboard"
+          fill
+          onPress={() => go.to('CheckIn', { id })}
+          testID="run-check-in"
         />
       )}
       <Button label={t('runs.run.share')} icon="share-2" fill onPress={onShare} testID="run-share" />
@@ -79,17 +90,17 @@ function Stops({ sheet: { stops }, products, go, onTask }: Props): ReactElement 
           title={`${index + 1}. ${stopName(stop)}`}
           detail={joined(
             orderText(stop.order, products),
-            isPending(stop) ? stop.customer?.area : outcomeText(stop),
+            isPending(stop) ? joined(stop.customer?.area, stop.order.driverNote) : outcomeText(stop),
           )}
           onPress={() => (isPending(stop) ? onTask(stop) : go.to('Order', { id: stop.orderId }))}
           testID="run-stop"
         >
           {stop.outcome === 'pending' ? (
-            <ToCollect order={stop.order} />
+            <ToCollect stop={stop} />
           ) : (
             <Badge
-              label={t(`runs.run.${stop.outcome}`)}
-              tone={stop.outcome === 'failed' ? 'danger' : 'success'}
+              label={t(`runs.run.${isCancelled(stop) ? 'cancelled' : stop.outcome}`)}
+              tone={stop.outcome === 'failed' ? 'danger' : isCancelled(stop) ? 'quiet' : 'success'}
             />
           )}
         </Row>
@@ -119,7 +130,7 @@ export function RunScreen(props: Props): ReactElement {
         label: t(planned ? 'runs.run.edit' : 'runs.run.editStarted'),
       })}
       {planned && change('delete', { icon: 'trash-2', tone: 'danger' })}
-      {pending > 0 && !planned && change('endEarly', { icon: 'x-octagon', tone: 'danger' })}
+      {pending > 0 && hasLeft(sheet.run) && change('endEarly', { icon: 'x-octagon', tone: 'danger' })}
     </Inline>
   );
   return (

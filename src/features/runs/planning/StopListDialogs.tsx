@@ -7,8 +7,10 @@ import { Toggle } from '../../../components/fields/Toggle';
 import { Notice } from '../../../components/Notice';
 import { ReorderList } from '../../../components/reorder/ReorderList';
 import { Empty, Loaded, type CommandState } from '../../../components/States';
+import { useToday } from '../../../context/session';
 import { useCommand } from '../../../context/useCommand';
 import { useLive } from '../../../context/useLive';
+import { isForLater } from '../../../domain/orders/deliveryTerms';
 import type { Product } from '../../../domain/records';
 import { waitingCandidate } from '../../../domain/runs/planCandidates';
 import { isPending } from '../../../domain/runs/runState';
@@ -86,10 +88,13 @@ function OrderChecklist({ orders, products, orderIds, onChange }: OrderChecklist
 
 export function AddStopsDialog({ sheet: { run }, products, onClose }: RunDialogProps): ReactElement {
   const add = useCommand(addStops);
+  const today = useToday();
   const waiting = useLive(waitingOrders);
   const [orderIds, setOrderIds] = useState<number[]>([]);
   // An order that failed on this run is tried again by undoing its stop.
-  const isNew = ({ order }: WaitingOrder): boolean => !run.stops.some((stop) => stop.orderId === order.id);
+  const isNew = ({ order }: WaitingOrder): boolean =>
+    !isForLater(order, run.date > today ? run.date : today) &&
+    !run.stops.some((stop) => stop.orderId === order.id);
   return (
     <ListDialog
       title={t('runs.run.add')}

@@ -5,7 +5,7 @@ import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
 import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
 import { containersText, dayText, fullDayText, joined, orderText } from '../../../i18n/format';
-import { outcomeText, stopName } from '../../../i18n/stopText';
+import { isCancelled, outcomeText, stopName } from '../../../i18n/stopText';
 
 export function candidateName({ customer, order }: Candidate): string {
   return customer?.name ?? t('common.orderNumber', { number: order?.number ?? '' });
@@ -17,6 +17,7 @@ export function candidateDetail(candidate: Candidate, products: readonly Product
   const expected = candidate.order ? undefined : candidate.nextDay;
   return joined(
     orderText(candidate, products),
+    candidate.order?.driverNote,
     reason && t('runs.failed', { reason }),
     expected && t('runs.plan.expected', { day: dayText(expected) }),
   );
@@ -31,6 +32,7 @@ function stopLines(stop: StopSheet, index: number, products: readonly Product[])
   const held = customer?.containersHeld;
   const atTheDoor = joined(
     due > 0 ? t('runs.text.collect', { amount: pesos(due) }) : t('runs.text.nothing'),
+    stop.onCredit && t('runs.terms.onCredit'),
     old > 0 && t('runs.text.oldBalance', { amount: pesos(old) }),
     held && held.gallon + held.slim > 0 && t('runs.text.holds', { containers: containersText(held) }),
   );
@@ -38,9 +40,13 @@ function stopLines(stop: StopSheet, index: number, products: readonly Product[])
     `${index + 1}. ${stopName(stop)}`,
     joined(customer?.area, customer?.addressNote, customer?.phone),
     orderText(stop.order, products),
+    stop.order.driverNote && t('runs.text.note', { note: stop.order.driverNote }),
     isPending(stop)
       ? atTheDoor
-      : joined(stop.outcome === 'delivered' && t('runs.run.delivered'), outcomeText(stop)),
+      : joined(
+          stop.outcome === 'delivered' && !isCancelled(stop) && t('runs.run.delivered'),
+          outcomeText(stop),
+        ),
   ]
     .filter(Boolean)
     .join('\n');

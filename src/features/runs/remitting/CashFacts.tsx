@@ -60,3 +60,12 @@ export function HandedOver({
     </>
   );
 }
+
+export function OwedToDriver({ centavos }: { centavos: number | undefined }): ReactElement | null {
+  if (!centavos) return null;
+  return (
+    <Fact label={t('runs.remit.owedToDriver')}>
+      <Peso centavos={centavos} look="heading" tone="primary" testID="remit-owed" />
+    </Fact>
+  );
+}

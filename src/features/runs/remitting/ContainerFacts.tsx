@@ -3,44 +3,63 @@ import type { ReactElement } from 'react';
 import { Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Fact } from '../../../components/Row';
-import { byType } from '../../../domain/containers/containers';
-import type { Containers } from '../../../domain/records';
+import { excessOf, hasAny } from '../../../domain/containers/containers';
+import type { Containers, Run } from '../../../domain/records';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
 import { containersText, joined } from '../../../i18n/format';
 
-/** Says, by type, how the full containers brought back differ from those that should be on board. */
+interface MissingNoticeProps {
+  sheet: RunSheet;
+  counted: Pick<Run, 'broughtBack' | 'emptiesBack'>;
+}
+
+/** Says, by type, how the containers counted back differ from those that should be there. */
 export function MissingNotice({
   sheet,
-  broughtBack,
-}: {
-  sheet: RunSheet;
-  broughtBack: Containers | undefined;
-}): ReactElement | null {
-  if (!broughtBack) return null;
-  const { onBoard } = sheet.containers;
-  const beyond = (more: Containers, less: Containers): string | undefined => {
-    const counts = byType((type) => Math.max(0, more[type] - less[type]));
-    return counts.gallon + counts.slim > 0 ? containersText(counts) : undefined;
+  counted: { broughtBack, emptiesBack },
+}: MissingNoticeProps): ReactElement {
+  const { onBoard, empties } = sheet.containers;
+  if (!broughtBack && !emptiesBack)
+    return <Notice tone="quiet" text={t('runs.remit.containers.nothingCounted')} testID="remit-uncounted" />;
+  const beyond = (
+    words: 'missingSome' | 'extraSome' | 'missingEmpties' | 'extraEmpties',
+    more: Containers | undefined,
+    less: Containers | undefined,
+  ): string | undefined => {
+    const counts = more && less && excessOf(more, less);
+    return counts && hasAny(counts)
+      ? t(`runs.remit.containers.${words}`, { containers: containersText(counts) })
+      : undefined;
   };
-  const [missing, extra] = [beyond(onBoard, broughtBack), beyond(broughtBack, onBoard)];
-  const text = joined(
-    missing && t('runs.remit.containers.missingSome', { containers: missing }),
-    extra && t('runs.remit.containers.extraSome', { containers: extra }),
+  const missing = joined(
+    beyond('missingSome', onBoard, broughtBack),
+    beyond('missingEmpties', empties, emptiesBack),
+  );
+  const extra = joined(
+    beyond('extraSome', broughtBack, onBoard),
+    beyond('extraEmpties', emptiesBack, empties),
+  );
+  const uncounted = joined(
+    !broughtBack && hasAny(onBoard) && t('runs.remit.containers.fullNotCounted'),
+    !emptiesBack && hasAny(empties) && t('runs.remit.containers.emptiesNotCounted'),
   );
   return (
     <Notice
-      tone={missing ? 'danger' : extra ? 'accent' : 'success'}
-      text={text || t('runs.remit.containers.noneMissing')}
+      tone={missing ? 'danger' : extra ? 'accent' : uncounted ? 'quiet' : 'success'}
+      text={joined(missing, extra, uncounted) || t('runs.remit.containers.noneMissing')}
       testID="remit-missing"
     />
   );
 }
 
 export function ContainerFacts({ sheet: { containers } }: { sheet: RunSheet }): ReactElement {
+  const shown = (['loaded', 'added', 'delivered', 'passedOn', 'empties'] as const).filter(
+    (count) => (count !== 'added' && count !== 'passedOn') || hasAny(containers[count]),
+  );
   return (
     <Stack gap="xs">
-      {(['loaded', 'delivered', 'empties'] as const).map((count) => (
+      {shown.map((count) => (
         <Fact key={count} label={t(`runs.remit.containers.${count}`)}>
           {containersText(containers[count])}
         </Fact>

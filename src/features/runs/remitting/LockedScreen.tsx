@@ -5,31 +5,28 @@ import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import type { Remittance } from '../../../domain/records';
+import type { Containers, Remittance } from '../../../domain/records';
+import { cashHandedOver } from '../../../domain/runs/remittance';
 import { t } from '../../../i18n';
 import { containersText, timeText } from '../../../i18n/format';
 import type { RunDetail } from '../../../services/runs/sheets';
-import { Difference, HandedOver } from './CashFacts';
+import { Difference, HandedOver, OwedToDriver } from './CashFacts';
 import { ContainerFacts, MissingNotice } from './ContainerFacts';
 import { RemitPage } from './RemitPage';
 
-function Received({
-  receivedCentavos,
-  spentCentavos = 0,
-  diffCentavos,
-  note,
-  flagged,
-}: Remittance): ReactElement {
+function Received(remittance: Remittance): ReactElement {
+  const { receivedCentavos, spentCentavos = 0, diffCentavos, note, flagged } = remittance;
   return (
     <Card>
       {spentCentavos > 0 && (
-        <HandedOver cashCentavos={receivedCentavos - spentCentavos} spentCentavos={spentCentavos} />
+        <HandedOver cashCentavos={cashHandedOver(remittance)} spentCentavos={spentCentavos} />
       )}
       <Fact label={t('runs.remit.received')}>
         <Peso centavos={receivedCentavos} flagged={flagged} testID="remit-received" />
       </Fact>
       <Divider />
       <Difference centavos={diffCentavos} />
+      <OwedToDriver centavos={remittance.owedToDriverCentavos} />
       {note ? <Text tone="quiet">{note}</Text> : null}
     </Card>
   );
@@ -44,7 +41,8 @@ export function LockedScreen({
   confirmedBy: string;
 }): ReactElement {
   const { remittance } = sheet;
-  const { broughtBack } = sheet.run;
+  const countText = (counts: Containers | undefined): string =>
+    counts ? containersText(counts) : t('runs.remit.containers.notCounted');
   const text = remittance
     ? t('runs.remit.locked', { name: confirmedBy, time: timeText(remittance.at) })
     : t('runs.remit.lockedPlain');
@@ -54,8 +52,11 @@ export function LockedScreen({
       <Card>
         <Text look="heading">{t('runs.remit.containers.title')}</Text>
         <ContainerFacts sheet={sheet} />
-        {broughtBack && <Fact label={t('runs.remit.containers.back')}>{containersText(broughtBack)}</Fact>}
-        <MissingNotice sheet={sheet} broughtBack={broughtBack} />
+        <Fact label={t('runs.remit.containers.back')}>{countText(sheet.run.broughtBack)}</Fact>
+        <Fact label={t('runs.remit.containers.emptiesBack')}>{countText(sheet.run.emptiesBack)}</Fact>
+        {(sheet.run.broughtBack ?? sheet.run.emptiesBack) && (
+          <MissingNotice sheet={sheet} counted={sheet.run} />
+        )}
       </Card>
     </RemitPage>
   );

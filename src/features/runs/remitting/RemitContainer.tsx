@@ -18,6 +18,7 @@ export function RemitContainer({ id }: { id: number }): ReactElement {
   const go = useGo();
   const { profiles } = useStation();
   const confirms = useMay('manage');
+  const receives = useMay('counter');
   const state = together({ sheet: useLive(runDetail, id), categories: useLive(roadCategories) });
   const enter = useCommand(enterRemittance);
   const confirm = useCommand(confirmRemittance);
@@ -49,6 +50,7 @@ export function RemitContainer({ id }: { id: number }): ReactElement {
         sheet={sheet}
         categories={categories}
         confirms={confirms}
+        receives={receives}
         command={save}
         onSave={(entry) => save.run(entry)}
         onCallOwner={setForOwner}
@@ -56,11 +58,10 @@ export function RemitContainer({ id }: { id: number }): ReactElement {
       />
       {forOwner && (
         <OwnerConfirms
-          owners={profiles.filter(({ role, active }) => active && role === 'owner')}
           sheet={sheet}
           entry={forOwner}
           command={confirm}
-          onConfirm={(credentials) => confirm.run(forOwner, closeOwner, credentials)}
+          onApprove={(credentials) => confirm.run(forOwner, closeOwner, credentials)}
           onClose={closeOwner}
         />
       )}

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { Badge } from '../../../components/Badge';
 import { Rows, Section } from '../../../components/Card';
 import { Columns, Stack } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Peso } from '../../../components/Peso';
 import { Row } from '../../../components/Row';
@@ -11,8 +13,15 @@ import { pesos } from '../../../domain/pesos';
 import type { StopSheet } from '../../../domain/runs/runSheet';
 import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
-import { dayText, joined } from '../../../i18n/format';
-import { emptiesText, ewalletText, outcomeText, stopName } from '../../../i18n/stopText';
+import { dayText, joined, timeText } from '../../../i18n/format';
+import {
+  emptiesText,
+  ewalletText,
+  isCancelled,
+  outcomeText,
+  owedText,
+  stopName,
+} from '../../../i18n/stopText';
 import type { RunDetail } from '../../../services/runs/sheets';
 import { progressText } from '../RunProgressCard';
 
@@ -25,14 +34,42 @@ interface RemitPageProps {
 }
 
 function CashRow({ stop }: { stop: StopSheet }): ReactElement {
+  const { collectedCentavos } = stop;
+  const owed = owedText(stop.owedCentavos);
   const detail =
-    stop.outcome === 'failed'
+    stop.outcome === 'failed' || isCancelled(stop)
       ? outcomeText(stop)
       : joined(ewalletText(stop.ewalletCentavos), emptiesText(stop.returned));
   return (
     <Row title={stopName(stop)} detail={detail} testID="remit-stop">
-      <Peso centavos={stop.collectedCentavos} tone={stop.collectedCentavos > 0 ? 'text' : 'quiet'} />
+      {(collectedCentavos !== 0 || !owed) && (
+        <Peso centavos={collectedCentavos} tone={collectedCentavos === 0 ? 'quiet' : 'text'} />
+      )}
+      {owed && <Badge label={owed} tone="accent" />}
     </Row>
+  );
+}
+
+function UndoneStops({ undone }: Pick<RunDetail, 'undone'>): ReactElement | null {
+  if (undone.length === 0) return null;
+  return (
+    <Section title={t('runs.remit.undone')}>
+      <Rows>
+        {undone.map(({ name, outcome, at, cashCentavos, ewalletCentavos }, index) => (
+          <Row
+            key={index}
+            title={name ?? t('runs.remit.unnamed')}
+            detail={joined(
+              t(`runs.remit.undoneAs.${outcome}`, { time: timeText(at) }),
+              ewalletText(ewalletCentavos),
+            )}
+            testID="remit-undone"
+          >
+            <Peso centavos={cashCentavos} tone="quiet" />
+          </Row>
+        ))}
+      </Rows>
+    </Section>
   );
 }
 
@@ -55,6 +92,9 @@ export function RemitPage({ sheet, notice, footer, children }: RemitPageProps): 
         ]}
         testID="remit-expected"
       />
+      {progress.cashCentavos < 0 && (
+        <Notice tone="primary" text={t('runs.remit.belowZero', { amount: pesos(-progress.cashCentavos) })} />
+      )}
       {notice}
     </Stack>
   );
@@ -75,10 +115,12 @@ export function RemitPage({ sheet, notice, footer, children }: RemitPageProps): 
         <>
           {expected}
           {wide && stops}
+          {wide && <UndoneStops undone={sheet.undone} />}
         </>
         <Stack gap="lg">{children}</Stack>
       </Columns>
       {!wide && stops}
+      {!wide && <UndoneStops undone={sheet.undone} />}
     </Page>
   );
 }

@@ -10,20 +10,21 @@ import { Notice } from '../../../components/Notice';
 import type { CommandState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useWindowSize } from '../../../design/windowSize';
+import { pesos } from '../../../domain/pesos';
 import { reckon, type HandIn } from '../../../domain/runs/remittance';
 import type { RunSheet } from '../../../domain/runs/runSheet';
-import { readContainers } from '../../../forms/containers/typedContainers';
+import { typedContainers } from '../../../forms/containers/typedContainers';
 import {
-  countedBack,
   handInDraft,
   isUnsaved,
+  readCountBack,
   readHandIn,
   type HandInDraft,
 } from '../../../forms/runs/handInDraft';
 import { t } from '../../../i18n';
 import { containersText, timeText } from '../../../i18n/format';
 import { ContainerCounts } from '../../containers';
-import { Difference } from './CashFacts';
+import { Difference, OwedToDriver } from './CashFacts';
 import { ContainerFacts, MissingNotice } from './ContainerFacts';
 import { RemitPage } from './RemitPage';
 
@@ -32,6 +33,8 @@ interface RemitScreenProps {
   categories: readonly string[];
   /** The owner's save locks the run. A driver's waits for the owner. */
   confirms: boolean;
+  /** Staff and the owner take the cash into the drawer by saving. */
+  receives: boolean;
   command: CommandState;
   onSave: (entry: HandIn) => void;
   onCallOwner: (entry: HandIn) => void;
@@ -48,8 +51,32 @@ function RunNotice({ sheet, onOpenStops }: RemitScreenProps): ReactElement | nul
       </Notice>
     );
   }
-  const waiting = run.handIn && t('runs.remit.waiting', { time: timeText(run.handIn.at) });
-  return <Notice tone="accent" text={waiting} testID="remit-waiting" />;
+  const { handIn, outdatedHandIn: old, receivedCashCentavos } = run;
+  if (handIn)
+    return (
+      <Notice
+        tone="accent"
+        text={t('runs.remit.waiting', { time: timeText(handIn.at) })}
+        testID="remit-waiting"
+      />
+    );
+  return (
+    <>
+      {old && (
+        <Notice
+          tone="accent"
+          text={t('runs.remit.outdated', { amount: pesos(old.cashCentavos), time: timeText(old.at) })}
+          testID="remit-outdated"
+        />
+      )}
+      {receivedCashCentavos ? (
+        <Notice
+          tone="quiet"
+          text={t('runs.remit.alreadyReceived', { amount: pesos(receivedCashCentavos) })}
+        />
+      ) : null}
+    </>
+  );
 }
 
 export function RemitScreen(props: RemitScreenProps): ReactElement {
@@ -62,14 +89,38 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
   });
   const form = useWatch({ control }) as HandInDraft;
   const entry = readHandIn(sheet, form);
-  const typedBack = countedBack(sheet, form);
-  const broughtBack = readContainers(typedBack);
+  const { onBoard, empties } = sheet.containers;
+  const [full, empty] = [readCountBack(form.broughtBack, onBoard), readCountBack(form.emptiesBack, empties)];
+  const allThere = (): void => {
+    setValue('broughtBack', typedContainers(onBoard));
+    setValue('emptiesBack', typedContainers(empties));
+  };
+  const count = (name: 'broughtBack' | 'emptiesBack', wrong: boolean, testID: string): ReactElement => (
+    <ContainerCounts
+      label={t(`runs.remit.containers.${name}`)}
+      value={form[name]}
+      verdict={{ error: wrong ? t('runs.remit.containers.countBoth') : undefined }}
+      onChange={(typed) => setValue(name, typed)}
+      testID={testID}
+    />
+  );
   const unsaved = isUnsaved(sheet, form);
   const categories = [...new Set([...props.categories, form.spentCategory])];
 
-  const waits = !confirms && run.handIn !== undefined && !unsaved;
-  const driversStep = run.handIn ? 'runs.remit.saveChanges' : 'runs.remit.handIn';
-  const difference = <Difference centavos={entry && reckon(progress.cashCentavos, entry).diffCentavos} />;
+  const toReceive = props.receives && (run.receivedCashCentavos ?? 0) !== entry?.cashCentavos;
+  const waits = !confirms && run.handIn !== undefined && !unsaved && !toReceive;
+  const driversStep = toReceive
+    ? 'runs.remit.receive'
+    : run.handIn
+      ? 'runs.remit.saveChanges'
+      : 'runs.remit.handIn';
+  const reckoning = entry && reckon(progress.cashCentavos, entry);
+  const difference = (
+    <Stack gap="none">
+      <Difference centavos={reckoning?.diffCentavos} />
+      <OwedToDriver centavos={reckoning?.owedToDriverCentavos} />
+    </Stack>
+  );
   const action = (
     <Button
       label={t(confirms ? 'runs.remit.confirm' : waits ? 'runs.remit.ownerConfirms' : driversStep)}
@@ -91,12 +142,6 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
         </Inline>
       ) : (
         <>
-          {/* The counts are below the fold on a phone, and must not be saved unseen. */}
-          {broughtBack && (
-            <Text look="caption" tone="quiet">
-              {t('runs.remit.containers.backLine', { containers: containersText(broughtBack) })}
-            </Text>
-          )}
           {difference}
           {action}
         </>
@@ -128,13 +173,24 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
         <FormText control={control} name="note" label={t('common.note')} optional testID="remit-note" />
       </Card>
       <Card>
-        <ContainerCounts
-          label={t('runs.remit.containers.broughtBack')}
-          value={typedBack}
-          onChange={(typed) => setValue('broughtBack', typed)}
-          testID="remit-back"
-        />
-        <MissingNotice sheet={sheet} broughtBack={broughtBack} />
+        <Inline spread>
+          <Text look="heading">{t('runs.remit.containers.title')}</Text>
+          <Button
+            label={t('runs.remit.containers.allThere')}
+            icon="check"
+            onPress={allThere}
+            testID="remit-all-there"
+          />
+        </Inline>
+        <Text look="caption" tone="quiet">
+          {t('runs.remit.containers.shouldBe', {
+            full: containersText(onBoard),
+            empty: containersText(empties),
+          })}
+        </Text>
+        {count('broughtBack', full.wrong, 'remit-back')}
+        {count('emptiesBack', empty.wrong, 'remit-empties')}
+        <MissingNotice sheet={sheet} counted={{ broughtBack: full.counts, emptiesBack: empty.counts }} />
         <ContainerFacts sheet={sheet} />
       </Card>
       <LeaveGuard dirty={unsaved} busy={command.busy} />

@@ -27,7 +27,9 @@ export const drive = {
   card: {
     next: 'Next stop · {{seq}} of {{total}}',
     chosen: 'Stop {{seq}} of {{total}}',
+    unsaved: 'Sale on the road · not saved yet',
     collect: 'To collect',
+    credit: 'On credit: {{amount}} goes on their balance',
     paidAhead: '{{amount}} paid ahead',
     fromAdvance: '{{amount}} paid from their advance',
     oldBalance: 'Old balance',
@@ -48,6 +50,7 @@ export const drive = {
     noEmpties: 'No empties',
     failed: 'Failed: {{reason}}',
     cancelled: 'Order cancelled',
+    owed: '{{amount}} owed',
   },
   door: {
     due: 'To collect for this order',

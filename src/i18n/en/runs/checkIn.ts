@@ -1,0 +1,15 @@
+export const checkIn = {
+  title: 'Check in',
+  titleFor: 'Check in {{name}}’s list',
+  open: 'Check in a paper list',
+  hint: 'Every stop is filled in as planned. Change what went differently.',
+  outcome: 'How it went at {{name}}',
+  empties: { gallon: 'Gallon empties', slim: 'Slim empties' },
+  countAt: '{{label}}, {{name}}',
+  more: 'Part payment, old debts or other products for {{name}}',
+  wrong: 'Enter whole numbers',
+  notDelivered: 'Not delivered',
+  save_one: 'Record the stop',
+  save_other: 'Record {{count}} stops',
+  done: 'Every stop is marked',
+} as const;
