@@ -4,7 +4,17 @@ import { dayOf } from '../src/domain/days';
 import { confirmPlan } from '../src/services/runs/planning';
 import { exported } from '../test/support/bundles';
 import { DRIVER, key, testStation, withStops } from '../test/support/station';
-import { addDriver, addProduct, button, byId, byText, openTab, setUpStation, switchProfile, takeOrder } from './support/app';
+import {
+  addDriver,
+  addProduct,
+  button,
+  byId,
+  byText,
+  openTab,
+  setUpStation,
+  switchProfile,
+  takeOrder,
+} from './support/app';
 import { startFromBundle } from './support/bundle';
 import { planAllWaiting } from './support/runs';
 import { expect, test } from './support/test';
@@ -124,7 +134,9 @@ async function openPaperRun(page: Page) {
   await byId(page, 'run-card').click();
 }
 
-test('staff check in four stops with three exceptions in six taps, and a later change outdates the hand-in', async ({ page }) => {
+test('staff check in four stops with three exceptions in six taps, and a later change outdates the hand-in', async ({
+  page,
+}) => {
   await openPaperRun(page);
   await byId(page, 'run-left').click();
   await expect(byText(page, /Left .*\d/)).toBeVisible();
@@ -133,7 +145,9 @@ test('staff check in four stops with three exceptions in six taps, and a later c
   const taps = await tapCounter(page);
   const row = (name: string) => byId(page, 'check-in-row').filter({ hasText: name });
   await byId(page, 'run-check-in').click();
-  await row('Ana').getByRole('button', { name: /^Fewer.*Gallon refill/ }).click();
+  await row('Ana')
+    .getByRole('button', { name: 'One fewer: Gallon refill, Ana' })
+    .click();
   await row('Ben').getByTestId('check-in-ewallet').click();
   await row('Cora').getByTestId('check-in-failed').click();
   await row('Cora').getByRole('checkbox', { name: 'Closed' }).click();
@@ -141,7 +155,12 @@ test('staff check in four stops with three exceptions in six taps, and a later c
   await byId(page, 'check-in-save').click();
   await expect(byId(page, 'remit-expected')).toHaveText('₱50.00');
   expect(await taps()).toBe(6);
-  await expect(byId(page, 'remit-stop')).toContainText([/₱50.00/, /e-wallet/, /Failed: Closed/, /₱75.00 owed/]);
+  await expect(byId(page, 'remit-stop')).toContainText([
+    /₱50.00/,
+    /e-wallet/,
+    /Failed: Closed/,
+    /₱75.00 owed/,
+  ]);
 
   await expect(byId(page, 'remit-back-gallon')).toHaveValue('');
   await byId(page, 'remit-all-there').click();

@@ -4,7 +4,16 @@ import { addDays, dayOf } from '../src/domain/days';
 import { saveRoute } from '../src/services/runs/routes';
 import { exported } from '../test/support/bundles';
 import { DRIVER, testStation } from '../test/support/station';
-import { addProduct, button, byId, byText, openTab, pickCustomer, setUpStation, takeOrder } from './support/app';
+import {
+  addProduct,
+  button,
+  byId,
+  byText,
+  openTab,
+  pickCustomer,
+  setUpStation,
+  takeOrder,
+} from './support/app';
 import { startFromBundle } from './support/bundle';
 import { expect, test } from './support/test';
 
@@ -157,18 +166,27 @@ test('a station with no driver is led to add one, and comes back to its plan', a
   await expect(byId(page, 'run-stop')).toContainText(['Ana']);
 });
 
-test('a new route is planned on day one, without the order for tomorrow, and a tablet shows eight stops', async ({ page }) => {
+test('a new route is planned on day one, without the order for tomorrow, and a tablet shows eight stops', async ({
+  page,
+}) => {
   const station = await testStation();
   station.setClock(`${dayOf(new Date())}T00:00`);
   const customerIds = [];
-  for (let place = 1; place <= 10; place++) customerIds.push(await station.addCustomer(nameOf(place), { area: `Area ${place}` }));
+  for (let place = 1; place <= 10; place++)
+    customerIds.push(await station.addCustomer(nameOf(place), { area: `Area ${place}` }));
   for (const customerId of customerIds.slice(2)) await station.order(customerId, 1);
   const weekdays = [0, 1, 2, 3, 4, 5, 6];
-  await station.call(saveRoute, { name: 'New', weekdays, driverId: DRIVER, customerIds: customerIds.slice(0, 2) });
+  await station.call(saveRoute, {
+    name: 'New',
+    weekdays,
+    driverId: DRIVER,
+    customerIds: customerIds.slice(0, 2),
+  });
   await startFromBundle(page, await exported(station.gate));
 
   await openTab(page, 'quick-order');
   await byId(page, 'product-tile').first().click();
+  await byId(page, 'order-customer').click();
   await pickCustomer(page, 'Later', { isNew: true });
   await byId(page, 'type-delivery').click();
   await byId(page, 'deliver-tomorrow').click();
@@ -182,7 +200,8 @@ test('a new route is planned on day one, without the order for tomorrow, and a t
   await byId(page, 'run-plan').click();
   await byId(page, 'plan-select-all').click();
   await expect(byId(page, 'plan-summary')).toContainText('Stops: 8');
-  if (page.viewportSize()!.width >= 1280) await expect(byId(page, 'check-row').nth(7)).toBeInViewport({ ratio: 1 });
+  if (page.viewportSize()!.width >= 1280)
+    await expect(byId(page, 'check-row').nth(7)).toBeInViewport({ ratio: 1 });
 
   await page.goto('/deliveries');
   await byId(page, 'route-today').click();

@@ -146,7 +146,12 @@ export function onTheRoad(sheets: readonly RunSheet[]): { full: Containers; empt
 }
 
 /** The sheets of many runs can share one `lookup`. */
-export function runSheet(run: Run, driverName: string, records: RunRecords, lookup = lookupOf(records)): RunSheet {
+export function runSheet(
+  run: Run,
+  driverName: string,
+  records: RunRecords,
+  lookup = lookupOf(records),
+): RunSheet {
   const stops = run.stops.map((stop) => stopSheet(run, stop, lookup)).sort((a, b) => a.seq - b.seq);
   return {
     run,

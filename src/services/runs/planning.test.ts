@@ -129,8 +129,8 @@ describe('planning from a route', () => {
     ]);
     const presets = async (date: string) =>
       (await board(routeId, date)).candidates.map(({ preset }) => preset);
-    expect(await presets(TODAY)).toEqual([false, false, false]);
-    expect(await presets('2027-01-16')).toEqual([true, false, false]);
+    expect(await presets(TODAY)).toEqual([false, false, false, false]);
+    expect(await presets('2027-01-16')).toEqual([true, false, false, false]);
   });
 
   it('suggests nothing to someone whose order is already on a run', async () => {
