@@ -1,0 +1,33 @@
+export const people = {
+  who: 'Sino ang gagamit ng tablet?',
+  switch: '{{name}}. Magpalit ng profile',
+  switchTitle: 'Magpalit ng profile',
+  lock: 'I-lock',
+  pin: 'PIN',
+  pinFor: 'PIN ni {{name}}',
+  hasPin: 'May PIN',
+  wrongThenWait: 'Mali ang PIN. Subukan ulit pagkalipas ng {{seconds}} segundo.',
+  forgot: 'Nakalimutan ang PIN?',
+  askOwner: 'Nakalimutan? Puwedeng maglagay ng bago ang may-ari sa Settings.',
+  whichOwner: 'Sinong may-ari ang magko-confirm?',
+  confirmAs: 'I-confirm bilang {{name}}',
+  confirm: 'I-confirm',
+  recoverTitle: 'Maglagay ng bagong PIN',
+  code: 'Recovery code',
+  codeHint: 'Ang code na isinulat mo noong inilagay mo ang PIN.',
+  newPin: 'Bagong PIN',
+  codeTitle: 'Isulat ang recovery code mo',
+  codeText:
+    'Ito lang ang paraan para makapasok kapag nakalimutan mo ang PIN, at ngayon lang ito ipapakita. Itago ito nang malayo sa tablet.',
+  codeDone: 'Naisulat ko na',
+};
+
+export const peopleRefusals = {
+  notAllowed: 'Hindi iyan puwede sa profile na ito. Magsabi sa may-ari.',
+  invalidPin: 'Ilagay ang 4 na digit',
+  wrongPin: 'Mali ang PIN. Subukan ulit.',
+  pinDelay: 'Masyado nang maraming maling PIN. Subukan ulit pagkalipas ng {{seconds}} segundo.',
+  wrongRecoveryCode: 'Hindi iyan ang recovery code ng profile na ito.',
+  lastOwner: 'Kailangan ng station ng isang aktibong may-ari. Gawin munang may-ari ang ibang profile.',
+  driverHasRuns: 'May biyahe si {{name}} na hindi pa na-remit. I-remit muna ito, o ilipat sa ibang driver.',
+};
