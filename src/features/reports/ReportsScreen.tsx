@@ -41,10 +41,7 @@ const TABS: [keyof typeof reportWords.tabs, IconName][] = [
 ];
 
 function Working({ ordersRead, orders }: ReportProgress): ReactElement {
-  const label =
-    ordersRead < orders
-      ? t('reports.reading', { done: numberText(ordersRead), total: numberText(orders) })
-      : t('reports.writing');
+  const label = t('common.loading');
   return (
     <>
       <Text look="caption" tone="quiet">
@@ -110,8 +107,8 @@ export function ReportsScreen({
       </Grid>
       <Notice text={sizeError} />
       <Text look="caption" tone="quiet">
-        {t('reports.limit', { most: numberText(MAX_REPORT_ORDERS) })}
-        {size.data !== undefined && !size.error && ` ${t('reports.size', { orders: numberText(size.data) })}`}
+        {size.data !== undefined &&
+          t('reports.size', { orders: numberText(size.data), most: numberText(MAX_REPORT_ORDERS) })}
       </Text>
       <Text>{t('reports.intro')}</Text>
       <Rows>
