@@ -30,6 +30,10 @@ export function holdsContainers({ containersHeld }: Customer): boolean {
   return containersHeld.gallon + containersHeld.slim > 0;
 }
 
+export function hasMoneyHeld({ advanceCentavos, depositCentavos }: Customer): boolean {
+  return Boolean(advanceCentavos || depositCentavos);
+}
+
 /** A customer whom old records refer to stays as a marked row with the name alone. Any other goes for good. */
 export function removeCustomer(book: Book, { id, writeOff }: CustomerRemoval, ties: CustomerTies): void {
   const customer = liveCustomer(book, id);
@@ -39,7 +43,7 @@ export function removeCustomer(book: Book, { id, writeOff }: CustomerRemoval, ti
   );
   const block = deleteBlock(balanceCentavos, ties);
   if (block) refuse(block, { balanceCentavos });
-  demand(!customer.advanceCentavos && !customer.depositCentavos, 'customerHasMoney');
+  demand(!hasMoneyHeld(customer), 'customerHasMoney');
   const holds = holdsContainers(customer);
   demand(!holds || writeOff, 'customerHoldsContainers');
 

@@ -11,5 +11,9 @@ export const STATION_RECORDS = {
     expenseCategories: list(text),
     defaultReorderLevel: measure,
     lastBackupAt: optional(instant),
+    /** Where customers send e-wallet money. Reminders and statements give it. */
+    gcash: optional(text),
+    /** The owner's own reminder, with {name}, {amount} and {station} in it. */
+    reminderWording: optional(text),
   },
 };

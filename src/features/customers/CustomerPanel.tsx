@@ -1,23 +1,34 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Columns, Inline } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { Peso } from '../../components/Peso';
+import { Fact } from '../../components/Row';
 import { Empty, Loaded } from '../../components/States';
 import { announce } from '../../components/Toasts';
 import { useGo } from '../../context/navigation';
 import { useCommand } from '../../context/useCommand';
 import { together, useLive } from '../../context/useLive';
+import { ACCOUNT_ACTIONS, type AccountAction } from '../../domain/customers/account/actions';
+import type { Account } from '../../domain/money/account';
+import type { Settled } from '../../domain/money/payments';
 import type { Product } from '../../domain/records';
 import { t } from '../../i18n';
 import { archiveCustomer, customerCard, type CustomerCard } from '../../services/customers/customers';
 import { listProducts } from '../../services/inventory/products';
+import { openAccount } from '../../services/money/payments';
 import { HeldContainers } from '../containers';
-import { PaymentDialog } from '../money';
+import { ChangeNotice, PaymentDialog } from '../money';
+import { AccountActionDialog } from './account/AccountActionDialog';
+import { AccountHistory } from './account/AccountHistory';
+import { AccountMenu } from './account/AccountMenu';
+import { ReminderDialog } from './account/ReminderDialog';
+import { StatementDialog } from './account/StatementDialog';
 import { CustomerSummary, HabitFacts } from './CustomerSummary';
 import { DeleteCustomerDialog } from './DeleteCustomerDialog';
 import { OwnPrices } from './OwnPrices';
-import { RecentOrders } from './RecentOrders';
 
 interface PanelProps {
   /** Has the whole page, so a tablet shows two columns. */
@@ -29,14 +40,19 @@ interface PanelProps {
 
 interface FoundProps extends PanelProps {
   customer: CustomerCard;
+  account: Account;
   products: Product[];
 }
 
-function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundProps): ReactElement {
+type Task = AccountAction | 'payment' | 'menu' | 'reminder' | 'statement' | 'delete';
+
+function FoundCustomer({ customer, account, products, roomy, onAct, onDeleted }: FoundProps): ReactElement {
   const { id, name, archived } = customer;
   const go = useGo();
   const archiving = useCommand(archiveCustomer);
-  const [asking, setAsking] = useState<'payment' | 'delete'>();
+  const [asking, setAsking] = useState<Task>();
+  const [settled, setSettled] = useState<Settled>();
+  const accountAction = ACCOUNT_ACTIONS.find((each) => each === asking);
   const close = (): void => setAsking(undefined);
   const setArchived = (next: boolean): void => {
     onAct?.();
@@ -63,19 +79,30 @@ function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundPro
           />
         </Notice>
       )}
+      <ChangeNotice settled={settled} onDone={() => setSettled(undefined)} />
       <Halves>
         <>
           <CustomerSummary
             customer={customer}
+            account={account}
+            onRemind={() => setAsking('reminder')}
+            onMore={act(() => setAsking('menu'))}
             onEdit={act(() => go.to('EditCustomer', { id }))}
             onPay={act(() => setAsking('payment'))}
             onOrder={act(() => go.to('QuickOrder', { customerId: id }))}
           />
           <HabitFacts habit={customer.habit} />
           <HeldContainers customer={customer} />
+          {account.depositCentavos > 0 && (
+            <Card>
+              <Fact label={t('customers.account.deposit')}>
+                <Peso centavos={account.depositCentavos} testID="customer-deposit" />
+              </Fact>
+            </Card>
+          )}
         </>
         <>
-          <RecentOrders customerId={id} products={products} />
+          <AccountHistory customer={customer} products={products} onAct={onAct} />
           <OwnPrices customer={customer} products={products} />
           <Notice text={archiving.error} />
           <Inline wrap>
@@ -106,9 +133,18 @@ function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundPro
         <PaymentDialog
           title={t('customers.paymentFrom', { name })}
           towards={{ customerId: id }}
+          onSaved={setSettled}
           onClose={close}
         />
       )}
+      {asking === 'menu' && <AccountMenu name={name} account={account} onPick={setAsking} onClose={close} />}
+      {accountAction && (
+        <AccountActionDialog action={accountAction} customerId={id} account={account} onClose={close} />
+      )}
+      {asking === 'reminder' && (
+        <ReminderDialog customer={customer} centavos={account.oldCentavos} onClose={close} />
+      )}
+      {asking === 'statement' && <StatementDialog customer={customer} products={products} onClose={close} />}
       {asking === 'delete' && (
         <DeleteCustomerDialog
           customer={customer}
@@ -124,11 +160,16 @@ function FoundCustomer({ customer, products, roomy, onAct, onDeleted }: FoundPro
 
 /** A customer with all that can be done for them, beside a list or on a screen of its own. */
 export function CustomerPanel({ id, ...panel }: PanelProps & { id: number }): ReactElement {
+  const state = together({
+    customer: useLive(customerCard, id),
+    account: useLive(openAccount, id),
+    products: useLive(listProducts),
+  });
   return (
-    <Loaded state={together({ customer: useLive(customerCard, id), products: useLive(listProducts) })}>
-      {({ customer, products }) =>
+    <Loaded state={state}>
+      {({ customer, ...rest }) =>
         customer ? (
-          <FoundCustomer {...panel} customer={customer} products={products} />
+          <FoundCustomer {...panel} {...rest} customer={customer} />
         ) : (
           <Empty icon="user-x" title={t('customers.missing')} />
         )

@@ -8,6 +8,8 @@ import { Peso } from '../../components/Peso';
 import { Fact } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { Habit } from '../../domain/customers/habits';
+import type { Account } from '../../domain/money/account';
+import { pesos } from '../../domain/pesos';
 import { t } from '../../i18n';
 import { dayText, joined, numberText } from '../../i18n/format';
 import type { CustomerCard } from '../../services/customers/customers';
@@ -15,16 +17,25 @@ import { ContactButtons } from './ContactButtons';
 
 interface CustomerSummaryProps {
   customer: CustomerCard;
+  account: Account;
   onEdit: () => void;
+  onRemind: () => void;
+  onMore: () => void;
   onPay: () => void;
   onOrder: () => void;
 }
 
 /** Who they are and what they owe. */
-export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSummaryProps): ReactElement {
+export function CustomerSummary({ customer, account, ...on }: CustomerSummaryProps): ReactElement {
   const { name, phone, balanceCentavos } = customer;
   const [contactProblem, setContactProblem] = useState<string>();
   const place = joined(customer.area, customer.addressNote);
+  const { oldCentavos, advanceCentavos, writtenOffCentavos } = account;
+  const undeliveredCentavos = account.balanceCentavos - oldCentavos;
+  const particulars = joined(
+    undeliveredCentavos > 0 && t('customers.account.notDelivered', { amount: pesos(undeliveredCentavos) }),
+    writtenOffCentavos > 0 && t('customers.account.writtenOff', { amount: pesos(writtenOffCentavos) }),
+  );
   const owes = balanceCentavos > 0;
   return (
     <Card>
@@ -39,7 +50,7 @@ export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSu
           icon="edit-2"
           kind="tinted"
           label={t('customers.form.editTitle')}
-          onPress={onEdit}
+          onPress={on.onEdit}
           testID="customer-edit"
         />
       </Inline>
@@ -62,17 +73,40 @@ export function CustomerSummary({ customer, onEdit, onPay, onOrder }: CustomerSu
           testID="customer-balance"
         />
       </Fact>
+      {particulars ? (
+        <Text look="caption" tone="quiet" testID="customer-particulars">
+          {particulars}
+        </Text>
+      ) : null}
+      {advanceCentavos > 0 && (
+        <Fact label={t('customers.account.advance')}>
+          <Peso centavos={advanceCentavos} look="title" tone="success" testID="customer-advance" />
+        </Fact>
+      )}
       <Inline wrap>
-        {owes && (
+        <Button
+          label={t('customers.takePayment')}
+          kind={owes ? 'solid' : 'tinted'}
+          fill
+          onPress={on.onPay}
+          testID="customer-pay"
+        />
+        <Button label={t('customers.newOrder')} fill onPress={on.onOrder} testID="customer-order" />
+        {oldCentavos > 0 && (
           <Button
-            label={t('customers.takePayment')}
-            kind="solid"
+            label={t('customers.account.reminder.action')}
             fill
-            onPress={onPay}
-            testID="customer-pay"
+            onPress={on.onRemind}
+            testID="customer-remind"
           />
         )}
-        <Button label={t('customers.newOrder')} fill onPress={onOrder} testID="customer-order" />
+        <IconButton
+          icon="more-horizontal"
+          kind="tinted"
+          label={t('customers.account.more')}
+          onPress={on.onMore}
+          testID="customer-more"
+        />
       </Inline>
     </Card>
   );

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmDialog, Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
+import { Fact } from '../../components/Row';
 import { Loaded, type CommandState } from '../../components/States';
 import { announce } from '../../components/Toasts';
 import { useCommand } from '../../context/useCommand';
 import { useOnce } from '../../context/useLive';
-import { holdsContainers } from '../../domain/customers/customerRemoval';
+import { hasMoneyHeld, holdsContainers } from '../../domain/customers/customerRemoval';
+import { pesos } from '../../domain/pesos';
 import { refusalText, t } from '../../i18n';
 import { containersText } from '../../i18n/format';
 import { customerDeleteBlock, deleteCustomer, type CustomerEntry } from '../../services/customers/customers';
@@ -50,12 +52,20 @@ export function DeleteCustomerDialog({
     </>
   );
   if (block.data === undefined && !block.error) return null;
-  if (block.data !== null) {
+  if (block.data !== null || hasMoneyHeld(customer)) {
+    const { advanceCentavos, depositCentavos } = customer;
     return (
       <Dialog title={t('customers.remove.blockedTitle', { name })} onClose={onClose} footer={archiveInstead}>
         <Loaded state={block}>
           {(reason) => reason && <Notice tone="accent" text={refusalText(reason, { balanceCentavos })} />}
         </Loaded>
+        <Notice tone="accent" text={hasMoneyHeld(customer) ? refusalText('customerHasMoney') : undefined} />
+        {advanceCentavos ? (
+          <Fact label={t('customers.account.advance')}>{pesos(advanceCentavos)}</Fact>
+        ) : null}
+        {depositCentavos ? (
+          <Fact label={t('customers.account.deposit')}>{pesos(depositCentavos)}</Fact>
+        ) : null}
       </Dialog>
     );
   }

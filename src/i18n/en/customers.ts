@@ -23,7 +23,6 @@ export const customers = {
   takePayment: 'Take payment',
   paymentFrom: 'Payment from {{name}}',
   newOrder: 'New order',
-  history: 'Orders',
   fullHistory: 'Full history',
   filter: {
     due: 'Due today',

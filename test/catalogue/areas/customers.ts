@@ -1,3 +1,5 @@
+import { lastMonth } from '../../../src/domain/customers/account/statement';
+import * as account from '../../../src/services/customers/account';
 import * as customers from '../../../src/services/customers/customers';
 import * as importing from '../../../src/services/customers/importing';
 import * as lists from '../../../src/services/customers/lists';
@@ -38,6 +40,10 @@ export const CUSTOMERS = [
   example(COUNTER, lists.expectedCustomers, () => ({ text: '', late: true })),
   example(COUNTER, lists.customerAreas, () => ({ archived: false })),
   example(COUNTER, customers.listDebtors, noInput),
+  example(COUNTER, account.accountLines, () => ({ customerId: 1 })),
+  example(COUNTER, account.customerStatement, ({ today }) => ({ customerId: 1, ...lastMonth(today()) })),
+  example(COUNTER, account.debtAges, ({ today }) => today()),
+  example(COUNTER, account.letterhead, noInput),
   example(COUNTER, customers.saveCustomer, () => ({
     key: key(),
     name: 'New customer',

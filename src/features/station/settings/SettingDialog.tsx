@@ -2,20 +2,27 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ConfirmDialog } from '../../../components/Dialog';
+import { byRule, type Check } from '../../../components/fields/checks';
 import { FormNumber, FormText } from '../../../components/fields/FormFields';
+import type { TextFieldProps } from '../../../components/fields/TextField';
 import { useCommand } from '../../../context/useCommand';
+import { space } from '../../../design/tokens';
+import { checkGcash, checkWording } from '../../../domain/customers/account/reminder';
 import { readMeasure } from '../../../domain/quantity';
 import type { Settings } from '../../../domain/station/settings';
 import { t } from '../../../i18n';
 import { saveSettings } from '../../../services/station/settings';
 
-export type Setting = 'name' | 'reorder' | 'category';
+export type Setting = 'name' | 'reorder' | 'category' | 'gcash' | 'reminder';
 
 interface Editor {
   label: () => string;
   start: (settings: Settings) => string;
   change: (text: string, settings: Settings) => Partial<Settings>;
+  field?: () => Pick<TextFieldProps, 'hint' | 'multiline' | 'style'> & { check: Check };
 }
+
+const PARAGRAPH = { minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' } as const;
 
 const EDITORS: Record<Setting, Editor> = {
   name: { label: () => t('station.setup.name'), start: ({ name }) => name, change: (name) => ({ name }) },
@@ -28,6 +35,24 @@ const EDITORS: Record<Setting, Editor> = {
     label: () => t('station.settings.category'),
     start: () => '',
     change: (text, { expenseCategories }) => ({ expenseCategories: [...expenseCategories, text] }),
+  },
+  gcash: {
+    label: () => t('station.settings.gcash'),
+    start: ({ gcash = '' }) => gcash,
+    change: (gcash) => ({ gcash }),
+    field: () => ({ hint: t('station.settings.gcashHint'), check: byRule(checkGcash) }),
+  },
+  reminder: {
+    label: () => t('station.settings.reminder'),
+    start: ({ reminderWording }) => reminderWording ?? t('customers.account.reminder.wording'),
+    // The app's own wording is not stored, so that it follows the language.
+    change: (text) => ({ reminderWording: text === t('customers.account.reminder.wording') ? '' : text }),
+    field: () => ({
+      hint: t('station.settings.reminderHint'),
+      check: byRule(checkWording),
+      multiline: true,
+      style: PARAGRAPH,
+    }),
   },
 };
 
@@ -52,6 +77,7 @@ export function SettingDialog({ setting, settings, onClose }: SettingDialogProps
     bare: true,
     autoFocus: true,
     testID: 'setting-value',
+    ...EDITORS[setting].field?.(),
   } as const;
   return (
     <ConfirmDialog

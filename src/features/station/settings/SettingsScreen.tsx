@@ -109,6 +109,22 @@ export function SettingsScreen({
               detail={joined(numberText(settings.defaultReorderLevel), t('station.settings.reorderHint'))}
               onPress={() => onEdit('reorder')}
             />
+            <Row
+              icon="smartphone"
+              title={t('station.settings.gcash')}
+              detail={settings.gcash ?? t('station.settings.noGcash')}
+              onPress={() => onEdit('gcash')}
+              testID="setting-gcash"
+            />
+            <Row
+              icon="message-square"
+              title={t('station.settings.reminder')}
+              detail={t(
+                settings.reminderWording ? 'station.settings.ownWording' : 'station.settings.usualWording',
+              )}
+              onPress={() => onEdit('reminder')}
+              testID="setting-reminder"
+            />
           </Rows>
         </Section>
         <Section
