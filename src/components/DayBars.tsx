@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { BarChart } from 'react-native-chart-kit/v2';
 
 import { useColors } from '../design/theme';
 import { font } from '../design/tokens';
 import type { DayValue } from '../domain/insights/forecast';
+import { dateText } from '../i18n/format';
 
 export interface DayBarsProps {
   label: string;
@@ -19,7 +19,7 @@ export default function DayBars({ label, days, valueText, width, height }: DayBa
   const colors = useColors();
   return (
     <BarChart
-      data={days.map(({ day, value }) => ({ day: dayjs(day).format('MMM D'), value }))}
+      data={days.map(({ day, value }) => ({ day: dateText(day, 'MMM D'), value }))}
       xKey="day"
       yKey="value"
       yDomain={{ min: 0, max: 'dataMax', nice: true }}

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Day } from '../domain/days';
+import type { Language } from '../domain/records';
 import type { TicketDraft } from '../forms/orders/ticketDraft';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -10,6 +11,10 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 /** What belongs to this device and not to the business, so it is in no backup. */
 export interface DeviceSettings {
   appearance: (typeof APPEARANCES)[number];
+  /** Chosen at first launch. It holds until a profile has its own. */
+  language?: Language;
+  /** The language of reminders and statements. */
+  letterLanguage?: Language;
   lastProfileId?: number;
   /** The latest day that the clock has shown, or the last one that a user said was right. */
   latestDay?: Day;

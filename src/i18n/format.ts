@@ -1,9 +1,17 @@
 import dayjs from 'dayjs';
+import 'dayjs/locale/tl-ph';
 
 import { dayOf, daysBetween, type Day } from '../domain/days';
 import type { Item } from '../domain/orders/lines';
 import { CONTAINER_TYPES, type Containers, type Order, type Product } from '../domain/records';
-import { t } from '.';
+import { i18n, t } from '.';
+
+/** A day or an instant in a Day.js pattern, with the names of months and weekdays in that language. */
+export function dateText(date: string, pattern: string, language: string = i18n.language): string {
+  return dayjs(date)
+    .locale(language === 'fil' ? 'tl-ph' : 'en')
+    .format(pattern);
+}
 
 const NEAR_DAYS = { '-1': 'common.yesterday', '0': 'common.today', '1': 'common.tomorrow' } as const;
 
@@ -11,20 +19,20 @@ const NEAR_DAYS = { '-1': 'common.yesterday', '0': 'common.today', '1': 'common.
 export function dayText(day: Day, today: Day = dayOf(new Date())): string {
   const away = daysBetween(today, day);
   if (Math.abs(away) <= 1) return t(NEAR_DAYS[String(away) as keyof typeof NEAR_DAYS]);
-  return dayjs(day).format(day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : 'MMM D, YYYY');
+  return dateText(day, day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : 'MMM D, YYYY');
 }
 
 export function fullDayText(day: Day): string {
-  return dayjs(day).format('ddd, MMM D, YYYY');
+  return dateText(day, 'ddd, MMM D, YYYY');
 }
 
 export function monthText(day: Day): string {
-  return dayjs(day).format('MMMM YYYY');
+  return dateText(day, 'MMMM YYYY');
 }
 
 /** "2:05 PM" today, and "Jan 4, 2:05 PM" on any other day. */
 export function timeText(instant: string): string {
-  const [day, time] = [dayOf(new Date(instant)), dayjs(instant).format('h:mm A')];
+  const [day, time] = [dayOf(new Date(instant)), dateText(instant, 'h:mm A')];
   return day === dayOf(new Date()) ? time : `${dayText(day)}, ${time}`;
 }
 

@@ -1,4 +1,5 @@
-import { createInstance } from 'i18next';
+import { createInstance, type BackendModule } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 
 import { pesos } from '../domain/pesos';
 import { Refusal, type RefusalDetails, type RefusalName } from '../domain/refusal';
@@ -10,16 +11,30 @@ declare module 'i18next' {
   }
 }
 
-const i18n = createInstance();
+/** Filipino is loaded when someone first chooses it. */
+const laterLanguages: BackendModule = {
+  type: 'backend',
+  init: () => undefined,
+  read: (_language, _namespace, done) =>
+    void import('./fil').then(
+      ({ fil }) => done(null, fil),
+      (error: Error) => done(error, false),
+    ),
+};
+
+export const i18n = createInstance().use(laterLanguages).use(initReactI18next);
 void i18n.init({
   lng: 'en',
+  fallbackLng: 'en',
   resources: { en: { translation: en } },
+  partialBundledLanguages: true,
+  react: { useSuspense: false },
   initAsync: false,
   // React shows strings as text, and users' text is never read as a template.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
 
-/** Every word that the user reads. A wrong key or a missing value fails the type check. */
+/** Every word that the user reads, in their language, so call it while drawing. A wrong key fails the type check. */
 export const t = i18n.t;
 
 export function refusalText(reason: RefusalName, details: RefusalDetails = {}): string {

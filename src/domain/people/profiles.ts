@@ -1,5 +1,5 @@
 import type { Book } from '../book';
-import { SCHEMA_VERSION, type Profile, type Role, type Station } from '../records';
+import { SCHEMA_VERSION, type Language, type Profile, type Role, type Station } from '../records';
 import { demand } from '../refusal';
 import { requiredText, uniqueName } from '../text';
 
@@ -20,12 +20,14 @@ export interface ProfileForm {
   name: string;
   role: Role;
   active?: boolean;
+  /** Left out, it stays as it is. */
+  language?: Language;
 }
 
 /** Needs every profile, and the runs that are not remitted, in the book. */
 export function saveProfile(book: Book, form: ProfileForm): Profile {
   const name = uniqueName(form.name, book.where('profiles'), form.id);
-  const fields = { name, role: form.role, active: form.active ?? true };
+  const fields = { name, role: form.role, active: form.active ?? true, ...(form.language && { language: form.language }) };
   const saved =
     form.id === undefined ? book.add('profiles', fields) : book.update('profiles', form.id, fields);
   demand(

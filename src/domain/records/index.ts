@@ -75,6 +75,7 @@ export type MaintenanceItem = Records['maintenanceItems'];
 export type MaintenanceLog = Records['maintenanceLogs'];
 export type Expense = Records['expenses'];
 
+export type Language = NonNullable<Profile['language']>;
 export type Role = Profile['role'];
 export type Stop = Run['stops'][number];
 export type Line = Order['lines'][number];

@@ -1,19 +1,9 @@
-import {
-  boolean,
-  choice,
-  count,
-  day,
-  group,
-  instant,
-  integer,
-  money,
-  optional,
-  reference,
-  text,
-} from '../fields';
+import { boolean, choice, count, day, group, instant, integer, money, optional, reference, text } from '../fields';
 import { containers, flagged, id, key, note } from './common';
 
 export const ROLES = ['owner', 'staff', 'driver'] as const;
+
+const LANGUAGES = ['en', 'fil'] as const;
 
 export const PAY_ENTRY_KINDS = [
   'advance',
@@ -52,6 +42,8 @@ export const PEOPLE_RECORDS = {
     recoveryHash: optional(text),
     wrongPins: optional(count),
     lastWrongPinAt: optional(instant),
+    /** Left out, it is the language that was chosen at this device's first launch. */
+    language: optional(choice(LANGUAGES)),
   },
   /** At most one for a driver. Runs dated before `startDay`, and their shortages, were settled outside the app. */
   payTerms: { id, driverId: reference('profiles'), rates, startDay: day, flagged },

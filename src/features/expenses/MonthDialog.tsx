@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { Inline } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { isDay, monthOf, type Day } from '../../domain/days';
 import { t } from '../../i18n';
-import { monthText } from '../../i18n/format';
+import { dateText, monthText } from '../../i18n/format';
 
 interface Props {
   today: Day;
@@ -51,7 +50,7 @@ export function MonthDialog({ today, month, onPick, onClose }: Props): ReactElem
         {firstDaysOf(year).map((first) => (
           <View key={first} style={styles.month}>
             <Button
-              label={dayjs(first).format('MMM')}
+              label={dateText(first, 'MMM')}
               spoken={monthText(first)}
               kind={first === monthOf(month).from ? 'solid' : 'tinted'}
               tone={first > today ? 'quiet' : 'primary'}

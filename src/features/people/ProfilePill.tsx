@@ -3,20 +3,36 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Icon } from '../../components/Icon';
+import { LanguagePills } from '../../components/LanguagePills';
+import { Notice } from '../../components/Notice';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { useLanguage } from '../../context/language';
 import { useGate, useProfile } from '../../context/session';
+import { useCommand } from '../../context/useCommand';
 import { themed } from '../../design/theme';
 import { radius, size, space } from '../../design/tokens';
 import { t } from '../../i18n';
+import { chooseLanguage } from '../../services/people/profiles';
 import { ProfileChooser } from './ProfileChooser';
 
-/** In every top bar: who is signed in, and the way to someone else. */
+function OwnLanguage(): ReactElement {
+  const choose = useCommand(chooseLanguage);
+  return (
+    <>
+      <LanguagePills value={useLanguage()} onChange={(language) => choose.run(language)} />
+      <Notice text={choose.error} />
+    </>
+  );
+}
+
+/** In every top bar: who is signed in, their language, and the way to someone else. */
 export function ProfilePill(): ReactElement {
   const styles = useStyles();
   const gate = useGate();
   const name = useProfile()?.name ?? '';
   const [open, setOpen] = useState(false);
+  useLanguage();
   const lock = <Button label={t('people.lock')} icon="lock" onPress={() => gate.signOut()} />;
   return (
     <>
@@ -34,6 +50,7 @@ export function ProfilePill(): ReactElement {
       {open && (
         <Dialog title={t('people.switchTitle')} onClose={() => setOpen(false)} footer={lock}>
           <ProfileChooser />
+          <OwnLanguage />
         </Dialog>
       )}
     </>

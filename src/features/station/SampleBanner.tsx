@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Inline } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useLanguage } from '../../context/language';
 import { useStation } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
 import { useColors } from '../../design/theme';
@@ -14,6 +15,7 @@ import { leaveSample } from '../../services/station/sample';
 export function SampleBanner(): ReactElement | null {
   const leave = useCommand(leaveSample);
   const style = { backgroundColor: useColors().accentTint, paddingLeft: useWindowSize().gutter };
+  useLanguage();
   if (!useStation().station?.sample) return null;
   return (
     <Inline style={style}>

@@ -1,6 +1,7 @@
 import type { CommonRefusal } from '../../domain/refusal';
 
 export const common = {
+  language: 'Language',
   appName: 'Water Station Ledger',
   add: 'Add',
   back: 'Back',

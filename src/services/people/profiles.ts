@@ -1,5 +1,6 @@
 import { plainRecoveryCode } from '../../domain/people/pins';
 import * as rules from '../../domain/people/profiles';
+import type { Language } from '../../domain/records';
 import { demand } from '../../domain/refusal';
 import { command } from '../useCase';
 import { matches, withPin } from './identity';
@@ -34,6 +35,11 @@ export const saveProfile = command(
     return { id, recoveryCode: theirCode ?? ownersCode };
   },
 );
+
+export const chooseLanguage = command('signedIn', async ({ book, load, actor }, language: Language) => {
+  await load();
+  book.update('profiles', actor.id, { language });
+});
 
 /** For an owner who forgot their PIN. The code is used up, and a new one is returned. */
 export const recoverOwner = command(

@@ -1,6 +1,6 @@
 import type { WrongPins } from '../../domain/people/pins';
 import { foundStation } from '../../domain/people/profiles';
-import type { Role } from '../../domain/records';
+import type { Language, Role } from '../../domain/records';
 import { demand } from '../../domain/refusal';
 import { randomHex } from '../devices';
 import { withPin } from '../people/identity';
@@ -13,6 +13,7 @@ export interface ProfileCard extends WrongPins {
   role: Role;
   active: boolean;
   hasPin: boolean;
+  language?: Language;
 }
 
 export interface StationAndProfiles {
@@ -26,11 +27,12 @@ export const stationAndProfiles = read('public', async ({ store }): Promise<Stat
   const profiles = await store.records.all('profiles');
   return {
     station: station && { name: station.name, sample: station.sample === true },
-    profiles: profiles.map(({ id, name, role, active, pinHash, wrongPins, lastWrongPinAt }) => ({
+    profiles: profiles.map(({ id, name, role, active, language, pinHash, wrongPins, lastWrongPinAt }) => ({
       id,
       name,
       role,
       active,
+      language,
       hasPin: !!pinHash,
       wrongPins,
       lastWrongPinAt,
@@ -40,11 +42,11 @@ export const stationAndProfiles = read('public', async ({ store }): Promise<Stat
 
 export const setUpStation = command(
   'public',
-  async ({ store, book, devices, signInAs }, form: { name: string; pin?: string }) => {
+  async ({ store, book, devices, signInAs }, form: { name: string; pin?: string; language?: Language }) => {
     demand(!(await store.records.station()), 'alreadySetUp');
     const owner = foundStation(book, randomHex(devices), form.name);
     const { profile, recoveryCode } = await withPin(devices, owner, form.pin);
-    signInAs(book.put('profiles', profile).id);
+    signInAs(book.put('profiles', { ...profile, language: form.language }).id);
     return { recoveryCode };
   },
 );

@@ -1,13 +1,11 @@
-import dayjs from 'dayjs';
-
 import { t } from '../../../i18n';
-import { joined, numberText } from '../../../i18n/format';
+import { dateText, joined, numberText } from '../../../i18n/format';
 import { MEGABYTE } from '../../../services/backup/format';
 import type { StoredBackup } from '../../../services/backup/storedBackups';
 
 /** Always with its day and year, since choosing the wrong backup loses records. */
 export function momentText(instant: string): string {
-  return dayjs(instant).format('MMM D, YYYY, h:mm A');
+  return dateText(instant, 'MMM D, YYYY, h:mm A');
 }
 
 export function sizeText(bytes: number): string {
