@@ -14,7 +14,13 @@ import { ProfilePill } from '../features/people';
 import { SampleBanner } from '../features/station';
 import { SCREENS } from './screens';
 
-const RouteScreen = memo(function RouteScreen({ name, params }: { name: string; params?: object }): ReactElement {
+const RouteScreen = memo(function RouteScreen({
+  name,
+  params,
+}: {
+  name: string;
+  params?: object;
+}): ReactElement {
   useLanguage();
   const Screen = SCREENS[name as ScreenName].container() as ComponentType<object>;
   // Another record's screen starts afresh, with nothing typed for the last one.
@@ -44,7 +50,9 @@ export function Scene(): ReactElement {
       <InViewContext value={isFocused}>
         <FrameSlots value={slots}>
           <Presence value={inView ? 'shown' : left ? 'left' : 'covered'}>
-            <ErrorBoundary onFault={noteFault}><RouteScreen name={name} params={params} /></ErrorBoundary>
+            <ErrorBoundary onFault={noteFault}>
+              <RouteScreen name={name} params={params} />
+            </ErrorBoundary>
           </Presence>
         </FrameSlots>
       </InViewContext>

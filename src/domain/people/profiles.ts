@@ -27,7 +27,12 @@ export interface ProfileForm {
 /** Needs every profile, and the runs that are not remitted, in the book. */
 export function saveProfile(book: Book, form: ProfileForm): Profile {
   const name = uniqueName(form.name, book.where('profiles'), form.id);
-  const fields = { name, role: form.role, active: form.active ?? true, ...(form.language && { language: form.language }) };
+  const fields = {
+    name,
+    role: form.role,
+    active: form.active ?? true,
+    ...(form.language && { language: form.language }),
+  };
   const saved =
     form.id === undefined ? book.add('profiles', fields) : book.update('profiles', form.id, fields);
   demand(

@@ -1,4 +1,16 @@
-import { boolean, choice, count, day, group, instant, integer, money, optional, reference, text } from '../fields';
+import {
+  boolean,
+  choice,
+  count,
+  day,
+  group,
+  instant,
+  integer,
+  money,
+  optional,
+  reference,
+  text,
+} from '../fields';
 import { containers, flagged, id, key, note } from './common';
 
 export const ROLES = ['owner', 'staff', 'driver'] as const;

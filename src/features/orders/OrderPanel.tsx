@@ -16,6 +16,7 @@ import { orderDetail, type OrderDetail } from '../../services/orders/orders';
 import { undoSale } from '../../services/orders/sales';
 import { ChangeNotice, PaymentDialog, PaymentList, VoidSumDialog } from '../money';
 import { CancelOrderDialog } from './CancelOrderDialog';
+import { DeliveryTermsRow } from './DeliveryTermsRow';
 import { OrderChanges } from './OrderChanges';
 import { OrderLinks, OrderSummary } from './OrderSummary';
 import { useGuarded } from './useGuarded';
@@ -101,6 +102,7 @@ function FoundOrder({ detail, onAct }: PanelProps & { detail: OrderDetail }): Re
           </>
         )}
       </OrderSummary>
+      <DeliveryTermsRow order={order} customer={detail.customer} />
       <OrderLinks
         detail={detail}
         onCustomer={(id) => go.to('Customer', { id })}

@@ -1,3 +1,4 @@
+export { DeviceLanguage } from './DeviceLanguage';
 export { OwnerApproval } from './OwnerApproval';
 export { PinDialog } from './PinDialog';
 export { ProfilePill } from './ProfilePill';
