@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -51,7 +51,13 @@ function MoveRow({ move }: { move: MoveEntry }): ReactElement {
 }
 
 /** What a customer holds, and the moves that add up to it. */
-export function HeldContainers({ customer }: { customer: Customer }): ReactElement {
+export function HeldContainers({
+  customer,
+  children,
+}: {
+  customer: Customer;
+  children?: ReactNode;
+}): ReactElement {
   const moves = usePaged(customerMoves, { customerId: customer.id });
   const [asking, setAsking] = useState<'record' | 'all'>();
   const close = (): void => setAsking(undefined);
@@ -84,6 +90,7 @@ export function HeldContainers({ customer }: { customer: Customer }): ReactEleme
             </Inline>
           ))}
         </Inline>
+        {children}
       </Card>
       {latest.length > 0 && (
         <Rows>

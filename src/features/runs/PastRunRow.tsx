@@ -7,7 +7,7 @@ import { excessOf, hasAny, NO_CONTAINERS, sumContainers } from '../../domain/con
 import { signedPesos } from '../../domain/pesos';
 import { t } from '../../i18n';
 import { containersText, dayText, joined } from '../../i18n/format';
-import type { RunDetail } from '../../services/runs/sheets';
+import type { PastRun } from '../../services/runs/driverRecord';
 import { progressText, RunBadge } from './RunProgressCard';
 
 export function differenceTone(centavos: number): 'danger' | 'accent' | 'success' {
@@ -15,7 +15,7 @@ export function differenceTone(centavos: number): 'danger' | 'accent' | 'success
 }
 
 /** A run in a driver's record: what it delivered, and how its cash came out. */
-export function PastRunRow({ detail, onPress }: { detail: RunDetail; onPress: () => void }): ReactElement {
+export function PastRunRow({ detail, onPress }: { detail: PastRun; onPress: () => void }): ReactElement {
   const { run, progress, containers, remittance } = detail;
   const missing = sumContainers(
     [containers.missing, containers.missingEmpties].map((lack) => lack && excessOf(lack, NO_CONTAINERS)),

@@ -82,8 +82,10 @@ export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): React
         </Inline>
       </Inline>
       <Text {...quiet}>
-        {!hasLeft(run)
-          ? t('insights.dashboard.run.toLoad', { load: containersText(containers.loaded) })
+        {run.status === 'planned'
+          ? hasLeft(run)
+            ? t('runs.drive.onBoard', { containers: containersText(containers.onBoard) })
+            : t('insights.dashboard.run.toLoad', { load: containersText(containers.loaded) })
           : t('insights.dashboard.run.containers', {
               out: containersText(containers.delivered),
               back: containersText(containers.empties),

@@ -60,7 +60,7 @@ export function ListedRow({ row, products, onChange, onMore }: ListedRowProps): 
   );
   const ways = [...PAYMENT_METHODS, 'credit', 'failed'] as const;
   return (
-    <Inline wrap gap="md" style={styles.row} testID="check-in-row">
+    <Inline wrap gap="sm" style={[styles.row, wide && styles.roomy]} testID="check-in-row">
       <Inline style={wide ? styles.name : styles.line}>
         <Stack gap="none" fill>
           <Text look="strong">{`${stop.seq}. ${name}`}</Text>
@@ -75,7 +75,7 @@ export function ListedRow({ row, products, onChange, onMore }: ListedRowProps): 
           testID="check-in-more"
         />
       </Inline>
-      <Inline wrap style={wide ? styles.counts : styles.line}>
+      <Inline wrap gap="xs" style={wide ? styles.counts : styles.line}>
         {!failed &&
           items.map(({ productId, qty }) => (
             <Count
@@ -137,7 +137,9 @@ export function ListedRow({ row, products, onChange, onMore }: ListedRowProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.md, paddingVertical: space.md, alignItems: 'flex-end' },
+  // Two counts just fit side by side on a phone.
+  row: { paddingHorizontal: space.xs + 2, paddingVertical: space.sm, alignItems: 'flex-end' },
+  roomy: { paddingHorizontal: space.lg },
   line: { width: '100%' },
   name: { flexGrow: 1, flexBasis: 200, alignSelf: 'center' },
   counts: { width: 352 },

@@ -9,7 +9,7 @@ import { Empty, Loaded, type ReadState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
-import type { RunDetail } from '../../../services/runs/sheets';
+import type { PastRun } from '../../../services/runs/driverRecord';
 import type { ProfileCard } from '../../../services/station/station';
 import { PastRunRow } from '../PastRunRow';
 import { RunProgressCard } from '../RunProgressCard';
@@ -18,7 +18,7 @@ interface MyRunsScreenProps {
   /** For the owner, who may open any driver's runs. */
   picker?: { drivers: ProfileCard[]; driverId: number; onPick: (id: number) => void; onAdd: () => void };
   open: ReadState<RunSheet[]>;
-  remitted: ReadState<RunDetail[]>;
+  remitted: ReadState<PastRun[]>;
   onDrive: (runId: number) => void;
   onRemit: (runId: number) => void;
 }

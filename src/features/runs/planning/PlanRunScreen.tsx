@@ -9,6 +9,7 @@ import { ReorderList } from '../../../components/reorder/ReorderList';
 import { Empty } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { TwoPanes } from '../../../components/TwoPanes';
+import { space } from '../../../design/tokens';
 import { useWindowSize } from '../../../design/windowSize';
 import { isDay } from '../../../domain/days';
 import { pesos } from '../../../domain/pesos';
@@ -101,8 +102,8 @@ export function PlanRunScreen(props: PlanProps): ReactElement {
       footer={<Confirming {...props} />}
     >
       {wide ? (
-        <Stack fill gap="xl" style={{ flexDirection: 'row' }}>
-          <Stack fill gap="sm">
+        <Stack fill gap="xl" style={{ flexDirection: 'row', marginVertical: -space.sm }}>
+          <Stack fill gap="sm" style={{ flex: 1.25 }}>
             <PlanChoosing {...props} />
           </Stack>
           <Stack fill>

@@ -14,7 +14,7 @@ import { isForLater } from '../../../domain/orders/deliveryTerms';
 import type { Product } from '../../../domain/records';
 import { waitingCandidate } from '../../../domain/runs/planCandidates';
 import { isPending } from '../../../domain/runs/runState';
-import { moved, ticked } from '../../../domain/sorting';
+import { inSequence, moved, ticked } from '../../../domain/sorting';
 import { t } from '../../../i18n';
 import { joined, orderText } from '../../../i18n/format';
 import { stopName } from '../../../i18n/stopText';
@@ -164,13 +164,13 @@ export function ReorderDialog({ sheet: { run, stops }, products, onClose }: RunD
   const reorder = useCommand(reorderStops);
   const hasRoute = useLive(listRoutes).data?.some(({ id }) => id === run.routeId);
   const [keepForRoute, setKeepForRoute] = useState(false);
-  const [items, setItems] = useState(() =>
-    stops.filter(isPending).map((stop) => ({
-      id: stop.orderId,
-      title: stopName(stop),
-      detail: joined(orderText(stop.order, products), stop.customer?.area),
-    })),
-  );
+  // Only the new order is kept here, so that the list follows the run if its stops change meanwhile.
+  const [sequence, setSequence] = useState<number[]>([]);
+  const items = inSequence(stops.filter(isPending), sequence, (stop) => stop.orderId).map((stop) => ({
+    id: stop.orderId,
+    title: stopName(stop),
+    detail: joined(orderText(stop.order, products), stop.customer?.area),
+  }));
   return (
     <ListDialog
       title={t('runs.order.title')}
@@ -181,7 +181,10 @@ export function ReorderDialog({ sheet: { run, stops }, products, onClose }: RunD
       }
       onClose={onClose}
     >
-      <ReorderList items={items} onMove={(from, to) => setItems(moved(items, from, to))} />
+      <ReorderList
+        items={items}
+        onMove={(from, to) => setSequence(moved(items, from, to).map(({ id }) => id))}
+      />
       {hasRoute && (
         <Toggle
           label={t('runs.keepOrder')}
