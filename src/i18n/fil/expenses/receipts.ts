@@ -1,0 +1,25 @@
+export const receipts = {
+  receipt: 'Resibo',
+  hint: 'I-scan ito, at kusang malalagay ang halaga at petsa para ma-check mo.',
+  camera: 'Piktyuran',
+  gallery: 'Sa gallery',
+  shutter: 'Kunan',
+  view: 'Tingnan ang resibo',
+  viewHint: 'Pindutin ang litrato para makita nang buo.',
+  remove: 'Alisin',
+  missing: 'Wala sa device na ito ang litrato ng resibo.',
+  useAmount: 'Gamitin: {{amount}}',
+  useDate: 'Gamitin: {{date}}',
+  openSettings: 'Buksan ang settings',
+  settingsHint: 'Payagan ang camera sa settings ng browser o device mo, saka subukan ulit.',
+  status: {
+    preparing: 'Inihahanda ang litrato…',
+    reading: 'Binabasa ang resibo…',
+    read: 'Nabasa sa resibo: {{found}}. I-check bago i-save.',
+    unread: 'Walang nabasang halaga. Nakatabi ang litrato, kaya i-type na lang ang halaga.',
+    notAnImage: 'Hindi mabuksan bilang litrato ang file na iyan. Pumili ng iba.',
+    denied:
+      'Kailangan ang camera para mapiktyuran ang resibo, pero hindi ito pinayagan. Puwede kang pumili sa gallery, o mag-save nang walang litrato.',
+    noCamera: 'Hindi gumana ang camera. Pumili na lang sa gallery, o mag-save nang walang litrato.',
+  },
+};

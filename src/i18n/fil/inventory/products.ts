@@ -1,0 +1,23 @@
+export const products = {
+  title: 'Mga produkto',
+  add: 'Bagong produkto',
+  new: 'Bagong produkto',
+  edit: 'I-edit ang produkto',
+  empty: 'Wala pang produkto',
+  emptyHint: 'Sapat na ang pangalan at presyo, gaya ng Gallon refill na ₱25.',
+  price: 'Presyo',
+  priceHint: 'Hindi magbabago ang presyo sa mga dating order.',
+  container: 'Container',
+  kind: 'Klase',
+  kinds: { refill: 'Refill', new: 'Container', item: 'Iba pa' },
+  soldNotLent: 'Benta, hindi pahiram',
+  soldNotLentHint: 'Sa suki na ang container, kaya hindi ito bibilanging hiram.',
+  active: 'Ibinebenta',
+  activeHint: 'I-off ito para itago sa Quick Order.',
+  inactive: 'Di ibinebenta',
+  deleteTitle: 'Burahin ang {{name}}?',
+  deleteText:
+    'Kung kasama ito sa kahit anong order, ititigil lang ang pagbebenta para buo pa rin ang mga record mo.',
+  deleted: 'Nabura ang produkto',
+  deactivated: 'Nasa mga dating order ito, kaya itinigil lang ang pagbebenta',
+};

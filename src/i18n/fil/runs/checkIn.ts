@@ -1,0 +1,15 @@
+export const checkIn = {
+  title: 'Itala ang listahan',
+  titleFor: 'Listahan ni {{name}}',
+  open: 'Itala mula sa papel',
+  hint: 'Nakalagay na ang bawat stop ayon sa plano. Baguhin ang mga naiba.',
+  outcome: 'Nangyari kay {{name}}',
+  empties: { gallon: 'Basyong gallon', slim: 'Basyong slim' },
+  countAt: '{{label}}, {{name}}',
+  more: 'Kulang na bayad, dating utang o ibang produkto ni {{name}}',
+  wrong: 'Buong numero lang',
+  notDelivered: 'Di naihatid',
+  save_one: 'Itala ang {{count}} stop',
+  save_other: 'Itala ang {{count}} stop',
+  done: 'May marka na ang lahat ng stop',
+};
