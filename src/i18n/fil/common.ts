@@ -1,4 +1,5 @@
 export const common = {
+  language: 'Wika',
   appName: 'Water Station Ledger',
   add: 'Idagdag',
   back: 'Bumalik',
