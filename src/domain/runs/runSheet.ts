@@ -122,17 +122,26 @@ export function stopSheet(run: Run, stop: Stop, records: RunLookup): StopSheet {
   };
 }
 
+function lack(expected: Containers, counted: Containers | undefined): Containers | undefined {
+  return counted && byType((type) => expected[type] - counted[type]);
+}
+
+function emptiesOf(run: Run): Containers {
+  return sumContainers(run.stops.map((stop) => stop.returned));
+}
+
+export function missingEmptiesOf(run: Run): Containers | undefined {
+  return lack(emptiesOf(run), run.emptiesBack);
+}
+
 function reconcile(run: Run, stops: readonly StopSheet[]): RunContainers {
   const full = new Map(stops.map((stop) => [stop.orderId, stop.full]));
   const load = loadOf(run, (stop) => full.get(stop.orderId) ?? NO_CONTAINERS);
-  const empties = sumContainers(stops.map((stop) => stop.returned));
-  const lack = (expected: Containers, counted: Containers | undefined): Containers | undefined =>
-    counted && byType((type) => expected[type] - counted[type]);
   return {
     ...load,
-    empties,
+    empties: emptiesOf(run),
     missing: lack(load.onBoard, run.broughtBack),
-    missingEmpties: lack(empties, run.emptiesBack),
+    missingEmpties: missingEmptiesOf(run),
   };
 }
 

@@ -5,6 +5,7 @@ import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
 import { excessOf, hasAny, NO_CONTAINERS, sumContainers } from '../../domain/containers/containers';
 import { signedPesos } from '../../domain/pesos';
+import { missingEmptiesOf } from '../../domain/runs/runSheet';
 import { t } from '../../i18n';
 import { containersText, dayText, joined } from '../../i18n/format';
 import type { PastRun } from '../../services/runs/driverRecord';
@@ -18,7 +19,7 @@ export function differenceTone(centavos: number): 'danger' | 'accent' | 'success
 export function PastRunRow({ detail, onPress }: { detail: PastRun; onPress: () => void }): ReactElement {
   const { run, progress, containers, remittance } = detail;
   const missing = sumContainers(
-    [containers.missing, containers.missingEmpties].map((lack) => lack && excessOf(lack, NO_CONTAINERS)),
+    [containers.missing, missingEmptiesOf(run)].map((lack) => lack && excessOf(lack, NO_CONTAINERS)),
   );
   return (
     <Row

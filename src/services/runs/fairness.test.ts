@@ -1,10 +1,29 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { DRIVER, GALLON, key, OWNER, refusal, STAFF, testStation, withStops, type TestStation } from '../../../test/support/station';
+import {
+  DRIVER,
+  GALLON,
+  key,
+  OWNER,
+  refusal,
+  STAFF,
+  testStation,
+  withStops,
+  type TestStation,
+} from '../../../test/support/station';
 import { cashHandedOver } from '../../domain/runs/remittance';
 import { voidSum } from '../money/payments';
 import { cancelOrder, editOrder } from '../orders/orders';
-import { addRoadStop, deliverRest, deliverStop, endRunEarly, failStop, leaveStation, stayAtStation, undoStop } from './driving';
+import {
+  addRoadStop,
+  deliverRest,
+  deliverStop,
+  endRunEarly,
+  failStop,
+  leaveStation,
+  stayAtStation,
+  undoStop,
+} from './driving';
 import { addStops, confirmPlan, deleteRun, dropStop, waitingOrders } from './planning';
 import { confirmRemittance, enterRemittance } from './remitting';
 import { roadStopDraft, runDetail } from './sheets';
@@ -19,7 +38,11 @@ beforeEach(async () => {
 const gallons = (gallon: number) => ({ gallon, slim: 0 });
 const refills = (qty: number) => [{ productId: GALLON, qty }];
 const sheet = (runId: number) => station.call(runDetail, runId);
-const handing = (runId: number, cashCentavos: number, spentCentavos = 0) => ({ runId, cashCentavos, spentCentavos });
+const handing = (runId: number, cashCentavos: number, spentCentavos = 0) => ({
+  runId,
+  cashCentavos,
+  spentCentavos,
+});
 
 async function runOf(...quantities: number[]) {
   const orders = [];
@@ -74,22 +97,34 @@ it.each([
   ['2027-01-14', '2027-01-14'],
 ])('gives a run planned for %s, and driven on the 15th, the date %s', async (date, driven) => {
   const orderIds = [(await station.order(customerId, 1)).id];
-  const { id: runId } = await station.call(confirmPlan, withStops({ key: key(), driverId: DRIVER, date, orderIds }));
+  const { id: runId } = await station.call(
+    confirmPlan,
+    withStops({ key: key(), driverId: DRIVER, date, orderIds }),
+  );
   await station.call(deliverRest, { runId });
   expect((await sheet(runId)).run.date).toBe(driven);
 });
 
 describe('a hand-in', () => {
-  const drawer = async () => (await station.connection.query<{ centavos: number }>('SELECT centavos FROM drawerMoves')).map(({ centavos }) => centavos);
+  const drawer = async () =>
+    (await station.connection.query<{ centavos: number }>('SELECT centavos FROM drawerMoves')).map(
+      ({ centavos }) => centavos,
+    );
 
   it('goes out of date with its counts when a stop is undone, and the stop is listed', async () => {
     const { runId, at } = await runOf(3, 1);
     await station.call(deliverRest, { runId });
-    await station.call(enterRemittance, { ...handing(runId, 10000), broughtBack: gallons(0), emptiesBack: gallons(0) });
+    await station.call(enterRemittance, {
+      ...handing(runId, 10000),
+      broughtBack: gallons(0),
+      emptiesBack: gallons(0),
+    });
     await station.call(undoStop, at(1));
     await station.call(failStop, { ...at(1), reason: 'Closed' });
     const { run, undone, containers } = await sheet(runId);
-    expect([run.handIn, run.broughtBack, run.emptiesBack, containers.missing]).toEqual(Array(4).fill(undefined));
+    expect([run.handIn, run.broughtBack, run.emptiesBack, containers.missing]).toEqual(
+      Array(4).fill(undefined),
+    );
     expect(run.outdatedHandIn).toMatchObject({ cashCentavos: 10000 });
     expect(undone).toMatchObject([{ name: 'Ana', outcome: 'delivered', cashCentavos: 2500 }]);
   });
@@ -129,15 +164,26 @@ describe('a hand-in', () => {
   it.each([
     ['nothing collected', { cashCentavos: 0, ewalletCentavos: 0 }, 50000, 0, 50000],
     ['₱75 collected', { cashCentavos: 7500, ewalletCentavos: 0 }, 50000, 7500, 42500],
-    ['change given for e-wallet', { cashCentavos: 0, ewalletCentavos: 10000, extra: 'giveBack' as const }, 0, -2500, 2500],
-  ])('owes the driver their own money, and is not over: %s', async (_, tendered, spent, expectedCentavos, owed) => {
-    const { runId, at } = await runOf(3);
-    await station.call(deliverStop, { ...at(0), tendered });
-    const remittance = await station.call(confirmRemittance, handing(runId, 0, spent));
-    expect(remittance).toMatchObject({ expectedCentavos, diffCentavos: 0, owedToDriverCentavos: owed });
-    expect(cashHandedOver(remittance)).toBe(0);
-    expect(await station.connection.query('SELECT total(amountCentavos) AS spent FROM expenses')).toEqual([{ spent }]);
-  });
+    [
+      'change given for e-wallet',
+      { cashCentavos: 0, ewalletCentavos: 10000, extra: 'giveBack' as const },
+      0,
+      -2500,
+      2500,
+    ],
+  ])(
+    'owes the driver their own money, and is not over: %s',
+    async (_, tendered, spent, expectedCentavos, owed) => {
+      const { runId, at } = await runOf(3);
+      await station.call(deliverStop, { ...at(0), tendered });
+      const remittance = await station.call(confirmRemittance, handing(runId, 0, spent));
+      expect(remittance).toMatchObject({ expectedCentavos, diffCentavos: 0, owedToDriverCentavos: owed });
+      expect(cashHandedOver(remittance)).toBe(0);
+      expect(await station.connection.query('SELECT total(amountCentavos) AS spent FROM expenses')).toEqual([
+        { spent },
+      ]);
+    },
+  );
 });
 
 describe('a stop that nobody ordered', () => {
@@ -145,10 +191,12 @@ describe('a stop that nobody ordered', () => {
     const debtor = await station.addCustomer('Ben', { openingCentavos: 10000 });
     const { runId } = await runOf(2);
     const before = await station.figures();
-    expect(await station.call(roadStopDraft, { runId, customerId: debtor, items: refills(2) })).toMatchObject({
-      toCollectCentavos: 5000,
-      oldBalanceCentavos: 10000,
-    });
+    expect(await station.call(roadStopDraft, { runId, customerId: debtor, items: refills(2) })).toMatchObject(
+      {
+        toCollectCentavos: 5000,
+        oldBalanceCentavos: 10000,
+      },
+    );
     expect(await station.figures()).toEqual(before);
   });
 
