@@ -17,7 +17,7 @@ import { followGate, LedgerProvider } from './src/context/LedgerProvider';
 import { loadFonts } from './src/design/fonts';
 import { SchemeContext } from './src/design/theme';
 import { PALETTES } from './src/design/tokens';
-import { RecoveryContainer, RestoredNotice, UpgradeScreen } from './src/features/backup';
+import { JobSign, RecoveryContainer, RestoredNotice, UpgradeScreen } from './src/features/backup';
 import { t } from './src/i18n';
 import { letScreenDraw, whileAwake } from './src/native/awake';
 import { RootScreen } from './src/navigation/RootScreen';
@@ -36,7 +36,7 @@ declare global {
 
 const useUpgrade = create<{ progress?: Progress }>(() => ({}));
 
-const EXTRAS = { underBar: <RestoredNotice /> };
+const EXTRAS = { inBar: <JobSign />, underBar: <RestoredNotice /> };
 
 async function launch(): Promise<Launch> {
   // The ledger opens even if the fonts or this device's settings do not.

@@ -3,11 +3,13 @@ import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { sampleHistory } from '../src/domain/station/sample/history';
+import { COUNTER_HAND } from '../src/domain/station/sample/names';
 import { QUIET_MS } from '../src/services/backup/ledgerFile/schedule';
 import { saveCustomer } from '../src/services/customers/customers';
 import { saveProfile } from '../src/services/people/profiles';
 import { addReceipt, exported, unpack } from '../test/support/bundles';
 import { freshInstall, OWNER } from '../test/support/station';
+import { byId, switchProfile, takeOrder } from './support/app';
 import { pickBackup, startFromBundle } from './support/bundle';
 import { expect, test } from './support/test';
 
@@ -217,4 +219,66 @@ test('a restore that runs out of space works once there is some, and says where 
     (await contentsOf(large)).data.orders,
   );
   await expect(page.getByTestId('before-restore')).toHaveCount(1);
+});
+
+test('an export goes on through a sale and a change of profile, and waits for the owner', async ({
+  page,
+}) => {
+  await startFromBundle(page, await stationBackup());
+  await page.goto('/backup');
+  // The export stops at the file that it writes to, until the test lets it go.
+  await page.evaluate(() => {
+    const { createWritable } = FileSystemFileHandle.prototype;
+    const released = new Promise((resolve) => addEventListener('release', resolve));
+    FileSystemFileHandle.prototype.createWritable = async function () {
+      if (this.name === 'bundle') await released;
+      return createWritable.call(this);
+    };
+  });
+  await byId(page, 'backup-export').click();
+  await expect(byId(page, 'backup-progress')).toContainText('Writing');
+  await switchProfile(page, COUNTER_HAND);
+  await takeOrder(page, { product: 'refill', qty: 3 });
+  await expect(byId(page, 'work-cancel')).toBeVisible();
+  await page.evaluate(() => dispatchEvent(new Event('release')));
+  await expect(byId(page, 'work-sign')).toHaveCount(0);
+  await expect(byId(page, 'work-ready')).toHaveCount(0);
+
+  await switchProfile(page, 'Owner');
+  const downloading = page.waitForEvent('download');
+  await byId(page, 'work-ready').click();
+  const atStart = await unpack(readFileSync(await (await downloading).path()));
+  await expect(byId(page, 'work-ready')).toHaveCount(0);
+  const { data } = await unpack(await exportFile(page));
+  expect(data.orders).toHaveLength(atStart.data.orders!.length + 1);
+});
+
+test('a chosen folder gets a backup each day, and the Dashboard says when it is gone', async ({ page }) => {
+  await page.addInitScript(() => {
+    const showDirectoryPicker = async () =>
+      (await navigator.storage.getDirectory()).getDirectoryHandle('Card', { create: true });
+    Object.assign(window, { showDirectoryPicker });
+  });
+  await page.clock.install();
+  await startFromBundle(page, await stationBackup());
+  await page.goto('/backup');
+  await byId(page, 'second-copy-choose').click();
+  await expect(byId(page, 'second-copy')).toContainText('Last copied and checked');
+
+  const nextDay = async () => {
+    await page.clock.fastForward('24:00:00');
+    await page.goto('/dashboard');
+    await expect(byId(page, 'backup-age')).toBeVisible();
+    await page.clock.fastForward(QUIET_MS);
+  };
+  await nextDay();
+  await expect(byId(page, 'backup-age')).toContainText('made today');
+  await expect(byId(page, 'work-sign')).toHaveCount(0);
+  expect(await storedSizes(page, 'Card')).toHaveLength(2);
+
+  await page.evaluate(async () =>
+    (await navigator.storage.getDirectory()).removeEntry('Card', { recursive: true }),
+  );
+  await nextDay();
+  await expect(byId(page, 'backup-age')).toContainText('“Card” is missing');
 });

@@ -1,5 +1,6 @@
 import { noteFault } from './context/faults';
 import { demand } from './domain/refusal';
+import { runJob } from './features/backup';
 import { claimLedger } from './native/claim';
 import { databases } from './native/database';
 import { devices } from './native/devices';
@@ -14,6 +15,6 @@ export async function startLedger(upgrade?: Watch): Promise<Gate> {
   demand(await claimLedger(), 'openElsewhere');
   const ledger = await openLedger({ databases, devices }, upgrade);
   clearLeftovers({ databases, devices }).catch((error: unknown) => noteFault('clearing leftovers', error));
-  scheduleDailyCopies({ databases, devices }, ledger);
+  scheduleDailyCopies({ databases, devices }, ledger, runJob);
   return new Gate(ledger.repository, devices);
 }

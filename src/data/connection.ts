@@ -7,6 +7,8 @@ export interface Connection {
   /** Runs any number of statements that take no parameters. */
   execute(sql: string): Promise<void>;
   close(): Promise<void>;
+  /** Another connection, which goes on seeing the database as it is now until it is closed. */
+  snapshot?(): Promise<Connection>;
   /**
    * Opens the database again if a statement has failed, and says whether it did. In a browser, a connection whose
    * write ran out of space calls a sound file malformed from then on.

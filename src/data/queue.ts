@@ -4,10 +4,17 @@
  */
 export class Queue {
   private last: Promise<unknown> = Promise.resolve();
+  private unfinished = 0;
 
   run<T>(job: () => Promise<T>): Promise<T> {
-    const turn = Promise.allSettled([this.last]).then(job);
-    this.last = turn;
+    this.unfinished++;
+    const turn = this.last.then(job);
+    this.last = Promise.allSettled([turn]).then(() => this.unfinished--);
     return turn;
+  }
+
+  /** Waits until no job is running or waiting. */
+  async idle(): Promise<void> {
+    while (this.unfinished > 0) await this.last;
   }
 }

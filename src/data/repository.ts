@@ -5,6 +5,13 @@ import { createStore, type Store } from './store';
 import { inTransaction, type Around } from './transaction';
 import type { OnProgress } from './upgrades/step';
 
+export interface Snapshot {
+  store: Store;
+  connection: Connection;
+  /** Waits until no read or write of the ledger is under way. */
+  idle(): Promise<void>;
+}
+
 /** The only way to the stored records. All work takes its turn in one queue. */
 export interface Repository {
   read<T>(work: (store: Store) => Promise<T>): Promise<T>;
@@ -17,6 +24,9 @@ export interface Repository {
   replace<T>(work: (store: Store) => Promise<T>): Promise<T>;
   /** A write of the app's own notes, such as the time of the last backup. It is not the station's work. */
   note<T>(work: (store: Store) => Promise<T>): Promise<T>;
+  /** Long reading that holds up no write, and sees none. Without a snapshot to be had, it holds the queue. */
+  snapshot<T>(work: (snapshot: Snapshot) => Promise<T>): Promise<T>;
+  idle(): Promise<void>;
   /** Returns a function that stops the listening. */
   onCommit(listener: () => void): () => void;
   close(): Promise<void>;
@@ -43,9 +53,13 @@ const AS_WORK: Around = [
   '/* If the work changed a row. */ DELETE FROM asRestored WHERE changes < total_changes()',
 ];
 
-export async function openRepository(connection: Connection, onUpgrade?: OnProgress): Promise<Repository> {
+export async function openRepository(
+  connection: Connection,
+  onUpgrade?: OnProgress,
+  { upToDate = false } = {},
+): Promise<Repository> {
   await connection.execute(SETTINGS);
-  await migrate(connection, undefined, undefined, onUpgrade);
+  if (!upToDate) await migrate(connection, undefined, undefined, onUpgrade);
   const store = createStore(connection);
   const queue = new Queue();
   const listeners = new Set<() => void>();
@@ -78,6 +92,16 @@ export async function openRepository(connection: Connection, onUpgrade?: OnProgr
     write: (work) => commit(true, work, AS_WORK),
     note: (work) => commit(true, work),
     replace: (work) => commit(false, work),
+    async snapshot(work) {
+      const frozen = await inTurn(async () => connection.snapshot?.());
+      if (!frozen) return inTurn(() => work({ store, connection, idle: async () => undefined }));
+      try {
+        return await work({ store: createStore(frozen), connection: frozen, idle: () => queue.idle() });
+      } finally {
+        await frozen.close();
+      }
+    },
+    idle: () => queue.idle(),
     onCommit(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

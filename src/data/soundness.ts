@@ -1,4 +1,5 @@
-import type { Connection } from './connection';
+import type { Connection, SqlValue } from './connection';
+import type { OnProgress } from './upgrades/step';
 
 /** Whether SQLite can read every page. It reads the whole database, so it never runs at a normal launch. */
 export async function isSound(connection: Connection): Promise<boolean> {
@@ -8,4 +9,35 @@ export async function isSound(connection: Connection): Promise<boolean> {
   } catch {
     return false;
   }
+}
+
+const ROWS_A_STEP = 5000;
+
+/**
+ * Whether every table and index can be read to its end. It is a little less thorough than isSound, but its
+ * statements are short, so it can share a thread with the counter. `step` is told how far it is before each.
+ */
+export async function readsThrough(connection: Connection, step: OnProgress): Promise<boolean> {
+  const read = <Row>(sql: string, ...params: SqlValue[]): Promise<Row[] | undefined> =>
+    connection.query<Row>(sql, params).catch(() => undefined);
+  const parts = await read<{ type: string; name: string; tbl_name: string; sql: string; last: string }>(
+    `SELECT *, (SELECT name FROM pragma_table_info(tbl_name) ORDER BY cid DESC) AS last FROM sqlite_schema AS part
+     WHERE sql NOT NULL AND sql NOT LIKE '%WITHOUT ROWID'`,
+  );
+  for (const [at, { type, name, tbl_name: table, sql, last }] of (parts ?? []).entries()) {
+    // Reading a row's last column walks all of its pages.
+    const rows = `SELECT max(place) AS after, count(value) FROM (SELECT rowid AS place, "${last}" || '' AS value
+      FROM ${table} WHERE rowid > ?1 ORDER BY rowid LIMIT ${ROWS_A_STEP})`;
+    const entries = `SELECT NULL AS after, total(?1) FROM ${table} INDEXED BY ${name} ${/\sWHERE\s.*/s.exec(sql) ?? ''}`;
+    for (let after: number | null = Number.MIN_SAFE_INTEGER; after !== null;) {
+      await step(at / (parts?.length ?? 1));
+      const found: { after: number | null }[] | undefined = await read(
+        type === 'table' ? rows : entries,
+        after,
+      );
+      if (!found?.[0]) return false;
+      after = found[0].after;
+    }
+  }
+  return parts !== undefined && parts.length > 0;
 }

@@ -7,7 +7,9 @@ import {
 
 import type { Connection, SqlValue } from '../data/connection';
 import type { Databases } from '../services/backup/ledgerFile/databases';
-import { removeDatabase, setDatabaseAside } from './databaseFiles';
+import { IN_BROWSER, removeDatabase, setDatabaseAside } from './databaseFiles';
+
+const SNAPSHOT = 'snapshot.db';
 
 // A shared connection can be closed under us when another handle to it is collected.
 const connect = (name: string): Promise<SQLiteDatabase> =>
@@ -52,6 +54,10 @@ class ExpoConnection implements Connection {
     await this.database.closeAsync();
   }
 
+  snapshot(): Promise<Connection> {
+    return IN_BROWSER ? copyOf(this) : readerOf(this.name);
+  }
+
   async reopenIfFailed(): Promise<boolean> {
     if (!this.failed) return false;
     // It is closed already if the last try could not open it.
@@ -71,19 +77,46 @@ class ExpoConnection implements Connection {
 
 const open = async (name: string): Promise<ExpoConnection> => new ExpoConnection(name, await connect(name));
 
+async function copy(from: Connection, to: string): Promise<void> {
+  const destDatabase = await connect(to);
+  try {
+    // A half-made copy is thrown away, so it needs no journal, and the browser has room for few files.
+    await destDatabase.execAsync('PRAGMA journal_mode = OFF');
+    await backupDatabaseAsync({ sourceDatabase: (from as ExpoConnection).database, destDatabase });
+  } finally {
+    await destDatabase.closeAsync();
+  }
+}
+
+/** A phone's SQLite keeps a log, so a reader that begins a transaction has a snapshot at no cost. */
+async function readerOf(name: string): Promise<Connection> {
+  const reader = await open(name);
+  await reader.execute('PRAGMA temp_store = MEMORY; BEGIN; SELECT count(*) FROM sqlite_schema');
+  return reader;
+}
+
+/** A browser's has no log, so its snapshot is a copy. */
+async function copyOf(ledger: Connection): Promise<Connection> {
+  await removeDatabase(SNAPSHOT);
+  try {
+    await copy(ledger, SNAPSHOT);
+  } catch (error) {
+    await removeDatabase(SNAPSHOT);
+    throw error;
+  }
+  const made = await open(SNAPSHOT);
+  await made.execute('PRAGMA temp_store = MEMORY');
+  return {
+    query: (sql, params) => made.query(sql, params),
+    execute: (sql) => made.execute(sql),
+    close: () => made.close().finally(() => removeDatabase(SNAPSHOT)),
+  };
+}
+
 export const databases: Databases = {
+  inBrowser: IN_BROWSER,
   open,
-  async copy(from, to) {
-    const database = await connect(to);
-    try {
-      await backupDatabaseAsync({
-        sourceDatabase: (from as ExpoConnection).database,
-        destDatabase: database,
-      });
-    } finally {
-      await database.closeAsync();
-    }
-  },
+  copy,
   remove: removeDatabase,
   setAside: setDatabaseAside,
 };

@@ -4,6 +4,8 @@ import { storedBlob } from './browserStorage';
 import { copyFromPool, POOL } from './databaseRescue';
 import { files } from './files';
 
+export const IN_BROWSER: boolean = true;
+
 export async function removeDatabase(name: string): Promise<void> {
   await deleteDatabaseAsync(`${name}-journal`);
   await deleteDatabaseAsync(name);

@@ -1,6 +1,7 @@
 import { demand } from '../domain/refusal';
 import { storedBlob } from './browserStorage';
 
+export const SHARES_BY_DOWNLOAD: boolean = true;
 const DOWNLOAD_START_MS = 60_000;
 
 /** A browser has no share sheet for these files, so they are downloaded. */

@@ -1,4 +1,4 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileSource } from '../services/devices';
 
@@ -17,4 +17,21 @@ export function sourceOf(file: File): FileSource {
     },
     close: async () => handle.close(),
   };
+}
+
+/** Reads a file outside the app through a copy, since another app's file may be a stream with no way back. */
+export async function sourceOfCopy(outside: File): Promise<FileSource> {
+  // Launch empties this folder, should a kill leave the copy behind.
+  const folder = new Directory(Paths.document, 'picked');
+  folder.create({ idempotent: true });
+  const copy = new File(folder, `${Date.now()}-${folder.list().length}`);
+  const drop = (): void => void (copy.exists && copy.delete());
+  try {
+    await outside.copy(copy);
+    const source = sourceOf(copy);
+    return { ...source, close: () => source.close().finally(drop) };
+  } catch (error) {
+    drop();
+    throw error;
+  }
 }

@@ -26,13 +26,38 @@ export interface FileStore {
   freeBytes(): Promise<number>;
 }
 
+/** A folder outside the app that the owner has picked, such as on an SD card. */
+export interface ChosenFolder {
+  /** By which the device finds it again. */
+  place: string;
+  name: string;
+}
+
+export interface OutsideFile {
+  name: string;
+  /** Where the folder knows its files by something other than their names. */
+  uri?: string;
+}
+
+export interface OutsideFolder {
+  isReachable(): Promise<boolean>;
+  /** Copies a file of app storage into it under the same name, and gives its URI if it has one. */
+  copyIn(path: string): Promise<string | undefined>;
+  open(file: OutsideFile): Promise<FileSource>;
+  /** Does nothing when there is no such file. */
+  remove(file: OutsideFile): Promise<void>;
+}
+
 /** What the services need from the device. src/native has the real ones, and tests bring their own. */
 export interface Devices {
   now(): Date;
   randomBytes(length: number): Uint8Array;
   /** In hexadecimal. */
   sha256(text: string): Promise<string>;
+  /** SHA-256, in hexadecimal. */
+  hashBytes(bytes: Uint8Array): Promise<string>;
   files: FileStore;
+  outsideFolder(folder: ChosenFolder): OutsideFolder;
 }
 
 export function randomHex(devices: Devices, bytes = 16): string {

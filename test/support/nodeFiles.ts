@@ -1,7 +1,8 @@
 import * as fs from 'node:fs';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 
-import type { FileSource, FileStore } from '../../src/services/devices';
+import type { FileSource, FileStore, OutsideFolder } from '../../src/services/devices';
+import { readWhole } from '../../src/services/files';
 
 export function bytesSource(bytes: Uint8Array): FileSource {
   return {
@@ -43,6 +44,17 @@ export function diskFiles(root: string): FileStore {
       const { bavail, bsize } = fs.statfsSync(root);
       return bavail * bsize;
     },
+  };
+}
+
+/** A real folder in the place of an SD card. */
+export function diskFolder(folder: string, files: FileStore): OutsideFolder {
+  return {
+    isReachable: async () => fs.existsSync(folder),
+    copyIn: async (path) =>
+      void fs.writeFileSync(join(folder, basename(path)), (await readWhole(files, path))!),
+    open: async ({ name }) => diskSource(join(folder, name)),
+    remove: async ({ name }) => fs.rmSync(join(folder, name), { force: true }),
   };
 }
 

@@ -1,3 +1,4 @@
+import { COLLECTIONS, type Collection } from '../../domain/records';
 import { Queries } from '../sql';
 import type { Check } from './audit/check';
 import { CONTAINERS_CHECKS } from './audit/containers';
@@ -10,6 +11,7 @@ import { MONEY_CHECKS } from './audit/money';
 import { ORDERS_CHECKS } from './audit/orders';
 import { RUNS_CHECKS } from './audit/runs';
 import { STATION_CHECKS } from './audit/station';
+import type { IdRange } from './backup/relinking';
 
 /** One record that failed a check. */
 export interface Finding {
@@ -38,15 +40,38 @@ export type CheckName = keyof typeof BY_NAME;
 export const CHECKS: Record<CheckName, Check> = BY_NAME;
 export const CHECK_NAMES = Object.keys(CHECKS) as CheckName[];
 
+const EVERY_ID: IdRange = [Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER];
+
+const inRange = (name: CheckName): string => `SELECT * FROM (${CHECKS[name].sql}) WHERE id BETWEEN ?1 AND ?2`;
+
 /** These read whole tables on purpose, and run only when the owner asks. */
 export class AuditQueries extends Queries {
   readonly dates = new DateQueries(this.connection);
 
+  /** The table that the check can go through a range of ids at a time, if SQLite then reads only those rows. */
+  async splitsBy(name: CheckName): Promise<Collection | undefined> {
+    const plan = await this.connection.query<{ detail: string }>(
+      `EXPLAIN QUERY PLAN ${inRange(name)}`,
+      EVERY_ID,
+    );
+    const steps = plan.map(({ detail }) => detail);
+    if (steps.some((step) => /^SCAN (?!json_each|\(|CONSTANT)(?!.*VIRTUAL)|AUTOMATIC/.test(step)))
+      return undefined;
+    const tables = steps.flatMap(
+      (step) => /^SEARCH (\w+) USING INTEGER PRIMARY KEY \(rowid>\? AND rowid<\?\)/.exec(step)?.[1] ?? [],
+    );
+    return tables.length === 1 ? COLLECTIONS.find((collection) => collection === tables[0]) : undefined;
+  }
+
   /** How many records fail the check, and the newest of them. */
-  async check(name: CheckName, limit: number): Promise<{ count: number; findings: Finding[] }> {
+  async check(
+    name: CheckName,
+    limit: number,
+    ids = EVERY_ID,
+  ): Promise<{ count: number; findings: Finding[] }> {
     const rows = await this.connection.query<Finding & { count: number }>(
-      `SELECT *, count(*) OVER () AS count FROM (${CHECKS[name].sql}) ORDER BY id DESC LIMIT CAST(?1 AS INTEGER)`,
-      [limit],
+      `SELECT *, count(*) OVER () AS count FROM (${inRange(name)}) ORDER BY id DESC LIMIT CAST(?3 AS INTEGER)`,
+      [...ids, limit],
     );
     const findings = rows.map(({ id, label, stored, recomputed }) => ({ id, label, stored, recomputed }));
     return { count: rows[0]?.count ?? 0, findings };

@@ -48,9 +48,24 @@ export interface LinePage {
 export class BackupQueries extends Queries {
   readonly relink = new RelinkingQueries(this.connection);
 
-  async counts(): Promise<Record<Collection, number>> {
-    const counts = COLLECTIONS.map((name) => `(SELECT count(*) FROM ${name}) AS ${name}`);
-    return this.only(`SELECT ${counts.join(', ')}`);
+  /** A table at a time, as counting a long one takes a while. */
+  async counts(beforeEach?: () => Promise<void>): Promise<Record<Collection, number>> {
+    const counts = {} as Record<Collection, number>;
+    for (const name of COLLECTIONS) {
+      await beforeEach?.();
+      counts[name] = (await this.only<{ count: number }>(`SELECT count(*) AS count FROM ${name}`)).count;
+    }
+    return counts;
+  }
+
+  /** Adds checked records from a JSON array, which SQLite takes apart many times faster than Hermes would. */
+  async insert(collection: Exclude<Collection, 'customers'>, json: string): Promise<void> {
+    const { fields, columns } = TABLES[collection];
+    const values = fields.map(([name]) => `value ->> '${name}'`).join(', ');
+    await this.connection.query(
+      `INSERT INTO ${collection} (${columns}) SELECT ${values} FROM json_each(?1)`,
+      [json],
+    );
   }
 
   async linesAfter(collection: Numbered, id = Number.MIN_SAFE_INTEGER - 1): Promise<LinePage | undefined> {
@@ -78,6 +93,12 @@ export class BackupQueries extends Queries {
           ${name === 'customers' ? 'AND deleted IS NOT 1' : ''}) AS ${name}`,
     );
     return this.only(`SELECT ${counts.join(', ')}`, [instant, JSON.stringify(lastIds)]);
+  }
+
+  /** Fails if the newest page of any table cannot be read, or any profile. It is one trip to native code. */
+  touchEveryTable(): Promise<void> {
+    const newest = COLLECTIONS.map((name) => `SELECT max(rowid) FROM ${name};`).join(' ');
+    return this.connection.execute(`SELECT * FROM stations; SELECT * FROM profiles; ${newest}`);
   }
 
   databaseBytes(): Promise<number> {

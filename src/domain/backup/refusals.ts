@@ -21,4 +21,5 @@ export type BackupRefusal =
   | 'ledgerTooLarge'
   | 'backupUnverified'
   | 'folderCopyFailed'
+  | 'folderMissing'
   | 'cancelled';

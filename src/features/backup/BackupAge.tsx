@@ -4,6 +4,7 @@ import { Row } from '../../components/Row';
 import { useGo } from '../../context/navigation';
 import { useLive } from '../../context/useLive';
 import { t } from '../../i18n';
+import { joined } from '../../i18n/format';
 import { backupStatus, type BackupStatus } from '../../services/backup/status';
 
 function ageText({ lastBackupAt, days }: BackupStatus): string {
@@ -24,6 +25,14 @@ export function BackupAgeRow({
     const words = { title: t('backup.age.damaged'), detail: t('backup.age.damagedHint') };
     return <Row {...shared} {...words} icon="alert-octagon" tone="danger" />;
   }
+  const { folderName: name = '', trouble } = status.secondCopy ?? {};
+  if (trouble) {
+    const words = {
+      title: t(`backup.second.${trouble}`, { name }),
+      detail: joined(ageText(status), t(`backup.second.${trouble}Hint`)),
+    };
+    return <Row {...shared} {...words} icon="alert-triangle" tone="accent" />;
+  }
   if (status.overdue) {
     return (
       <Row
@@ -36,7 +45,8 @@ export function BackupAgeRow({
     );
   }
   const tone = status.lastBackupAt ? 'success' : 'primary';
-  return <Row {...shared} title={ageText(status)} detail={t('backup.age.fine')} icon="shield" tone={tone} />;
+  const detail = status.secondCopy ? t('backup.second.every', { name }) : t('backup.age.fine');
+  return <Row {...shared} title={ageText(status)} detail={detail} icon="shield" tone={tone} />;
 }
 
 /** The age of the last backup file, as a row that leads to Backup. */

@@ -14,27 +14,35 @@ import { RecoverButton } from './recovery/RecoverButton';
 import { momentText, sizeText, storedBackupText } from './restore/backupText';
 import { RestoreControls } from './restore/RestoreControls';
 import type { RestoreFlow } from './restore/useRestore';
+import { SecondCopyCard } from './secondCopy/SecondCopyCard';
+import type { SecondCopyFlow } from './secondCopy/useSecondCopy';
 import type { ExportFlow } from './useExport';
 
 interface Props {
   state: ReadState<{ status: BackupStatus; onDevice: BackupsOnDevice }>;
   exporting: ExportFlow;
   restoring: RestoreFlow;
+  secondCopy: SecondCopyFlow;
 }
 
-export function BackupScreen({ state, exporting, restoring }: Props): ReactElement {
+export function BackupScreen({ state, exporting, restoring, secondCopy }: Props): ReactElement {
   return (
     <Page title={t('common.screens.backup')}>
       <Loaded state={state}>
         {({ status, onDevice: { exported, beforeRestore, setAside, dailyCopies } }) => (
           <Columns>
-            <Section title={t('backup.exporting.title')}>
-              <Rows>
-                <BackupAgeRow status={status} />
-              </Rows>
-              {status.damaged && <RecoverButton />}
-              <ExportCard flow={exporting} last={exported[0]} />
-            </Section>
+            <>
+              <Section title={t('backup.exporting.title')}>
+                <Rows>
+                  <BackupAgeRow status={status} />
+                </Rows>
+                {status.damaged && <RecoverButton />}
+                <ExportCard flow={exporting} last={exported[0]} />
+              </Section>
+              <Section title={t('backup.second.title')}>
+                <SecondCopyCard flow={secondCopy} status={status.secondCopy} />
+              </Section>
+            </>
             <>
               <Section title={t('backup.restoring.title')}>
                 <Card>

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
 import { Inline, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { StoredBackup } from '../../services/backup/storedBackups';
+import { JobProgress } from './longWork/JobProgress';
 import { momentText, storedBackupText } from './restore/backupText';
-import { WorkProgress } from './restore/WorkProgress';
 import type { ExportFlow } from './useExport';
 
 function LastFile({ flow, file }: { flow: ExportFlow; file: StoredBackup }): ReactElement {
@@ -46,9 +45,6 @@ function LastFile({ flow, file }: { flow: ExportFlow; file: StoredBackup }): Rea
 }
 
 export function ExportCard({ flow, last }: { flow: ExportFlow; last?: StoredBackup }): ReactElement {
-  const cancel = (
-    <Button label={t('common.cancel')} tone="quiet" onPress={flow.cancel} testID="backup-cancel" />
-  );
   return (
     <Card>
       <Text tone="quiet">{t('backup.exporting.hint')}</Text>
@@ -61,14 +57,10 @@ export function ExportCard({ flow, last }: { flow: ExportFlow; last?: StoredBack
         onPress={flow.start}
         testID="backup-export"
       />
+      <JobProgress {...flow} />
       <Notice text={flow.error} testID="backup-error" />
       <Notice tone="primary" text={flow.outcome} testID="backup-outcome" />
       {last && <LastFile flow={flow} file={last} />}
-      {flow.progress && (
-        <Dialog title={t('backup.exporting.title')} onClose={flow.cancel} footer={cancel}>
-          <WorkProgress {...flow.progress} />
-        </Dialog>
-      )}
     </Card>
   );
 }

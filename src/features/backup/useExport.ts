@@ -1,53 +1,60 @@
 import { useState } from 'react';
 
-import { useGate } from '../../context/session';
 import { t } from '../../i18n';
-import { joined, numberText } from '../../i18n/format';
+import { numberText } from '../../i18n/format';
 import { CAN_SAVE_TO_FOLDER, saveToFolder } from '../../native/saveToFolder';
 import { shareFile } from '../../native/share';
-import { exportBackup } from '../../services/backup/exporting';
+import { exportBackup, type BackupFile } from '../../services/backup/exporting';
 import { BUNDLE_TYPE } from '../../services/backup/format';
-import { useLongWork, type LongWork } from './restore/useLongWork';
+import type { Progress } from '../../services/backup/pace';
+import { updateJob, type MadeFile } from './longWork/jobs';
+import { useJob } from './longWork/useJob';
+import { useLongWork } from './restore/useLongWork';
 
-export interface ExportFlow extends Omit<LongWork, 'run'> {
+export interface ExportFlow {
+  busy: boolean;
+  progress?: Progress;
+  error?: string;
   /** What the last action achieved. */
   outcome?: string;
   start(): void;
+  cancel(): void;
   share(path: string): void;
   saveToFolder?(path: string): void;
 }
 
+export const bundleFile = ({ path }: BackupFile): MadeFile => ({ path, mimeType: BUNDLE_TYPE });
+
+function madeText({ missingImages }: BackupFile): string {
+  if (missingImages === 0) return t('backup.exporting.made');
+  return t('backup.exporting.madeWithout', { number: numberText(missingImages) });
+}
+
 export function useExport(): ExportFlow {
-  const gate = useGate();
-  const { run, ...work } = useLongWork();
-  const [outcome, setOutcome] = useState<string>();
-
-  const start = (): void =>
-    run(async (watch) => {
-      setOutcome(undefined);
-      const { path, missingImages } = await gate.call(exportBackup, watch);
-      watch.onProgress?.({ stage: 'verifying', fraction: 1 });
-      // The dialog stays up until the sheet closes, because iOS cannot show a sheet over a dialog that is closing.
-      const made = await shareFile(path, BUNDLE_TYPE).then(
-        () => t('backup.exporting.made'),
-        () => t('backup.exporting.shareFailed'),
-      );
-      const lost =
-        missingImages > 0 && t('backup.exporting.missingImages', { number: numberText(missingImages) });
-      setOutcome(joined(made, lost));
-    }, t('backup.exporting.failed'));
-
-  const toFolder = (path: string): void =>
-    run(async () => {
-      setOutcome(undefined);
-      if (await saveToFolder(path)) setOutcome(t('backup.exporting.savedToFolder'));
-    }, t('refusals.folderCopyFailed'));
+  const job = useJob('backup', exportBackup, { faultText: t('backup.exporting.failed'), fileOf: bundleFile });
+  const sending = useLongWork();
+  const [inFolder, setInFolder] = useState(false);
+  const send = (work: () => Promise<boolean>, faultText: string): void =>
+    sending.run(async () => {
+      updateJob('backup', { file: undefined, handOverFailed: false });
+      setInFolder(false);
+      setInFolder(await work());
+    }, faultText);
 
   return {
-    ...work,
-    outcome,
-    start,
-    share: (path) => run(() => shareFile(path, BUNDLE_TYPE), t('backup.exporting.shareFailed')),
-    saveToFolder: CAN_SAVE_TO_FOLDER ? toFolder : undefined,
+    busy: job.busy || sending.busy,
+    progress: job.progress,
+    error: job.error ?? sending.error,
+    outcome: inFolder ? t('backup.exporting.savedToFolder') : job.output && madeText(job.output),
+    start() {
+      setInFolder(false);
+      job.start({});
+    },
+    cancel: job.cancel,
+    share: (path) =>
+      send(() => shareFile(path, BUNDLE_TYPE).then(() => false), t('backup.work.notHandedOver')),
+    saveToFolder: CAN_SAVE_TO_FOLDER
+      ? (path) => send(() => saveToFolder(path), t('refusals.folderCopyFailed'))
+      : undefined,
   };
 }

@@ -1,4 +1,4 @@
 import { Queue } from '../../data/queue';
 
-/** Exports and restores share their scratch files, so one waits for another. */
+/** Long work and restores share the device's space and scratch files, so one waits for another. */
 export const backupQueue = new Queue();

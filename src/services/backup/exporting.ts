@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 
+import type { Station } from '../../domain/records';
 import { fold } from '../../domain/text';
 import { sizeOf } from '../files';
 import { task } from '../useCase';
-import { backupQueue } from './backupQueue';
-import { noticingDamage } from './ledgerFile/damage';
-import { paceOf, type Watch } from './pace';
+import { inItsTurn, readSnapshot, type Ledger } from './longWork';
+import type { Watch } from './pace';
 import { settleRestore } from './settling';
 import { dropOlderExports, EXPORTS_FOLDER } from './storedBackups';
 import { planBundle, writeBundle } from './writeBundle';
@@ -17,31 +17,55 @@ export interface BackupFile {
   missingImages: number;
 }
 
+export interface MadeBackup extends BackupFile {
+  name: string;
+  station: Station;
+  exportedAt: string;
+}
+
 /** Such as "agos-water-station-2027-01-15-090000.akback", which any card or chat app accepts. */
 function fileName(stationName: string, exportedAt: string): string {
   const words = fold(stationName).match(/[a-z0-9]+/g) ?? ['ledger'];
   return `${words.join('-').slice(0, 40)}-${dayjs(exportedAt).format('YYYY-MM-DD-HHmmss')}.akback`;
 }
 
+/** Writes a verified backup of a snapshot into a folder of app storage. The caller has its turn at long work. */
+export async function makeBackup(ledger: Ledger, watch: Watch, folder: string): Promise<MadeBackup> {
+  const { repository, devices } = ledger;
+  await settleRestore(repository, devices.files);
+  return readSnapshot(ledger, watch, async ({ store, paceOf }) => {
+    const plan = await planBundle(store, devices, false, paceOf('writing'));
+    const { station, manifest } = plan;
+    const name = fileName(station.name, manifest.exportedAt);
+    const paces = [paceOf('writing'), paceOf('verifying')] as const;
+    const { path, missingImages } = await writeBundle(
+      store,
+      devices,
+      plan,
+      { path: `${folder}/${name}` },
+      paces,
+    );
+    const bytes = (await sizeOf(devices.files, path)) ?? 0;
+    return { path, name, bytes, missingImages, station, exportedAt: manifest.exportedAt };
+  });
+}
+
+/** The station may have been renamed meanwhile, or left if it is the sample. */
+export function noteBackup({ repository }: Ledger, made: MadeBackup): Promise<void> {
+  return repository.note(async ({ records }) => {
+    const station = await records.station();
+    if (station?.id === made.station.id)
+      await records.save('stations', [{ ...station, lastBackupAt: made.exportedAt }]);
+  });
+}
+
 /** Makes a verified backup file. It stays until the next one, as another app may read it late. */
-export const exportBackup = task('manage', ({ repository, devices }, watch: Watch) =>
-  backupQueue.run(() =>
-    noticingDamage(repository, devices.files, async (): Promise<BackupFile> => {
-      const { files } = devices;
-      await settleRestore(repository, files);
-      const { name, plan } = await repository.note(async (store) => {
-        const planned = await planBundle(store, devices, false);
-        const { station, manifest } = planned;
-        const named = fileName(station.name, manifest.exportedAt);
-        const paces = [paceOf(watch, 'writing'), paceOf(watch, 'verifying')] as const;
-        await writeBundle(store, files, planned, { path: `${EXPORTS_FOLDER}/${named}` }, paces);
-        await dropOlderExports(files, `${EXPORTS_FOLDER}/${named}`, station);
-        await store.records.save('stations', [{ ...station, lastBackupAt: manifest.exportedAt }]);
-        return { name: named, plan: planned };
-      });
-      const path = `${EXPORTS_FOLDER}/${name}`;
-      const missingImages = plan.manifest.missingImages?.length ?? 0;
-      return { path, bytes: (await sizeOf(files, path)) ?? 0, missingImages };
-    }),
-  ),
+export const exportBackup = task('manage', (ledger, watch: Watch) =>
+  inItsTurn(watch, async (): Promise<BackupFile> => {
+    const made = await makeBackup(ledger, watch, EXPORTS_FOLDER);
+    const { path, bytes, missingImages } = made;
+    await dropOlderExports(ledger.devices.files, path, made.station);
+    await noteBackup(ledger, made);
+    return { path, bytes, missingImages };
+  }),
 );

@@ -1,13 +1,19 @@
 import { sumOf } from '../../domain/quantity';
-import type { FileStore } from '../devices';
+import { demand } from '../../domain/refusal';
+import type { Devices, FileStore } from '../devices';
 import { closing, receiptPath } from '../files';
 import type { Bundle } from './bundle';
 import { counting, type Pace } from './pace';
 import { crc32 } from './zip/crc32';
-import { readEntry, readPieces, type ZipEntry } from './zip/reader';
+import { readPieces, unpackEntry, type ZipEntry } from './zip/reader';
 
 /** A restore's images wait here until its records are committed. */
 export const INCOMING = 'incoming';
+
+/** The hashes of each image's pieces, taken when its checksum was proved. They are far quicker to take again. */
+export type ImageHashes = Map<string, string>;
+
+type CheckedImages = Bundle & { imageHashes: ImageHashes };
 
 async function alreadyHeld(files: FileStore, name: string, entry: ZipEntry): Promise<boolean> {
   const held = await files.open(receiptPath(name));
@@ -35,12 +41,17 @@ export function imageBytes(images: Bundle['images']): number {
   return sumOf([...images.values()], ({ size }) => size);
 }
 
-export async function stageImages(files: FileStore, { source, images }: Bundle, pace: Pace): Promise<void> {
-  const advance = counting(pace, images.size);
-  for (const [name, entry] of images) {
-    await closing(await files.create(`${INCOMING}/${name}`), (sink) =>
-      readEntry(source, entry, (bytes) => sink.write(bytes)),
+export async function stageImages(devices: Devices, bundle: CheckedImages, pace: Pace): Promise<void> {
+  const advance = counting(pace, bundle.images.size);
+  for (const [name, entry] of bundle.images) {
+    let hashes = '';
+    await closing(await devices.files.create(`${INCOMING}/${name}`), (sink) =>
+      unpackEntry(bundle.source, entry, async (bytes) => {
+        hashes += await devices.hashBytes(bytes);
+        await sink.write(bytes);
+      }),
     );
+    demand(hashes === bundle.imageHashes.get(name), 'backupDamaged');
     await advance(1);
   }
 }

@@ -1,6 +1,17 @@
 import { demand } from '../../domain/refusal';
 
-export type Stage = 'writing' | 'verifying' | 'checking' | 'keeping' | 'replacing' | 'copying' | 'upgrading';
+export type Stage =
+  | 'waiting'
+  | 'pausing'
+  | 'reading'
+  | 'writing'
+  | 'verifying'
+  | 'sending'
+  | 'checking'
+  | 'keeping'
+  | 'replacing'
+  | 'copying'
+  | 'upgrading';
 
 export interface Progress {
   stage: Stage;

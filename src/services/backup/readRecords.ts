@@ -3,44 +3,62 @@ import { COLLECTIONS, type Collection, type Records } from '../../domain/records
 import { demand } from '../../domain/refusal';
 import type { Bundle } from './bundle';
 import { DataLayout } from './dataLayout';
-import { LIMITS } from './format';
+import { LIMITS, type Manifest } from './format';
 import { counting, type Pace } from './pace';
 import { RecordCheck, type OnReference } from './recordCheck';
 import { readEntry } from './zip/reader';
 
 export type RecordBatch = { [C in Collection]: { collection: C; records: Records[C][] } }[Collection];
 
-/** Streams a bundle's records, each checked against its fields. Collections that the app lacks are skipped. */
+/** Turns the bytes of data.json into records, each checked against its fields. Unknown collections are skipped. */
+export class RecordReader {
+  private readonly layout = new DataLayout();
+  private readonly checks: Map<string, RecordCheck<Collection>>;
+  private readonly stated: Map<string, number>;
+  private unknownBytes = 0;
+
+  constructor({ counts }: Manifest, onReference?: OnReference) {
+    this.checks = new Map(
+      COLLECTIONS.map((collection) => [collection, new RecordCheck(collection, onReference)]),
+    );
+    this.stated = new Map(Object.entries(counts));
+    const unknown = [...this.stated].filter(([collection]) => !this.checks.has(collection));
+    demand(sumOf(unknown, ([, count]) => count) <= LIMITS.unknownRecords, 'backupUnknownRecords');
+  }
+
+  read(bytes: Uint8Array): RecordBatch[] {
+    return this.layout.read(bytes).flatMap(({ collection, records, length }) => {
+      this.demandCount(collection, (found, said) => found <= said);
+      const check = this.checks.get(collection);
+      if (check) return { collection, records: records.map((each) => check.read(each)) } as RecordBatch;
+      demand((this.unknownBytes += length) <= LIMITS.unknownBytes, 'backupUnknownRecords');
+      return [];
+    });
+  }
+
+  finish(): void {
+    this.layout.finish();
+    for (const collection of this.stated.keys())
+      this.demandCount(collection, (found, said) => found === said);
+  }
+
+  private demandCount(collection: string, agrees: (found: number, said: number) => boolean): void {
+    const found = this.layout.counts.get(collection) ?? 0;
+    demand(agrees(found, this.stated.get(collection) ?? 0), 'backupCountsDiffer', { collection });
+  }
+}
+
+/** Streams a bundle's records through a reader. */
 export async function readRecords(
-  { source, data, manifest }: Bundle,
+  { source, data }: Bundle,
+  reader: Pick<RecordReader, 'read' | 'finish'>,
   pace: Pace,
   take: (batch: RecordBatch) => Promise<void> | void,
-  onReference?: OnReference,
 ): Promise<void> {
-  const checks = new Map<string, RecordCheck<Collection>>(
-    COLLECTIONS.map((collection) => [collection, new RecordCheck(collection, onReference)]),
-  );
-  const layout = new DataLayout();
-  const stated = new Map(Object.entries(manifest.counts));
   const advance = counting(pace, data.size);
-  const demandCount = (collection: string, agrees: (found: number, said: number) => boolean): void => {
-    const found = layout.counts.get(collection) ?? 0;
-    demand(agrees(found, stated.get(collection) ?? 0), 'backupCountsDiffer', { collection });
-  };
-
-  const unknown = [...stated].filter(([collection]) => !checks.has(collection));
-  demand(sumOf(unknown, ([, count]) => count) <= LIMITS.unknownRecords, 'backupUnknownRecords');
-  let unknownBytes = 0;
-
   await readEntry(source, data, async (bytes) => {
-    for (const { collection, records, length } of layout.read(bytes)) {
-      demandCount(collection, (found, said) => found <= said);
-      const check = checks.get(collection);
-      if (check) await take({ collection, records: records.map((each) => check.read(each)) } as RecordBatch);
-      else demand((unknownBytes += length) <= LIMITS.unknownBytes, 'backupUnknownRecords');
-    }
+    for (const batch of reader.read(bytes)) await take(batch);
     await advance(bytes.length);
   });
-  layout.finish();
-  for (const collection of stated.keys()) demandCount(collection, (found, said) => found === said);
+  reader.finish();
 }

@@ -32,6 +32,9 @@ const PLAIN: Record<string, Test> = {
 /** The rules pass over an id here whose record is gone, so such an id must not block a backup. */
 const LOOSE_REFERENCES = new Set(['customerIds', 'prices', 'perUnitOfProduct', 'remainderOrderId']);
 
+/** These add up a whole run or many days, so they may pass the bound on one amount. */
+const TOTALS = new Set<Collection>(['remittances', 'closes']);
+
 function dayFrom(field: string): (record: Raw) => void {
   return (record) => {
     const instant = record[field];
@@ -115,8 +118,7 @@ export class RecordCheck<C extends Collection> {
   private fieldTest(field: Field, onReference: OnReference | undefined): Test {
     switch (field.kind) {
       case 'money': {
-        // A remittance adds up a whole run, so it may pass the bound on one amount.
-        const most = this.collection === 'remittances' ? Number.MAX_SAFE_INTEGER : MAX_CENTAVOS;
+        const most = TOTALS.has(this.collection) ? Number.MAX_SAFE_INTEGER : MAX_CENTAVOS;
         const least = field.signed ? -most : 0;
         return (value) => isInteger(value) && value >= least && value <= most;
       }

@@ -35,7 +35,7 @@ export const previewRestore = task(
   'public',
   async (context, input: Watch & { source: FileSource }): Promise<RestorePreview> => {
     const station = await stationToReplace(context);
-    const bundle = await inspect(input.source, paceOf(input, 'checking'));
+    const bundle = await inspect(context.devices, input.source, paceOf(input, 'checking'));
     if (!station) return { bundle };
     const sameStation = station.id === bundle.station.id;
     const lost = await noticingDamage(context.repository, context.devices.files, () =>

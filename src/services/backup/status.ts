@@ -2,9 +2,16 @@ import { dayOf, daysBetween, type Day } from '../../domain/days';
 import { read } from '../useCase';
 import { listCopies, type DailyCopy } from './ledgerFile/dailyCopies';
 import { damageMark } from './ledgerFile/damage';
+import { latestWritten, secondCopyState, type CopyTrouble } from './secondCopy';
 import { listStoredBackups, type StoredBackups } from './storedBackups';
 
 export const BACKUP_WARNING_DAYS = 7;
+
+export interface SecondCopyStatus {
+  folderName: string;
+  lastAt?: string;
+  trouble?: CopyTrouble;
+}
 
 export interface BackupStatus {
   /** When the last backup file was made, if one ever was. */
@@ -14,6 +21,8 @@ export interface BackupStatus {
   overdue: boolean;
   /** The database failed a check, and the next launch will offer the ways to recover. */
   damaged: boolean;
+  /** Once the owner has chosen a folder for it. */
+  secondCopy?: SecondCopyStatus;
 }
 
 /** A backup or a copy that is dated after today was made under a wrong clock, and counts as none. */
@@ -26,11 +35,18 @@ export const backupStatus = read('manage', async ({ store, devices, today }): Pr
   const lastBackupAt = isPast(station?.lastBackupAt, today) ? station?.lastBackupAt : undefined;
   const since = lastBackupAt ?? station?.createdAt;
   const days = since ? Math.max(0, daysBetween(dayOf(new Date(since)), today)) : 0;
+  const [mark, second] = await Promise.all([damageMark(devices.files), secondCopyState(devices.files)]);
+  const { folder, trouble } = second;
   return {
     lastBackupAt,
     days,
     overdue: days > BACKUP_WARNING_DAYS,
-    damaged: (await damageMark(devices.files)) !== undefined,
+    damaged: mark !== undefined,
+    secondCopy: folder && {
+      folderName: folder.name,
+      lastAt: latestWritten(second, station?.id, today)?.madeAt,
+      trouble,
+    },
   };
 });
 

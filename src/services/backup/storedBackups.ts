@@ -5,7 +5,7 @@ import { demand } from '../../domain/refusal';
 import type { FileStore } from '../devices';
 import { sizeOf, withFile } from '../files';
 import { openBundle, type Bundle } from './bundle';
-import { readRecords } from './readRecords';
+import { readRecords, RecordReader } from './readRecords';
 
 /** The last backup file that the owner made. */
 export const EXPORTS_FOLDER = 'backups';
@@ -38,6 +38,7 @@ async function stationOf(bundle: Bundle): Promise<Station> {
   let station: Station | undefined;
   await readRecords(
     bundle,
+    new RecordReader(bundle.manifest),
     async () => undefined,
     (batch) => {
       if (batch.collection === 'stations') station = batch.records[0];

@@ -1,14 +1,13 @@
 import { upgradeRecords } from '../../data/migrations';
 import type { Repository } from '../../data/repository';
 import type { Store } from '../../data/store';
-import { SCHEMA_VERSION, type Collection, type Profile } from '../../domain/records';
+import { SCHEMA_VERSION, type Customer, type Profile } from '../../domain/records';
 import type { Devices } from '../devices';
 import { derive } from './derive';
 import { blameFullDisk, demandFreeSpace } from './freeSpace';
 import { imageBytes, newImages, stageImages } from './images';
 import { recordsShare, type CheckedBundle } from './inspect';
 import { between, paceOf, type Pace, type Watch } from './pace';
-import { readRecords } from './readRecords';
 import { REPLACED, settleRestore } from './settling';
 import { planBundle, writeBundle } from './writeBundle';
 
@@ -25,8 +24,11 @@ async function replaceRecords(
   const sameStation = (await store.records.station())?.id === station.id;
   const given = sameStation ? await store.records.counters() : {};
   await store.records.clear();
-  await readRecords(bundle, between(pace, 0, 0.85), ({ collection, records }) =>
-    store.records.save<Collection>(collection, records),
+  await bundle.records.read(between(pace, 0, 0.85), (collection, json) =>
+    // A customer's row also holds the text that a search looks in, which saving works out.
+    collection === 'customers'
+      ? store.records.save(collection, JSON.parse(json) as Customer[])
+      : store.backup.insert(collection, json),
   );
   await derive(store, manifest, between(pace, 0.85, 0.93));
   await upgradeRecords(store, manifest.schemaVersion, between(pace, 0.93, 1));
@@ -52,10 +54,11 @@ export async function swapIn(
   const { files } = devices;
   const [keeping, replacing] = [paceOf(watch, 'keeping'), paceOf(watch, 'replacing')];
   await settleRestore(repository, files);
-  let keptPath: string | undefined;
+  let kept: { path: string } | undefined;
   try {
     await repository.replace(async (store) => {
-      const plan = (await store.records.station()) && (await planBundle(store, devices, true));
+      const plan =
+        (await store.records.station()) && (await planBundle(store, devices, true, between(keeping, 0, 0)));
       const images = await newImages(
         files,
         bundle,
@@ -66,13 +69,13 @@ export async function swapIn(
       const growth = Math.max(0, rows - (await store.backup.databaseBytes()));
       await demandFreeSpace(files, (plan?.bytes ?? 0) + imageBytes(images) + rows + growth);
       if (plan) {
-        keptPath = await writeBundle(store, files, plan, REPLACED, [
-          between(keeping, 0.1, 0.55),
-          between(keeping, 0.55, 1),
+        kept = await writeBundle(store, devices, plan, REPLACED, [
+          between(keeping, 0.1, 0.9),
+          between(keeping, 0.9, 1),
         ]);
       }
       const imagesShare = (1 - recordsShare({ ...bundle, images })) / 2;
-      await stageImages(files, { ...bundle, images }, between(replacing, 0, imagesShare));
+      await stageImages(devices, { ...bundle, images }, between(replacing, 0, imagesShare));
       await replaceRecords(store, bundle, profiles, between(replacing, imagesShare, 1));
     });
   } catch (error) {
@@ -80,5 +83,5 @@ export async function swapIn(
   }
   // The restore is done whatever happens here. The next launch, export or restore finishes what is left.
   await Promise.allSettled([settleRestore(repository, files)]);
-  return { setAside: keptPath === REPLACED.ifFaulty };
+  return { setAside: kept?.path === REPLACED.ifFaulty };
 }

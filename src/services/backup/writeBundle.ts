@@ -2,45 +2,54 @@ import type { Store } from '../../data/store';
 import { sumOf } from '../../domain/quantity';
 import { COLLECTIONS, SCHEMA_VERSION, type Station } from '../../domain/records';
 import { demand, Refusal, refuse } from '../../domain/refusal';
-import type { Devices, FileStore } from '../devices';
+import type { Devices } from '../devices';
 import { closing, emptyFolder, receiptPath, RECEIPTS_FOLDER, sizeOf, withFile } from '../files';
+import { openBundle } from './bundle';
+import { DigestingSink, digestOf } from './digest';
 import { APP_NAME, DATA_ENTRY, MANIFEST_ENTRY, type Manifest } from './format';
 import { blameFullDisk, demandFreeSpace } from './freeSpace';
-import { inspect } from './inspect';
+import { PackedPieces } from './packedPieces';
 import { counting, type Pace } from './pace';
 import { UNFINISHED_FOLDER } from './storedBackups';
+import { Survey } from './survey';
 import type { Take } from './zip/bytes';
-import { listZip, readEntry, readPieces } from './zip/reader';
+import { readPieces } from './zip/reader';
 import { writeZip, type NewEntry } from './zip/writer';
 
 /** A bundle gets its own name only once it has been read back. */
 const UNFINISHED = `${UNFINISHED_FOLDER}/bundle`;
-/** A generous guess at a compressed record. */
-const BYTES_A_RECORD = 30;
+/** A generous guess at a compressed record, which is written twice: to the bundle, and for the next backup. */
+const BYTES_A_RECORD = 50;
 /** How many bytes of an image take as long as one record. It only shapes the progress bar. */
 const RECORD_WORK = 2000;
 
 export interface BundlePlan {
   station: Station;
   manifest: Manifest;
-  imageSizes: Map<string, number>;
+  imageNames: string[];
+  imageBytes: number;
   records: number;
-  /** About how large the file will be. */
+  /** About how much space it takes. */
   bytes: number;
 }
 
-/** The ledger must not change between this and writeBundle. */
-export async function planBundle(store: Store, devices: Devices, automatic: boolean): Promise<BundlePlan> {
+/** The store must not change between this and writeBundle. */
+export async function planBundle(
+  store: Store,
+  devices: Devices,
+  automatic: boolean,
+  pace: Pace,
+): Promise<BundlePlan> {
+  const exportedAt = devices.now().toISOString();
   const station = await store.records.station();
   demand(station, 'notFound');
-  const imageSizes = new Map<string, number>();
-  const missingImages: string[] = [];
-  for (const name of await store.backup.imageNames()) {
-    const size = await sizeOf(devices.files, receiptPath(name));
-    if (size === undefined) missingImages.push(name);
-    else imageSizes.set(name, size);
+  const imageNames = await store.backup.imageNames();
+  let imageBytes = 0;
+  for (const name of imageNames) {
+    await pace(0);
+    imageBytes += (await sizeOf(devices.files, receiptPath(name))) ?? 0;
   }
-  const counts = await store.backup.counts();
+  const counts = await store.backup.counts(() => pace(0));
   const counters = await store.records.countersPastRecords();
   const records = sumOf(Object.values(counts), Number);
   return {
@@ -49,71 +58,87 @@ export async function planBundle(store: Store, devices: Devices, automatic: bool
     manifest: {
       app: APP_NAME,
       schemaVersion: SCHEMA_VERSION,
-      exportedAt: devices.now().toISOString(),
+      exportedAt,
       counts,
       ...(Object.keys(counters).length > 0 && { counters }),
-      ...(missingImages.length > 0 && { missingImages }),
       ...(automatic && {
-        automatic: {
-          stationName: station.name,
-          noNewWork: station.sample || (await store.backup.isAsRestored()),
-        },
+        automatic: { stationName: station.name, noNewWork: await store.backup.isAsRestored() },
       }),
     },
-    imageSizes,
+    imageNames,
+    imageBytes,
     records,
-    bytes: records * BYTES_A_RECORD + sumOf([...imageSizes.values()], Number),
+    bytes: records * BYTES_A_RECORD + imageBytes,
   };
 }
 
-type Advance = (work: number) => Promise<void>;
+type Put = (text: string, records?: number) => Promise<void>;
 
-async function writeData(store: Store, station: Station, write: Take, advance: Advance): Promise<void> {
-  const encoder = new TextEncoder();
-  const put = (text: string): Promise<void> => write(encoder.encode(text));
+async function writeData(store: Store, station: Station, put: Put): Promise<void> {
   await put(`{\n"stations":[\n${JSON.stringify(station)}`);
   for (const collection of COLLECTIONS) {
     if (collection === 'stations') continue;
     await put(`\n],\n"${collection}":[`);
     for (let after: number | undefined, page; (page = await store.backup.linesAfter(collection, after));) {
-      await put(`${after === undefined ? '' : ','}\n${page.lines}`);
-      await advance(page.count * RECORD_WORK);
+      await put(`${after === undefined ? '' : ','}\n${page.lines}`, page.count);
       after = page.lastId;
     }
   }
   await put('\n]\n}\n');
 }
 
-function entriesOf(store: Store, files: FileStore, plan: BundlePlan, pace: Pace): NewEntry[] {
-  const advance = counting(pace, plan.records * RECORD_WORK + sumOf([...plan.imageSizes.values()], Number));
-  const manifest = new TextEncoder().encode(JSON.stringify(plan.manifest));
-  const image = ([name, size]: [string, number]): NewEntry => ({
+/** Gives the entries in turn. The manifest is last, since a photo may be deleted while the others are written. */
+function entriesOf(
+  store: Store,
+  { files }: Devices,
+  plan: BundlePlan,
+  pieces: PackedPieces,
+  check: Take,
+  pace: Pace,
+): () => Promise<NewEntry | undefined> {
+  const advance = counting(pace, plan.records * RECORD_WORK + plan.imageBytes);
+  const rest = (): Promise<void> => advance(0);
+  const encoder = new TextEncoder();
+  const missingImages: string[] = [];
+  const data: NewEntry = {
+    name: DATA_ENTRY,
+    compress: true,
+    fill: (write) =>
+      writeData(store, plan.station, async (text, records = 0) => {
+        const bytes = encoder.encode(text);
+        await rest();
+        await check(bytes);
+        await write(await pieces.deflated(bytes, rest));
+        await advance(records * RECORD_WORK);
+      }),
+  };
+  const image = (name: string): NewEntry => ({
     name: `${RECEIPTS_FOLDER}/${name}`,
     compress: false,
-    async fill(write) {
-      await withFile(files, receiptPath(name), (source) => readPieces(source, 0, source.size, write));
-      await advance(size);
-    },
+    fill: (write) =>
+      withFile(files, receiptPath(name), (source) =>
+        readPieces(source, 0, source.size, async (bytes) => {
+          await write(await pieces.stored(bytes));
+          await advance(bytes.length);
+        }),
+      ),
   });
-  return [
-    { name: MANIFEST_ENTRY, compress: true, fill: (write) => write(manifest) },
-    { name: DATA_ENTRY, compress: true, fill: (write) => writeData(store, plan.station, write, advance) },
-    ...[...plan.imageSizes].map(image),
-  ];
-}
-
-/** Whether the file is what was written, whatever its records are like. */
-function isIntact(files: FileStore, pace: Pace): Promise<boolean> {
-  return withFile(files, UNFINISHED, async (source) => {
-    for (const entry of await listZip(source)) await readEntry(source, entry, () => pace(1));
-    return true;
-  }).catch((error: unknown) => !refusalOf(error));
-}
-
-/** A refusal of the file. Any other error is thrown again. */
-function refusalOf(error: unknown): Refusal {
-  if (error instanceof Refusal && error.reason !== 'cancelled') return error;
-  throw error;
+  const manifest: NewEntry = {
+    name: MANIFEST_ENTRY,
+    compress: true,
+    async fill(write) {
+      const whole = { ...plan.manifest, ...(missingImages.length > 0 && { missingImages }) };
+      await write(await pieces.deflated(encoder.encode(JSON.stringify(whole)), rest));
+    },
+  };
+  const left = [data, ...plan.imageNames, manifest].reverse();
+  return async function next() {
+    const item = left.pop();
+    if (typeof item !== 'string') return item;
+    if ((await sizeOf(files, receiptPath(item))) !== undefined) return image(item);
+    missingImages.push(item);
+    return next();
+  };
 }
 
 export interface Destination {
@@ -122,35 +147,59 @@ export interface Destination {
   ifFaulty?: string;
 }
 
-async function verifiedPath(files: FileStore, { path, ifFaulty }: Destination, pace: Pace): Promise<string> {
-  const refused = await withFile(files, UNFINISHED, (source) => inspect(source, pace)).then(
-    () => undefined,
-    refusalOf,
-  );
-  if (!refused) return path;
-  if (ifFaulty && (await isIntact(files, pace))) return ifFaulty;
-  refuse(refused.reason === 'backupTooLarge' ? 'ledgerTooLarge' : 'backupUnverified');
-}
-
-/** Writes the whole ledger, reads it back as a restore would, and only then puts it in its place, which it gives. */
+/**
+ * Writes the whole ledger, and only then puts it in its place. Every record passes the checks of a restore on its
+ * way in, every piece is unpacked again when it is first packed, and the file is read back against what was written.
+ */
 export async function writeBundle(
   store: Store,
-  files: FileStore,
+  devices: Devices,
   plan: BundlePlan,
-  destination: Destination,
+  { path, ifFaulty }: Destination,
   [writing, verifying]: readonly [Pace, Pace],
-): Promise<string> {
+): Promise<{ path: string; missingImages: number }> {
+  const { files } = devices;
+  const survey = new Survey(plan.manifest);
+  let faulty = false;
+  const judge = async (step: () => unknown): Promise<void> => {
+    try {
+      if (!faulty) await step();
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      if (!ifFaulty) refuse(error.reason === 'backupTooLarge' ? 'ledgerTooLarge' : 'backupUnverified');
+      faulty = true;
+    }
+  };
   try {
     await emptyFolder(files, UNFINISHED_FOLDER);
     await demandFreeSpace(files, plan.bytes);
-    const entries = entriesOf(store, files, plan, writing);
-    await closing(await files.create(UNFINISHED), (sink) =>
-      writeZip(sink, entries, new Date(plan.manifest.exportedAt)),
+    const written = await PackedPieces.during(devices, async (pieces) =>
+      closing(await files.create(UNFINISHED), async (file) => {
+        const sink = new DigestingSink(devices, file);
+        const next = entriesOf(
+          store,
+          devices,
+          plan,
+          pieces,
+          (bytes) => judge(() => survey.read(bytes)),
+          writing,
+        );
+        await writeZip((bytes) => sink.write(bytes), next, new Date(plan.manifest.exportedAt));
+        return sink.finish();
+      }),
     );
-    const path = await verifiedPath(files, destination, verifying);
-    await files.move(UNFINISHED, path);
-    return path;
+    let missingImages = 0;
+    await withFile(files, UNFINISHED, async (source) => {
+      demand((await digestOf(devices, source, verifying)) === written, 'backupUnverified');
+      await judge(async () => {
+        survey.finish();
+        ({ missingImages } = survey.conclude(await openBundle(source)));
+      });
+    });
+    const place = (faulty && ifFaulty) || path;
+    await files.move(UNFINISHED, place);
+    return { path: place, missingImages };
   } catch (error) {
-    return blameFullDisk(files, error).finally(() => files.remove(UNFINISHED));
+    return blameFullDisk(files, error).finally(() => emptyFolder(files, UNFINISHED_FOLDER));
   }
 }

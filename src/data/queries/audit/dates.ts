@@ -3,6 +3,7 @@ import type { Collection, Records } from '../../../domain/records';
 import { FIRST_REAL_DAY } from '../../../domain/station/clock';
 import { datedFields, EACH, minutesFromUtc, type DatedField } from '../../../domain/station/wrongDates';
 import { Queries } from '../../sql';
+import type { IdRange } from '../backup/relinking';
 
 export interface WrongDay {
   day: Day;
@@ -28,14 +29,14 @@ const allValuesOf = (table: Collection): string =>
 /** These read whole tables. An instant's text can be a day off its local day, so text bounds are a day wider. */
 export class DateQueries extends Queries {
   /** The days on which nothing can have happened, each with the number of records that say that it did. */
-  async impossibleDays(collection: Collection, now: Date): Promise<WrongDay[]> {
+  async impossibleDays(collection: Collection, now: Date, ids?: IdRange): Promise<WrongDay[]> {
     if (datedFields(collection).length === 0) return [];
     return this.connection.query<WrongDay>(
       `SELECT day, count(DISTINCT id) AS records FROM (
          SELECT id, kind, iif(kind = 'instant', date(dated, ?3), dated) AS day FROM (${allValuesOf(collection)})
-         WHERE dated < date(?1, '+1 day') OR dated >= ?2)
+         WHERE (dated < date(?1, '+1 day') OR dated >= ?2) ${ids ? 'AND id BETWEEN ?4 AND ?5' : ''})
        WHERE day < ?1 OR (day > ?2 AND kind <> 'planned') GROUP BY day`,
-      [FIRST_REAL_DAY, dayOf(now), `${minutesFromUtc(now)} minutes`],
+      [FIRST_REAL_DAY, dayOf(now), `${minutesFromUtc(now)} minutes`, ...(ids ?? [])],
     );
   }
 

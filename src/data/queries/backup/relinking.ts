@@ -1,4 +1,4 @@
-import type { Customer, Order, Run } from '../../../domain/records';
+import type { Collection, Customer, Order, Run } from '../../../domain/records';
 import { BALANCE } from '../../conditions';
 import { Queries } from '../../sql';
 
@@ -30,11 +30,12 @@ const PAID = `(SELECT coalesce(sum(amountCentavos), 0) ${LIVE_PAYMENTS})`;
  * ids, so that SQLite's working memory stays small and the progress bar moves.
  */
 export class RelinkingQueries extends Queries {
-  async ranges(collection: 'orders' | 'runs' | 'payments' | 'customers', size: number): Promise<IdRange[]> {
+  async ranges(collection: Collection, size: number, beforeEach?: () => Promise<void>): Promise<IdRange[]> {
     const sql = `SELECT min(id) AS first, max(id) AS last
       FROM (SELECT id FROM ${collection} WHERE id > ?1 ORDER BY id LIMIT ${size})`;
     const ranges: IdRange[] = [];
     for (;;) {
+      await beforeEach?.();
       const after = ranges.at(-1)?.[1] ?? Number.MIN_SAFE_INTEGER - 1;
       const [row] = await this.connection.query<{ first: number | null; last: number }>(sql, [after]);
       if (!row || row.first === null) return ranges;

@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import type { Progress } from '../../../services/backup/pace';
 
-export function WorkProgress({ stage, fraction }: Progress): ReactElement {
+export function WorkProgress({ stage, fraction, hint }: Progress & { hint?: string }): ReactElement {
   const label = t(`backup.stage.${stage}`);
   const percent = Math.floor(fraction * 100);
   return (
@@ -17,7 +17,7 @@ export function WorkProgress({ stage, fraction }: Progress): ReactElement {
       </Inline>
       <ProgressBar label={label} done={percent} total={100} />
       <Text look="caption" tone="quiet">
-        {t('backup.keepOpen')}
+        {hint ?? t('backup.keepOpen')}
       </Text>
     </Stack>
   );

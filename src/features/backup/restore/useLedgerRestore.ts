@@ -1,5 +1,6 @@
 import { useGate } from '../../../context/session';
 import { previewRestore, restoreBackup } from '../../../services/backup/restoring';
+import { cancelJobs } from '../longWork/jobs';
 import { afterRestore } from './RestoredNotice';
 import { useRestore, type RestoreFlow } from './useRestore';
 
@@ -8,6 +9,9 @@ export function useLedgerRestore(): RestoreFlow {
   const gate = useGate();
   return useRestore({
     check: (source, watch) => gate.call(previewRestore, { ...watch, source }),
-    restore: async (input) => afterRestore(input, await gate.call(restoreBackup, input)),
+    restore: async (input) => {
+      cancelJobs();
+      afterRestore(input, await gate.call(restoreBackup, input));
+    },
   });
 }

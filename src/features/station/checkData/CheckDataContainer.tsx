@@ -2,27 +2,23 @@ import { useState, type ReactElement } from 'react';
 
 import { useGo } from '../../../context/navigation';
 import { useToday } from '../../../context/session';
-import { useCommand } from '../../../context/useCommand';
 import { addDays, type Day } from '../../../domain/days';
 import { t } from '../../../i18n';
-import { checkMyData, type Checkup } from '../../../services/station/checkData';
+import { checkMyData } from '../../../services/station/checkData';
+import { useJob } from '../../backup';
 import { CheckDataScreen } from './CheckDataScreen';
 import { MoveDateDialog } from './MoveDateDialog';
 
 export function CheckDataContainer(): ReactElement {
   const go = useGo();
-  const check = useCommand(checkMyData, { faultText: t('common.notRead') });
-  const [checkup, setCheckup] = useState<Checkup>();
+  const check = useJob('check', checkMyData, { faultText: t('common.notRead') });
   const today = useToday();
   const [moving, setMoving] = useState<Day>();
-  const start = (): void => {
-    setCheckup(undefined);
-    check.run(undefined, setCheckup);
-  };
+  const start = (): void => check.start({});
   return (
     <>
       <CheckDataScreen
-        checkup={checkup}
+        checkup={check.output}
         state={check}
         onCheck={start}
         onOpen={(screen, id) => go.to(screen, { id })}

@@ -4,18 +4,19 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
-import { Busy, Empty, type CommandState } from '../../../components/States';
+import { Empty, type CommandState } from '../../../components/States';
 import type { Day } from '../../../domain/days';
 import { sumOf } from '../../../domain/quantity';
 import { t } from '../../../i18n';
 import { numberText, timeText } from '../../../i18n/format';
 import type { Checkup } from '../../../services/station/checkData';
+import { JobProgress, type JobRunner } from '../../backup';
 import { Findings, type OpenRecord } from './Findings';
 import { WrongDays } from './WrongDays';
 
 interface CheckDataScreenProps {
   checkup: Checkup | undefined;
-  state: CommandState;
+  state: CommandState & Pick<JobRunner<object, Checkup>, 'progress' | 'cancel'>;
   onCheck: () => void;
   onOpen: OpenRecord;
   /** Without a day, the owner picks one. */
@@ -23,13 +24,7 @@ interface CheckDataScreenProps {
 }
 
 function Verdict({ checkup, busy }: { checkup: Checkup | undefined; busy: boolean }): ReactElement {
-  if (busy) {
-    return (
-      <Empty icon="search" title={t('station.checkData.checking')}>
-        <Busy />
-      </Empty>
-    );
-  }
+  if (busy) return <Empty icon="search" title={t('station.checkData.checking')} />;
   if (!checkup)
     return <Empty icon="search" title={t('station.checkData.invite')} hint={t('station.checkData.intro')} />;
   const time = timeText(checkup.at);
@@ -79,6 +74,7 @@ export function CheckDataScreen({
     <Page title={t('common.screens.checkData')} narrow footer={footer}>
       <Card testID="check-verdict">
         <Verdict checkup={checkup} busy={state.busy} />
+        <JobProgress {...state} />
       </Card>
       {checkup && checkup.wrongDays.length > 0 && <WrongDays days={checkup.wrongDays} onMove={onMove} />}
       {checkup?.failed.map((check) => (

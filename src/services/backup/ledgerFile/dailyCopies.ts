@@ -2,11 +2,15 @@ import { databaseBytes, stationIn, type StationName } from '../../../data/anyVer
 import type { Connection } from '../../../data/connection';
 import { storedVersion } from '../../../data/migrations';
 import type { Repository } from '../../../data/repository';
-import { isSound } from '../../../data/soundness';
+import { isSound, readsThrough } from '../../../data/soundness';
 import { dayOf } from '../../../domain/days';
+import { Refusal } from '../../../domain/refusal';
 import type { FileStore } from '../../devices';
 import { readJson, writeJson } from '../../files';
+import { backupQueue } from '../backupQueue';
 import { demandFreeSpace } from '../freeSpace';
+import { givingWay } from '../longWork';
+import { paceOf, type Watch } from '../pace';
 import { markDamage } from './damage';
 import type { Databases, Storage } from './databases';
 
@@ -113,28 +117,51 @@ export async function addCopy(
   }
 }
 
+/** Copies the ledger and checks the copy. In a browser the copying pauses the counter. */
+async function copyLedger(
+  { databases }: Storage,
+  repository: Repository,
+  ledger: Connection,
+  name: string,
+  watch: Watch,
+): Promise<boolean> {
+  const checking = givingWay(watch, () => repository.idle(), 'copying');
+  if (databases.inBrowser) {
+    await paceOf(watch, 'pausing')(0);
+    await repository.read(() => databases.copy(ledger, name));
+    return withDatabase(databases, name, (copy) => readsThrough(copy, checking));
+  }
+  await checking(0);
+  await repository.snapshot(({ connection }) => databases.copy(connection, name));
+  await checking(0.5);
+  return withDatabase(databases, name, holdsLedger);
+}
+
 /**
  * Copies the ledger unless that was done today for this station. The sample is never copied. The copy is the one
  * that is checked, so that sales need not wait. If it fails, the ledger itself is checked.
  */
-export async function keepDailyCopy(
+export function keepDailyCopy(
   storage: Storage,
   repository: Repository,
   ledger: Connection,
+  watch: Watch = {},
 ): Promise<void> {
-  const { databases, devices } = storage;
-  const station = await repository.read(() => stationIn(ledger));
-  if (!station || station.sample) return;
-  const [last] = await tidyCopies(storage);
-  if (last?.station?.id === station.id && dayOf(new Date(last.madeAt)) === dayOf(devices.now())) return;
-  await demandFreeSpace(devices.files, await repository.read(() => databaseBytes(ledger)));
-  const made = await addCopy(storage, { station }, (name) =>
-    repository
-      .read(() => databases.copy(ledger, name))
-      .then(() => withDatabase(databases, name, holdsLedger))
-      .catch(() => false),
-  );
-  if (made) return;
-  if (!(await repository.read((store) => store.backup.isSound()))) await markDamage(devices.files, 'found');
-  throw new Error('The daily copy could not be made.');
+  const { files, now } = storage.devices;
+  return backupQueue.run(async () => {
+    const station = await repository.read(() => stationIn(ledger));
+    if (!station || station.sample) return;
+    const [last] = await listCopies(files);
+    if (last?.station?.id === station.id && dayOf(new Date(last.madeAt)) === dayOf(now())) return;
+    await demandFreeSpace(files, await repository.read(() => databaseBytes(ledger)));
+    const made = await addCopy(storage, { station }, (name) =>
+      copyLedger(storage, repository, ledger, name, watch).catch((error: unknown) => {
+        if (error instanceof Refusal) throw error;
+        return false;
+      }),
+    );
+    if (made) return;
+    if (!(await repository.read((store) => store.backup.isSound()))) await markDamage(files, 'found');
+    throw new Error('The daily copy could not be made.');
+  });
 }

@@ -5,6 +5,8 @@ export const LEDGER = 'ledger.db';
 
 /** The device's SQLite databases, by name. */
 export interface Databases {
+  /** There all connections share one thread and SQLite keeps no log, so a long statement holds up the counter. */
+  inBrowser: boolean;
   /** Makes an empty one when there is none. */
   open(name: string): Promise<Connection>;
   /** By SQLite's own backup. A plain copy of the file would miss what is still in its log. */

@@ -37,13 +37,10 @@ export async function openLedger(storage: Storage, watch: Watch = {}): Promise<O
     // An empty database beside copies of a full one is a lost file, not a first launch.
     demand(version > 0 || !(await hadLedger(files)), 'databaseDamaged');
     const older = version > 0 && version < SCHEMA_VERSION;
-    const repository = await (older ? upgradeLedger(storage, connection, watch) : openRepository(connection));
-    // These touch every table, and all that the first screen needs.
-    await repository.read(async ({ records }) => [
-      await records.station(),
-      await records.all('profiles'),
-      await records.counters(),
-    ]);
+    const repository = await (older
+      ? upgradeLedger(storage, connection, watch)
+      : openRepository(connection, undefined, { upToDate: version === SCHEMA_VERSION }));
+    await repository.read((store) => store.backup.touchEveryTable());
     // Files that cannot be moved now must not keep the station from selling.
     await settleRestore(repository, files).catch(() => undefined);
     return { connection, repository };

@@ -65,7 +65,7 @@ export class Recovery {
   }
 
   check(source: FileSource, watch: Watch): Promise<CheckedBundle> {
-    return inspect(source, paceOf(watch, 'checking'));
+    return inspect(this.storage.devices, source, paceOf(watch, 'checking'));
   }
 
   async restore(input: Restore): Promise<Restored> {

@@ -1,33 +1,54 @@
-import { backupQueue } from '../backupQueue';
+import { Refusal } from '../../../domain/refusal';
+import type { Watch } from '../pace';
+import { keepSecondCopy } from '../secondCopy';
 import { keepDailyCopy } from './dailyCopies';
 import type { Storage } from './databases';
 import type { OpenLedger } from './opening';
 
-/** How long nothing must have been saved before the copy is made. */
+/** How long nothing must have been saved before a copy is made. */
 export const QUIET_MS = 20_000;
-/** A copy that failed, for want of space say, is not tried again at every lull. */
+/** A copy that failed, for want of space say, or that was cancelled, is not tried again at every lull. */
 const RETRY_MS = 60 * 60_000;
 
-/** Makes each day's copy in the first lull after launch or after a save, also when the app stays open for weeks. */
-export function scheduleDailyCopies(storage: Storage, { repository, connection }: OpenLedger): void {
+type Chore = 'dailyCopy' | 'secondCopy';
+
+/** Runs a chore where the user can see it and cancel it. */
+export type ShowChore = (chore: Chore, work: (watch: Watch) => Promise<void>) => Promise<void>;
+
+/** Makes each day's copies in the first lull after launch or after a save, also when the app stays open for weeks. */
+export function scheduleDailyCopies(
+  storage: Storage,
+  { repository, connection }: OpenLedger,
+  show: ShowChore = (_chore, work) => work({}),
+): void {
+  const { devices } = storage;
+  const chores: [Chore, (watch: Watch) => Promise<void>][] = [
+    ['dailyCopy', (watch) => keepDailyCopy(storage, repository, connection, watch)],
+    ['secondCopy', (watch) => keepSecondCopy({ repository, devices }, watch, { ifDue: true })],
+  ];
+  const resting = new Set<Chore>();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let resting = false;
-  const copy = async (): Promise<void> => {
+  let working = false;
+
+  const rest = (chore: Chore, error: unknown): void => {
+    // Looking for a card costs nothing, and it may be put back at any time.
+    if (error instanceof Refusal && error.reason === 'folderMissing') return;
+    resting.add(chore);
+    setTimeout(() => resting.delete(chore), RETRY_MS);
+  };
+  const doChores = async (): Promise<void> => {
     // A long restore looks like a lull. Its commit sets a new timer, and the screen after it must not wait.
     const fired = timer;
-    await repository.read(async () => undefined);
-    if (resting || timer !== fired) return;
-    resting = true;
-    try {
-      await backupQueue.run(() => keepDailyCopy(storage, repository, connection));
-      resting = false;
-    } catch {
-      setTimeout(() => (resting = false), RETRY_MS);
-    }
+    await repository.idle();
+    if (working || timer !== fired) return;
+    working = true;
+    for (const [chore, work] of chores)
+      if (!resting.has(chore)) await show(chore, work).catch((error: unknown) => rest(chore, error));
+    working = false;
   };
   const awaitLull = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(() => void copy(), QUIET_MS);
+    timer = setTimeout(() => void doChores(), QUIET_MS);
   };
   repository.onCommit(awaitLull);
   awaitLull();

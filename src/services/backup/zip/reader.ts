@@ -22,7 +22,7 @@ const LONGEST_COMMENT = 0xffff;
 const SEE_ZIP64 = 0xffffffff;
 const MAX_DIRECTORY_BYTES = 16 << 20;
 const [STORED, DEFLATED] = [0, 8];
-const READ_BYTES = 256 << 10;
+export const READ_BYTES = 256 << 10;
 /** Deflate packs up to a thousand to one, so it is undone in small steps. */
 const INFLATE_BYTES = 8 << 10;
 
@@ -104,19 +104,28 @@ async function readInflated(source: FileSource, start: number, length: number, t
   await drain();
 }
 
-/** Streams one entry, never past its stated size, and refuses at the end unless its checksum is right. */
-export async function readEntry(source: FileSource, entry: ZipEntry, take: Take): Promise<void> {
+/** Streams one entry, never past its stated size. */
+export async function unpackEntry(source: FileSource, entry: ZipEntry, take: Take): Promise<void> {
   demand(!entry.encrypted && (entry.method === STORED || entry.method === DEFLATED), 'backupRepacked');
   const header = await view(source, entry.offset, ENTRY_HEADER.bytes);
   const start = entry.offset + ENTRY_HEADER.bytes + header.getUint16(26, true) + header.getUint16(28, true);
   demand(header.getUint32(0, true) === ENTRY_HEADER.mark, 'backupDamaged');
   demand(start + entry.packedSize <= source.size, 'backupDamaged');
-  let [size, crc] = [0, 0];
+  let size = 0;
   await (entry.method === STORED ? readPieces : readInflated)(source, start, entry.packedSize, (bytes) => {
     size += bytes.length;
     demand(size <= entry.size, 'backupDamaged');
+    return take(bytes);
+  });
+  demand(size === entry.size, 'backupDamaged');
+}
+
+/** Streams one entry, and refuses at the end unless its checksum is right. */
+export async function readEntry(source: FileSource, entry: ZipEntry, take: Take): Promise<void> {
+  let crc = 0;
+  await unpackEntry(source, entry, (bytes) => {
     crc = crc32(bytes, crc);
     return take(bytes);
   });
-  demand(size === entry.size && crc === entry.crc, 'backupDamaged');
+  demand(crc === entry.crc, 'backupDamaged');
 }

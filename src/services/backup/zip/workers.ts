@@ -1,17 +1,21 @@
 import type JSZip from 'jszip';
 
+import { joinBytes } from './bytes';
+
 /**
  * A stage of jszip's pipeline. Its public calls hold a whole archive in memory, so this file, and no other,
  * reaches for its private parts. That is why jszip's version is pinned.
  */
 export interface Worker {
   previous: Worker;
+  /** What goes into an entry's headers. */
+  streamInfo: object;
   /** Hands bytes to the next stage. */
   push(chunk: Chunk): void;
   /** Takes bytes as if from the stage before. */
   processChunk(chunk: Chunk): void;
   on(event: 'data', listener: (chunk: Chunk) => void): void;
-  withStreamInfo(key: 'file', value: object): Worker;
+  withStreamInfo(key: 'file' | 'compression', value: object): Worker;
   pipe(next: Worker): void;
   end(): void;
 }
@@ -21,17 +25,25 @@ interface Chunk {
   meta: object;
 }
 
+interface Deflater extends Worker {
+  _createPako(): void;
+  _pako: { push(bytes: Uint8Array, flush: number): void };
+}
+
 interface Method {
   uncompressWorker(): Worker;
+  compressWorker(options: { level: number }): Deflater;
 }
 
 interface Entry {
   _data: { compression: Method };
-  _compressWorker(method: Method, options: object): Worker;
 }
 
 /** Nearly as small as the default level, and faster. */
 const DEFLATE_LEVEL = 3;
+const SYNC_FLUSH = 2;
+/** An empty block that ends a deflate stream. */
+export const LAST_BLOCK = Uint8Array.of(3, 0);
 
 const entryOf = (zip: JSZip, name: string): Entry => zip.file(name) as unknown as Entry;
 const lastStageOf = (stream: object): Worker => (stream as { _worker: Worker })._worker;
@@ -52,9 +64,31 @@ export async function inflater(): Promise<Worker> {
   return (await library()).deflate.uncompressWorker();
 }
 
+function outputOf(worker: Worker, feed: () => void): Uint8Array {
+  const pieces: Uint8Array[] = [];
+  worker.on('data', ({ data }) => pieces.push(data));
+  feed();
+  return joinBytes(pieces);
+}
+
+/** Deflates a piece by itself and up to a whole byte, so that such pieces in a row are one stream. */
+export async function deflatePiece(bytes: Uint8Array): Promise<Uint8Array> {
+  const worker = (await library()).deflate.compressWorker({ level: DEFLATE_LEVEL });
+  worker._createPako();
+  return outputOf(worker, () => worker._pako.push(bytes, SYNC_FLUSH));
+}
+
+export async function inflatePiece(packed: Uint8Array): Promise<Uint8Array> {
+  const worker = await inflater();
+  return outputOf(worker, () => {
+    worker.processChunk({ data: joinBytes([packed, LAST_BLOCK]), meta: {} });
+    worker.end();
+  });
+}
+
 export interface OpenArchive {
   stream: JSZip.JSZipStreamHelper<Uint8Array>;
-  /** Queues an entry and returns the source to feed it by. The archive closes when its queue runs out. */
+  /** Queues an entry and returns the source to feed its packed bytes by. The archive closes when its queue runs out. */
   add(name: string, compress: boolean): Worker;
 }
 
@@ -73,8 +107,8 @@ export async function openArchive(date: Date): Promise<OpenArchive> {
         extraStreamInfo: {},
         _listeners: { data: [], end: [], error: [] },
       });
-      entryOf(new Zip().file('entry', source as unknown as Uint8Array), 'entry')
-        ._compressWorker(compress ? deflate : store, { level: DEFLATE_LEVEL })
+      source
+        .withStreamInfo('compression', compress ? deflate : store)
         .withStreamInfo('file', { name, date, dir: false, comment: '' })
         .pipe(lastStageOf(stream).previous);
       return source;
