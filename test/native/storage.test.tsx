@@ -4,12 +4,14 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { openAppSettings } from '../../src/native/appSettings';
+import { letScreenDraw } from '../../src/native/awake';
 import { databases } from '../../src/native/database';
 import { devices } from '../../src/native/devices';
 import { displayUri, files } from '../../src/native/files';
+import { outsideFolder, pickLastingFolder } from '../../src/native/outsideFolder';
 import { pickFile } from '../../src/native/pickFile';
 import { saveToFolder } from '../../src/native/saveToFolder';
 import { shareFile } from '../../src/native/share';
@@ -78,6 +80,23 @@ describe('the database', () => {
     expect(await salesIn('copy.db')).toEqual([{ centavos: 7500 }]);
   });
 
+  it('gives a snapshot that holds up no write and sees none, and can be copied', async () => {
+    const ledger = await ledgerWithRowsInItsLog();
+    const snapshot = await ledger.snapshot!();
+    await ledger.execute('UPDATE sales SET centavos = 1');
+    await databases.copy(snapshot, 'copy.db');
+    expect(await snapshot.query('SELECT centavos FROM sales')).toEqual([{ centavos: 7500 }]);
+    expect(await salesIn('copy.db')).toEqual([{ centavos: 7500 }]);
+  });
+
+  it('is opened again after a failed statement, and only then', async () => {
+    const ledger = await ledgerWithRowsInItsLog();
+    expect(await ledger.reopenIfFailed!()).toBe(false);
+    await expect(ledger.execute('NOT SQL')).rejects.toBeDefined();
+    expect(await ledger.reopenIfFailed!()).toBe(true);
+    expect(await ledger.query('SELECT centavos FROM sales')).toEqual([{ centavos: 7500 }]);
+  });
+
   it('is set aside together with its log', async () => {
     await ledgerWithRowsInItsLog();
     await databases.setAside('ledger.db', 'damaged/old.db');
@@ -143,6 +162,17 @@ describe('saving to a folder', () => {
     await expect(saveToFolder('backups/a.akback')).rejects.toMatchObject({ reason: 'folderCopyFailed' });
   });
 
+  it('reads back and removes a second copy by its URI, and knows when the card is out', async () => {
+    const { parentDirectory: card } = await pickCard();
+    const folder = outsideFolder((await pickLastingFolder())!);
+    const file = { name: 'a.akback', uri: await folder.copyIn('backups/a.akback') };
+    expect(await textOf(folder.open(file))).toBe('the whole bundle');
+    await folder.remove(file);
+    expect([card.list(), await folder.isReachable()]).toEqual([[], true]);
+    card.delete();
+    expect(await folder.isReachable()).toBe(false);
+  });
+
   it('is no error when the user backs out', async () => {
     expect(await saveToFolder('backups/a.akback')).toBe(false);
   });
@@ -154,6 +184,16 @@ it('shares a file and leaves it there, for the other app to read later', async (
   const file = new File(Paths.document, 'reports/a.xlsx');
   expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: 'application/zip' }));
   expect(file.exists).toBe(true);
+});
+
+it('awaits no timer while the app is in the background, where timers stop', async () => {
+  const timer = jest.spyOn(globalThis, 'setTimeout').mockClear();
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  await letScreenDraw();
+  AppState.currentState = currentState;
+  expect(timer).not.toHaveBeenCalled();
+  timer.mockRestore();
 });
 
 it('hashes to hexadecimal, and draws new random bytes each time', async () => {
