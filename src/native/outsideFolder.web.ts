@@ -19,11 +19,11 @@ function answerOf<T>(request: IDBRequest<T>): Promise<T> {
 }
 
 /** Only IndexedDB can keep a folder's handle across reloads. */
-async function withHandles<T>(use: (store: IDBObjectStore) => IDBRequest<T>): Promise<T> {
+async function withHandles<T>(ask: (store: IDBObjectStore) => IDBRequest<T>): Promise<T> {
   const opening = indexedDB.open('water-station-ledger');
   opening.onupgradeneeded = () => opening.result.createObjectStore(STORE);
   const database = await answerOf(opening);
-  return answerOf(use(database.transaction(STORE, 'readwrite').objectStore(STORE))).finally(() =>
+  return answerOf(ask(database.transaction(STORE, 'readwrite').objectStore(STORE))).finally(() =>
     database.close(),
   );
 }

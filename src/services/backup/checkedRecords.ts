@@ -1,41 +1,59 @@
 import type { Collection } from '../../domain/records';
 import { demand } from '../../domain/refusal';
 import { randomHex, type Devices, type FileSink } from '../devices';
-import { closing, withFile } from '../files';
-import { blameFullDisk } from './freeSpace';
+import { withFile } from '../files';
+import type { Bundle } from './bundle';
 import { counting, type Pace } from './pace';
-import type { RecordBatch } from './readRecords';
+import { readRecords, RecordReader, type RecordBatch } from './readRecords';
 
 /** Files that are being read for a restore. Whatever is here at launch was left by a kill. */
 export const PICKED_FOLDER = 'picked';
+/** As a multiple of the records: the scratch file must leave all the space that the restore itself needs. */
+const AMPLE_SPACE = 6;
 
-/** The records of a bundle after its check, kept in a scratch file so that the restore need not unpack them again. */
+/**
+ * A bundle's records after their check. They are kept in a scratch file, so that the restore need not unpack them
+ * again. A device that is short of space does without, and takes longer.
+ */
 export class CheckedRecords {
-  private readonly batches: { collection: Collection; length: number; hash: string }[] = [];
+  private batches: { collection: Collection; length: number; hash: string }[] | undefined;
+  private sink: FileSink | undefined;
   private readonly path: string;
 
-  constructor(private readonly devices: Devices) {
+  constructor(
+    private readonly devices: Devices,
+    private readonly bundle: Bundle,
+  ) {
     this.path = `${PICKED_FOLDER}/${randomHex(devices)}`;
   }
 
-  async fill<T>(work: (add: (batch: RecordBatch) => Promise<void>) => Promise<T>): Promise<T> {
+  /** Reads the records through the reader that checks them. */
+  async check(reader: Pick<RecordReader, 'read' | 'finish'>, pace: Pace): Promise<void> {
     const { files } = this.devices;
-    try {
-      return await closing(await files.create(this.path), (sink) => work((batch) => this.add(sink, batch)));
-    } catch (error) {
-      return blameFullDisk(files, error).finally(() => this.drop());
+    const giveUp = (): Promise<void> => this.drop();
+    if ((await files.freeBytes()) > AMPLE_SPACE * this.bundle.data.size) {
+      this.batches = [];
+      await files.create(this.path).then((sink) => (this.sink = sink), giveUp);
     }
+    await readRecords(this.bundle, reader, pace, (batch) => this.keep(batch).catch(giveUp));
+    await this.closeSink().catch(giveUp);
   }
 
   /** Gives each batch as a JSON array. */
   read(pace: Pace, take: (collection: Collection, json: string) => Promise<void>): Promise<void> {
-    return withFile(this.devices.files, this.path, async (source) => {
+    const { batches, bundle, devices } = this;
+    if (!batches) {
+      return readRecords(bundle, new RecordReader(bundle.manifest), pace, ({ collection, records }) =>
+        take(collection, JSON.stringify(records)),
+      );
+    }
+    return withFile(devices.files, this.path, async (source) => {
       const advance = counting(pace, source.size);
       const decoder = new TextDecoder();
       let offset = 0;
-      for (const { collection, length, hash } of this.batches) {
+      for (const { collection, length, hash } of batches) {
         const bytes = await source.read(offset, length);
-        demand((await this.devices.hashBytes(bytes)) === hash, 'backupDamaged');
+        demand((await devices.hashBytes(bytes)) === hash, 'backupDamaged');
         await take(collection, decoder.decode(bytes));
         offset += length;
         await advance(length);
@@ -43,13 +61,22 @@ export class CheckedRecords {
     });
   }
 
-  drop(): Promise<void> {
-    return this.devices.files.remove(this.path);
+  async drop(): Promise<void> {
+    this.batches = undefined;
+    await this.closeSink().catch(() => undefined);
+    await this.devices.files.remove(this.path);
   }
 
-  private async add(sink: FileSink, { collection, records }: RecordBatch): Promise<void> {
+  private async closeSink(): Promise<void> {
+    const { sink } = this;
+    this.sink = undefined;
+    await sink?.close();
+  }
+
+  private async keep({ collection, records }: RecordBatch): Promise<void> {
+    if (!this.sink) return;
     const bytes = new TextEncoder().encode(JSON.stringify(records));
-    this.batches.push({ collection, length: bytes.length, hash: await this.devices.hashBytes(bytes) });
-    await sink.write(bytes);
+    this.batches?.push({ collection, length: bytes.length, hash: await this.devices.hashBytes(bytes) });
+    await this.sink.write(bytes);
   }
 }

@@ -3,7 +3,6 @@ import { openBundle, type Bundle } from './bundle';
 import { CheckedRecords } from './checkedRecords';
 import { imageBytes, type ImageHashes } from './images';
 import { between, counting, type Pace } from './pace';
-import { readRecords } from './readRecords';
 import { Survey, type SurveyedBundle } from './survey';
 import { readEntry } from './zip/reader';
 
@@ -26,9 +25,9 @@ export async function inspect(devices: Devices, source: FileSource, pace: Pace):
   const bundle = await openBundle(source);
   const share = recordsShare(bundle);
   const survey = new Survey(bundle.manifest);
-  const records = new CheckedRecords(devices);
-  return records.fill(async (add) => {
-    await readRecords(bundle, survey, between(pace, 0, share), add);
+  const records = new CheckedRecords(devices, bundle);
+  try {
+    await records.check(survey, between(pace, 0, share));
     const surveyed = survey.conclude(bundle);
     const advance = counting(between(pace, share, 1), imageBytes(surveyed.images));
     const imageHashes: ImageHashes = new Map();
@@ -42,5 +41,8 @@ export async function inspect(devices: Devices, source: FileSource, pace: Pace):
     }
     const close = (): Promise<void> => source.close().finally(() => records.drop());
     return { ...surveyed, source: { ...source, close }, records, imageHashes };
-  });
+  } catch (error) {
+    await records.drop();
+    throw error;
+  }
 }

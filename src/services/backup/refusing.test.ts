@@ -186,6 +186,20 @@ describe('a device that is short of space', () => {
     expect(await contents(full)).toEqual(before);
   });
 
+  it('restores the same without the scratch file of the preview', async () => {
+    const other = await freshInstall();
+    const { files } = other.devices;
+    const { create } = files;
+    files.create = async (path) => {
+      const sink = await create(path);
+      return path.startsWith('picked/')
+        ? { ...sink, write: () => Promise.reject(new Error('ENOSPC')) }
+        : sink;
+    };
+    await restore(other.gate, good);
+    expect([await contents(other), await files.list('picked')]).toEqual([await contents(app), []]);
+  });
+
   it('is named when it fills up part of the way through', async () => {
     const full = await busyStation();
     const { files } = full.devices;
