@@ -6,9 +6,12 @@ import { Dice } from '../../src/domain/station/sample/dice';
 import { exportBackup } from '../../src/services/backup/exporting';
 import { previewRestore, restoreBackup } from '../../src/services/backup/restoring';
 import { overview } from '../../src/services/insights/dashboard';
+import { drawerNow } from '../../src/services/money/drawer/closing';
 import { checkMyData } from '../../src/services/station/checkData';
 import { findUseCases } from '../catalogue/useCases';
 import { freshInstall } from '../support/station';
+import { drawerOf } from './areas/drawer';
+import { sum } from './books';
 import { DRIVERS, GOODS, OWNER, STAFF, SUPPLIES } from './picker';
 import { expectedFigures, expectedRows, storedRows } from './statement';
 import { newAuditor, workload } from './workload';
@@ -39,9 +42,10 @@ class Simulation {
     const output = (await this.app.call(useCases.get(name)!, input)) as
       { changeCentavos?: number } | undefined;
     this.accepted.add(name);
-    if (NO_ENTRY.includes(name)) return;
     const enter = this.auditor[name as never] as (input: unknown, output: unknown) => unknown;
-    expect(output?.changeCentavos, 'change').toBe(enter.call(this.auditor, input, output));
+    if (!NO_ENTRY.includes(name))
+      expect(output?.changeCentavos, 'change').toBe(enter.call(this.auditor, input, output));
+    drawerOf(this.auditor).follow(name, input as never, this.app.gate.profileId);
   }
 
   async setUp() {
@@ -58,6 +62,7 @@ class Simulation {
       start: { day: '2027-01-01' },
     });
     for (const supply of SUPPLIES) await this.perform('saveSupply', supply);
+    await this.perform('closeDay', { floatCentavos: 50000, countedCentavos: 50000 });
   }
 
   async moveToNewTablet() {
@@ -87,6 +92,28 @@ class Simulation {
       { centavos },
     ]);
     expect(await call(overview, undefined), after).toMatchObject(Object.fromEntries(figures));
+    await this.auditDrawer(after);
+  }
+
+  /** Money in − money out = drawer + with drivers + e-wallet + taken out ± counted differences. */
+  async auditDrawer(after: string) {
+    const drawer = drawerOf(this.auditor);
+    const { last, owner, withDrivers } = await this.app.call(drawerNow, undefined);
+    const expected = last!.leftCentavos + sum(owner!.lines, ({ centavos }) => centavos);
+    expect(expected, `the drawer after ${after}`).toBe(drawer.expected);
+    const [{ ewallet, takenAtCloses, over, enteredLater }] = await this.app.connection.query<
+      Record<string, number>
+    >(
+      `SELECT * FROM
+         (SELECT total(ewalletCentavos) AS ewallet, total(countedCentavos) AS enteredLater FROM sums WHERE voided IS NULL),
+         (SELECT total(countedCentavos - leftCentavos) AS takenAtCloses, total(countedCentavos - expectedCentavos) AS over
+          FROM closes)`,
+    );
+    const held = expected + sum(withDrivers, ({ centavos }) => centavos) + ewallet;
+    const differences = over - enteredLater + drawer.wronglyExpected;
+    expect(held + takenAtCloses + drawer.takenByOwner - differences, `all money after ${after}`).toBe(
+      drawer.net,
+    );
   }
 }
 

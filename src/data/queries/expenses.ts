@@ -15,6 +15,7 @@ export class ExpenseQueries extends Queries {
     sparseIndex('expenses', 'maintenanceLogId'),
     sparseIndex('expenses', 'stockMoveId'),
     sparseIndex('expenses', 'receiptId'),
+    sparseIndex('expenses', 'drawerMoveId'),
   ];
 
   /** Newest first. */
@@ -49,6 +50,11 @@ export class ExpenseQueries extends Queries {
       removed.imageUri,
     ]);
     return sharing.length > 0 ? undefined : removed.imageUri;
+  }
+
+  /** None or one. */
+  paidOutBy(moveId: number): Promise<Expense[]> {
+    return this.select('expenses', 'expenses WHERE drawerMoveId = ?1', [moveId]);
   }
 
   /** None or one. */

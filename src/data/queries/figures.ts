@@ -1,8 +1,9 @@
 import type { Day, DayRange } from '../../domain/days';
 import type { Figure } from '../../domain/pesos';
-import type { PaymentMethod } from '../../domain/records';
+import type { ContainerType } from '../../domain/records';
 import { BALANCE, SALE, UNPAID_ORDERS, UNREMITTED } from '../conditions';
 import { Queries, toFigure, type FigureRow } from '../sql';
+import { newestCashBack, TAKINGS, type TakingsName } from './money/figures/takings';
 
 // Each of these gives one row with `centavos` and `flagged`, for the days between two parameters.
 const sales = (
@@ -11,17 +12,9 @@ const sales = (
 ): string => `SELECT sum(totalCentavos) AS centavos, max(flagged) AS flagged
   FROM orders WHERE day BETWEEN ${from} AND ${to} AND ${SALE}`;
 
-/** Deposits taken and refunded are not the station's money. */
-const TAKINGS = "kind IN ('received', 'refund')";
-const FROM_DEPOSITS = "kind IN ('depositKept', 'depositUsed')";
-const COLLECTED = "iif(kind = 'refund', -amountCentavos, amountCentavos)";
-
-const sums = (from: string, to: string, column: string, only: string): string =>
-  `SELECT sum(${column}) AS centavos, max(flagged) AS flagged FROM sums INDEXED BY sums_day
-   WHERE day BETWEEN ${from} AND ${to} AND voided IS NULL AND ${only}`;
-
-const takings = (from: string, to: string, method: PaymentMethod, only = 'true'): string =>
-  sums(from, to, `${method}Centavos`, `${TAKINGS} AND ${method}Centavos IS NOT NULL AND ${only}`);
+const takings = (from: string, to: string, name: TakingsName, also = 'true'): string =>
+  `SELECT sum(${TAKINGS[name].amount}) AS centavos, max(flagged) AS flagged FROM sums INDEXED BY sums_day
+   WHERE day BETWEEN ${from} AND ${to} AND ${TAKINGS[name].only} AND ${also}`;
 
 const expenses = (from: string, to: string): string => `SELECT sum(amountCentavos) AS centavos,
   max(flagged) AS flagged FROM expenses WHERE date BETWEEN ${from} AND ${to}`;
@@ -30,8 +23,8 @@ const PERIOD = {
   sales: sales('?1', '?2'),
   cash: takings('?1', '?2', 'cash'),
   ewallet: takings('?1', '?2', 'ewallet'),
-  fromDeposits: sums('?1', '?2', 'amountCentavos', FROM_DEPOSITS),
-  collected: sums('?1', '?2', COLLECTED, `(${TAKINGS} OR ${FROM_DEPOSITS})`),
+  fromDeposits: takings('?1', '?2', 'fromDeposits'),
+  collected: takings('?1', '?2', 'collected'),
   expenses: expenses('?1', '?2'),
 };
 
@@ -52,8 +45,33 @@ const DASHBOARD = {
      WHERE flagged IS NOT NULL AND status <> 'cancelled') AS flagged FROM ${UNPAID_ORDERS}`,
 };
 
+const containersSold = (type: ContainerType): string =>
+  `SELECT sum(line.value ->> 'qty') FROM orders INDEXED BY orders_day, json_each(lines) AS line
+   WHERE day = ?3 AND ${SALE}
+     AND line.value ->> 'productId' IN (SELECT id FROM products WHERE containerType = '${type}' AND kind <> 'item')`;
+
+// Each of these gives one number.
+const COUNTS = {
+  gallon: containersSold('gallon'),
+  slim: containersSold('slim'),
+  ordersWaiting: `SELECT count(*) FROM orders INDEXED BY orders_status
+    WHERE status IN ('open', 'failed') AND type = 'delivery' AND coalesce(deliverOn, ?3) <= ?3`,
+  // 0 or 1, because they pile up at a station that never ticks them.
+  cashBackToCheck: `SELECT count(*) FROM (${newestCashBack('1')})`,
+};
+
 export type PeriodFigures = Record<keyof typeof PERIOD, Figure>;
-export type DashboardFigures = Record<keyof typeof DASHBOARD, Figure>;
+export type DashboardFigures = Record<keyof typeof DASHBOARD, Figure> & {
+  counts: Record<keyof typeof COUNTS, number>;
+};
+
+function mapValues<Name extends string, Value>(
+  parts: Record<Name, string>,
+  change: (sql: string, name: Name) => Value,
+): Record<Name, Value> {
+  const entries = Object.entries<string>(parts).map(([name, sql]) => [name, change(sql, name as Name)]);
+  return Object.fromEntries(entries) as Record<Name, Value>;
+}
 
 export class FigureQueries extends Queries {
   private async together<Name extends string>(
@@ -71,8 +89,14 @@ export class FigureQueries extends Queries {
     return this.together(PERIOD, [from, to]);
   }
 
-  dashboard(today: Day, month: DayRange): Promise<DashboardFigures> {
-    return this.together(DASHBOARD, [month.from, month.to, today]);
+  /** One statement, because the app waits for it at launch. */
+  async dashboard(today: Day, month: DayRange): Promise<DashboardFigures> {
+    const asFigures = mapValues(COUNTS, (sql) => `SELECT (${sql}) AS centavos, NULL AS flagged`);
+    const all = await this.together({ ...DASHBOARD, ...asFigures }, [month.from, month.to, today]);
+    return {
+      ...mapValues(DASHBOARD, (_, name) => all[name]),
+      counts: mapValues(COUNTS, (_, name) => all[name].centavos),
+    };
   }
 
   /** The day of the first sale. Forecasts count their history from it. */

@@ -6,6 +6,8 @@ import { checkPositiveAmount } from '../pesos';
 import type { Expense } from '../records';
 import { demand } from '../refusal';
 import { optionalText, requiredText } from '../text';
+import { keepDrawerInStep, removeExpense } from './paidOut';
+import type { ExpensesRefusal } from './refusals';
 
 export interface ExpenseForm {
   /** Left out for a new expense. */
@@ -16,11 +18,17 @@ export interface ExpenseForm {
   amountCentavos: number;
   note?: string;
   receiptId?: number;
+  /** Paid with the drawer's cash. Left out, a new expense is not, and a saved one stays as it is. */
+  fromDrawer?: boolean;
 }
 
-/** Money spent on the road is part of a remittance, and a remitted run stays as it was recorded. */
-export function isLocked(expense: Pick<Expense, 'remittanceId'>): boolean {
-  return expense.remittanceId !== undefined;
+/** Money spent on the road is part of a remittance, and a driver's pay is part of their record. */
+export function isLocked(expense: Pick<Expense, 'remittanceId' | 'payEntryId'>): boolean {
+  return expense.remittanceId !== undefined || expense.payEntryId !== undefined;
+}
+
+export function whyLocked(expense: Pick<Expense, 'payEntryId'>): ExpensesRefusal {
+  return expense.payEntryId === undefined ? 'expenseOnRun' : 'expenseOfPay';
 }
 
 function updateSource(
@@ -45,18 +53,22 @@ export function saveExpense(book: Book, form: ExpenseForm): Expense {
     note: optionalText(form.note),
     receiptId: form.receiptId,
   };
-  if (form.id === undefined) return book.add('expenses', { ...fields, key: form.key });
-  const before = book.get('expenses', form.id);
+  const before = form.id === undefined ? undefined : book.get('expenses', form.id);
+  const fromDrawer = form.fromDrawer ?? before?.drawerMoveId !== undefined;
+  const drawerMoveId = keepDrawerInStep(book, before, fromDrawer ? fields : undefined);
+  if (!before) return book.add('expenses', { ...fields, drawerMoveId, key: form.key });
   // An amount that a backup could not read is the one thing on a remitted run that needs correcting.
   const sameAmount = before.flagged || fields.amountCentavos === before.amountCentavos;
-  demand(!isLocked(before) || (sameAmount && fields.date === before.date), 'expenseOnRun');
-  const expense = book.update('expenses', form.id, { ...fields, flagged: undefined });
+  const sameMoney = sameAmount && fields.date === before.date && drawerMoveId === before.drawerMoveId;
+  demand(!isLocked(before) || sameMoney, whyLocked(before));
+  const expense = book.update('expenses', before.id, { ...fields, drawerMoveId, flagged: undefined });
   updateSource(book, expense);
   return expense;
 }
 
 /** A purchase or a service that it was linked to stays on record. */
 export function deleteExpense(book: Book, id: number): void {
-  demand(!isLocked(book.get('expenses', id)), 'expenseOnRun');
-  book.remove('expenses', id);
+  const expense = book.get('expenses', id);
+  demand(!isLocked(expense), whyLocked(expense));
+  removeExpense(book, expense);
 }

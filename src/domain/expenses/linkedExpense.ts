@@ -2,6 +2,7 @@ import type { Book } from '../book';
 import type { Day } from '../days';
 import { checkAmount } from '../pesos';
 import type { Expense } from '../records';
+import { keepDrawerInStep, removeExpense } from './paidOut';
 
 export type ExpenseSource = { stockMoveId: number } | { maintenanceLogId: number };
 
@@ -29,10 +30,11 @@ export function linkedExpense(book: Book, source: ExpenseSource): Expense | unde
 export function keepExpenseInStep(book: Book, source: ExpenseSource, cost?: SourceCost): Expense | undefined {
   const expense = linkedExpense(book, source);
   if (!cost || checkAmount(cost.amountCentavos) === 0) {
-    if (expense) book.remove('expenses', expense.id);
+    if (expense) removeExpense(book, expense);
     return undefined;
   }
   if (!expense) return book.add('expenses', { ...cost, ...source });
   const { date, amountCentavos } = cost;
+  if (expense.drawerMoveId !== undefined) keepDrawerInStep(book, expense, { ...expense, amountCentavos });
   return book.update('expenses', expense.id, { date, amountCentavos, flagged: undefined });
 }

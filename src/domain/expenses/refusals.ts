@@ -1,1 +1,1 @@
-export type ExpensesRefusal = 'expenseOnRun';
+export type ExpensesRefusal = 'expenseOnRun' | 'expenseOfPay';

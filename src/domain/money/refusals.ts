@@ -1,4 +1,7 @@
+import type { DrawerRefusal } from './drawer/refusals';
+
 export type MoneyRefusal =
+  | DrawerRefusal
   | 'nothingOwed'
   | 'paidBeforeOrder'
   | 'paymentVoided'

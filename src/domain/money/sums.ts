@@ -6,6 +6,7 @@ import type { Order, PaymentMethod, Sum } from '../records';
 import { demand } from '../refusal';
 import { replaceStop, stopOf, unlockedRun } from '../runs/runState';
 import { MAX_NAME_LENGTH, optionalText } from '../text';
+import { noteVoid } from './drawer/moves';
 import { livePayments, payPart, shiftHeld, shiftPaid, shiftUnspent } from './parts';
 import { takingsOf, type Split } from './tender';
 
@@ -131,6 +132,7 @@ export function strikeSum(book: Book, sumId: number, reason: string): void {
     shiftDeposit(book, sum.customerId, -DEPOSIT_SIGN[sum.kind] * sum.amountCentavos);
   }
   book.update('sums', sumId, { voided });
+  noteVoid(book, sum, reason);
 }
 
 /** Newest first, so that a refund goes before the sum that it came from. */

@@ -15,6 +15,7 @@ export const EXPENSES_RECORDS = {
     remittanceId: optional(reference('remittances')),
     key,
     flagged,
+    payEntryId: optional(reference('payEntries')),
     /** Set if it was paid out of the drawer: the move that took the cash. */
     drawerMoveId: optional(reference('drawerMoves')),
   },

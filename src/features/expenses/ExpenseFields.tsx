@@ -3,11 +3,11 @@ import { useWatch, type Control } from 'react-hook-form';
 
 import { Card } from '../../components/Card';
 import { checks } from '../../components/fields/checks';
-import { FormDate, FormPeso, FormPicker, FormText } from '../../components/fields/FormFields';
+import { FormDate, FormPeso, FormPicker, FormText, FormToggle } from '../../components/fields/FormFields';
 import { Notice } from '../../components/Notice';
 import { Fact } from '../../components/Row';
 import type { Day } from '../../domain/days';
-import { isLocked } from '../../domain/expenses/expenses';
+import { isLocked, whyLocked } from '../../domain/expenses/expenses';
 import { pesos } from '../../domain/pesos';
 import type { Expense } from '../../domain/records';
 import { refusalText, t } from '../../i18n';
@@ -18,10 +18,11 @@ export interface ExpenseValues {
   date: Day;
   category: string;
   note: string;
+  fromDrawer: boolean;
 }
 
 function originText(expense: Expense): string | undefined {
-  if (isLocked(expense)) return refusalText('expenseOnRun');
+  if (isLocked(expense)) return refusalText(whyLocked(expense));
   if (expense.maintenanceLogId !== undefined) return t('expenses.fromService');
   return expense.stockMoveId === undefined ? undefined : t('expenses.fromPurchase');
 }
@@ -72,6 +73,15 @@ export function ExpenseFields({ control, expense, categories, today }: Props): R
         testID="expense-category"
       />
       <FormText control={control} name="note" label={t('common.note')} optional testID="expense-note" />
+      {!(expense && isLocked(expense)) && (
+        <FormToggle
+          control={control}
+          name="fromDrawer"
+          label={t('expenses.fromDrawer')}
+          hint={t(expense?.drawerMoveId === undefined ? 'expenses.fromDrawerHint' : 'expenses.paidOutHint')}
+          testID="expense-from-drawer"
+        />
+      )}
     </>
   );
 }

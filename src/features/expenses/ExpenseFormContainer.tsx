@@ -36,6 +36,7 @@ function ExpenseEditor({ title, expense, categories }: EditorProps): ReactElemen
       date: expense?.date ?? today,
       category: expense?.category ?? '',
       note: expense?.note ?? '',
+      fromDrawer: expense?.drawerMoveId !== undefined,
     },
   });
   const locked = expense !== undefined && isLocked(expense);

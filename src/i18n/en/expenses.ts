@@ -22,10 +22,14 @@ export const expenses = {
   deleted: 'Expense deleted',
   deleteTitle: 'Delete this expense?',
   deleteHint: '{{amount}} goes back into net profit. This cannot be undone.',
+  fromDrawer: 'Paid from the drawer',
+  fromDrawerHint: 'The next close expects that much less cash.',
+  paidOutHint: 'If its day is closed, a change shows beside that close and not in today’s drawer.',
   fromService: 'This is the cost of a service. Changing it here changes the service too.',
   fromPurchase: 'This is the cost of a stock purchase. A new date moves the purchase too.',
 } as const;
 
 export const expensesRefusals = {
+  expenseOfPay: 'This is a driver’s pay or cash advance. To change it, take it back on the driver’s record.',
   expenseOnRun: 'This was spent on a run that is remitted, so its amount and date cannot change.',
 } as const satisfies Record<ExpensesRefusal, string>;

@@ -1,8 +1,10 @@
 import { entries, type Made } from '../books';
 import { OWNER, type Picker, type Work } from '../picker';
+import { drawerOf } from './drawer';
 
 export function work({ maybe, one, key, amount, pastDay, on }: Picker): Work {
-  const ownExpenses = 'expenses WHERE coalesce(maintenanceLogId, stockMoveId, remittanceId) IS NULL';
+  const ownExpenses =
+    'expenses WHERE coalesce(maintenanceLogId, stockMoveId, remittanceId, payEntryId) IS NULL';
 
   return {
     saveExpense: [
@@ -10,11 +12,12 @@ export function work({ maybe, one, key, amount, pastDay, on }: Picker): Work {
       async () => [
         OWNER,
         {
-          id: maybe(0.3, await one(ownExpenses))?.id,
+          id: maybe(0.5, await one(ownExpenses))?.id,
           key: key(),
           date: pastDay(),
           category: 'Fuel',
           amountCentavos: amount(),
+          fromDrawer: maybe(0.5, true) ?? false,
         },
       ],
     ],
@@ -23,11 +26,16 @@ export function work({ maybe, one, key, amount, pastDay, on }: Picker): Work {
 }
 
 export const audit = entries({
-  saveExpense(form: { date: string; amountCentavos: number }, { id }: Made) {
+  saveExpense(
+    form: { date: string; amountCentavos: number; fromDrawer: boolean },
+    { id, drawerMoveId }: Made & { drawerMoveId?: number },
+  ) {
+    drawerOf(this).payOut(id, form.fromDrawer ? form.amountCentavos : 0, drawerMoveId);
     this.spending.set(`expense ${id}`, { day: form.date, amount: form.amountCentavos });
   },
 
   deleteExpense(id: number) {
+    drawerOf(this).payOut(id, 0);
     this.spending.delete(`expense ${id}`);
   },
 });

@@ -1,9 +1,11 @@
 import { entries, keptOf, sum, usualExtra, type Bill } from '../books';
 import { OWNER, STAFF, type Picker, type Work } from '../picker';
+import * as drawer from './drawer';
 
 type Form = { customerId: number; amountCentavos: number; method: string };
 
-export function work({ maybe, one, key, customer, amount, method, extra, on, dice }: Picker): Work {
+export function work(picker: Picker): Work {
+  const { maybe, one, key, customer, amount, method, extra, on, dice } = picker;
   const form = (customerId?: number) => ({
     key: key(),
     customerId,
@@ -11,6 +13,7 @@ export function work({ maybe, one, key, customer, amount, method, extra, on, dic
     method: method(),
   });
   return {
+    ...drawer.work(picker),
     takePayment: [
       6,
       async () => {
@@ -71,6 +74,8 @@ function reinstate(bills: Bill[], amount: number) {
 }
 
 export const audit = entries({
+  ...drawer.audit,
+
   takePayment(form: Form & { orderId?: number; extra?: string; paysWrittenOff?: boolean }) {
     const bill = form.orderId ? this.bill(form.orderId) : undefined;
     const customerId = bill ? bill.customerId : form.customerId;

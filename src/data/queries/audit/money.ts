@@ -1,4 +1,5 @@
 import { compare, list, ORDER_LABEL, READABLE, type Checks } from './check';
+import { DRAWER_CHECKS } from '../money/drawer/checks';
 
 const SETTLED = 'paidCentavos + coalesce(writtenOffCentavos, 0)';
 const PARTS = '(SELECT total(amountCentavos) FROM payments WHERE sumId = sums.id AND voided IS NULL)';
@@ -65,4 +66,5 @@ export const MONEY_CHECKS = {
       'customers',
     ),
   },
+  ...DRAWER_CHECKS,
 } satisfies Checks;

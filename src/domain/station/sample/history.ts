@@ -3,6 +3,7 @@ import { addDays, dayOf } from '../../days';
 import { balanceOf, isWaiting } from '../../orders/orderState';
 import { workCounter } from './counter';
 import { Dice } from './dice';
+import { workDrawer } from './money';
 import { workRoad } from './road';
 import { Shift } from './shift';
 import { foundTown, type SamplePlan } from './town';
@@ -24,6 +25,7 @@ function carriedOver(book: Book, counters: Counters): Book {
     'sums',
     book.where('sums', (sum) => sum.unspentCentavos),
   );
+  next.load('closes', book.where('closes').slice(-1));
   return next;
 }
 
@@ -44,6 +46,7 @@ export function* sampleHistory(plan: SamplePlan, now: Date, counters: Counters):
     workUpkeep(shift);
     workCounter(shift);
     workRoad(shift);
+    workDrawer(shift, counters);
     shift.work(now);
     yield book.takeChanges();
     book = carriedOver(book, counters);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
 import { Columns } from '../../../components/Layout';
+import { Row } from '../../../components/Row';
 import { Empty } from '../../../components/States';
 import type { Go } from '../../../context/navigation';
 import type { RunSheet } from '../../../domain/runs/runSheet';
@@ -12,6 +13,7 @@ import type { Overview } from '../../../services/insights/dashboard';
 import { BackupAge } from '../../backup';
 import { StockAlerts } from '../../inventory';
 import { MaintenanceAlerts } from '../../maintenance';
+import { CloseDayButton } from '../../money';
 import { RunProgressCard } from '../../runs';
 import { FigureTiles } from './FigureTiles';
 import { FirstSteps } from './FirstSteps';
@@ -23,17 +25,28 @@ interface DashboardScreenProps {
 }
 
 export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): ReactElement {
+  const { ordersWaiting, cashBackToCheck } = figures.counts;
   const plan = (
     <Button label={t('insights.dashboard.planRun')} kind="plain" onPress={() => go.to('Deliveries')} />
   );
   return (
     <>
       {!figures.hasSales && <FirstSteps hasProducts={figures.hasProducts} go={go} />}
-      <Section title={fullDayText(figures.today)}>
+      <Section title={fullDayText(figures.today)} action={<CloseDayButton />}>
         <FigureTiles figures={figures} go={go} />
       </Section>
       <Columns>
         <Section title={t('insights.dashboard.runs')} action={plan}>
+          {ordersWaiting > 0 && (
+            <Rows>
+              <Row
+                icon="clock"
+                title={t('insights.dashboard.ordersWaiting', { count: ordersWaiting })}
+                onPress={() => go.to('Deliveries')}
+                testID="orders-waiting"
+              />
+            </Rows>
+          )}
           {runs.map((sheet) => (
             <RunProgressCard
               key={sheet.run.id}
@@ -53,6 +66,18 @@ export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): Re
           )}
         </Section>
         <Section title={t('insights.dashboard.attention')}>
+          {cashBackToCheck > 0 && (
+            <Rows>
+              <Row
+                icon="smartphone"
+                tone="accent"
+                title={t('insights.dashboard.cashBack')}
+                detail={t('insights.dashboard.cashBackHint')}
+                onPress={() => go.to('CashBack')}
+                testID="cash-back"
+              />
+            </Rows>
+          )}
           <StockAlerts />
           <MaintenanceAlerts />
           <Rows>

@@ -6,20 +6,21 @@ import type { Go } from '../../../context/navigation';
 import { useWindowSize } from '../../../design/windowSize';
 import { pesos, type Figure } from '../../../domain/pesos';
 import { t } from '../../../i18n';
+import { containersText } from '../../../i18n/format';
 import type { Overview } from '../../../services/insights/dashboard';
 
 const amountOf = (figure: Figure): { amount: string } => ({ amount: pesos(figure.centavos) });
 
 export function FigureTiles({ figures, go }: { figures: Overview; go: Go }): ReactElement {
-  const todaysOrders = (): void => go.to('Orders', { day: figures.today });
+  const sold = figures.counts.gallon + figures.counts.slim > 0;
   return (
     <Grid columns={useWindowSize().rail ? 4 : 2}>
       <Tile
         label={t('insights.dashboard.salesToday')}
         icon="shopping-cart"
         figure={figures.salesToday}
-        notes={[t('insights.dashboard.salesNote')]}
-        onPress={todaysOrders}
+        notes={[t('insights.dashboard.salesNote'), ...(sold ? [containersText(figures.counts)] : [])]}
+        onPress={() => go.to('Orders', { day: figures.today })}
         testID="sales-today"
       />
       <Tile
@@ -30,7 +31,7 @@ export function FigureTiles({ figures, go }: { figures: Overview; go: Go }): Rea
           t('insights.dashboard.withDrivers', amountOf(figures.cashWithDrivers)),
           t('insights.dashboard.ewallet', amountOf(figures.ewalletToday)),
         ]}
-        onPress={todaysOrders}
+        onPress={() => go.to('Takings')}
         testID="cash-today"
       />
       <Tile
@@ -51,7 +52,7 @@ export function FigureTiles({ figures, go }: { figures: Overview; go: Go }): Rea
           t('insights.dashboard.collected', amountOf(figures.monthCollected)),
           t('insights.dashboard.spent', amountOf(figures.monthExpenses)),
         ]}
-        onPress={() => go.to('Expenses')}
+        onPress={() => go.to('Profit')}
         testID="net-profit"
       />
     </Grid>

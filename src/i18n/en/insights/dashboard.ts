@@ -13,6 +13,10 @@ export const dashboard = {
   noRuns: 'No runs are out',
   noRunsHint: 'Take a delivery order, then plan a run.',
   planRun: 'Plan a run',
+  ordersWaiting_one: '{{count}} order is waiting for a run',
+  ordersWaiting_other: '{{count}} orders are waiting for a run',
+  cashBack: 'E-wallet money to check',
+  cashBackHint: 'Change was given in cash',
   attention: 'Keep an eye on',
   start: {
     product: 'Add your first product',

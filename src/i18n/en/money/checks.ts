@@ -14,4 +14,14 @@ export const moneyChecks = {
   },
   advanceAndDebt: { title: 'Advances', hint: 'They have an advance and also owe money.' },
   deposit: { title: 'Deposits', hint: 'The deposit is not what was taken, less what was refunded or used.' },
+  closeExpected: {
+    title: 'Closes',
+    hint: 'The expected cash is not the float, plus all that came in, less all that went out.',
+  },
+  closeSequence: { title: 'Floats', hint: 'This close does not begin where the one before it ended.' },
+  runCashInDrawer: {
+    title: 'Cash from runs',
+    hint: 'What entered the drawer is not what was received from the driver.',
+  },
+  paidOut: { title: 'Paid-outs', hint: 'The expense is not what left the drawer for it.' },
 } as const;
