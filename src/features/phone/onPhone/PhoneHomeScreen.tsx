@@ -50,6 +50,15 @@ function RunCard({ current, busy, ...on }: Props & { current: CurrentRun }): Rea
       testID="phone-drive"
     />
   );
+  const sendProgress = (
+    <Button
+      label={t('phone.home.sendProgress')}
+      icon="message-square"
+      busy={busy}
+      onPress={on.onProgress}
+      testID="phone-progress"
+    />
+  );
   return (
     <Card accent={!handedBack} testID="phone-run">
       <Inline spread wrap>
@@ -69,6 +78,7 @@ function RunCard({ current, busy, ...on }: Props & { current: CurrentRun }): Rea
       </Fact>
       <Stack gap="sm">
         {next && drive}
+        {next && sendProgress}
         <Button
           label={t(handedBack ? 'phone.home.showAgain' : 'phone.home.handBack')}
           icon="maximize"
@@ -77,15 +87,7 @@ function RunCard({ current, busy, ...on }: Props & { current: CurrentRun }): Rea
           onPress={on.onReport}
           testID="phone-report"
         />
-        {!handedBack && (
-          <Button
-            label={t('phone.home.sendProgress')}
-            icon="message-square"
-            busy={busy}
-            onPress={on.onProgress}
-            testID="phone-progress"
-          />
-        )}
+        {toHandBack && !current.shown && sendProgress}
         <Notice {...on.shared} />
         {!next && drive}
       </Stack>

@@ -75,6 +75,7 @@ export function SetupScreen({
       <Text look="label" tone="quiet">
         {t('station.setup.others')}
       </Text>
+      <PhoneSetupButton />
       <Button
         label={t('station.setup.sample')}
         icon="eye"
@@ -82,7 +83,7 @@ export function SetupScreen({
         onPress={onSample}
         testID="sample-open"
       />
-      <PhoneSetupButton />
+
       <RestorePanel />
     </Page>
   );
