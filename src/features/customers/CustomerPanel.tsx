@@ -1,7 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Columns, Inline } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Peso } from '../../components/Peso';
@@ -92,14 +91,13 @@ function FoundCustomer({ customer, account, products, roomy, onAct, onDeleted }:
             onOrder={act(() => go.to('QuickOrder', { customerId: id }))}
           />
           <HabitFacts habit={customer.habit} />
-          <HeldContainers customer={customer} />
-          {account.depositCentavos > 0 && (
-            <Card>
+          <HeldContainers customer={customer}>
+            {account.depositCentavos > 0 && (
               <Fact label={t('customers.account.deposit')}>
                 <Peso centavos={account.depositCentavos} testID="customer-deposit" />
               </Fact>
-            </Card>
-          )}
+            )}
+          </HeldContainers>
         </>
         <>
           <AccountHistory customer={customer} products={products} onAct={onAct} />
