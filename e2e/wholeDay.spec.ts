@@ -67,7 +67,10 @@ async function openStation(page: Page) {
 }
 
 async function plan(page: Page, driver: string, tickets: Parameters<typeof takeOrder>[1][]) {
-  for (const ticket of tickets) await takeOrder(page, { ...ticket, delivery: true });
+  for (const ticket of tickets) {
+    await takeOrder(page, { ...ticket, delivery: true });
+    await expect(byId(page, 'line-quantity')).toHaveCount(0);
+  }
   await planAllWaiting(page, driver);
 }
 

@@ -38,6 +38,8 @@ export class RunQueries extends Queries {
     `CREATE INDEX runs_unremitted ON runs (date) WHERE ${UNREMITTED};`,
     'CREATE INDEX runs_date ON runs (date);',
     'CREATE INDEX runs_driver ON runs (driverId, date);',
+    // Lets the pace of every customer on a route be read without opening their orders.
+    `CREATE INDEX orders_sales ON orders (customerId, day) WHERE customerId IS NOT NULL AND ${SALE};`,
     'CREATE UNIQUE INDEX remittances_run ON remittances (runId);',
   ];
 

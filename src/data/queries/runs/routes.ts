@@ -27,7 +27,7 @@ export class RouteQueries extends Queries {
     const [row] = await this.connection.query<{ paces: string }>(
       `SELECT json_group_array(json((
          SELECT json_object('id', customers.id, 'sales', count(*), 'firstDay', min(day), 'lastDay', max(day))
-         FROM (SELECT day FROM orders WHERE customerId = customers.id AND ${SALE}
+         FROM (SELECT day FROM orders INDEXED BY orders_sales WHERE customerId = customers.id AND ${SALE}
                ORDER BY day DESC, id DESC LIMIT ${HABIT_ORDERS})))) AS paces
        FROM customers WHERE id IN (SELECT value FROM json_each(?1)) AND deleted IS NOT 1 AND archived = 0`,
       [JSON.stringify(customerIds)],
