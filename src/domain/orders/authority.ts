@@ -1,4 +1,5 @@
 import type { Book, Stamp } from '../book';
+import { isDriversPhone } from '../phone/driversPhone';
 import type { Order } from '../records';
 import { demand } from '../refusal';
 import { isHandedOver } from './orderState';
@@ -16,7 +17,8 @@ export function isOwner(book: Book): boolean {
 
 /** A screen answers this refusal by asking for the owner's PIN, and trying again as the owner. */
 export function demandOwner(book: Book): void {
-  demand(isOwner(book), 'ownerNeeded');
+  // A driver's phone has no owner to ask. The tablet asks, when it is handed the run.
+  demand(isOwner(book) || isDriversPhone(book.where('profiles')), 'ownerNeeded');
 }
 
 /** Whether lowering, cancelling, moving or renaming this order is for the owner alone. */

@@ -15,6 +15,7 @@ import type { RunProgress, RunSheet } from '../../domain/runs/runSheet';
 import { isPending } from '../../domain/runs/runState';
 import { t } from '../../i18n';
 import { containersText, dayText, joined, timeText } from '../../i18n/format';
+import { useShownProgress } from '../phone';
 
 const STATUS_TONES: Record<Run['status'], Tone> = {
   planned: 'quiet',
@@ -45,9 +46,10 @@ interface RunProgressCardProps {
 
 /** One driver's run as it stands now. */
 export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): ReactElement {
-  const { run, driverName, progress, containers } = sheet;
+  const { run, driverName, containers } = sheet;
+  const { progress, source, onPhone } = useShownProgress(sheet);
   const today = useToday();
-  const next = sheet.stops.find(isPending)?.customer;
+  const next = onPhone ? undefined : sheet.stops.find(isPending)?.customer;
   const quiet = { look: 'caption', tone: 'quiet' } as const;
   return (
     <Card {...card} style={{ gap: 6 }}>
@@ -67,6 +69,7 @@ export function RunProgressCard({ sheet, ...card }: RunProgressCardProps): React
       <Inline spread top gap="md">
         <Text {...quiet} fill>
           {joined(
+            source,
             run.date !== today &&
               (!progress.lastMovedAt || dayOf(new Date(progress.lastMovedAt)) !== run.date) &&
               dayText(run.date, today),

@@ -11,6 +11,7 @@ import { listProducts } from '../../../services/inventory/products';
 import { recentRuns, waitingOrders } from '../../../services/runs/planning';
 import { todaysRoutes } from '../../../services/runs/routes';
 import { openRuns } from '../../../services/runs/sheets';
+import { ReceiveRunButtons } from '../../phone';
 import { DeliveriesScreen } from './DeliveriesScreen';
 import { NoDriver } from './NoDriver';
 
@@ -37,6 +38,7 @@ export function DeliveriesContainer(): ReactElement {
   return (
     <Page title={t('common.screens.deliveries')} footer={plan}>
       <NoDriver />
+      <ReceiveRunButtons />
       <Loaded state={routes.error ? { ...state, error: routes.error, retry: routes.retry } : state}>
         {(data) => <DeliveriesScreen {...data} routes={routes.data ?? []} {...viewer} go={go} />}
       </Loaded>

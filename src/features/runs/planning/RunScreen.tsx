@@ -16,6 +16,7 @@ import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
 import { joined, orderText } from '../../../i18n/format';
 import { isCancelled, outcomeText, stopName } from '../../../i18n/stopText';
+import { SendRunButton } from '../../phone';
 import { LeftButton } from '../LeftButton';
 import { RunProgressCard } from '../RunProgressCard';
 import { LoadSheet } from './LoadSheet';
@@ -34,7 +35,8 @@ interface Props {
   onShare: () => void;
 }
 
-function Onward({ sheet: { run, progress }, go, onShare }: Props): ReactElement {
+function Onward({ sheet, go, onShare }: Props): ReactElement {
+  const { run, progress } = sheet;
   const { id, status } = run;
   const finished = status === 'done' || status === 'remitted';
   return (
@@ -59,6 +61,7 @@ function Onward({ sheet: { run, progress }, go, onShare }: Props): ReactElement 
           testID="run-drive"
         />
       )}
+      <SendRunButton sheet={sheet} />
       <LeftButton run={run} />
       {progress.pending > 0 && (
         <Button

@@ -23,6 +23,7 @@ import {
   stopName,
 } from '../../../i18n/stopText';
 import type { RunDetail } from '../../../services/runs/sheets';
+import { BelowTextNotice } from '../../phone';
 import { progressText } from '../RunProgressCard';
 
 interface RemitPageProps {
@@ -96,6 +97,7 @@ export function RemitPage({ sheet, notice, footer, children }: RemitPageProps): 
         <Notice tone="primary" text={t('runs.remit.belowZero', { amount: pesos(-progress.cashCentavos) })} />
       )}
       {notice}
+      <BelowTextNotice runId={run.id} />
     </Stack>
   );
   const stops = marked.length > 0 && (
