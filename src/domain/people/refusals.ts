@@ -1,2 +1,2 @@
 export type PeopleRefusal =
-  'notAllowed' | 'invalidPin' | 'wrongPin' | 'pinDelay' | 'wrongRecoveryCode' | 'lastOwner' | 'driverHasRuns';
+  'notAllowed' | 'invalidPin' | 'wrongPin' | 'pinDelay' | 'wrongRecoveryCode' | 'lastOwner' | 'driverHasRuns' | 'noPayRates' | 'payStartFixed' | 'payRatesInUse' | 'nothingToPayDriver' | 'payTooLarge' | 'moreThanShortages' | 'moreThanOwedToDriver' | 'laterPaySlip';

@@ -1,4 +1,5 @@
 import type { PeopleRefusal } from '../../domain/people/refusals';
+import { pay } from './people/pay';
 
 export const people = {
   who: 'Who is using the tablet?',
@@ -22,6 +23,7 @@ export const people = {
   codeText:
     'It is the only way back in if you forget your PIN, and it is shown only now. Keep it away from the tablet.',
   codeDone: 'I wrote it down',
+  pay,
 } as const;
 
 export const peopleRefusals = {
@@ -32,4 +34,12 @@ export const peopleRefusals = {
   wrongRecoveryCode: 'That is not the recovery code for this profile.',
   lastOwner: 'The station needs one active owner. Make another profile an owner first.',
   driverHasRuns: '{{name}} has a run that is not remitted. Remit it, or give it to another driver, first.',
+  noPayRates: "Set this driver's pay rates first.",
+  payStartFixed: 'The first day cannot change once a pay or a settled shortage counts from it.',
+  payRatesInUse: 'Pay, advances or shortages are recorded under these rates. Take those back first, or set the rates to 0.',
+  nothingToPayDriver: 'Every remitted run of this driver is paid.',
+  payTooLarge: 'That comes to more than {{mostCentavos}}. Check the amounts, the rates and their first day.',
+  moreThanShortages: 'The shortages that are not settled come to only {{openCentavos}}.',
+  moreThanOwedToDriver: 'The station owes this driver only {{owedCentavos}}.',
+  laterPaySlip: 'A later pay slip counts this. Take that slip back first.',
 } as const satisfies Record<PeopleRefusal, string>;

@@ -1,6 +1,7 @@
 import type { DayRange } from '../../../domain/days';
 import type { Containers, Remittance, Run } from '../../../domain/records';
 import { Queries, type DatedCursor } from '../../sql';
+import { PayQueries } from './pay/accounts';
 
 /** What one driver did over a range of days. Shortages and overages are kept apart, so neither hides the other. */
 export interface DriverTotals {
@@ -41,6 +42,10 @@ const TOTALS = `
   GROUP BY driverId`;
 
 export class DriverQueries extends Queries {
+  static override readonly indexes = PayQueries.indexes;
+
+  readonly pay = new PayQueries(this.connection);
+
   /** One row for each driver who started a run dated in the range. */
   async totals({ from, to }: DayRange): Promise<DriverTotals[]> {
     const rows = await this.connection.query<TotalsRow>(TOTALS, [from, to]);

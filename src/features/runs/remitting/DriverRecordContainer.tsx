@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
+import { lazyPart } from '../../../components/lazyPart';
 import { useGo } from '../../../context/navigation';
 import { useStation, useToday } from '../../../context/session';
 import { useLive, usePaged } from '../../../context/useLive';
 import { isDay, monthOf, type DayRange } from '../../../domain/days';
 import { driverRuns, driverTotals } from '../../../services/runs/driverRecord';
 import { DriverRecordScreen } from './DriverRecordScreen';
+
+const LazyPay = lazyPart(async () => ({ default: (await import('../pay/PayContainer')).PayContainer }));
 
 export function DriverRecordContainer(): ReactElement {
   const go = useGo();
@@ -23,6 +26,7 @@ export function DriverRecordContainer(): ReactElement {
       totals.data?.some(({ driverId }) => driverId === id),
   );
   const driverId = pickedId ?? totals.data?.[0]?.driverId ?? drivers[0]?.id ?? 0;
+  const driver = drivers.find(({ id }) => id === driverId);
   const runs = usePaged(driverRuns, { ...range, driverId });
 
   return (
@@ -37,6 +41,7 @@ export function DriverRecordContainer(): ReactElement {
       onPick={setPickedId}
       totals={totals}
       runs={runs}
+      pay={driver && <LazyPay key={driverId} driver={driver} />}
       onOpen={(id) => go.to('Remit', { id })}
     />
   );

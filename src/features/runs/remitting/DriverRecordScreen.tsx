@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Card, Divider } from '../../../components/Card';
 import { checks } from '../../../components/fields/checks';
@@ -16,8 +16,7 @@ import { useWindowSize } from '../../../design/windowSize';
 import type { DayRange } from '../../../domain/days';
 import { t } from '../../../i18n';
 import { containersText, joined, numberText } from '../../../i18n/format';
-import type { DriverTotals } from '../../../services/runs/driverRecord';
-import type { RunDetail } from '../../../services/runs/sheets';
+import type { DriverTotals, PastRun } from '../../../services/runs/driverRecord';
 import type { ProfileCard } from '../../../services/station/station';
 import { PastRunRow } from '../PastRunRow';
 
@@ -28,7 +27,9 @@ interface DriverRecordScreenProps {
   driverId: number;
   onPick: (driverId: number) => void;
   totals: ReadState<DriverTotals[]>;
-  runs: Paged<RunDetail>;
+  runs: Paged<PastRun>;
+  /** The driver's pay, which does not follow the range of days. */
+  pay: ReactNode;
   onOpen: (runId: number) => void;
 }
 
@@ -83,6 +84,7 @@ function Summary({
   driverId,
   onPick,
   totals,
+  pay,
 }: DriverRecordScreenProps): ReactElement {
   const backwards = range.to < range.from ? t('runs.remit.record.backwards') : undefined;
   return (
@@ -93,6 +95,7 @@ function Summary({
         value={driverId}
         onChange={onPick}
       />
+      {pay}
       <Inline top>
         {(['from', 'to'] as const).map((end) => (
           <Stack key={end} fill>
