@@ -241,13 +241,13 @@ describe('a shortage', () => {
     await setRates();
     await work(15, 20, 2000);
     await work(15, 20, -2000);
-    const profit = (await station.figures()).netProfitMonth;
+    const profit = (await station.figures()).netProfit;
     expect(profit).toBe(100000);
     const repaid = await enter('shortageRepaid', 1500);
     await expect(enter('shortageForgiven', 501)).rejects.toMatchObject(refusal('moreThanShortages'));
     await enter('shortageForgiven', 500);
     expect(await standing()).toMatchObject({ shortages: 0, expenses: 0, drawer: 1500 });
-    expect((await station.figures()).netProfitMonth).toBe(profit);
+    expect((await station.figures()).netProfit).toBe(profit);
     await takeBack(repaid);
     expect(await standing()).toMatchObject({ shortages: 1500, drawer: 0 });
   });
