@@ -1,2 +1,16 @@
 export type PeopleRefusal =
-  'notAllowed' | 'invalidPin' | 'wrongPin' | 'pinDelay' | 'wrongRecoveryCode' | 'lastOwner' | 'driverHasRuns' | 'noPayRates' | 'payStartFixed' | 'payRatesInUse' | 'nothingToPayDriver' | 'payTooLarge' | 'moreThanShortages' | 'moreThanOwedToDriver' | 'laterPaySlip';
+  | 'notAllowed'
+  | 'invalidPin'
+  | 'wrongPin'
+  | 'pinDelay'
+  | 'wrongRecoveryCode'
+  | 'lastOwner'
+  | 'driverHasRuns'
+  | 'noPayRates'
+  | 'payStartFixed'
+  | 'payRatesInUse'
+  | 'nothingToPayDriver'
+  | 'payTooLarge'
+  | 'moreThanShortages'
+  | 'moreThanOwedToDriver'
+  | 'laterPaySlip';

@@ -36,7 +36,8 @@ export const peopleRefusals = {
   driverHasRuns: '{{name}} has a run that is not remitted. Remit it, or give it to another driver, first.',
   noPayRates: "Set this driver's pay rates first.",
   payStartFixed: 'The first day cannot change once a pay or a settled shortage counts from it.',
-  payRatesInUse: 'Pay, advances or shortages are recorded under these rates. Take those back first, or set the rates to 0.',
+  payRatesInUse:
+    'Pay, advances or shortages are recorded under these rates. Take those back first, or set the rates to 0.',
   nothingToPayDriver: 'Every remitted run of this driver is paid.',
   payTooLarge: 'That comes to more than {{mostCentavos}}. Check the amounts, the rates and their first day.',
   moreThanShortages: 'The shortages that are not settled come to only {{openCentavos}}.',

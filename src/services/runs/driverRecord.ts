@@ -40,7 +40,12 @@ export const driverRuns = read(
     demand(maySeeRun(actor, { driverId }), 'notAllowed');
     const runs = await store.drivers.startedRuns(driverId, checkDays(range), PAGE_SIZE, after);
     const remittances = await store.drivers.remittancesOf(runs.map((run) => run.id));
-    const details = runs.map((run) => pastRun(run, remittances.find(({ runId }) => runId === run.id)));
+    const details = runs.map((run) =>
+      pastRun(
+        run,
+        remittances.find(({ runId }) => runId === run.id),
+      ),
+    );
     return pageOf(details, ({ run }) => ({ date: run.date, id: run.id }));
   },
 );

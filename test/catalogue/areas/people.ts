@@ -28,7 +28,11 @@ export const PEOPLE = [
     return { profileId: id, code: recoveryCode!, pin: '2222' };
   }),
   example(OWNER_ONLY, pay.savePayRates, () => terms),
-  example(OWNER_ONLY, pay.removePayRates, async ({ call }) => (await call(pay.savePayRates, { ...terms, driverId: CAST.otherDriver })).driverId),
+  example(
+    OWNER_ONLY,
+    pay.removePayRates,
+    async ({ call }) => (await call(pay.savePayRates, { ...terms, driverId: CAST.otherDriver })).driverId,
+  ),
   example(OWNER_ONLY, pay.payAccount, async (stage) => {
     await paidRun(stage);
     return (await unpaidRun(stage)).driverId;

@@ -13,13 +13,19 @@ export function work({ dice, maybe, recent, on, key, pastDay }: Picker): Work {
     key: key(),
     driverId: dice.pick(DRIVERS),
     viaDrawer: dice.chance(0.7),
-    remitted: (await recent("runs WHERE status = 'remitted'", 1000)).map(({ id, driverId, date }) => ({ id, driverId, date })),
+    remitted: (await recent("runs WHERE status = 'remitted'", 1000)).map(({ id, driverId, date }) => ({
+      id,
+      driverId,
+      date,
+    })),
   });
   return {
     savePayRates: [
       2,
       () => {
-        const [gallonCentavos, slimCentavos, dayCentavos] = [300, 250, 20000].map((rate) => dice.pick([0, rate, rate + 50]));
+        const [gallonCentavos, slimCentavos, dayCentavos] = [300, 250, 20000].map((rate) =>
+          dice.pick([0, rate, rate + 50]),
+        );
         const rates = { gallonCentavos, slimCentavos, dayCentavos };
         return [OWNER, { driverId: dice.pick(DRIVERS), rates, startDay: maybe(0.5, pastDay()) }];
       },
@@ -62,7 +68,8 @@ function standing(books: Books, { driverId, remitted }: Form) {
   const counted = own.filter((run) => terms && run.date >= terms.start);
   const cash = (run: Listed) => books.trips.get(run.id)!.remitted!;
   const short = (run: Listed) => Math.max(0, cash(run).expected - cash(run).received);
-  const ownMoney = (run: Listed) => Math.max(0, books.spending.get(`run ${run.id}`)!.amount - cash(run).expected);
+  const ownMoney = (run: Listed) =>
+    Math.max(0, books.spending.get(`run ${run.id}`)!.amount - cash(run).expected);
   return {
     rates: terms?.rates,
     counted,
@@ -104,7 +111,11 @@ export const audit = entries({
     const shortage = form.deductShortages ? Math.min(shortages, earned - advance) : 0;
     expect(entry).toMatchObject({
       amountCentavos: earned - advance - shortage,
-      slip: { earnedCentavos: earned, advanceLeftCentavos: advances - advance, shortageLeftCentavos: shortages - shortage },
+      slip: {
+        earnedCentavos: earned,
+        advanceLeftCentavos: advances - advance,
+        shortageLeftCentavos: shortages - shortage,
+      },
     });
     notebook(this).lines.set(entry.id, { driverId: form.driverId, runs, advance: -advance, shortage });
     this.spending.set(`pay ${entry.id}`, { day: this.now.day, amount: earned - advance });

@@ -66,7 +66,11 @@ export interface Earning {
 }
 
 /** A line that earns nothing is left out. */
-export function earningsOf({ rates, delivered, days }: Pick<Slip, 'rates' | 'delivered' | 'days'>): Earning[] {
+export function earningsOf({
+  rates,
+  delivered,
+  days,
+}: Pick<Slip, 'rates' | 'delivered' | 'days'>): Earning[] {
   const counts = { ...delivered, day: days };
   return (['gallon', 'slim', 'day'] as const)
     .map((what) => ({ what, count: counts[what], rateCentavos: rates[`${what}Centavos`] }))

@@ -43,7 +43,8 @@ function record(book: Book, { key, driverId, viaDrawer }: Handing, fields: NewEn
     kind === 'shortageRepaid'
       ? ({ kind: 'fromDriver', centavos: amountCentavos } as const)
       : ({ kind: 'toDriver', centavos: -amountCentavos } as const);
-  const move = viaDrawer && kind !== 'shortageForgiven' ? moveDrawer(book, { ...cash, driverId, note }) : undefined;
+  const move =
+    viaDrawer && kind !== 'shortageForgiven' ? moveDrawer(book, { ...cash, driverId, note }) : undefined;
   const entry = book.add('payEntries', { ...fields, ...book.stamp, driverId, drawerMoveId: move?.id, key });
   const expenseCentavos = slip ? slipExpense(slip) : kind === 'advance' ? amountCentavos : 0;
   if (expenseCentavos > 0) {
@@ -79,7 +80,9 @@ export function checkEntryAmount(account: PayAccount, kind: EntryForm['kind'], c
 export function addEntry(book: Book, account: PayAccount, form: EntryForm): PayEntry {
   const { kind } = form;
   const amountCentavos = checkEntryAmount(account, kind, form.amountCentavos);
-  return book.backdated(form.day, () => record(book, form, { kind, amountCentavos, note: optionalText(form.note) }));
+  return book.backdated(form.day, () =>
+    record(book, form, { kind, amountCentavos, note: optionalText(form.note) }),
+  );
 }
 
 /** Pays every run that is waiting. The book holds the driver's profile. */

@@ -21,7 +21,11 @@ export function saveTerms(book: Book, account: PayAccount, form: TermsForm): Pay
   };
   const kept = terms && (form.startDay ?? terms.startDay) === terms.startDay;
   demand(kept || !startIsFixed(account), 'payStartFixed');
-  const fields = { driverId, rates, startDay: kept ? terms.startDay : checkPastDay(form.startDay, book.today) };
+  const fields = {
+    driverId,
+    rates,
+    startDay: kept ? terms.startDay : checkPastDay(form.startDay, book.today),
+  };
   return terms ? book.put('payTerms', { ...fields, id: terms.id }) : book.add('payTerms', fields);
 }
 

@@ -31,11 +31,21 @@ export function EntryDialog({
   const owed = isShortage ? shortagesOpen(account) : account.spendingOwedCentavos;
   const { control, formState, handleSubmit } = useForm({
     mode: 'all',
-    defaultValues: { amount: kind === 'advance' ? '' : typedPesos(owed), day: today, note: '', viaDrawer: true },
+    defaultValues: {
+      amount: kind === 'advance' ? '' : typedPesos(owed),
+      day: today,
+      note: '',
+      viaDrawer: true,
+    },
   });
   const { isValid, dirtyFields } = formState;
   const save = handleSubmit(({ amount, day, ...rest }) => {
-    const entry = { ...rest, kind, amountCentavos: readPesos(amount) ?? NaN, day: dirtyFields.day ? day : undefined };
+    const entry = {
+      ...rest,
+      kind,
+      amountCentavos: readPesos(amount) ?? NaN,
+      day: dirtyFields.day ? day : undefined,
+    };
     command.run({ ...entry, key, driverId: account.driverId }, () => {
       announce(t('common.saved'));
       onClose();
@@ -78,7 +88,9 @@ export function EntryDialog({
           testID="pay-drawer"
         />
       )}
-      {kind === 'advance' && <FormDate control={control} name="day" label={t('common.date')} latest={today} />}
+      {kind === 'advance' && (
+        <FormDate control={control} name="day" label={t('common.date')} latest={today} />
+      )}
       <FormText control={control} name="note" label={t('common.note')} optional />
     </ConfirmDialog>
   );

@@ -38,7 +38,9 @@ export function HistoryDialog(props: PayDialogProps): ReactElement {
         state={entries}
         keyOf={({ id }) => id}
         renderRow={(entry) => <EntryRow entry={entry} onPress={() => setOpened(entry)} />}
-        empty={<Empty icon="file-text" title={t('people.pay.past.empty')} hint={t('people.pay.past.emptyHint')} />}
+        empty={
+          <Empty icon="file-text" title={t('people.pay.past.empty')} hint={t('people.pay.past.emptyHint')} />
+        }
       />
       {opened && <SavedEntryDialog {...props} entry={opened} onClose={() => setOpened(undefined)} />}
     </Dialog>

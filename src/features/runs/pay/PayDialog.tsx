@@ -43,7 +43,12 @@ export function PayDialog({
         />
       )}
       {slipCash(slip) > 0 && (
-        <Toggle label={t('people.pay.fromDrawer')} value={viaDrawer} onChange={setViaDrawer} testID="pay-drawer" />
+        <Toggle
+          label={t('people.pay.fromDrawer')}
+          value={viaDrawer}
+          onChange={setViaDrawer}
+          testID="pay-drawer"
+        />
       )}
     </ConfirmDialog>
   );

@@ -22,7 +22,12 @@ import { SlipFacts } from './SlipFacts';
 import { slipText } from './slipText';
 
 /** A slip to share, or any other entry, with the way to take it back. */
-export function SavedEntryDialog({ name, account, entry, onClose }: PayDialogProps & { entry: PayEntry }): ReactElement {
+export function SavedEntryDialog({
+  name,
+  account,
+  entry,
+  onClose,
+}: PayDialogProps & { entry: PayEntry }): ReactElement {
   const { slip, day, amountCentavos, flagged } = entry;
   const station = useStation().station?.name;
   const command = useCommand(takeBackPayEntry);
@@ -46,10 +51,23 @@ export function SavedEntryDialog({ name, account, entry, onClose }: PayDialogPro
       <Notice text={shareError} />
       <Inline wrap>
         {reversible && (
-          <Button label={t('people.pay.past.takeBack')} tone="danger" fill onPress={() => setAsking(true)} testID="pay-take-back" />
+          <Button
+            label={t('people.pay.past.takeBack')}
+            tone="danger"
+            fill
+            onPress={() => setAsking(true)}
+            testID="pay-take-back"
+          />
         )}
         {slip && (
-          <Button label={t('people.pay.slip.share')} icon="share-2" kind="solid" fill onPress={() => share(slip)} testID="pay-share" />
+          <Button
+            label={t('people.pay.slip.share')}
+            icon="share-2"
+            kind="solid"
+            fill
+            onPress={() => share(slip)}
+            testID="pay-share"
+          />
         )}
       </Inline>
     </>

@@ -45,7 +45,9 @@ export function slipText(slip: Slip, paid: { station?: string; name: string; day
     t('people.pay.slip.paidOn', { day: fullDayText(paid.day) }),
     periodText(slip),
     '',
-    ...slipLines(slip).map(({ label, centavos }) => t('people.pay.slip.line', { label, amount: pesos(centavos) })),
+    ...slipLines(slip).map(({ label, centavos }) =>
+      t('people.pay.slip.line', { label, amount: pesos(centavos) }),
+    ),
   ]
     .join('\n')
     .trim();

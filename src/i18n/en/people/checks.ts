@@ -1,5 +1,8 @@
 export const payChecks = {
-  payEarned: { title: 'Pay slips', hint: 'What the slip says was earned differs from its runs at its rates.' },
+  payEarned: {
+    title: 'Pay slips',
+    hint: 'What the slip says was earned differs from its runs at its rates.',
+  },
   payAdvances: {
     title: 'Cash advances on pay slips',
     hint: 'The advances that the slip deducted and carried forward differ from those that were given.',

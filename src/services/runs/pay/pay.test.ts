@@ -17,7 +17,15 @@ import { deleteExpense, saveExpense } from '../../expenses/expenses';
 import { deliverStop } from '../driving';
 import { confirmPlan } from '../planning';
 import { confirmRemittance } from '../remitting';
-import { addPayEntry, payAccount, payDriver, payHistory, removePayRates, savePayRates, takeBackPayEntry } from './pay';
+import {
+  addPayEntry,
+  payAccount,
+  payDriver,
+  payHistory,
+  removePayRates,
+  savePayRates,
+  takeBackPayEntry,
+} from './pay';
 
 const RATES = { gallonCentavos: 300, slimCentavos: 200, dayCentavos: 20000 };
 const driverId = DRIVER;
@@ -34,7 +42,10 @@ beforeEach(async () => {
 async function drive(day: number, order: { id: number }, driver: number = DRIVER) {
   const date = `2027-01-${day}`;
   station.setClock(`${date}T10:00`);
-  const run = await station.call(confirmPlan, withStops({ key: key(), driverId: driver, date, orderIds: [order.id] }));
+  const run = await station.call(
+    confirmPlan,
+    withStops({ key: key(), driverId: driver, date, orderIds: [order.id] }),
+  );
   await station.call(deliverStop, { runId: run.id, orderId: order.id });
   return run.id;
 }
@@ -43,7 +54,8 @@ const remit = (runId: number, cashCentavos: number, spentCentavos = 0) =>
 const work = async (day: number, gallons: number, short = 0, driver: number = DRIVER) =>
   remit(await drive(day, await station.order(customerId, gallons), driver), gallons * 2500 - short);
 
-const setRates = (rates = RATES, startDay?: string) => station.call(savePayRates, { driverId, rates, startDay });
+const setRates = (rates = RATES, startDay?: string) =>
+  station.call(savePayRates, { driverId, rates, startDay });
 const enter = (kind: EntryForm['kind'], amountCentavos: number, more: Partial<EntryForm> = {}) =>
   station.call(addPayEntry, { key: key(), driverId, kind, amountCentavos, viaDrawer: true, ...more });
 const pay = (more = {}) =>
@@ -51,7 +63,8 @@ const pay = (more = {}) =>
 const takeBack = ({ id }: { id: number }) => station.call(takeBackPayEntry, id);
 
 const total = async (sql: string) => (await station.connection.query<{ n: number }>(sql))[0]!.n;
-const expensesOn = (day: string) => total(`SELECT total(amountCentavos) AS n FROM expenses WHERE date = '${day}'`);
+const expensesOn = (day: string) =>
+  total(`SELECT total(amountCentavos) AS n FROM expenses WHERE date = '${day}'`);
 
 async function standing() {
   const account = await station.call(payAccount, driverId);
@@ -61,7 +74,9 @@ async function standing() {
     shortages: shortagesOpen(account),
     owed: account.spendingOwedCentavos,
     expenses: await total('SELECT total(amountCentavos) AS n FROM expenses'),
-    drawer: await total("SELECT total(centavos) AS n FROM drawerMoves WHERE kind IN ('toDriver', 'fromDriver')"),
+    drawer: await total(
+      "SELECT total(centavos) AS n FROM drawerMoves WHERE kind IN ('toDriver', 'fromDriver')",
+    ),
   };
 }
 
@@ -88,7 +103,13 @@ describe('a week of pay', () => {
     expect(slip).toMatchObject({ delivered: { gallon: 120, slim: 0 }, days: 6, earnedCentavos: 156000 });
     expect(amountCentavos).toBe(124000);
     expect([await expensesOn('2027-01-17'), await expensesOn('2027-01-20')]).toEqual([30000, 126000]);
-    expect(await standing()).toEqual({ advances: 0, shortages: 0, owed: 0, expenses: 156000, drawer: -154000 });
+    expect(await standing()).toEqual({
+      advances: 0,
+      shortages: 0,
+      owed: 0,
+      expenses: 156000,
+      drawer: -154000,
+    });
     expect(await failedChecks()).toEqual([]);
   });
 
@@ -136,7 +157,9 @@ describe('a week of pay', () => {
     for (const id of [1, 2]) {
       const expense = await station.get('expenses', id);
       for (const change of [{ amountCentavos: 100 }, { date: '2027-01-15' }])
-        await expect(station.call(saveExpense, { ...expense, ...change })).rejects.toMatchObject(refusal('expenseOfPay'));
+        await expect(station.call(saveExpense, { ...expense, ...change })).rejects.toMatchObject(
+          refusal('expenseOfPay'),
+        );
       await expect(station.call(deleteExpense, id)).rejects.toMatchObject(refusal('expenseOfPay'));
     }
   });
@@ -181,7 +204,12 @@ describe('what is paid', () => {
 
   it("counts slims at their own rate, and nobody else's runs", async () => {
     await setRates({ ...RATES, dayCentavos: 0 });
-    const slims = { type: 'delivery' as const, customerId, items: [{ productId: SLIM, qty: 5 }], tenderedCentavos: 0 };
+    const slims = {
+      type: 'delivery' as const,
+      customerId,
+      items: [{ productId: SLIM, qty: 5 }],
+      tenderedCentavos: 0,
+    };
     await remit(await drive(15, await station.sell(0, slims)), 15000);
     await work(15, 10, 500, OTHER_DRIVER);
     expect(await standing()).toMatchObject({ earned: 1000, shortages: 0 });
@@ -211,7 +239,12 @@ describe('a cash advance', () => {
     await enter('advance', 30000);
     await work(15, 10, 2000);
     expect((await pay({ deductShortages: true })).amountCentavos).toBe(0);
-    expect(await standing()).toMatchObject({ advances: 7000, shortages: 2000, expenses: 30000, drawer: -30000 });
+    expect(await standing()).toMatchObject({
+      advances: 7000,
+      shortages: 2000,
+      expenses: 30000,
+      drawer: -30000,
+    });
     await work(16, 10);
     expect((await pay()).amountCentavos).toBe(16000);
     expect(await standing()).toMatchObject({ advances: 0, expenses: 46000 });

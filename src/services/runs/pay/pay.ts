@@ -5,18 +5,23 @@ import { removeTerms, saveTerms, type TermsForm } from '../../../domain/runs/pay
 import { PAGE_SIZE, pageOf, type Page } from '../../paging';
 import { command, keyIn, read, type CommandContext } from '../../useCase';
 
-async function loadAccount({ store, book }: CommandContext, driverId: number): Promise<PayAccount> {
+async function loadAccount({ store, book }: CommandContext<'manage'>, driverId: number): Promise<PayAccount> {
   const driver = await store.records.find('profiles', driverId);
   demand(driver, 'notFound');
   book.load('profiles', [driver]);
   return store.drivers.pay.account(driverId);
 }
 
-export const payAccount = read('manage', ({ store }, driverId: number) => store.drivers.pay.account(driverId));
+export const payAccount = read('manage', ({ store }, driverId: number) =>
+  store.drivers.pay.account(driverId),
+);
 
 export const payHistory = read(
   'manage',
-  async ({ store }, { driverId, after }: { driverId: number; after?: number }): Promise<Page<PayEntry, number>> =>
+  async (
+    { store },
+    { driverId, after }: { driverId: number; after?: number },
+  ): Promise<Page<PayEntry, number>> =>
     pageOf(await store.drivers.pay.entries(driverId, PAGE_SIZE, after), ({ id }) => id),
 );
 

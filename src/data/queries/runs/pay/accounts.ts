@@ -55,7 +55,8 @@ export class PayQueries extends Queries {
 
   /** Newest first, with those that were taken back. */
   entries(driverId: number, limit: number, beforeId = Number.MAX_SAFE_INTEGER): Promise<PayEntry[]> {
-    const from = 'payEntries INDEXED BY payEntries_driver WHERE driverId = ?1 AND id < ?2 ORDER BY id DESC LIMIT ?3';
+    const from =
+      'payEntries INDEXED BY payEntries_driver WHERE driverId = ?1 AND id < ?2 ORDER BY id DESC LIMIT ?3';
     return this.select('payEntries', from, [driverId, beforeId, limit]);
   }
 
