@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 
 import { entries, sum, type Books, type Made } from '../books';
 import { DRIVERS, OWNER, type Picker, type Work } from '../picker';
+import { drawerOf, type Slip } from './drawer';
 
 type Rates = { gallonCentavos: number; slimCentavos: number; dayCentavos: number };
 /** Whose each remitted run was, and when, as the owner reads it off the driver's record. */
@@ -51,6 +52,7 @@ interface Written {
   shortage?: number;
   repaid?: number;
   runs?: Listed[];
+  drawer: Slip;
 }
 type Notebook = { terms: Map<number, { rates: Rates; start: string }>; lines: Map<number, Written> };
 
@@ -93,7 +95,9 @@ export const audit = entries({
   addPayEntry(form: Form & { kind: string; amountCentavos: number; day?: string }, { id }: Made) {
     const { driverId, kind, amountCentavos: amount, day = this.now.day } = form;
     const column = kind === 'advance' ? kind : kind === 'spendingRepaid' ? 'repaid' : 'shortage';
-    notebook(this).lines.set(id, { driverId, [column]: amount });
+    const cash = { shortageRepaid: amount, shortageForgiven: 0 }[kind] ?? -amount;
+    const drawer = drawerOf(this).add({ amount: form.viaDrawer ? cash : 0 });
+    notebook(this).lines.set(id, { driverId, drawer, [column]: amount });
     if (kind === 'advance') this.spending.set(`pay ${id}`, { day, amount });
     const { shortages, owed } = standing(this, form);
     expect(Math.min(shortages, owed), 'settled beyond what was owed').toBeGreaterThanOrEqual(0);
@@ -117,11 +121,20 @@ export const audit = entries({
         shortageLeftCentavos: shortages - shortage,
       },
     });
-    notebook(this).lines.set(entry.id, { driverId: form.driverId, runs, advance: -advance, shortage });
+    const drawer = drawerOf(this).add({ amount: form.viaDrawer ? advance + shortage - earned : 0 });
+    notebook(this).lines.set(entry.id, {
+      driverId: form.driverId,
+      drawer,
+      runs,
+      advance: -advance,
+      shortage,
+    });
     this.spending.set(`pay ${entry.id}`, { day: this.now.day, amount: earned - advance });
   },
 
   takeBackPayEntry(id: number) {
+    const line = notebook(this).lines.get(id);
+    if (line) drawerOf(this).correct(line.drawer, 0);
     notebook(this).lines.delete(id);
     this.spending.delete(`pay ${id}`);
   },
