@@ -21,10 +21,15 @@ export const expenses = {
   deleted: 'Nabura ang gastos',
   deleteTitle: 'Burahin ang gastos na ito?',
   deleteHint: 'Babalik sa kita ang {{amount}}. Hindi na ito mababawi.',
+  fromDrawer: 'Galing sa kaha',
+  fromDrawerHint: 'Ibabawas ito sa dapat na cash sa susunod na sara.',
+  paidOutHint:
+    'Kung sarado na ang araw nito, sa tabi ng sarang iyon lalabas ang pagbabago at hindi sa kaha ngayon.',
   fromService: 'Gastos ito sa isang service. Kapag binago rito, magbabago rin ang service.',
   fromPurchase: 'Gastos ito sa biniling stock. Kapag pinalitan ang petsa, lilipat din ang binili.',
 };
 
 export const expensesRefusals = {
+  expenseOfPay: 'Sahod o bale ito ng driver. Para mabago, bawiin ito sa record ng driver.',
   expenseOnRun: 'Nagastos ito sa biyaheng na-remit na, kaya hindi na mababago ang halaga at petsa.',
 };

@@ -13,6 +13,10 @@ export const dashboard = {
   noRuns: 'Walang biyahe ngayon',
   noRunsHint: 'Kumuha ng order na delivery, saka magplano ng biyahe.',
   planRun: 'Bagong biyahe',
+  ordersWaiting_one: '{{count}} order ang naghihintay ng biyahe',
+  ordersWaiting_other: '{{count}} order ang naghihintay ng biyahe',
+  cashBack: 'E-wallet na dapat i-check',
+  cashBackHint: 'Cash ang isinukli',
   attention: 'Bantayan',
   start: {
     product: 'Ilagay ang unang produkto',
