@@ -1,6 +1,6 @@
 import { noteFault } from './context/faults';
 import { demand } from './domain/refusal';
-import { runJob } from './features/backup';
+import { runJob, useSaveWaits } from './features/backup';
 import { claimLedger } from './native/claim';
 import { databases } from './native/database';
 import { devices } from './native/devices';
@@ -16,5 +16,6 @@ export async function startLedger(upgrade?: Watch): Promise<Gate> {
   const ledger = await openLedger({ databases, devices }, upgrade);
   clearLeftovers({ databases, devices }).catch((error: unknown) => noteFault('clearing leftovers', error));
   scheduleDailyCopies({ databases, devices }, ledger, runJob);
+  ledger.repository.onSlowWrite((waiting) => useSaveWaits.setState(waiting));
   return new Gate(ledger.repository, devices);
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { nodeConnection } from '../../test/support/nodeConnection';
 import { refusal } from '../../test/support/station';
@@ -44,6 +44,18 @@ describe('the repository', () => {
     ]);
     expect(seen).toMatchObject({ value: [] });
     expect([await repository.read(ids), commits]).toEqual([[2], 1]);
+  });
+
+  it('tells of a write that is kept waiting, and not of a quick one', async () => {
+    const repository = await openRepository(nodeConnection());
+    const told: boolean[] = [];
+    repository.onSlowWrite((waiting) => told.push(waiting));
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    await repository.write((store) => add(store, 1));
+    void repository.read(() => vi.advanceTimersByTimeAsync(1000));
+    await repository.write((store) => add(store, 2));
+    expect(told).toEqual([false, true, false]);
   });
 
   it('rolls back a write whose reference is broken at commit, also after a failed replace', async () => {

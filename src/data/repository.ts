@@ -29,8 +29,12 @@ export interface Repository {
   idle(): Promise<void>;
   /** Returns a function that stops the listening. */
   onCommit(listener: () => void): () => void;
+  /** Told when a write has been waiting for long enough to notice, and when it has ended. */
+  onSlowWrite(listener: (waiting: boolean) => void): void;
   close(): Promise<void>;
 }
+
+const SLOW_MS = 300;
 
 const SETTINGS = [
   // The browser has no WAL, and keeps its own journal mode.
@@ -64,6 +68,7 @@ export async function openRepository(
   const queue = new Queue();
   const listeners = new Set<() => void>();
   let keysOn = false;
+  let tellSlow: ((waiting: boolean) => void) | undefined;
 
   function inTurn<T>(work: () => Promise<T>): Promise<T> {
     return queue.run(async () => {
@@ -89,7 +94,13 @@ export async function openRepository(
 
   return {
     read: (work) => inTurn(() => work(store)),
-    write: (work) => commit(true, work, AS_WORK),
+    write(work) {
+      const slow = tellSlow && setTimeout(tellSlow, SLOW_MS, true);
+      return commit(true, work, AS_WORK).finally(() => {
+        clearTimeout(slow);
+        tellSlow?.(false);
+      });
+    },
     note: (work) => commit(true, work),
     replace: (work) => commit(false, work),
     async snapshot(work) {
@@ -106,6 +117,7 @@ export async function openRepository(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    onSlowWrite: (listener) => void (tellSlow = listener),
     close: () => queue.run(() => connection.close()),
   };
 }

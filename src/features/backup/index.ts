@@ -5,7 +5,7 @@ export { FaultLogButton } from './FaultLogButton';
 export { UpgradeScreen } from './recovery/UpgradeScreen';
 export { RestoredNotice } from './restore/RestoredNotice';
 export { JobProgress } from './longWork/JobProgress';
-export { runJob } from './longWork/jobs';
+export { runJob, useSaveWaits } from './longWork/jobs';
 export { JobSign } from './longWork/JobSign';
 export { useJob, type JobRunner } from './longWork/useJob';
 export { BackupOffer } from './secondCopy/BackupOffer';

@@ -19,6 +19,7 @@ import {
   JOB_SCREENS,
   updateJob,
   useJobs,
+  useSaveWaits,
   type Job,
   type JobKind,
 } from './jobs';
@@ -34,7 +35,7 @@ function Running({
   const { wide } = useWindowSize();
   const name = t(`backup.work.name.${kind}`);
   const number = Math.floor(fraction * 100);
-  const paused = stage === 'pausing';
+  const paused = useSaveWaits() || stage === 'pausing';
   const text = paused
     ? t(wide ? 'backup.work.paused' : 'backup.work.pausedShort')
     : wide
@@ -42,7 +43,9 @@ function Running({
       : t('backup.percent', { number });
   return (
     <View style={[styles.sign, paused && styles.paused]} testID="work-sign">
-      <Icon name={paused ? 'pause-circle' : 'refresh-cw'} tone={paused ? 'accent' : 'onBar'} size={16} />
+      {wide && (
+        <Icon name={paused ? 'pause-circle' : 'refresh-cw'} tone={paused ? 'accent' : 'onBar'} size={16} />
+      )}
       <Text look="caption" tone={paused ? 'accent' : 'onBar'} numberOfLines={1}>
         {text}
       </Text>
@@ -135,7 +138,7 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     gap: space.xs,
     minHeight: size.target,
-    paddingLeft: space.md,
+    paddingLeft: space.sm,
     borderRadius: radius.pill,
   },
   paused: { backgroundColor: colors.accentTint },

@@ -39,6 +39,9 @@ export interface Job {
 /** Jobs live here and not in a screen, so they go on through a change of screen or of profile. */
 export const useJobs = create<Partial<Record<JobKind, Job>>>(() => ({}));
 
+/** A save is being held up. In a browser one long statement of a job can do that. */
+export const useSaveWaits = create(() => false);
+
 /** The jobs whose own screen is in view. */
 export const inView = new Set<JobKind>();
 

@@ -18,7 +18,9 @@ export interface SecondCopyFlow {
   cancel(): void;
 }
 
+/** A copy that is already under way lacks the latest records, so it starts again. */
 export function startSecondCopy(gate: Gate): void {
+  cancelJob('secondCopy');
   startJob('secondCopy', (watch) => gate.call(makeSecondCopy, watch));
 }
 
