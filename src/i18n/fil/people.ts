@@ -1,3 +1,5 @@
+import { pay } from './people/pay';
+
 export const people = {
   who: 'Sino ang gagamit ng tablet?',
   switch: '{{name}}. Magpalit ng profile',
@@ -20,6 +22,7 @@ export const people = {
   codeText:
     'Ito lang ang paraan para makapasok kapag nakalimutan mo ang PIN, at ngayon lang ito ipapakita. Itago ito nang malayo sa tablet.',
   codeDone: 'Naisulat ko na',
+  pay,
 };
 
 export const peopleRefusals = {
@@ -30,4 +33,13 @@ export const peopleRefusals = {
   wrongRecoveryCode: 'Hindi iyan ang recovery code ng profile na ito.',
   lastOwner: 'Kailangan ng station ng isang aktibong may-ari. Gawin munang may-ari ang ibang profile.',
   driverHasRuns: 'May biyahe si {{name}} na hindi pa na-remit. I-remit muna ito, o ilipat sa ibang driver.',
+  noPayRates: 'Ilagay muna ang rate ng driver na ito.',
+  payStartFixed: 'Hindi na mababago ang unang araw kapag may sahod o naayos na kulang na nakabatay rito.',
+  payRatesInUse:
+    'May sahod, bale o kulang na nakatala sa mga rate na ito. Bawiin muna ang mga iyon, o gawing 0 ang rate.',
+  nothingToPayDriver: 'Nasahuran na ang lahat ng na-remit na biyahe ng driver na ito.',
+  payTooLarge: 'Lampas iyan sa {{mostCentavos}}. I-check ang mga halaga, ang rate at ang unang araw nito.',
+  moreThanShortages: '{{openCentavos}} lang ang kulang na hindi pa ayos.',
+  moreThanOwedToDriver: '{{owedCentavos}} lang ang utang ng station sa driver na ito.',
+  laterPaySlip: 'Kasama ito sa mas bagong payslip. Bawiin muna ang payslip na iyon.',
 };
