@@ -60,7 +60,7 @@ export const phone = {
   },
   progress: {
     byText: '{{delivered}}/{{total}} by text at {{time}}',
-    onPhone: 'On the phone since {{time}}',
+    onPhone: 'On the phone',
     fromPhone: 'From the phone at {{time}}',
     here: 'Marked here',
     lower: 'A text at {{time}} said {{delivered}} delivered and {{cash}} in cash. This run has less.',

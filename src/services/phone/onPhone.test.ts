@@ -207,6 +207,25 @@ describe('a pass', () => {
     expect((await phone.sheet()).stops[0]).toMatchObject({ outcome: 'pending', toCollectCentavos: 7500 });
   });
 
+  it('lets the driver undo a stop whose advance a later sale used, with no owner there', async () => {
+    const { phone, runId } = await sent();
+    await phone.deliver('Ana', { tendered: { cashCentavos: 10000, ewalletCentavos: 0, extra: 'keep' } });
+    const [stop, customerId] = [await phone.stopFor('Ana'), (await phone.sheet()).stops[0]!.customer!.id];
+    phone.setClock('2027-01-15T09:30');
+    await phone.call(addRoadStop, {
+      key: key(),
+      runId,
+      customerId,
+      items: [{ productId: GALLON, qty: 1 }],
+      door: {},
+    });
+    await phone.call(undoStop, stop);
+    expect((await phone.sheet()).stops[0]).toMatchObject({
+      toCollectCentavos: 7500,
+      oldBalanceCentavos: 2500,
+    });
+  });
+
   it('carries a visit that came to nothing back, so that the run can end', async () => {
     const { tablet, phone, runId } = await planned();
     await tablet.call(addRoadStop, {

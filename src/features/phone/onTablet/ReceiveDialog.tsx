@@ -61,7 +61,7 @@ export function ReceiveDialog({
       ({ runId, done }) => {
         announce(t('phone.report.accepted'));
         onClose();
-        go.to(done && isOwner ? 'Remit' : 'Run', { id: runId });
+        go.to(done ? 'Remit' : 'Run', { id: runId });
       },
       as,
     );

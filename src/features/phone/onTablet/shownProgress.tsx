@@ -33,7 +33,7 @@ export function useShownProgress({ run, progress }: RunSheet): ShownProgress {
     return { progress, source, onPhone: progress.pending > 0 };
   }
   if (sent && sent.sentAt >= lastMovedAt)
-    return { progress, source: t('phone.progress.onPhone', { time: timeText(sent.sentAt) }), onPhone: true };
+    return { progress, source: t('phone.progress.onPhone'), onPhone: true };
   return { progress, source: lastMovedAt ? t('phone.progress.here') : undefined, onPhone: false };
 }
 
