@@ -1,8 +1,10 @@
-import { addDays, checkDay, monthOf, type Day, type DayRange } from '../days';
+import dayjs from 'dayjs';
+
+import { addDays, checkDay, daysBetween, dayOf, monthOf, type Day, type DayRange } from '../days';
 import { demand } from '../refusal';
 
-/** A year at 150 orders a day, with room to spare. The whole workbook is built in memory. */
-export const MAX_REPORT_ORDERS = 60_000;
+/** Ten years at 150 orders a day, with room to spare. */
+export const MAX_REPORT_ORDERS = 600_000;
 
 export function checkRange(range: DayRange): DayRange {
   demand(checkDay(range.from) <= checkDay(range.to), 'rangeBackwards');
@@ -12,6 +14,16 @@ export function checkRange(range: DayRange): DayRange {
 export function checkReportSize(orders: number): number {
   demand(orders <= MAX_REPORT_ORDERS, 'reportTooLong');
   return orders;
+}
+
+/** As many whole months, for a range of whole months. Otherwise as many days. */
+export function periodBefore({ from, to }: DayRange): DayRange {
+  const first = dayjs(from);
+  const wholeMonths = monthOf(from).from === from && monthOf(to).to === to;
+  const start = wholeMonths
+    ? first.subtract(dayjs(monthOf(to).from).diff(first, 'month') + 1, 'month')
+    : first.subtract(daysBetween(from, to) + 1, 'day');
+  return { from: dayOf(start.toDate()), to: addDays(from, -1) };
 }
 
 export function usualRanges(today: Day): (DayRange & { name: 'thisMonth' | 'lastMonth' | 'thisYear' })[] {

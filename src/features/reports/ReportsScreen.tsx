@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { Rows } from '../../components/Card';
+import { Rows, Section } from '../../components/Card';
 import { byRule, checks } from '../../components/fields/checks';
 import { DateField } from '../../components/fields/DateField';
 import type { IconName } from '../../components/Icon';
-import { Grid } from '../../components/Layout';
+import { Columns, Grid, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Pills } from '../../components/Pills';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
-import type { CommandState, ReadState } from '../../components/States';
+import { Loaded, type ReadState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useWindowSize } from '../../design/windowSize';
 import type { Day, DayRange } from '../../domain/days';
@@ -19,15 +18,18 @@ import { checkRange, MAX_REPORT_ORDERS, usualRanges } from '../../domain/reports
 import { errorText, t } from '../../i18n';
 import { reportWords } from '../../i18n/en/reports';
 import { numberText } from '../../i18n/format';
-import type { ReportProgress } from '../../services/reports/reports';
+import type { ReportRequest } from '../../services/reports/reports';
+import type { ReportSummary } from '../../services/reports/summary';
+import { JobProgress, type JobRunner } from '../backup';
+import { SummaryTable } from './SummaryTable';
 
 interface ReportsScreenProps {
   today: Day;
   range: DayRange;
   /** The number of orders in the range. It fails for a range that cannot be exported. */
   size: ReadState<number>;
-  progress: ReportProgress | undefined;
-  command: CommandState;
+  summary: ReadState<ReportSummary>;
+  job: JobRunner<ReportRequest, string>;
   onRange: (range: DayRange) => void;
   onExport: () => void;
 }
@@ -38,27 +40,16 @@ const TABS: [keyof typeof reportWords.tabs, IconName][] = [
   ['orders', 'file-text'],
   ['expenses', 'credit-card'],
   ['receivables', 'clock'],
+  ['days', 'calendar'],
+  ['sums', 'inbox'],
 ];
-
-function Working({ ordersRead, orders }: ReportProgress): ReactElement {
-  const label = t('common.loading');
-  return (
-    <>
-      <Text look="caption" tone="quiet">
-        {label}
-      </Text>
-      {/* Reading is the first half of the work. Writing is one call, which tells nothing until it ends. */}
-      <ProgressBar label={label} done={ordersRead} total={2 * orders} />
-    </>
-  );
-}
 
 export function ReportsScreen({
   today,
   range,
   size,
-  progress,
-  command,
+  summary,
+  job,
   onRange,
   onExport,
 }: ReportsScreenProps): ReactElement {
@@ -70,52 +61,71 @@ export function ReportsScreen({
     size.error && !fromError && !toError ? errorText(size.error, t('common.notRead')) : undefined;
   const footer = (
     <>
-      <Notice text={command.error} />
-      {progress && <Working {...progress} />}
+      <Notice text={job.error} />
+      {job.output !== undefined && !job.error && (
+        <Text look="caption" tone="success">
+          {t('reports.made')}
+        </Text>
+      )}
+      <JobProgress progress={job.progress} cancel={job.cancel} />
       <Button
         label={t('reports.export')}
         icon="share"
         kind="solid"
-        disabled={Boolean(fromError ?? toError ?? sizeError ?? progress)}
-        busy={command.busy}
+        disabled={Boolean(fromError ?? toError ?? sizeError)}
+        busy={job.busy}
         onPress={onExport}
         testID="report-export"
       />
     </>
   );
   return (
-    <Page title={t('common.screens.reports')} narrow footer={footer}>
-      <Pills
-        label={t('reports.quick')}
-        options={usual.map(({ name }) => ({ value: name, label: t(`reports.${name}`) }))}
-        value={usual.find(({ from, to }) => from === range.from && to === range.to)?.name}
-        onChange={(name) => onRange(usual.find((each) => each.name === name) ?? range)}
-      />
-      <Grid columns={wide ? 2 : 1}>
-        <DateField
-          label={t('common.from')}
-          value={range.from}
-          error={fromError}
-          onChange={(from) => onRange({ from, to: range.to })}
-        />
-        <DateField
-          label={t('common.to')}
-          value={range.to}
-          error={toError}
-          onChange={(to) => onRange({ from: range.from, to })}
-        />
-      </Grid>
-      <Notice text={sizeError} />
-      <Text look="caption" tone="quiet">
-        {size.data !== undefined &&
-          t('reports.size', { orders: numberText(size.data), most: numberText(MAX_REPORT_ORDERS) })}
-      </Text>
-      <Text>{t('reports.intro')}</Text>
-      <Rows>
-        {TABS.map(([tab, icon]) => (
-          <Row key={tab} icon={icon} title={reportWords.tabs[tab]} detail={t(`reports.holds.${tab}`)} />
-        ))}
-      </Rows>
+    <Page title={t('common.screens.reports')} footer={footer}>
+      <Columns>
+        <>
+          <Stack>
+            <Pills
+              label={t('reports.quick')}
+              options={usual.map(({ name }) => ({ value: name, label: t(`reports.${name}`) }))}
+              value={usual.find(({ from, to }) => from === range.from && to === range.to)?.name}
+              onChange={(name) => onRange(usual.find((each) => each.name === name) ?? range)}
+            />
+            <Grid columns={wide ? 2 : 1}>
+              <DateField
+                label={t('common.from')}
+                value={range.from}
+                error={fromError}
+                onChange={(from) => onRange({ from, to: range.to })}
+              />
+              <DateField
+                label={t('common.to')}
+                value={range.to}
+                error={toError}
+                onChange={(to) => onRange({ from: range.from, to })}
+              />
+            </Grid>
+            <Notice text={sizeError} />
+          </Stack>
+          {!fromError && !toError && (
+            <Section title={t('reports.summary')}>
+              <Loaded state={summary}>{(data) => <SummaryTable {...data} />}</Loaded>
+            </Section>
+          )}
+        </>
+        <Section title={t('reports.spreadsheet')}>
+          <Text>{t('reports.intro')}</Text>
+          <Rows>
+            {TABS.map(([tab, icon]) => (
+              <Row key={tab} icon={icon} title={reportWords.tabs[tab]} detail={t(`reports.holds.${tab}`)} />
+            ))}
+          </Rows>
+          {size.data !== undefined && !size.error && (
+            <Text look="caption" tone="quiet">
+              {t('reports.size', { orders: numberText(size.data), most: numberText(MAX_REPORT_ORDERS) })}
+            </Text>
+          )}
+        </Section>
+      </Columns>
     </Page>
   );
 }

@@ -1,68 +1,60 @@
-import type { LedgerOrder } from '../../data/queries/reports';
-import type { Store } from '../../data/store';
 import type { DayRange } from '../../domain/days';
 import { checkRange, checkReportSize, MAX_REPORT_ORDERS } from '../../domain/reports/reportRange';
-import { emptyFolder, writeWhole } from '../files';
+import { demandFreeSpace } from '../backup/freeSpace';
+import { fromSnapshot } from '../backup/longWork';
+import { between, type Watch } from '../backup/pace';
+import { UNFINISHED_FOLDER } from '../backup/storedBackups';
+import { closing, emptyFolder } from '../files';
 import { read, task } from '../useCase';
-import { orderRow, reportTabs } from './tabs';
+import { readFacts } from './facts';
+import { streamWorkbook } from './streamedWorkbook';
+import { reportTabs } from './tabs';
 import type { ReportWords } from './words';
-import { writeWorkbook, type CellRow } from './workbook';
 
 export const REPORT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const REPORTS_FOLDER = 'reports';
-const ORDERS_A_PAGE = 1000;
+const UNFINISHED = `${UNFINISHED_FOLDER}/report`;
+/** A generous guess at an order's row and its sum's, packed. */
+const BYTES_AN_ORDER = 150;
+/** The share of the time that adding up the days takes. It only shapes the progress bar. */
+const FACTS_SHARE = 0.1;
 
-export interface ReportProgress {
-  /** When all the orders are read, the file is being written. */
-  ordersRead: number;
-  orders: number;
-}
-
-export interface ReportRequest {
+export interface ReportRequest extends Watch {
   range: DayRange;
   words: ReportWords;
-  onProgress?(progress: ReportProgress): void;
-}
-
-async function ordersIn(store: Store, range: DayRange): Promise<number> {
-  return checkReportSize(await store.reports.countOrders(checkRange(range), MAX_REPORT_ORDERS + 1));
 }
 
 /** How many orders a report of these days would list. It refuses a range that exporting would refuse. */
-export const reportSize = read('manage', ({ store }, range: DayRange) => ordersIn(store, range));
-
-async function readOrders(store: Store, { range, words, onProgress }: ReportRequest): Promise<CellRow[]> {
-  const orders = await ordersIn(store, range);
-  const names = new Map((await store.records.all('products')).map(({ id, name }) => [id, name]));
-  const rows: CellRow[] = [];
-  let page: LedgerOrder[] = [];
-  do {
-    page = await store.reports.orders(range, ORDERS_A_PAGE, page.at(-1)?.record);
-    rows.push(...page.map((order) => orderRow(order, names, words)));
-    onProgress?.({ ordersRead: rows.length, orders });
-    // On Hermes only a timer lets the screen draw.
-    await new Promise((resolve) => setTimeout(resolve, 0));
-  } while (page.length === ORDERS_A_PAGE);
-  return rows;
-}
+export const reportSize = read('manage', async ({ store }, range: DayRange) =>
+  checkReportSize(await store.reports.countOrders(checkRange(range), MAX_REPORT_ORDERS + 1)),
+);
 
 /** Makes the spreadsheet and gives its path. It stays until the next one, as another app may read it late. */
-export const exportReport = task('manage', async ({ repository, devices, today }, request: ReportRequest) => {
-  const { range, words } = request;
-  // One turn at the repository, so that no sale lands between two tabs.
-  const facts = await repository.read(async (store) => ({
-    orderRows: await readOrders(store, request),
-    stationName: (await store.records.station())?.name ?? '',
-    figures: await store.figures.period(range),
-    categories: await store.expenses.categoryTotals(range),
-    products: await store.reports.productSales(range),
-    expenses: await store.reports.expenses(range),
-    debtors: await store.customers.debtors(),
-  }));
-  const bytes = await writeWorkbook(reportTabs({ ...facts, range, today }, words));
-  const path = `${REPORTS_FOLDER}/report-${range.from}-to-${range.to}.xlsx`;
-  await emptyFolder(devices.files, REPORTS_FOLDER);
-  await writeWhole(devices.files, path, bytes);
+export const exportReport = task('manage', async (context, { range, words, ...watch }: ReportRequest) => {
+  const { devices, today } = context;
+  const { files } = devices;
+  const path = `${REPORTS_FOLDER}/report-${checkRange(range).from}-to-${range.to}.xlsx`;
+  await fromSnapshot(context, watch, async ({ store, paceOf }) => {
+    const pace = paceOf('reading');
+    const facts = await readFacts(store, range, today, between(pace, 0, FACTS_SHARE));
+    await demandFreeSpace(files, facts.orders * BYTES_AN_ORDER);
+    const { tabs, done } = await reportTabs(store, facts, words);
+    const writing = between(pace, FACTS_SHARE, 1);
+    try {
+      await closing(await files.create(UNFINISHED), (file) =>
+        streamWorkbook(
+          tabs,
+          (bytes) => file.write(bytes),
+          devices.now(),
+          () => writing(done()),
+        ),
+      );
+      await emptyFolder(files, REPORTS_FOLDER);
+      await files.move(UNFINISHED, path);
+    } finally {
+      await files.remove(UNFINISHED);
+    }
+  });
   return path;
 });

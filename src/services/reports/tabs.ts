@@ -1,123 +1,99 @@
-import type { Debtor } from '../../data/queries/customers';
-import type { CategoryTotal } from '../../data/queries/expenses';
-import type { PeriodFigures } from '../../data/queries/figures';
-import type { LedgerOrder, ProductSales } from '../../data/queries/reports';
-import type { Day, DayRange } from '../../domain/days';
-import { shownStatusOf } from '../../domain/orders/orderFilter';
-import { balanceOf } from '../../domain/orders/orderState';
-import { figureLess, type Figure } from '../../domain/pesos';
-import { sumOf } from '../../domain/quantity';
+import type { CollectedSum, LedgerOrder } from '../../data/queries/reports';
+import type { Store } from '../../data/store';
+import type { Day } from '../../domain/days';
 import type { Expense } from '../../domain/records';
+import type { ReportFacts } from './facts';
+import {
+  dayColumns,
+  dayRow,
+  debtorRow,
+  expenseRow,
+  orderRow,
+  productRows,
+  summaryRows,
+  sumRow,
+} from './rows';
+import { ROWS_A_PAGE, type NextPage, type PagedTab } from './streamedWorkbook';
 import type { ReportWords } from './words';
-import { date, money, text, whole, type Cell, type CellRow, type Tab } from './workbook';
+import type { CellRow } from './workbook';
 
-/** All that a report shows, read at one moment. */
-export interface ReportFacts {
-  stationName: string;
-  range: DayRange;
-  today: Day;
-  figures: PeriodFigures;
-  categories: CategoryTotal[];
-  products: ProductSales[];
-  /** Already cells, since there can be tens of thousands. */
-  orderRows: CellRow[];
-  expenses: Expense[];
-  debtors: Debtor[];
+/** Several pages at once, since in a browser each read is a trip to another thread. */
+export const RECORDS_A_READ = 4 * ROWS_A_PAGE;
+
+function pagesOfList<Item>(items: readonly Item[], rowOf: (item: Item) => CellRow): NextPage {
+  let at = 0;
+  return async () => items.slice(at, (at += ROWS_A_PAGE)).map(rowOf);
 }
 
-function flag(record: { flagged?: boolean | number | null }, words: ReportWords): Cell | undefined {
-  return record.flagged ? text(words.flagged) : undefined;
-}
-
-export function orderRow(
-  { record: order, customerName }: LedgerOrder,
-  productNames: ReadonlyMap<number, string>,
-  words: ReportWords,
-): CellRow {
-  const items = order.lines.map((line) => `${line.qty} × ${productNames.get(line.productId)}`);
-  const isSale = order.status !== 'cancelled' && !order.opening;
-  return [
-    whole(order.number),
-    date(order.day),
-    text(customerName ?? words.type.walkin),
-    order.opening ? undefined : text(words.type[order.type]),
-    text(words.status[shownStatusOf(order)]),
-    text(order.opening ? words.opening : items.join(', ')),
-    money(order.totalCentavos),
-    money(isSale ? order.totalCentavos : 0),
-    money(order.paidCentavos),
-    money(balanceOf(order)),
-    flag(order, words),
-  ];
-}
-
-function summaryRows(facts: ReportFacts, words: ReportWords): CellRow[] {
-  const { summary, meaning } = words;
-  const { sales, cash, ewallet, collected, expenses } = facts.figures;
-  const unpaid = {
-    centavos: sumOf(facts.debtors, (debtor) => debtor.balanceCentavos),
-    flagged: facts.debtors.some((debtor) => debtor.flagged),
+function pagesOfQuery<Item>(
+  readAfter: (last?: Item) => Promise<Item[]>,
+  rowOf: (item: Item) => CellRow,
+): { nextPage: NextPage; last(): Item | undefined } {
+  let unwritten: Item[] = [];
+  let last: Item | undefined;
+  return {
+    async nextPage() {
+      if (unwritten.length === 0) unwritten = await readAfter(last);
+      const page = unwritten.splice(0, ROWS_A_PAGE);
+      last = page.at(-1) ?? last;
+      return page.map(rowOf);
+    },
+    last: () => last,
   };
-  const line = (label: string, figure: Figure, note?: string): CellRow => [
-    text(label),
-    money(figure.centavos),
-    text(note),
-    flag(figure, words),
-  ];
-  const part = (label: string, figure: Figure): CellRow => line(`    ${label}`, figure);
-  return [
-    [text(summary.from), date(facts.range.from)],
-    [text(summary.to), date(facts.range.to)],
-    [text(summary.madeOn), date(facts.today)],
-    [],
-    line(summary.sales, sales, meaning.sales),
-    [],
-    line(summary.collected, collected, meaning.collected),
-    part(summary.cash, cash),
-    part(summary.ewallet, ewallet),
-    [],
-    line(summary.expenses, expenses),
-    ...facts.categories.map(({ category, total }) => part(category, total)),
-    [],
-    line(summary.netProfit, figureLess(collected, expenses), meaning.netProfit),
-    [],
-    line(summary.unpaid, unpaid, meaning.unpaid),
-  ];
 }
 
-function productRows({ products, figures }: ReportFacts, words: ReportWords): CellRow[] {
-  const rows = products.map((sold) => [text(sold.name), whole(sold.qty), money(sold.revenueCentavos)]);
-  // An amount that a backup could not read can leave an order's total apart from its lines.
-  const apart = figures.sales.centavos - sumOf(products, (sold) => sold.revenueCentavos);
-  return apart === 0 ? rows : [...rows, [text(words.flagged), undefined, money(apart)]];
+export interface ReportTabs {
+  tabs: PagedTab[];
+  /** How much of the rows has been read, from 0 to 1. */
+  done(): number;
 }
 
-export function reportTabs(facts: ReportFacts, words: ReportWords): Tab[] {
-  const table = (tab: keyof ReportWords['titles'], rows: CellRow[]): Tab => ({
+export async function reportTabs(store: Store, facts: ReportFacts, words: ReportWords): Promise<ReportTabs> {
+  const { range, days } = facts;
+  const names = new Map((await store.records.all('products')).map(({ id, name }) => [id, name]));
+  const places = new Map<Day | undefined, number>(days.map(({ day }, index) => [day, index / days.length]));
+  const orders = pagesOfQuery<LedgerOrder>(
+    (after) => store.reports.orders(range, RECORDS_A_READ, after?.record),
+    (order) => orderRow(order, names, words),
+  );
+  const expenses = pagesOfQuery<Expense>(
+    (after) => store.reports.expenses(range, RECORDS_A_READ, after),
+    (expense) => expenseRow(expense, words),
+  );
+  const sums = pagesOfQuery<CollectedSum>(
+    (after) => store.reports.collectedSums(range, RECORDS_A_READ, after?.record),
+    (sum) => sumRow(sum, words),
+  );
+  const placeOf = (listed?: LedgerOrder | CollectedSum): number => places.get(listed?.record.day) ?? 0;
+
+  const table = (tab: keyof ReportWords['titles'], nextPage: NextPage): PagedTab => ({
     name: words.tabs[tab],
     titles: words.titles[tab],
-    rows,
+    nextPage,
   });
-  const expenseRows = facts.expenses.map((expense) => [
-    date(expense.date),
-    text(expense.category),
-    money(expense.amountCentavos),
-    text(expense.note),
-    flag(expense, words),
-  ]);
-  const debtorRows = facts.debtors.map((debtor) => [
-    text(debtor.name),
-    text(debtor.phone),
-    whole(debtor.orders),
-    money(debtor.balanceCentavos),
-    date(debtor.oldestDay),
-    flag(debtor, words),
-  ]);
-  return [
-    { name: words.tabs.summary, intro: facts.stationName, rows: summaryRows(facts, words) },
-    table('products', productRows(facts, words)),
-    table('orders', facts.orderRows),
-    table('expenses', expenseRows),
-    { ...table('receivables', debtorRows), intro: words.everyoneWhoOwes },
-  ];
+  const asTheyAre = (rows: CellRow[]): NextPage => pagesOfList(rows, (row) => row);
+  const columns = dayColumns(facts);
+  return {
+    tabs: [
+      { name: words.tabs.summary, intro: facts.stationName, nextPage: asTheyAre(summaryRows(facts, words)) },
+      table('products', asTheyAre(productRows(facts, words))),
+      table('orders', orders.nextPage),
+      table('expenses', expenses.nextPage),
+      {
+        ...table(
+          'receivables',
+          pagesOfList(facts.debtors, (debtor) => debtorRow(debtor, words)),
+        ),
+        intro: words.everyoneWhoOwes,
+      },
+      {
+        name: words.tabs.days,
+        titles: [words.date, ...columns.map((name) => words.summary[name])],
+        nextPage: pagesOfList(days, (day) => dayRow(day, columns, words)),
+      },
+      table('sums', sums.nextPage),
+    ],
+    // These two take nearly all of the time, in about equal parts.
+    done: () => (placeOf(orders.last()) + placeOf(sums.last())) / 2,
+  };
 }
