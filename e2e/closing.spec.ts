@@ -68,7 +68,7 @@ test('the owner ticks cash given back, and staff count without seeing what is ex
   await expect(byId(page, 'cash-back')).toHaveCount(0);
 
   await switchProfile(page, COUNTER_HAND);
-  await page.goto('/close');
+  await byId(page, 'close-day').click();
   await byId(page, 'close-pieces').click();
   await byId(page, 'pieces-100000').fill('2');
   await byId(page, 'pieces-2000').fill('3');

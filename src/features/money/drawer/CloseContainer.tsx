@@ -11,7 +11,7 @@ import { Fact } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { announce } from '../../../components/Toasts';
 import { useGo } from '../../../context/navigation';
-import { useStation } from '../../../context/session';
+import { useStation, useToday } from '../../../context/session';
 import { useLive } from '../../../context/useLive';
 import { overOrShort } from '../../../domain/money/drawer/lines';
 import { t } from '../../../i18n';
@@ -19,6 +19,7 @@ import { closeResultText } from '../../../i18n/drawerText';
 import { dayText, timeText } from '../../../i18n/format';
 import { shareText } from '../../../native/shareText';
 import { closeReport, type CloseReport } from '../../../services/money/drawer/closing';
+import { BackupOffer } from '../../backup';
 import { useNameOf } from '../figures/SumRows';
 import { closeText, outcomeOf, piecesText, toldLater } from './closeText';
 import { Hint } from './Listed';
@@ -51,7 +52,7 @@ function Result({ close }: Pick<CloseReport, 'close'>): ReactElement {
 
 function ClosePage({ report }: { report: CloseReport }): ReactElement {
   const { close, moves } = report;
-  const [go, nameOf, { station }] = [useGo(), useNameOf(), useStation()];
+  const [go, nameOf, { station }, today] = [useGo(), useNameOf(), useStation(), useToday()];
   const [error, setError] = useState<string>();
   const later = toldLater(report, nameOf);
   const share = (): void => {
@@ -75,6 +76,7 @@ function ClosePage({ report }: { report: CloseReport }): ReactElement {
       <Columns>
         <>
           <Result close={close} />
+          {close.day === today && <BackupOffer />}
           {later.length > 0 && (
             <Section title={t('money.drawer.later')}>
               <ToldList items={later} testID="later-row" />

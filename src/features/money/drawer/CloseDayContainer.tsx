@@ -8,7 +8,7 @@ import { LoadedPage } from '../../../components/LoadedPage';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { useGo } from '../../../context/navigation';
-import { useSaveKey } from '../../../context/session';
+import { useGate, useSaveKey } from '../../../context/session';
 import { useCommand } from '../../../context/useCommand';
 import { useLive } from '../../../context/useLive';
 import { worthOf, type Pieces } from '../../../domain/money/drawer/closing';
@@ -17,6 +17,7 @@ import { typedPesos } from '../../../domain/pesos';
 import { countOf, readDraft, type CountDraft } from '../../../forms/money/drawer/countDraft';
 import { t } from '../../../i18n';
 import { closeDay, drawerNow, type DrawerNow } from '../../../services/money/drawer/closing';
+import { backUpAfterClosing } from '../../backup';
 import { CountCard } from './CountCard';
 import { BackdatedSection, DriversSection, MovesSection } from './OpenSections';
 import { PiecesDialog } from './PiecesDialog';
@@ -27,7 +28,7 @@ const BLANK: CountDraft = { float: '', counted: '', left: '', note: '' };
 
 function CloseDay({ drawer }: { drawer: DrawerNow }): ReactElement {
   const { last, owner } = drawer;
-  const [go, [key], saving] = [useGo(), useSaveKey(), useCommand(closeDay)];
+  const [go, gate, [key], saving] = [useGo(), useGate(), useSaveKey(), useCommand(closeDay)];
   const { control, formState, handleSubmit, setValue, trigger } = useForm({
     mode: 'all',
     defaultValues: BLANK,
@@ -40,9 +41,10 @@ function CloseDay({ drawer }: { drawer: DrawerNow }): ReactElement {
   useEffect(() => void trigger('left'), [countedCentavos, trigger]);
 
   const save = handleSubmit((draft) =>
-    saving.run({ ...countOf(draft, last?.leftCentavos, pieces), key }, ({ id }) =>
-      go.instead('Close', { id }),
-    ),
+    saving.run({ ...countOf(draft, last?.leftCentavos, pieces), key }, ({ id }) => {
+      backUpAfterClosing(gate);
+      go.instead('Close', { id });
+    }),
   );
   const takePieces = (counted: Pieces): void => {
     setPieces(counted);

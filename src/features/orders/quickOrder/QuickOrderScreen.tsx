@@ -8,6 +8,7 @@ import { Page, Scroll } from '../../../components/Page';
 import { space } from '../../../design/tokens';
 import { useWindowSize } from '../../../design/windowSize';
 import { t } from '../../../i18n';
+import { StaffCloseDayButton } from '../../money';
 import { ProductTiles } from './ProductTiles';
 import { RecentCustomers } from './RecentCustomers';
 import { TicketCustomer } from './TicketCustomer';
@@ -46,6 +47,7 @@ export function QuickOrderScreen(props: TicketProps): ReactElement {
           <TicketDelivery {...props} />
           <TicketOptions {...props} />
         </Card>
+        <StaffCloseDayButton />
       </Page>
     );
   }
@@ -57,6 +59,7 @@ export function QuickOrderScreen(props: TicketProps): ReactElement {
             <Stack gap="lg" style={{ padding: gutter }}>
               <ProductTiles {...props} />
               <RecentCustomers onPick={props.onCustomer} />
+              <StaffCloseDayButton />
             </Stack>
           </Scroll>
         </Stack>

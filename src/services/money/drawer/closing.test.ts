@@ -126,6 +126,15 @@ describe('a close', () => {
     expect(await failedChecks()).toEqual([]);
   });
 
+  it('expects a run that version 1 remitted earlier on the same day', async () => {
+    const { call, run, connection, expected, close, failedChecks } = await station();
+    await call(confirmRemittance, { runId: await run(), cashCentavos: 48000, spentCentavos: 10000 });
+    await connection.execute('DELETE FROM drawerMoves; UPDATE runs SET receivedCashCentavos = NULL');
+    expect(await expected()).toBe(98000);
+    expect((await close(98000)).expectedCentavos).toBe(98000);
+    expect([await expected(), await failedChecks()]).toEqual([50000, []]);
+  });
+
   it('is saved once, and refuses a bad count', async () => {
     const { call, close } = await station();
     for (const counted of [-1, 0.5, NaN, 100_000_001])

@@ -5,8 +5,9 @@ import * as rules from '../../../domain/money/drawer/closing';
 import { drawerLines, type Close, type DrawerLine } from '../../../domain/money/drawer/lines';
 import { sumOf } from '../../../domain/quantity';
 import { demand } from '../../../domain/refusal';
+import { cashHandedOver, receiveCash } from '../../../domain/runs/remittance';
 import { PAGE_SIZE, pageOf } from '../../paging';
-import { command, keyIn, read } from '../../useCase';
+import { command, keyIn, read, type CommandContext } from '../../useCase';
 
 export { MOST_LISTED } from '../../../data/queries/money/drawer/drawer';
 export type { ChangeEntry, MoveEntry, RunCash, SumEntry };
@@ -65,19 +66,37 @@ export const drawerNow = read('counter', async ({ store, actor, today }): Promis
     categories: (await store.records.station())?.expenseCategories ?? [],
   };
   if (actor.role !== 'owner') return { ...common, moves: moves.filter(({ kind }) => kind === 'paidOut') };
+  const cash = await drawer.cash(period);
+  const unmoved = last ? [] : await drawer.remittedWithoutMove(today);
+  const fromRuns = { kind: 'runCash', centavos: sumOf(unmoved, cashHandedOver) } as const;
   const owner = {
     ...(await reviewOf(store, period)),
-    lines: drawerLines(await drawer.cash(period)),
+    lines: drawerLines({ ...cash, moves: [...cash.moves, fromRuns] }),
     backdated: await backdatedCash(store, period),
   };
   return { ...common, moves, owner };
 });
+
+/** Lets a first close on the day of the upgrade expect what drivers handed in earlier that day. */
+async function receiveEarlierRuns({ store, book }: Pick<CommandContext, 'store' | 'book'>): Promise<void> {
+  const remittances = await store.money.drawer.remittedWithoutMove(book.today);
+  book.load(
+    'runs',
+    await store.records.findMany(
+      'runs',
+      remittances.map(({ runId }) => runId),
+    ),
+  );
+  for (const remittance of remittances) receiveCash(book, remittance.runId, cashHandedOver(remittance));
+  await store.records.apply(book.takeChanges());
+}
 
 export const closeDay = command(
   'counter',
   async ({ store, book }, count: rules.Count) => {
     const { drawer, closes } = store.money;
     const last = await closes.last();
+    if (!last) await receiveEarlierRuns({ store, book });
     const period = await drawer.openPeriod(last, book.today);
     const open = {
       ...period,

@@ -1,8 +1,8 @@
-import type { Day } from '../../../../domain/days';
+import { addDays, type Day } from '../../../../domain/days';
 import type { Period } from '../../../../domain/money/drawer/closing';
 import type { Close, DrawerCash } from '../../../../domain/money/drawer/lines';
 import type { DrawerMove } from '../../../../domain/money/drawer/moves';
-import type { OrderChange } from '../../../../domain/records';
+import type { OrderChange, Remittance } from '../../../../domain/records';
 import { UNREMITTED } from '../../../conditions';
 import type { SqlValue } from '../../../connection';
 import { Queries, sparseIndex } from '../../../sql';
@@ -44,6 +44,7 @@ export class DrawerQueries extends Queries {
     sparseIndex('drawerMoves', 'sumId'),
     sparseIndex('drawerMoves', 'correctsId'),
     'CREATE INDEX orderChanges_day ON orderChanges (day);',
+    'CREATE INDEX remittances_at ON remittances (at);',
   ];
 
   private readonly takings = new TakingsQueries(this.connection);
@@ -73,6 +74,15 @@ export class DrawerQueries extends Queries {
     if (last) return period;
     const todays = await this.connection.query<{ id: number }>('SELECT id FROM sums WHERE day = ?1', [today]);
     return { ...period, firstSumIds: todays.map(({ id }) => id) };
+  }
+
+  /** The day's remittances that version 1 recorded. It kept no drawer, so their cash has no move. */
+  remittedWithoutMove(day: Day): Promise<Remittance[]> {
+    return this.select(
+      'remittances',
+      `remittances WHERE at >= ?1 AND at < ?2 AND (SELECT receivedCashCentavos FROM runs WHERE id = runId) IS NULL`,
+      [day, addDays(day, 1)].map((each) => new Date(`${each}T00:00:00`).toISOString()),
+    );
   }
 
   /** For the open period only: a sum can be voided after its close. */
