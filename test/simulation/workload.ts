@@ -6,11 +6,12 @@ import * as inventory from './areas/inventory';
 import * as maintenance from './areas/maintenance';
 import * as money from './areas/money';
 import * as orders from './areas/orders';
+import * as pay from './areas/pay';
 import * as runs from './areas/runs';
 import { Books } from './books';
 import { picker, type Work } from './picker';
 
-const AREAS = [customers, expenses, inventory, maintenance, money, orders, runs];
+const AREAS = [customers, expenses, inventory, maintenance, money, orders, pay, runs];
 
 /** The books with every area's entries. An entry for work that gives change returns it. */
 export function newAuditor(): Books {
