@@ -107,6 +107,8 @@ test('a run goes to a phone and comes back through the two cameras', async ({
     await byId(phone, 'drive-rest').click();
     await byId(phone, 'dialog-action').click();
     await byId(phone, 'drive-remit').click();
+    await expect(byId(phone, 'code-done')).toBeVisible();
+    expect(await byText(phone, /not marked yet/).count()).toBe(0);
     await openTab(tablet, 'deliveries');
     await byId(tablet, 'run-receive').click();
     await film(phone, tablet);

@@ -101,7 +101,7 @@ export const phone = {
       customerBack: 'This customer was deleted, and is back.',
       customerAdded: 'Added as a new customer.',
       customerFound: 'Added by name on the road, and taken to be the customer of that name.',
-      reclaimed: 'The order had left this run. It is back on it, delivered.',
+      reclaimed: 'The tablet had it as failed, or off this run. It is now delivered on this run.',
       elsewhere:
         'The order was also delivered apart from this run. This delivery becomes a new order, and its money stays with this run.',
       raised: 'The tablet had {{tablet}}. The phone’s mark replaces it: {{phone}}.',

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 
 import { LoadedPage } from '../../../components/LoadedPage';
@@ -35,6 +36,10 @@ export function PhoneHome({ LoadSheet, onHandedOver }: PhoneHomeProps): ReactEle
   const progress = useCommand(writeProgress);
   const handedBack = useCommand(confirmHandedBack);
   const onClose = onHandedOver ?? ((): void => setOpen(undefined));
+
+  // Stops are marked while this screen is away, and it must not come back showing the run as it was.
+  const client = useQueryClient();
+  useEffect(() => () => client.removeQueries({ queryKey: [runsOnThisPhone.id] }), [client]);
 
   const anyExpired = state.data?.anyExpired;
   useEffect(() => {
