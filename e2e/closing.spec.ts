@@ -32,8 +32,7 @@ test('the owner opens the figures, pays out, and closes the first day', async ({
   await byId(page, 'close-float').fill('500');
   await byId(page, 'drawer-paidOut').click();
   await byId(page, 'entry-amount').fill('60');
-  await byId(page, 'entry-category').click();
-  await page.getByRole('dialog').getByText('Other').click();
+  await byId(page, 'entry-category').selectOption({ label: 'Other' });
   await byId(page, 'dialog-action').click();
   await expect(byId(page, 'close-expected')).toHaveText('₱1,440.00');
   await expect(byId(page, 'close-difference')).toHaveText('−₱20.00');

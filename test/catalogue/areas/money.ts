@@ -31,10 +31,13 @@ export const MONEY = [
   // The sample's closes were counted by its counter hand.
   example(COUNTER, closing.closeReport, ({ latest }) => latest('closes')),
   example(OWNER_ONLY, closing.listCloses, () => ({})),
-  example(OWNER_ONLY, closing.assignCash, async (stage) => ({
-    sumId: await paidSale(stage, 'cash', 1),
-    assigned: false,
-  })),
+  example(OWNER_ONLY, closing.assignCash, async (stage) => {
+    await stage.repository.write(async ({ money, records }) => {
+      const [close] = await money.closes.onDays([addDays(stage.today(), -1)]);
+      await records.save('closes', [{ ...close!, countedCentavos: close!.countedCentavos + 20000 }]);
+    });
+    return { sumId: await paidSale(stage, 'cash', 1), assigned: true };
+  }),
   example(COUNTER, entries.enterCash, paidOut),
   example(
     OWNER_ONLY,
