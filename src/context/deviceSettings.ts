@@ -12,7 +12,7 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export interface DeviceSettings {
   appearance: (typeof APPEARANCES)[number];
   /** Chosen at first launch. It holds until a profile has its own. */
-  language?: Language;
+  language: Language;
   /** The language of reminders and statements. */
   letterLanguage?: Language;
   lastProfileId?: number;
@@ -24,7 +24,7 @@ export interface DeviceSettings {
 }
 
 export const useDeviceSettings = create(
-  persist((): DeviceSettings => ({ appearance: 'system' }), {
+  persist((): DeviceSettings => ({ appearance: 'system', language: 'en' }), {
     name: 'device-settings',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

@@ -16,7 +16,7 @@ export function InOwnLanguage({ launchProfileId, children }: InOwnLanguageProps)
   const { profiles } = useStation();
   const reader = useProfile() ?? profiles.find(({ id }) => id === launchProfileId);
   const firstChosen = useDeviceSettings((settings) => settings.language);
-  const wanted = reader?.language ?? firstChosen ?? 'en';
+  const wanted = reader?.language ?? firstChosen;
   const [ready, setReady] = useState(i18n.language === wanted);
   useLayoutEffect(() => void i18n.changeLanguage(wanted, () => setReady(true)), [wanted]);
   return ready ? <>{children}</> : <Busy />;

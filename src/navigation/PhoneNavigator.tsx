@@ -15,6 +15,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { FrameSlots } from '../components/Frame';
 import { Busy } from '../components/States';
 import { noteFault } from '../context/faults';
+import { useLanguage } from '../context/language';
 import { useGate, useProfile, useStation } from '../context/session';
 import { PhoneHome } from '../features/phone';
 import { DriveContainer } from '../features/runs/driving/DriveContainer';
@@ -39,6 +40,7 @@ const LINKING: LinkingOptions<ParamListBase> = {
 function PhoneScene(): ReactElement | null {
   const { name, params } = useRoute();
   const navigation = useNavigation();
+  useLanguage();
   const slots = useMemo(
     () => ({ onBack: name === 'Home' ? undefined : navigation.goBack }),
     [name, navigation],

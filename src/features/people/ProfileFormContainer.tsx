@@ -3,10 +3,13 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { FormPills, FormPin, FormText, FormToggle } from '../../components/fields/FormFields';
 import { FormPage } from '../../components/FormPage';
+import { LANGUAGE_OPTIONS } from '../../components/LanguagePills';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { NotFound } from '../../components/States';
 import { announce } from '../../components/Toasts';
+import { useDeviceSettings } from '../../context/deviceSettings';
+import { useLanguage } from '../../context/language';
 import { useGo } from '../../context/navigation';
 import { showRecoveryCode, useProfile, useStation } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
@@ -19,12 +22,15 @@ import { DriverPhones } from '../phone';
 function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role: Role }): ReactElement {
   const go = useGo();
   const save = useCommand(saveProfile);
+  const showing = useLanguage();
+  const firstChosen = useDeviceSettings((settings) => settings.language);
   const defaultValues = {
     name: '',
     role,
     active: true,
     hasPin: false,
     ...profile,
+    language: profile ? (profile.language ?? firstChosen) : showing,
     pin: '',
     lockOwner: false,
     ownerPin: '',
@@ -38,7 +44,8 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
   const mayKeepPin = profile?.hasPin === true && (chosenRole !== 'owner' || profile.role === 'owner');
 
   const onSave = (values: typeof defaultValues): void => {
-    const entry = { id: profile?.id, name: values.name, role: values.role, active: values.active };
+    const { name, role: savedRole, active, language } = values;
+    const entry = { id: profile?.id, name, role: savedRole, active, language };
     const ownerPin = offerOwnerPin && values.lockOwner ? values.ownerPin : undefined;
     save.run({ ...entry, ownerPin, pin: values.hasPin ? values.pin || undefined : null }, (saved) => {
       showRecoveryCode(saved);
@@ -70,6 +77,7 @@ function ProfileForm({ profile, role }: { profile: ProfileCard | undefined; role
         options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`), testID: `role-${value}` }))}
       />
       <Notice tone="quiet" text={t(`station.settings.profile.can.${chosenRole}`)} />
+      <FormPills control={control} name="language" label={t('common.language')} options={LANGUAGE_OPTIONS} />
       <FormToggle
         control={control}
         name="hasPin"

@@ -1,4 +1,3 @@
-export { DeviceLanguage } from './DeviceLanguage';
 export { OwnerApproval } from './OwnerApproval';
 export { PinDialog } from './PinDialog';
 export { ProfilePill } from './ProfilePill';

@@ -1,13 +1,11 @@
-import dayjs from 'dayjs';
-
-import type { t as appWords } from '..';
 import type { Movement } from '../../domain/customers/account/lines';
 import { fillWording } from '../../domain/customers/account/reminder';
 import { STATEMENT_PARTS, type Statement } from '../../domain/customers/account/statement';
 import type { Day } from '../../domain/days';
 import { pesos } from '../../domain/pesos';
-import type { Customer, Product, Station } from '../../domain/records';
-import { itemsText, joined } from '../format';
+import type { Customer, Language, Product, Station } from '../../domain/records';
+import type { t as appWords } from '..';
+import { dateText, itemsText, joined } from '../format';
 
 // What is sent to a customer takes its own `t`, since they may read another language than the app's user.
 type Words = typeof appWords;
@@ -16,8 +14,6 @@ export interface Parties {
   station: Pick<Station, 'name' | 'gcash' | 'reminderWording'>;
   customer: Pick<Customer, 'name' | 'area'>;
 }
-
-const datedText = (day: Day): string => dayjs(day).format('MMM D, YYYY');
 
 function gcashText(t: Words, { gcash }: Parties['station']): string {
   return gcash ? t('customers.account.gcash', { number: gcash }) : '';
@@ -105,7 +101,9 @@ export function wordStatement(
   { station, customer }: Parties,
   statement: Statement,
   products: readonly Product[],
+  language: Language = 'en',
 ): WordedStatement {
+  const datedText = (day: Day): string => dateText(day, 'MMM D, YYYY', language);
   const labelled = ({ label, amount }: Total): string => `${label}: ${amount}`;
   const entries = statement.lines.map((line) => ({
     day: datedText(line.record.day),

@@ -16,6 +16,7 @@ import { t } from '../../../i18n';
 import { reminderText } from '../../../i18n/customers/letters';
 import { textPhone } from '../../../native/phoneCall';
 import { letterhead } from '../../../services/customers/account';
+import { useLetterWords } from './useLetterWords';
 import { useSending } from './useSending';
 
 interface ReminderDialogProps {
@@ -31,7 +32,8 @@ export function ReminderDialog({ customer, centavos, onClose }: ReminderDialogPr
   const isOwner = useMay('manage');
   const station = useLive(letterhead);
   const { busy, error, send, share } = useSending(onClose);
-  const text = station.data && reminderText(t, { station: station.data, customer }, centavos);
+  const { words, chooser } = useLetterWords();
+  const text = station.data && words && reminderText(words, { station: station.data, customer }, centavos);
   const hasNumber = localPhones(phone).length > 0;
   const footer = text && (
     <>
@@ -62,6 +64,7 @@ export function ReminderDialog({ customer, centavos, onClose }: ReminderDialogPr
   );
   return (
     <Dialog title={t('customers.account.reminder.title', { name })} onClose={onClose} footer={footer}>
+      {!station.data?.reminderWording && chooser}
       <Loaded state={station}>
         {() => (
           <Card>

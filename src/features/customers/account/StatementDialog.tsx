@@ -22,6 +22,7 @@ import { statementText, statementTotals, wordStatement } from '../../../i18n/cus
 import { statementPage } from '../../../i18n/customers/statementPage';
 import { printPage, sharePdf } from '../../../native/print';
 import { customerStatement, letterhead } from '../../../services/customers/account';
+import { useLetterWords } from './useLetterWords';
 import { useSending } from './useSending';
 
 const PERIODS = ['lastMonth', 'thisMonth'] as const;
@@ -44,7 +45,9 @@ export function StatementDialog({ customer, products, onClose }: StatementDialog
   });
   const { busy, error, send, share } = useSending(onClose);
   const { data } = state;
-  const worded = data && (() => wordStatement(t, { ...data, customer }, data.statement, products));
+  const { language, words, chooser } = useLetterWords();
+  const worded =
+    data && words && (() => wordStatement(words, { ...data, customer }, data.statement, products, language));
   const way = { fill: true, busy, disabled: !worded };
   const toPdf = sharePdf;
   const footer = (
@@ -119,6 +122,7 @@ export function StatementDialog({ customer, products, onClose }: StatementDialog
           )}
         </Loaded>
       )}
+      {chooser}
     </Dialog>
   );
 }

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
+import { LanguagePills } from '../../../components/LanguagePills';
 import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
@@ -11,6 +12,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Fact, Row } from '../../../components/Row';
 import { Empty } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import { chooseDeviceLanguage, useLanguage } from '../../../context/language';
 import { KEPT_DAYS } from '../../../domain/phone/heldRun';
 import { isPending } from '../../../domain/runs/runState';
 import { t } from '../../../i18n';
@@ -97,6 +99,7 @@ function RunCard({ current, busy, ...on }: Props & { current: CurrentRun }): Rea
 
 export function PhoneHomeScreen(props: Props): ReactElement {
   const { title, current, earlier, loadSheet, busy, error } = props;
+  const language = useLanguage();
   const free = !current || current.handedBack;
   const scan = (
     <Button
@@ -151,6 +154,7 @@ export function PhoneHomeScreen(props: Props): ReactElement {
           </Rows>
         </Section>
       )}
+      {free && <LanguagePills value={language} onChange={chooseDeviceLanguage} />}
       {free && (
         <Button
           label={t('phone.home.leave')}

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Peso } from '../../../components/Peso';
 import { Row } from '../../../components/Row';
+import { useLanguage } from '../../../context/language';
 import type { Product } from '../../../domain/records';
 import type { StopSheet } from '../../../domain/runs/runSheet';
 import { isPending } from '../../../domain/runs/runState';
@@ -26,6 +27,7 @@ export const StopRow = memo(function StopRow({
   locked,
   onOpen,
 }: StopRowProps): ReactElement {
+  useLanguage();
   const { order } = stop;
   const row = { title: `${stop.seq}. ${stopName(stop)}`, testID: 'stop-row' };
   if (isPending(stop)) {

@@ -5,11 +5,13 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormPin, FormText } from '../../../components/fields/FormFields';
 import { IconSquare } from '../../../components/Icon';
+import { LanguagePills } from '../../../components/LanguagePills';
 import { Inline, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Fact } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { chooseDeviceLanguage, useLanguage } from '../../../context/language';
 import { t } from '../../../i18n';
 import { RestorePanel } from '../../backup';
 import { PhoneSetupButton } from '../../phone';
@@ -46,6 +48,7 @@ export function SetupScreen({
         </Stack>
       </Inline>
       <Card>
+        <LanguagePills value={useLanguage()} onChange={chooseDeviceLanguage} />
         <FormText
           control={control}
           name="name"
