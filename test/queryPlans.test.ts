@@ -12,7 +12,7 @@ import { watchedConnection, type Statement } from './support/watchedConnection';
 
 /** The tables that grow with every day of trade. */
 const HISTORY =
-  'orders|orderChanges|sums|writeOffs|payments|stockMoves|containerMoves|runs|remittances|expenses';
+  'orders|orderChanges|sums|writeOffs|payments|stockMoves|containerMoves|runs|remittances|expenses|drawerMoves|closes';
 /** Partial indexes that hold only what is still open, or flagged. */
 const BOUNDED = /INDEX (orders_unpaid|orders_flagged|orders_writtenOff|sums_unspent|runs_unremitted)\b/;
 /** These go through the whole ledger by design, and only when the owner asks. */

@@ -51,8 +51,9 @@ function Cell({ ref, onLayout, style, children }: ViewProps & { ref: Ref<View | 
     cells.add(cell);
     return () => void cells.delete(cell);
   }, [cells]);
+  // A browser reports a layout from a timer, when the row may be gone.
   return (
-    <View ref={view} onLayout={onLayout} style={style}>
+    <View ref={view} onLayout={(event) => view.current && onLayout?.(event)} style={style}>
       {children}
     </View>
   );

@@ -12,6 +12,7 @@ import { ORDERS_CHECKS } from './audit/orders';
 import { RUNS_CHECKS } from './audit/runs';
 import { STATION_CHECKS } from './audit/station';
 import type { IdRange } from './backup/relinking';
+import { PAY_CHECKS } from './runs/pay/checks';
 
 /** One record that failed a check. */
 export interface Finding {
@@ -28,6 +29,7 @@ const BY_NAME = {
   ...ORDERS_CHECKS,
   ...MONEY_CHECKS,
   ...RUNS_CHECKS,
+  ...PAY_CHECKS,
   ...INVENTORY_CHECKS,
   ...CONTAINERS_CHECKS,
   ...CUSTOMERS_CHECKS,

@@ -105,7 +105,7 @@ export function remit(book: Book, entry: HandIn): Remittance {
       date: run.date < book.stamp.day ? run.date : book.stamp.day,
       category: entered?.spentCategory ?? ROAD_CATEGORY,
       amountCentavos: spentCentavos,
-      note: `Spent on the road by ${book.get('profiles', run.driverId).name}`,
+      note: book.get('profiles', run.driverId).name,
       remittanceId: remittance.id,
     });
   }

@@ -11,6 +11,7 @@ import { isLocked, whyLocked } from '../../domain/expenses/expenses';
 import { pesos } from '../../domain/pesos';
 import type { Expense } from '../../domain/records';
 import { refusalText, t } from '../../i18n';
+import { categoryOptions } from '../../i18n/categoryText';
 import { fullDayText } from '../../i18n/format';
 
 export interface ExpenseValues {
@@ -35,7 +36,7 @@ interface Props {
 }
 
 export function ExpenseFields({ control, expense, categories, today }: Props): ReactElement {
-  const options = categories.map((category) => ({ value: category, label: category }));
+  const options = categoryOptions(categories);
   const chosen = useWatch({ control, name: 'category' });
   return (
     <>

@@ -15,6 +15,7 @@ import { useWindowSize } from '../../design/windowSize';
 import { addDays, monthOf, type Day } from '../../domain/days';
 import type { Expense } from '../../domain/records';
 import { t } from '../../i18n';
+import { categoryText } from '../../i18n/categoryText';
 import { dayText, joined, monthText } from '../../i18n/format';
 import { MonthDialog } from './MonthDialog';
 import { MonthTotals, type Spending } from './MonthTotals';
@@ -57,10 +58,16 @@ export function ExpensesScreen({
     amountCentavos,
     flagged,
     receiptId,
+    remittanceId,
   }: Expense): ReactElement => (
     <Row
-      title={category}
-      detail={joined(dayText(date, today), note, receiptId !== undefined && t('expenses.hasReceipt'))}
+      title={categoryText(category)}
+      detail={joined(
+        dayText(date, today),
+        remittanceId !== undefined && t('expenses.onRoad'),
+        note,
+        receiptId !== undefined && t('expenses.hasReceipt'),
+      )}
       onPress={() => onOpen(id)}
       testID="expense-row"
     >

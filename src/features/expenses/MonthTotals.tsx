@@ -6,6 +6,7 @@ import { Fact } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { Figure } from '../../domain/pesos';
 import { t } from '../../i18n';
+import { categoryText } from '../../i18n/categoryText';
 import type { CategoryTotal } from '../../services/expenses/expenses';
 
 export interface Spending {
@@ -23,7 +24,7 @@ export function MonthTotals({ total, categories }: Spending): ReactElement {
         <Peso {...total} look="figure" tone="primary" testID="expenses-total" />
       </Stack>
       {categories.map(({ category, total: figure }) => (
-        <Fact key={category} label={category}>
+        <Fact key={category} label={categoryText(category)}>
           <Peso {...figure} />
         </Fact>
       ))}

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../design/tokens';
 import { isSomething, type SummaryLine } from '../../domain/reports/summary';
 import { t } from '../../i18n';
+import { categoryText } from '../../i18n/categoryText';
 import { fullDayText } from '../../i18n/format';
 import type { ReportSummary } from '../../services/reports/summary';
 
@@ -43,7 +44,7 @@ function Figures({ line }: { line: SummaryLine }): ReactElement {
       testID={'name' in line ? `report-${line.name}` : 'report-category'}
       label={
         <Text look={look} style={line.isPart && styles.part}>
-          {'name' in line ? t(`reports.lines.${line.name}`) : line.category}
+          {'name' in line ? t(`reports.lines.${line.name}`) : categoryText(line.category)}
         </Text>
       }
       cells={line.figures.map((figure, period) => (

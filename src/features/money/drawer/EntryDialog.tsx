@@ -10,6 +10,7 @@ import { useCommand } from '../../../context/useCommand';
 import type { DrawerEntry } from '../../../domain/money/drawer/entries';
 import { pesos, readPesos } from '../../../domain/pesos';
 import { t } from '../../../i18n';
+import { categoryOptions } from '../../../i18n/categoryText';
 import { enterCash } from '../../../services/money/drawer/entries';
 
 interface EntryDialogProps {
@@ -56,7 +57,7 @@ export function EntryDialog({ kind, categories, onClose }: EntryDialogProps): Re
           control={control}
           name="category"
           label={t('expenses.category')}
-          options={categories.map((category) => ({ value: category, label: category }))}
+          options={categoryOptions(categories)}
           testID="entry-category"
         />
       )}

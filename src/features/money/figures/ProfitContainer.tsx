@@ -10,6 +10,7 @@ import { Empty, Loaded } from '../../../components/States';
 import { useGo } from '../../../context/navigation';
 import { useLive } from '../../../context/useLive';
 import { t } from '../../../i18n';
+import { categoryText } from '../../../i18n/categoryText';
 import { dayText, monthText } from '../../../i18n/format';
 import { monthProfit } from '../../../services/money/figures/takings';
 import { showMonthOf } from '../../expenses';
@@ -59,7 +60,7 @@ export function ProfitContainer(): ReactElement {
                   renderRow={({ category, total }) => (
                     <Row
                       key={category}
-                      title={category}
+                      title={categoryText(category)}
                       onPress={() => {
                         showMonthOf(today);
                         go.to('Expenses');

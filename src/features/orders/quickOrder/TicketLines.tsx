@@ -22,7 +22,10 @@ export function TicketLines({ products, draft, view, onChange }: TicketProps): R
     <ItemLines
       items={draft.items.filter((item) => linesOf(item.productId).length > 0)}
       products={products}
-      onChange={(items, touchedId) => onChange((open) => withItems(open, items, touchedId))}
+      // Lines that were edited while their ticket was being saved must not be sold again on the next one.
+      onChange={(items, touchedId) =>
+        onChange((open) => (open.key === draft.key ? withItems(open, items, touchedId) : open))
+      }
       detailOf={(productId) => <Peso centavos={totalOf(linesOf(productId))} look="body" tone="quiet" />}
     />
   );

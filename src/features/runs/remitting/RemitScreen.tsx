@@ -22,6 +22,7 @@ import {
   type HandInDraft,
 } from '../../../forms/runs/handInDraft';
 import { t } from '../../../i18n';
+import { categoryOptions } from '../../../i18n/categoryText';
 import { containersText, timeText } from '../../../i18n/format';
 import { ContainerCounts } from '../../containers';
 import { Difference, OwedToDriver } from './CashFacts';
@@ -166,7 +167,7 @@ export function RemitScreen(props: RemitScreenProps): ReactElement {
             control={control}
             name="spentCategory"
             label={t('runs.remit.spentOn')}
-            options={categories.map((value) => ({ value, label: value }))}
+            options={categoryOptions(categories)}
             testID="remit-spent-on"
           />
         )}

@@ -7,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { useCommand } from '../../../context/useCommand';
 import { fold } from '../../../domain/text';
 import { t } from '../../../i18n';
+import { categoryText } from '../../../i18n/categoryText';
 import { saveSettings } from '../../../services/station/settings';
 
 interface Removed {
@@ -31,8 +32,8 @@ export function CategoriesContainer({ names }: { names: readonly string[] }): Re
         {names.map((name, place) => (
           <Button
             key={name}
-            label={name}
-            spoken={t('station.settings.removeCategory', { name })}
+            label={categoryText(name)}
+            spoken={t('station.settings.removeCategory', { name: categoryText(name) })}
             icon="x"
             tone="quiet"
             disabled={names.length === 1}
@@ -45,11 +46,11 @@ export function CategoriesContainer({ names }: { names: readonly string[] }): Re
         <Notice
           key={each.name}
           tone="quiet"
-          text={t('station.settings.removedCategory', { name: each.name })}
+          text={t('station.settings.removedCategory', { name: categoryText(each.name) })}
         >
           <Button
             label={t('station.settings.putBack')}
-            spoken={t('station.settings.putBackCategory', { name: each.name })}
+            spoken={t('station.settings.putBackCategory', { name: categoryText(each.name) })}
             kind="plain"
             busy={save.busy}
             onPress={() => putBack(each)}

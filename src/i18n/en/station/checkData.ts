@@ -5,6 +5,7 @@ import { inventoryChecks } from '../inventory/checks';
 import { maintenanceChecks } from '../maintenance/checks';
 import { moneyChecks } from '../money/checks';
 import { ordersChecks } from '../orders/checks';
+import { payChecks } from '../people/checks';
 import { runsChecks } from '../runs/checks';
 import { stationChecks } from './checks';
 
@@ -27,6 +28,7 @@ export const checkData = {
     ...ordersChecks,
     ...moneyChecks,
     ...runsChecks,
+    ...payChecks,
     ...inventoryChecks,
     ...containersChecks,
     ...customersChecks,
