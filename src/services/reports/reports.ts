@@ -46,7 +46,6 @@ export const exportReport = task('manage', async (context, { range, words, ...wa
         streamWorkbook(
           tabs,
           (bytes) => file.write(bytes),
-          devices.now(),
           () => writing(done()),
         ),
       );

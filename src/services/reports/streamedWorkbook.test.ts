@@ -41,7 +41,6 @@ async function streamed(tabs: readonly Tab[]): Promise<Uint8Array> {
   await streamWorkbook(
     paged,
     async (bytes) => void pieces.push(bytes),
-    new Date(),
     async () => undefined,
   );
   return joinBytes(pieces);

@@ -1,8 +1,5 @@
 import { demand } from '../../domain/refusal';
 import { joinBytes, type Take } from '../backup/zip/bytes';
-import { crc32 } from '../backup/zip/crc32';
-import { deflatePiece } from '../backup/zip/workers';
-import { writeZip, type NewEntry } from '../backup/zip/writer';
 import { EVERY_FORMAT, rowsXml, SharedStrings, stylesOf } from './sheetXml';
 import { writeWorkbook, type CellRow, type Tab } from './workbook';
 
@@ -19,6 +16,8 @@ const MAX_ROWS = 1_048_576;
 const NUMBER_WIDTH = 10;
 /** A page packs to a few kilobytes, and each write to a file is slow. */
 const PIECES_A_WRITE = 50;
+/** A zip holds no date before 1980, which a device's clock can be. */
+const PART_DATE = '2000-01-01T12:00';
 const STRINGS_PART = 'xl/sharedStrings.xml';
 const BOOK_PART = 'xl/workbook.xml';
 
@@ -76,10 +75,9 @@ function withLastRows(xml: string, lastRows: ReadonlyMap<number, number>): strin
 export async function streamWorkbook(
   tabs: readonly PagedTab[],
   write: Take,
-  madeAt: Date,
   rest: () => Promise<void>,
 ): Promise<void> {
-  const { unzipSync, strFromU8 } = await import('fflate');
+  const { strFromU8, unzipSync, Zip, ZipDeflate } = await import('fflate');
   const begun: (PagedTab & { firstPage: CellRow[] })[] = [];
   for (const tab of tabs) {
     await rest();
@@ -112,28 +110,26 @@ export async function streamWorkbook(
   filled.set(STRINGS_PART, (put) => strings.write(put));
   filled.set(BOOK_PART, (put) => put(withLastRows(xmlOf(BOOK_PART), lastRows)));
 
-  const encoder = new TextEncoder();
-  const entryOf = (name: string): NewEntry => ({
-    name,
-    compress: true,
-    async fill(writePiece) {
-      const put: Put = async (xml) => {
-        await rest();
-        const bytes = encoder.encode(xml);
-        await writePiece({ packed: await deflatePiece(bytes), size: bytes.length, crc: crc32(bytes) });
-        await rest();
-      };
-      await (filled.get(name)?.(put) ?? put(xmlOf(name)));
-    },
-  });
-  const asMade = Object.keys(parts)
-    .filter((name) => !filled.has(name))
-    .sort();
-  const entries = [...asMade, ...filled.keys()].map(entryOf);
+  // The backup's writer makes a compressor for each piece, which for pieces this small is tens of megabytes of garbage.
   const pieces: Uint8Array[] = [];
-  const gather: Take = async (bytes) => {
-    if (pieces.push(bytes) > PIECES_A_WRITE) await write(joinBytes(pieces.splice(0)));
-  };
-  await writeZip(gather, async () => entries.shift(), madeAt);
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    pieces.push(bytes);
+  });
+  const encoder = new TextEncoder();
+  const asMade = Object.keys(parts).filter((name) => !filled.has(name));
+  for (const name of [...asMade.sort(), ...filled.keys()]) {
+    const entry = Object.assign(new ZipDeflate(name, { level: 1, mem: 4 }), { mtime: PART_DATE });
+    zip.add(entry);
+    const put: Put = async (xml) => {
+      await rest();
+      entry.push(encoder.encode(xml));
+      if (pieces.length > PIECES_A_WRITE) await write(joinBytes(pieces.splice(0)));
+      await rest();
+    };
+    await (filled.get(name)?.(put) ?? put(xmlOf(name)));
+    entry.push(new Uint8Array(), true);
+  }
+  zip.end();
   await write(joinBytes(pieces));
 }
