@@ -48,10 +48,9 @@ export function ContainersScreen({
             <Inline gap="md">
               <IconSquare name={type} size={56} />
               <Stack gap="none" fill>
-                <Text
-                  look="label"
-                  tone="quiet"
-                >{`${t(`common.container.${type}`)} ${t('containers.withCustomers')}`}</Text>
+                <Text look="label" tone="quiet">
+                  {t('containers.withCustomers', { container: t(`common.container.${type}`) })}
+                </Text>
                 <Text look="figure" tone="primary" testID={`held-${type}`}>
                   {numberText(withCustomers[type])}
                 </Text>

@@ -78,6 +78,7 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
         <Stack fill>
           <SearchField
             label={t('common.picker.search')}
+            placeholder={t('customers.searchBy')}
             value={search.text}
             onChange={(text) => onSearch({ ...search, text })}
             testID="customer-search"

@@ -1,7 +1,7 @@
 import type { ContainersRefusal } from '../../domain/containers/refusals';
 
 export const containers = {
-  withCustomers: 'with customers',
+  withCustomers: '{{container}} with customers',
   fullOnRoad: 'Full, on the road',
   emptyOnRoad: 'Empties on the road',
   most: 'Who holds the most',

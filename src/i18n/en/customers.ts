@@ -7,6 +7,7 @@ export const customers = {
   title: 'Customer',
   add: 'Add customer',
   addNew: 'Add as new',
+  searchBy: 'Name, area or phone',
   empty: 'No customers yet',
   emptyHint: 'Add your regulars, with what they owe and the containers that they hold.',
   noMatchHint: 'Try part of a name, an area or a phone number, or look under Archived.',

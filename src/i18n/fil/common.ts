@@ -57,7 +57,7 @@ export const common = {
   runStatus: { planned: 'Nakaplano', active: 'Nasa daan', done: 'Ire-remit', remitted: 'Na-remit' },
   picker: {
     title: 'Pumili ng suki',
-    search: 'Pangalan, lugar o phone',
+    search: 'Hanapin: pangalan, lugar, phone',
     add: 'Idagdag si “{{name}}” bilang bagong suki',
     empty: 'Wala pang suki',
     noMatch: 'Walang tugma',
@@ -78,7 +78,7 @@ export const common = {
     reports: 'Mga Report',
     containers: 'Mga Container',
     routes: 'Mga Ruta',
-    drivers: 'Record ng Driver',
+    drivers: 'Mga Driver',
     receivables: 'Mga Pautang',
     backup: 'Backup',
     checkData: 'I-check ang data',

@@ -1,5 +1,5 @@
 export const containers = {
-  withCustomers: 'nasa mga suki',
+  withCustomers: '{{container}} na nasa mga suki',
   fullOnRoad: 'May laman, nasa daan',
   emptyOnRoad: 'Basyo, nasa daan',
   most: 'Pinakamaraming hiram',

@@ -2,7 +2,7 @@ import { products } from './inventory/products';
 
 export const inventory = {
   products,
-  title: 'Mga supply',
+  title: 'Supply',
   supply: 'Supply',
   add: 'Bagong supply',
   new: 'Bagong supply',

@@ -6,7 +6,7 @@ export const maintenance = {
     'Magdagdag ng filter, sasakyan o makina, at sasabihin ng Dashboard kung kailan ito dapat i-service.',
   kindLabel: 'Klase',
   kind: { filter: 'Filter', vehicle: 'Sasakyan', equipment: 'Makina' },
-  urgency: { due: 'Due na', soon: 'Malapit na', fine: 'OK' },
+  urgency: { due: 'Due na', soon: 'Malapit', fine: 'OK' },
   archived: 'Naka-archive',
   archive: 'I-archive',
   bringBack: 'Ibalik',

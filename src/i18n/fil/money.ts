@@ -32,7 +32,7 @@ export const money = {
   moved: {
     cash: '{{amount}} cash',
     ewallet: '{{amount}} e-wallet',
-    cashBack: '{{amount}} cash na isinauli',
+    cashBack: '{{amount}} cash na ibinalik',
     ewalletBack: '{{amount}} isinauli sa e-wallet',
     toOld: '{{amount}} sa dating utang',
     toAdvance: '{{amount}} na advance',

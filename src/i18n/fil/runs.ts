@@ -65,7 +65,7 @@ export const runs = {
   keepOrder: 'Itabi ang ayos na ito para sa ruta',
   pick: {
     noArea: 'Walang lugar',
-    ticked: '{{ticked}} sa {{total}} ang napili',
+    ticked: '{{ticked}} sa {{total}} ang may tsek',
     all: 'Piliin lahat',
     none: 'Alisin lahat',
     open: 'Ipakita ang {{area}}',

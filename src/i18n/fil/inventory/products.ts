@@ -1,5 +1,5 @@
 export const products = {
-  title: 'Mga produkto',
+  title: 'Produkto',
   add: 'Bagong produkto',
   new: 'Bagong produkto',
   edit: 'I-edit ang produkto',

@@ -6,7 +6,7 @@ export const quickOrder = {
   pickCustomer: 'Walk-in · Pumili ng suki',
   changeCustomer: 'Suki: {{name}}. Palitan',
   removeCustomer: 'Alisin ang suki',
-  usual: 'Gaya ng dati: {{items}}',
+  usual: 'Dati: {{items}}',
   type: 'Klase ng order',
   method: 'Paraan ng bayad',
   paid: 'Bayad',

@@ -1,6 +1,6 @@
 export const pay = {
   title: 'Sahod',
-  setUp: 'Ilagay ang rate',
+  setUp: 'Ilagay ang rate ng sahod',
   rates: 'Rate',
   history: 'History',
   pay: 'Sahuran',

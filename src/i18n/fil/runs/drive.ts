@@ -46,7 +46,7 @@ export const drive = {
   },
   records: {
     noMoney: 'Walang bayad',
-    empties: '{{containers}} na basyo',
+    empties: 'Basyo: {{containers}}',
     noEmpties: 'Walang basyo',
     failed: 'Di naihatid: {{reason}}',
     cancelled: 'Kanselado ang order',
@@ -66,7 +66,7 @@ export const drive = {
   fail: {
     title: '{{name}}: di naihatid',
     reason: 'Dahilan',
-    reasons: { closed: 'Sarado', out: 'Walang tao', refused: 'Tinanggihan', lost: 'Di mahanap ang bahay' },
+    reasons: { closed: 'Sarado', out: 'Walang tao', refused: 'Tinanggihan', lost: 'Di mahanap' },
     save: 'Di naihatid',
   },
   end: {

@@ -11,7 +11,7 @@ export const clock = {
     'Hindi pa dumarating ang mga araw na ito, o masyado nang matagal. Siguraduhing tama na ang petsa ng tablet, saka pindutin ang araw para ilipat ang mga record nito.',
   records: 'Mga record: {{number}}',
   move: {
-    open: 'Ilipat ang mga mali ang petsa',
+    open: 'Ilipat mula sa maling petsa',
     title: 'Ilipat sa tamang araw',
     wrongDay: 'Maling petsa',
     rightDay: 'Tamang araw',
