@@ -104,7 +104,8 @@ export const phone = {
       customerBack: 'Nabura ang suking ito, at naibalik na.',
       customerAdded: 'Idinagdag bilang bagong suki.',
       customerFound: 'Pangalan lang ang inilagay sa daan, kaya itinuring na ang suking may ganoong pangalan.',
-      reclaimed: 'Sa tablet, di ito naihatid o wala sa biyaheng ito. Nakatala na itong naihatid sa biyaheng ito.',
+      reclaimed:
+        'Sa tablet, di ito naihatid o wala sa biyaheng ito. Nakatala na itong naihatid sa biyaheng ito.',
       elsewhere:
         'Naihatid din ang order sa labas ng biyaheng ito. Magiging bagong order ang delivery na ito, at sa biyaheng ito mananatili ang pera.',
       raised: 'Sa tablet: {{tablet}}. Papalitan ito ng marka sa phone: {{phone}}.',

@@ -14,17 +14,17 @@ export const moneyChecks = {
   },
   advanceAndDebt: { title: 'Mga advance', hint: 'May advance siya pero may utang din.' },
   deposit: {
-    closeExpected: {
-      title: 'Mga sara ng kaha',
-      hint: 'Hindi tugma ang dapat na cash sa panukli, dagdag ang lahat ng pumasok, bawas ang lahat ng lumabas.',
-    },
-    closeSequence: { title: 'Panukli', hint: 'Hindi nagsimula ang sarang ito kung saan natapos ang nauna.' },
-    runCashInDrawer: {
-      title: 'Cash galing sa biyahe',
-      hint: 'Hindi tugma ang pumasok sa kaha sa natanggap mula sa driver.',
-    },
-    paidOut: { title: 'Gastos mula sa kaha', hint: 'Hindi tugma ang gastos sa lumabas sa kaha para dito.' },
     title: 'Mga deposit',
     hint: 'Hindi tugma ang deposit sa natanggap, bawas ang isinauli o nagamit.',
   },
+  closeExpected: {
+    title: 'Mga sara ng kaha',
+    hint: 'Hindi tugma ang dapat na cash sa panukli, dagdag ang lahat ng pumasok, bawas ang lahat ng lumabas.',
+  },
+  closeSequence: { title: 'Panukli', hint: 'Hindi nagsimula ang sarang ito kung saan natapos ang nauna.' },
+  runCashInDrawer: {
+    title: 'Cash galing sa biyahe',
+    hint: 'Hindi tugma ang pumasok sa kaha sa natanggap mula sa driver.',
+  },
+  paidOut: { title: 'Gastos mula sa kaha', hint: 'Hindi tugma ang gastos sa lumabas sa kaha para dito.' },
 };
