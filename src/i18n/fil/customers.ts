@@ -25,7 +25,7 @@ export const customers = {
   newOrder: 'Bagong order',
   fullHistory: 'Lahat ng order',
   filter: {
-    due: 'Oorder ngayon',
+    due: 'Due ngayon',
     late: 'Late',
     daysLate_one: '{{count}} araw nang late',
     daysLate_other: '{{count}} araw nang late',

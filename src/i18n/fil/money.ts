@@ -23,8 +23,8 @@ export const money = {
   tender: {
     paysOld: 'Bayad din sa dating {{amount}}',
     rest: 'Ang sobra',
-    change: 'Suklian ng {{amount}}',
-    cashBack: 'Suklian ng {{amount}} cash',
+    change: 'Sukli {{amount}}',
+    cashBack: 'Sukli {{amount}} cash',
     keep: 'Gawing advance',
     keepForDebts: 'Ilagay sa account',
     reference: 'Reference number',

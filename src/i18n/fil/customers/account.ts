@@ -28,7 +28,7 @@ export const account = {
     deposit: {
       title: 'Tumanggap ng deposit',
       hint: 'Para sa hiram niyang container. Nasa kaha ito, pero hindi benta.',
-      save: 'Tanggapin {{amount}}',
+      save: 'Itala {{amount}}',
     },
     depositRefund: {
       title: 'Isauli ang deposit',
@@ -86,7 +86,7 @@ export const account = {
   statement: {
     action: 'Statement',
     title: 'Statement of account',
-    for: 'Statement para kay {{name}}',
+    for: 'Statement ni {{name}}',
     lastMonth: 'Nakaraang buwan',
     thisMonth: 'Ngayong buwan',
     period: 'Sakop na petsa',

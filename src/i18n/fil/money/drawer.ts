@@ -9,7 +9,7 @@ export const drawer = {
   byPieces: 'Bilangin ang papel at barya',
   piecesOf: 'Ilang {{amount}}',
   useTotal: 'Gamitin: {{amount}}',
-  left: 'Iiwan para bukas',
+  left: 'Panukli para bukas',
   ownerTakes: 'Kukunin ng may-ari ang natitirang {{amount}}.',
   blind: 'Lalabas ang dapat na laman pagka-save ng bilang mo.',
   save: 'I-save ang sara',

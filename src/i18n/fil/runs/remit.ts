@@ -16,7 +16,7 @@ export const remit = {
   pending_one: '{{count}} stop ang wala pang marka.',
   pending_other: '{{count}} stop ang wala pang marka.',
   toStops: 'Buksan ang mga stop',
-  handIn: 'Iabot',
+  handIn: 'I-remit na',
   saveChanges: 'I-save ang binago',
   waiting: 'Iniabot noong {{time}}. Iko-confirm pa ng may-ari.',
   confirm: 'I-confirm at i-lock',
