@@ -107,9 +107,11 @@ it.each([
 
 describe('a hand-in', () => {
   const drawer = async () =>
-    (await station.connection.query<{ centavos: number }>('SELECT centavos FROM drawerMoves')).map(
-      ({ centavos }) => centavos,
-    );
+    (
+      await station.connection.query<{ centavos: number }>(
+        "SELECT centavos FROM drawerMoves WHERE kind = 'runCash'",
+      )
+    ).map(({ centavos }) => centavos);
 
   it('goes out of date with its counts when a stop is undone, and the stop is listed', async () => {
     const { runId, at } = await runOf(3, 1);
