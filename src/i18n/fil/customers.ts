@@ -47,7 +47,7 @@ export const customers = {
     gap: 'Tuwing ilang araw',
     last: 'Huling order',
     next: 'Inaasahang susunod',
-    tooLittle: 'Kulang pa ang order',
+    tooLittle: 'Di pa alam',
   },
   containers: {
     title: 'Hiram na container',

@@ -119,7 +119,7 @@ export const phone = {
     scanTitle: 'Mula sa tablet',
     scanHint: 'Sa tablet, buksan ang biyahe at pindutin ang “Ipadala sa phone”.',
     noRun: 'Walang biyahe sa phone na ito',
-    noRunHint: 'Sa station, ipapadala ang biyahe mo sa phone na ito, at i-scan ang code.',
+    noRunHint: 'Sa station, hilinging ipadala sa phone na ito ang biyahe mo, at i-scan ang code.',
     delivered: '{{number}} naihatid',
     next: 'Susunod: {{name}}',
     cash: 'Hawak na cash',
@@ -152,7 +152,7 @@ export const phone = {
 export const phoneRefusals = {
   codeForeign: 'Hindi iyan code ng app na ito.',
   codeCut: 'Putol ang text na iyan. Kopyahin ang buong message, at i-paste ulit.',
-  codeDamaged: 'Nabago ang code na iyan bago nakarating, kaya walang kinuha rito. Ipapadala ito ulit.',
+  codeDamaged: 'Nabago ang code na iyan bago nakarating, kaya walang kinuha rito. Hilinging ipadala ulit.',
   codeTooLarge: 'Masyado iyang mahaba para sa isang code.',
   codeOtherVersion:
     'Galing sa ibang version ng app ang code na iyan. I-update ang app sa tablet at sa phone.',
