@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { byId, openSample } from './support/app';
-import { goInPage, KEYBOARD_UP, outOfReach, systemBars, type Insets } from './support/layout';
+import { KEYBOARD_UP, outOfReach, systemBars, type Insets } from './support/layout';
+import { samplePaths, showScreen } from './support/screenPaths';
 import { expect, test } from './support/test';
 
-// The screen tables import React Native, which Node cannot load, so their paths are read from their text.
-const PATHS = readdirSync('src/features', { recursive: true, encoding: 'utf8' })
-  .filter((file) => file.endsWith('screens.ts'))
-  .flatMap((file) => [...readFileSync(`src/features/${file}`, 'utf8').matchAll(/path: '([^']+)'/g)])
-  .map(([, path]) => `/${path}`);
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 const BARS = { top: 24, bottom: 48 };
@@ -70,22 +66,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expect(byId(page, 'station-name')).toBeVisible();
     await check('first launch');
     await openSample(page);
-    const runPaths: string[] = [];
-    for (const index of [0, 1]) {
-      await goInPage(page, '/dashboard');
-      await byId(page, 'run-progress').nth(index).click();
-      await page.waitForURL(/\/runs\/\d+/);
-      runPaths.push(/\/runs\/\d+/.exec(page.url())![0]);
-    }
-    expect(PATHS.length).toBeGreaterThan(40);
-    for (const pattern of PATHS) {
-      const path = pattern
-        .replace('/runs/:id', runPaths[pattern.endsWith('remit') ? 0 : 1])
-        .replace(':id', '1');
-      const before = await byId(page, 'profile-pill').elementHandle();
-      await goInPage(page, path);
-      await before!.waitForElementState('hidden');
-      await expect(byId(page, 'profile-pill')).toBeVisible();
+    const paths = await samplePaths(page);
+    expect(paths.length).toBeGreaterThan(40);
+    for (const path of paths) {
+      await showScreen(page, path);
       await check(path);
       expect(new URL(page.url()).pathname).toBe(path);
     }

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { useColors } from '../design/theme';
@@ -27,5 +27,16 @@ export function SaveSpinner({ ink }: { ink: Ink }): ReactElement | null {
     return () => clearTimeout(timer);
   }, []);
   if (!waiting && !slow) return null;
-  return <ActivityIndicator aria-label={t('common.working')} color={color} testID="working" />;
+  return (
+    <ActivityIndicator
+      aria-label={t('common.working')}
+      color={color}
+      size={16}
+      style={styles.corner}
+      testID="working"
+    />
+  );
 }
+
+// It takes no room, so that no label wraps and no button moves under a finger.
+const styles = StyleSheet.create({ corner: { position: 'absolute', right: 2, alignSelf: 'center' } });

@@ -63,6 +63,8 @@ export interface Take {
   bill?: Bill;
   door?: Door;
   withSale?: boolean;
+  /** What it took back of each bill's write-off. */
+  revived?: Map<Bill, number>;
   /** For a refund. */
   from?: { take: Take; amount: number }[];
 }

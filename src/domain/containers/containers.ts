@@ -108,12 +108,18 @@ export function reverseContainers(book: Book, runId: number | undefined, orderId
   const moves = sinceLastReversal(ofStop.sort((a, b) => a.id - b.id));
   const customerId = moves.at(-1)?.customerId;
   const applied = byType((type) => sumOf(moves, (move) => (move.type === type ? move.change : 0)));
-  if (customerId !== undefined)
-    shiftContainers(
-      book,
-      { customerId, reason: 'reversal', runId, orderId },
-      byType((type) => -applied[type]),
-    );
+  if (customerId === undefined) return applied;
+  const cause = { customerId, reason: 'reversal', runId, orderId } as const;
+  shiftContainers(
+    book,
+    cause,
+    byType((type) => -applied[type]),
+  );
+  // An even swap changed no count, but the log must still say that it was undone.
+  const { at, day } = book.stamp;
+  for (const type of new Set(moves.map((move) => move.type)))
+    if (applied[type] === 0)
+      book.add('containerMoves', { ...cause, type, given: 0, taken: 0, change: 0, at, day });
   return applied;
 }
 

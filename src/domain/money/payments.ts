@@ -76,10 +76,10 @@ export function takePayment(book: Book, payment: CounterPayment): Settled {
     // Money dated before an order cannot have been for it, unless it was kept as an advance.
     const fits = later.length === 0 || split.keptCentavos <= sumOf(owedThen, balanceOf);
     demand(fits || payment.extra === 'keep', 'paidBeforeOrder');
-    reinstate(book, writtenOff, split.toDueCentavos - sumOf(due, balanceOf));
+    const reinstated = reinstate(book, writtenOff, split.toDueCentavos - sumOf(due, balanceOf));
     receive(
       book,
-      { key, customerId, orderId, reference },
+      { key, customerId, orderId, reference, reinstated: reinstated.length > 0 ? reinstated : undefined },
       split,
       [...owedThen, ...later, ...writtenOff],
       old,

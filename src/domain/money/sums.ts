@@ -14,7 +14,10 @@ import { takingsOf, type Split } from './tender';
 export const VOID_CODES = ['saleUndone', 'stopUndone'] as const;
 
 /** Who and what a sum is for. */
-export type Occasion = Pick<Sum, 'customerId' | 'orderId' | 'runId' | 'withSale' | 'key' | 'reference'>;
+export type Occasion = Pick<
+  Sum,
+  'customerId' | 'orderId' | 'runId' | 'withSale' | 'key' | 'reference' | 'reinstated'
+>;
 
 /** Oldest first. */
 export function liveSums(book: Book, test: (sum: Sum) => unknown): Sum[] {

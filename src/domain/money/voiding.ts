@@ -5,6 +5,7 @@ import { demand } from '../refusal';
 import { MAX_NOTE_LENGTH, requiredText } from '../text';
 import { spendAdvance } from './parts';
 import { strikeSum, strikeSums } from './sums';
+import { writeOffAgain } from './writeOffs';
 
 export interface SumVoid {
   sumId: number;
@@ -25,5 +26,6 @@ export function voidSum(book: Book, form: SumVoid): void {
   if (book.get('sums', id).customerId === undefined)
     giveOrderTo(book, book.get('orders', orderId), customerId);
   strikeSum(book, id, reason);
+  writeOffAgain(book, book.get('sums', id));
   spendAdvance(book, customerId);
 }

@@ -34,6 +34,8 @@ export interface Edited {
   order: Order;
   /** What could change hands now: positive to take, negative to hand back. */
   differenceCentavos: number;
+  /** What had paid it, and stays on the account of the customer whose order it was. */
+  leftBehindCentavos: number;
   needsOwner: boolean;
 }
 
@@ -59,8 +61,8 @@ function redeliver(book: Book, order: Order, lines: Line[]): void {
   );
 }
 
-/** Money that was for this order alone goes with it. Any other stays with the customer who paid it. */
-export function giveOrderTo(book: Book, order: Order, customerId: number): void {
+/** Money that was for this order alone goes with it. Returns the rest, which stays with the customer who paid it. */
+export function giveOrderTo(book: Book, order: Order, customerId: number): number {
   const { id: orderId } = order;
   liveCustomer(book, customerId);
   demand(order.type === 'walkin' || !isHandedOver(order), 'customerFixed');
@@ -74,7 +76,7 @@ export function giveOrderTo(book: Book, order: Order, customerId: number): void 
         livePayments(book, (part) => part.orderId === orderId && isOwn(part.sumId)),
         (part) => part.amountCentavos,
       );
-  freeParts(book, orderId, order.paidCentavos, (part) => !alone || !isOwn(part.sumId));
+  const freed = freeParts(book, orderId, order.paidCentavos, (part) => !alone || !isOwn(part.sumId));
   if (alone) for (const { id } of own) book.update('sums', id, { customerId });
   else for (const { id } of own) book.update('sums', id, { withSale: undefined });
   if (order.type === 'walkin')
@@ -85,6 +87,7 @@ export function giveOrderTo(book: Book, order: Order, customerId: number): void 
     );
   reviseOrder(book, orderId, { customerId });
   spendAdvance(book, order.customerId);
+  return sumOf(freed, ({ centavos }) => centavos);
 }
 
 /** Takes along what was saved with the order. What a run did for it stays on the run's day. */
@@ -145,7 +148,7 @@ export function applyEdit(book: Book, edit: OrderEdit): Edited {
   const newCustomerId = edit.customerId === before.customerId ? undefined : edit.customerId;
   const to =
     edit.day === before.day || edit.day === undefined ? undefined : checkPastDay(edit.day, book.stamp.day);
-  if (newCustomerId !== undefined) giveOrderTo(book, before, newCustomerId);
+  const leftBehindCentavos = newCustomerId === undefined ? 0 : giveOrderTo(book, before, newCustomerId);
 
   const { customerId } = book.get('orders', orderId);
   const lines = priceItems(
@@ -183,7 +186,7 @@ export function applyEdit(book: Book, edit: OrderEdit): Edited {
     key,
   });
   const reduces = toCentavos < fromCentavos || moved !== undefined || newCustomerId !== undefined;
-  return { order, differenceCentavos, needsOwner: reduces && isGuarded(book, before) };
+  return { order, differenceCentavos, leftBehindCentavos, needsOwner: reduces && isGuarded(book, before) };
 }
 
 export function editOrder(book: Book, edit: OrderEdit): Order {

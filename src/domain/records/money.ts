@@ -81,6 +81,8 @@ export const MONEY_RECORDS = {
     /** What refunds have taken from it, and on a refund, which sums it took from. */
     refundedCentavos: optional(money),
     refundOf: optional(list(group({ sumId: reference('sums'), centavos: money }))),
+    /** What it made owed again of written-off orders, in order to pay them. A void writes that off again. */
+    reinstated: optional(list(group({ orderId: reference('orders'), centavos: money }))),
     reference: optional(text),
     /** The owner has found it in the e-wallet's own app. */
     seen: optional(group({ by: reference('profiles'), at: instant })),

@@ -90,7 +90,7 @@ export function EditOrderScreen({
     day: isDay(day) ? day : undefined,
   };
   const view = typed && records && viewEdit(records, stamp, order, typed, settling);
-  const { edit, problem } = view ?? {};
+  const { edit, problem, leftBehindCentavos = 0 } = view ?? {};
   const fixedCustomer = order.type === 'delivery' && isHandedOver(order);
   const isOwner = records?.profiles.some(({ id, role }) => id === stamp.by && role === 'owner');
   return (
@@ -126,7 +126,7 @@ export function EditOrderScreen({
           <ItemsEditor items={field.value} products={products} onChange={(next) => field.onChange(next)} />
           <Divider />
           <Fact label={t('orders.paid')}>
-            <Peso centavos={order.paidCentavos} />
+            <Peso centavos={order.paidCentavos - leftBehindCentavos} />
           </Fact>
           {view?.order && (
             <Fact label={t('orders.edit.newTotal')}>
@@ -140,6 +140,15 @@ export function EditOrderScreen({
           )}
         </Card>
       </Field>
+      {leftBehindCentavos > 0 && (
+        <Notice
+          tone="accent"
+          text={t('orders.edit.leftBehind', {
+            amount: pesos(leftBehindCentavos),
+            name: detail.customer?.name ?? '',
+          })}
+        />
+      )}
       {view && <Difference view={view} onChange={setSettling} />}
       <FormDate
         control={control}

@@ -86,6 +86,7 @@ export const orders = {
     },
     saveTaking: 'Save and take {{amount}}',
     saveGiving: 'Save and hand back {{amount}}',
+    leftBehind: '{{amount}} stays on the account of {{name}}, who paid it.',
     needsOwner: 'The owner must approve this change.',
   },
   undo: 'Undo this sale',

@@ -89,6 +89,7 @@ export const orders = {
     },
     saveTaking: 'I-save, singilin {{amount}}',
     saveGiving: 'I-save, isauli {{amount}}',
+    leftBehind: 'Mananatili ang {{amount}} sa account ni {{name}}, na siyang nagbayad.',
     needsOwner: 'Kailangang aprubahan ito ng may-ari.',
   },
   undo: 'Bawiin ang benta',

@@ -283,6 +283,17 @@ describe('a write-off', () => {
     });
     expect(await station.figures()).toMatchObject({ netProfit: 5000 });
   });
+
+  it('stands again when the money that was paid on it is void', async () => {
+    await keep(30000);
+    const [sum] = await station.connection.query<{ id: number }>('SELECT max(id) AS id FROM sums');
+    await strike(sum!.id);
+    expect(await account()).toMatchObject({
+      balanceCentavos: 0,
+      advanceCentavos: 0,
+      writtenOffCentavos: 20000,
+    });
+  });
 });
 
 describe('correcting a paid sale', () => {

@@ -66,11 +66,14 @@ const writtenOff = (bills: Bill[], customerId?: number) =>
     .sort((a, b) => age(a) - age(b));
 
 function reinstate(bills: Bill[], amount: number) {
+  const revived = new Map<Bill, number>();
   for (const bill of bills) {
     const part = Math.max(0, Math.min(amount, bill.writtenOff));
     bill.writtenOff -= part;
     amount -= part;
+    revived.set(bill, part);
   }
+  return revived;
 }
 
 export const audit = entries({
@@ -90,8 +93,9 @@ export const audit = entries({
     ];
     const { amountCentavos: amount, method } = form;
     const kept = keptOf(amount, due, old, form.extra ?? usualExtra(amount, method, due, old));
-    reinstate(forgiven, Math.min(amount, due) - sum(debts, this.owed));
+    const revived = reinstate(forgiven, Math.min(amount, due) - sum(debts, this.owed));
     this.receive({ customerId, bill }, method, amount, kept, [...debts, ...forgiven, ...older]);
+    this.takes.at(-1)!.revived = revived;
     this.spend(customerId);
     return amount - kept;
   },
@@ -104,6 +108,8 @@ export const audit = entries({
     }
     if (take.customerId === undefined) this.rename(take.bill, customerId);
     this.strike((each) => each === take);
+    for (const bill of this.debtsOf(take.customerId).filter(this.isOut))
+      bill.writtenOff += Math.min(take.revived?.get(bill) ?? 0, this.owed(bill));
     this.spend(take.customerId);
   },
 

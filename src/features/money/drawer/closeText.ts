@@ -23,7 +23,10 @@ export function toldOdd({ voids, refunds, changes }: Review, nameOf: NameOf): To
 
 export function toldLater({ later }: CloseReport, nameOf: NameOf): Told[] {
   return [
-    ...later.voids.map((sum) => toldVoid(sum, nameOf)),
+    // Cash that was assigned to an earlier close was never expected in this one.
+    ...later.voids
+      .map((sum) => ({ told: toldVoid(sum, nameOf), elsewhere: sum.countedCentavos ?? 0 }))
+      .map(({ told, elsewhere }) => ({ ...told, centavos: told.centavos + elsewhere })),
     ...later.corrections.map((move) => toldMove(move, nameOf)),
   ];
 }

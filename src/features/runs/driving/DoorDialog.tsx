@@ -23,6 +23,7 @@ import { stopName, takingsText } from '../../../i18n/stopText';
 import { ContainerCounts } from '../../containers';
 import { OldDebtsChip, ReferenceField, RestChoice } from '../../money';
 import { ItemLines, ItemsEditor } from '../../orders';
+import { useKnowsBalance } from './useKnowsBalance';
 
 interface DoorDialogProps {
   stop: StopSheet;
@@ -80,6 +81,7 @@ export function DoorDialog({
   // The other products stay folded away, so that the money and the empties are in view without scrolling.
   const [adding, setAdding] = useState(false);
   const Items = adding || nothingTaken ? ItemsEditor : ItemLines;
+  const knowsBalance = useKnowsBalance(stop);
   const visit = isVisit(stop.order);
   const label = t(visit ? 'runs.drive.door.record' : 'runs.drive.card.delivered');
   const methods = [...PAYMENT_METHODS, ...(visit ? [] : (['credit'] as const))];
@@ -96,7 +98,7 @@ export function DoorDialog({
   const footer = outcome ? (
     <>
       <Notice text={command?.error} />
-      <Balance {...outcome} />
+      {(knowsBalance || outcome.changeCentavos > 0) && <Balance {...outcome} />}
       <RecordButton
         label={label}
         detail={takingsText(outcome.cashCentavos, outcome.ewalletCentavos, outcome.entry.returned)}

@@ -19,6 +19,7 @@ import { containersText, joined, orderText } from '../../../i18n/format';
 import { stopName, takingsText } from '../../../i18n/stopText';
 import { callPhone } from '../../../native/phoneCall';
 import type { Driving } from './useDriving';
+import { useKnowsBalance } from './useKnowsBalance';
 
 interface StopCardProps {
   stop: StopSheet;
@@ -130,6 +131,7 @@ function StopActions({ stop, driving }: Pick<StopCardProps, 'stop' | 'driving'>)
 /** The stop at hand, with all that the driver needs at the door. */
 export function StopCard({ products, ...props }: StopCardProps): ReactElement {
   const { order, customer, toCollectCentavos, oldBalanceCentavos } = props.stop;
+  const knowsBalance = useKnowsBalance(props.stop);
   return (
     <Card accent testID="stop-card">
       <Whereabouts {...props} />
@@ -162,7 +164,11 @@ export function StopCard({ products, ...props }: StopCardProps): ReactElement {
       </Inline>
       <Stack gap="xs">
         <Fact label={t('runs.drive.card.oldBalance')}>
-          <Peso centavos={oldBalanceCentavos} tone={oldBalanceCentavos > 0 ? 'accent' : 'text'} />
+          {knowsBalance ? (
+            <Peso centavos={oldBalanceCentavos} tone={oldBalanceCentavos > 0 ? 'accent' : 'text'} />
+          ) : (
+            t('runs.drive.door.unknown')
+          )}
         </Fact>
         <Fact label={t('runs.drive.card.holds')}>
           {containersText(customer?.containersHeld ?? NO_CONTAINERS)}

@@ -37,7 +37,7 @@ export const drawer = {
     ownerOut: 'Taken by the owner',
   },
   withDrivers: 'Still with drivers',
-  withDriversHint: 'This is not in the drawer until it is handed in.',
+  withDriversHint: 'This is not in the drawer until staff or the owner record receiving it.',
   moves: 'Cash in and out',
   noMoves: 'Record ice, fuel or anything else that you pay for from the drawer.',
   entry: {

@@ -59,6 +59,7 @@ export const drive = {
     addProduct: 'Another product',
     payment: 'Payment',
     returned: 'Empties returned',
+    unknown: 'Not known on this phone',
     owing: 'Will still owe',
     change: 'Change to give',
     record: 'Record',

@@ -35,7 +35,7 @@ export const drawer = {
     ownerOut: 'Kinuha ng may-ari',
   },
   withDrivers: 'Nasa mga driver pa',
-  withDriversHint: 'Wala pa ito sa kaha hangga’t hindi naiaabot.',
+  withDriversHint: 'Wala pa ito sa kaha hangga’t hindi naitatala ng staff o may-ari na natanggap na.',
   moves: 'Pasok at labas ng cash',
   noMoves: 'Itala ang yelo, gasolina o anumang binayaran mula sa kaha.',
   entry: {

@@ -59,6 +59,7 @@ export const drive = {
     addProduct: 'Ibang produkto',
     payment: 'Bayad',
     returned: 'Isinauling basyo',
+    unknown: 'Di alam sa phone na ito',
     owing: 'Matitirang utang',
     change: 'Sukli',
     record: 'Itala',
