@@ -22,8 +22,11 @@ export function dayOf(moment: Date): Day {
   return `${moment.getFullYear()}-${twoDigits(moment.getMonth() + 1)}-${twoDigits(moment.getDate())}`;
 }
 
+/** Runs once a customer in a list, so it does without dayjs too. */
 export function addDays(day: Day, days: number): Day {
-  return dayjs(day).add(days, 'day').format(FORMAT);
+  const noon = new Date(`${day}T12:00`);
+  noon.setDate(noon.getDate() + days);
+  return dayOf(noon);
 }
 
 export function daysBetween(earlier: Day, later: Day): number {
