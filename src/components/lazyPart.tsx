@@ -23,3 +23,13 @@ export function lazyPart<Props extends object>(
     );
   };
 }
+
+type PropsIn<Parts, Name extends keyof Parts> = Parts[Name] extends (props: infer Props) => unknown
+  ? Props & object
+  : never;
+
+/** Several parts from one import: Metro would put what two imports share in a script that loads at launch. */
+export function lazyParts<Parts>(load: () => Promise<Parts>) {
+  return <Name extends keyof Parts>(name: Name): ((props: PropsIn<Parts, Name>) => ReactElement) =>
+    lazyPart(async () => ({ default: (await load())[name] as ComponentType<PropsIn<Parts, Name>> }));
+}

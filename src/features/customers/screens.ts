@@ -1,9 +1,12 @@
+import { lazyParts } from '../../components/lazyPart';
 import type { ScreenTable } from '../../context/navigation';
 import { CustomerContainer } from './CustomerContainer';
 import { CustomerFormContainer } from './CustomerFormContainer';
 import { CustomersContainer } from './CustomersContainer';
-import { ImportContainer } from './import/ImportContainer';
 import { ReceivablesContainer } from './ReceivablesContainer';
+
+const lazy = lazyParts(() => import('./lazyScreens'));
+const ImportContainer = lazy('ImportContainer');
 
 // prettier-ignore
 export const CUSTOMERS_SCREENS = {

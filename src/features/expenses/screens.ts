@@ -1,6 +1,9 @@
+import { lazyParts } from '../../components/lazyPart';
 import type { ScreenTable } from '../../context/navigation';
-import { ExpenseFormContainer } from './ExpenseFormContainer';
-import { ExpensesContainer } from './ExpensesContainer';
+
+const lazy = lazyParts(() => import('./lazyScreens'));
+const ExpenseFormContainer = lazy('ExpenseFormContainer');
+const ExpensesContainer = lazy('ExpensesContainer');
 
 // prettier-ignore
 export const EXPENSES_SCREENS = {

@@ -1,8 +1,11 @@
+import { lazyParts } from '../../components/lazyPart';
 import type { ScreenTable } from '../../context/navigation';
-import { ProductFormContainer } from './ProductFormContainer';
-import { ProductsContainer } from './ProductsContainer';
-import { SupplyContainer } from './SupplyContainer';
-import { SupplyFormContainer } from './SupplyFormContainer';
+
+const lazy = lazyParts(() => import('./lazyScreens'));
+const ProductFormContainer = lazy('ProductFormContainer');
+const ProductsContainer = lazy('ProductsContainer');
+const SupplyContainer = lazy('SupplyContainer');
+const SupplyFormContainer = lazy('SupplyFormContainer');
 
 // prettier-ignore
 export const INVENTORY_SCREENS = {

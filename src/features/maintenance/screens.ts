@@ -1,8 +1,11 @@
+import { lazyParts } from '../../components/lazyPart';
 import type { ScreenTable } from '../../context/navigation';
-import { ItemContainer } from './ItemContainer';
-import { ItemFormContainer } from './ItemFormContainer';
-import { MaintenanceContainer } from './MaintenanceContainer';
-import { ServiceFormContainer } from './ServiceFormContainer';
+
+const lazy = lazyParts(() => import('./lazyScreens'));
+const ItemContainer = lazy('ItemContainer');
+const ItemFormContainer = lazy('ItemFormContainer');
+const MaintenanceContainer = lazy('MaintenanceContainer');
+const ServiceFormContainer = lazy('ServiceFormContainer');
 
 // prettier-ignore
 export const MAINTENANCE_SCREENS = {

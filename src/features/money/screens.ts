@@ -1,10 +1,13 @@
+import { lazyParts } from '../../components/lazyPart';
 import type { ScreenTable } from '../../context/navigation';
-import { CloseContainer } from './drawer/CloseContainer';
-import { CloseDayContainer } from './drawer/CloseDayContainer';
-import { ClosesContainer } from './drawer/ClosesContainer';
-import { CashBackContainer } from './figures/CashBackContainer';
-import { ProfitContainer } from './figures/ProfitContainer';
-import { TakingsContainer } from './figures/TakingsContainer';
+
+const lazy = lazyParts(() => import('./lazyScreens'));
+const CloseContainer = lazy('CloseContainer');
+const CloseDayContainer = lazy('CloseDayContainer');
+const ClosesContainer = lazy('ClosesContainer');
+const CashBackContainer = lazy('CashBackContainer');
+const ProfitContainer = lazy('ProfitContainer');
+const TakingsContainer = lazy('TakingsContainer');
 
 // prettier-ignore
 export const MONEY_SCREENS = {

@@ -1,15 +1,6 @@
-import type { ComponentProps, ComponentType, ReactElement } from 'react';
+import { lazyParts } from '../../components/lazyPart';
 
-import { lazyPart } from '../../components/lazyPart';
-
-type Parts = typeof import('./parts');
-
-/** One import for all of them: Metro would put what two imports share in a script that loads at launch. */
-function part<Name extends keyof Parts>(name: Name): (props: ComponentProps<Parts[Name]>) => ReactElement {
-  return lazyPart(async () => ({
-    default: (await import('./parts'))[name] as ComponentType<ComponentProps<Parts[Name]>>,
-  }));
-}
+const part = lazyParts(() => import('./parts'));
 
 export const PairDialog = part('PairDialog');
 export const PairingCode = part('PairingCode');

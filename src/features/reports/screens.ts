@@ -1,5 +1,8 @@
+import { lazyParts } from '../../components/lazyPart';
 import type { ScreenTable } from '../../context/navigation';
-import { ReportsContainer } from './ReportsContainer';
+
+const lazy = lazyParts(() => import('./lazyScreens'));
+const ReportsContainer = lazy('ReportsContainer');
 
 // prettier-ignore
 export const REPORTS_SCREENS = {

@@ -1,7 +1,10 @@
+import { lazyParts } from '../../components/lazyPart';
 import type { ScreenTable } from '../../context/navigation';
-import { CheckDataContainer } from './checkData/CheckDataContainer';
 import { MoreContainer } from './MoreContainer';
-import { SettingsContainer } from './settings/SettingsContainer';
+
+const lazy = lazyParts(() => import('./lazyScreens'));
+const CheckDataContainer = lazy('CheckDataContainer');
+const SettingsContainer = lazy('SettingsContainer');
 
 // prettier-ignore
 export const STATION_SCREENS = {

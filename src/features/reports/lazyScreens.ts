@@ -1,0 +1,2 @@
+// Screens that are opened now and then. screens.ts loads them on first use.
+export { ReportsContainer } from './ReportsContainer';
