@@ -45,6 +45,8 @@ const SETTINGS = [
   'foreign_keys = OFF',
   // Android may have no folder for SQLite's scratch files, and the browser allows six files in all.
   'temp_store = MEMORY',
+  // 16 MB of pages. With the default 2 MB, a screen that looks at every customer reads them from the disk each time.
+  'cache_size = -16000',
   // A restore grows the log to the size of the ledger. This gives the space back.
   'journal_size_limit = 4194304',
 ]
