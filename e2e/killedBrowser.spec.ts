@@ -3,7 +3,7 @@ import { chromium, expect, test, type BrowserContext, type Page } from '@playwri
 import { chromiumOptions } from '../scripts/lib/chromium';
 import { exported } from '../test/support/bundles';
 import { testStation } from '../test/support/station';
-import { byId } from './support/app';
+import { byId, setUpStation } from './support/app';
 import { startFromBundle } from './support/bundle';
 
 const STOPS = 12;
@@ -92,3 +92,18 @@ for (const [name, work] of Object.entries(WORK)) {
     await context.close();
   });
 }
+
+test('a reload while SQLite is in a long statement waits for it, and opens the ledger', async ({ page }, {
+  project,
+}) => {
+  test.skip(project.name !== 'tablet');
+  await setUpStation(page);
+  await page.workers()[0].evaluate(
+    () =>
+      void setTimeout(() => {
+        for (const end = Date.now() + 10_000; Date.now() < end;);
+      }),
+  );
+  await page.reload();
+  await expect(byId(page, 'profile-pill')).toBeVisible();
+});

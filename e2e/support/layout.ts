@@ -34,6 +34,8 @@ export function outOfReach(page: Page, insets: Insets) {
       for (let holder = control.parentElement; holder; holder = holder.parentElement) {
         if (/auto|scroll/.test(getComputedStyle(holder).overflowY))
           holder.scrollTop += middleOf(control).y - middleOf(holder).y;
+        if (/auto|scroll/.test(getComputedStyle(holder).overflowX))
+          holder.scrollLeft += middleOf(control).x - middleOf(holder).x;
       }
       const { x, y } = middleOf(control);
       // A disabled control lets taps through to what holds it.

@@ -18,8 +18,29 @@ self.fetch = () => {
 };
 /* eslint-enable no-restricted-properties */
 
+/** After a reload, the last page's worker can hold the files for two seconds more if it is in a long statement. */
+const PATIENCE_MS = 10_000;
+const FILE_BUSY = ['NoModificationAllowedError', 'NotReadableError'];
+
+async function whenFree<Output>(work: () => Promise<Output>): Promise<Output> {
+  for (const end = Date.now() + PATIENCE_MS; ; await new Promise((resolve) => setTimeout(resolve, 50))) {
+    try {
+      return await work();
+    } catch (error) {
+      if (!FILE_BUSY.includes((error as Error).name) || Date.now() > end) throw error;
+    }
+  }
+}
+
+// The library tries each file once, and cannot be started again after a failure.
+const files = FileSystemFileHandle.prototype as unknown as { createSyncAccessHandle: () => Promise<unknown> };
+const lockFile = files.createSyncAccessHandle;
+files.createSyncAccessHandle = function (this: FileSystemFileHandle) {
+  return whenFree(() => lockFile.call(this));
+};
+
 async function start(): Promise<void> {
-  await rescueDatabases();
+  await whenFree(rescueDatabases);
   await library({ data: LOAD_SQLITE });
 }
 
