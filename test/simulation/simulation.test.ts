@@ -87,6 +87,10 @@ class Simulation {
       const only = (these: string[], those: string[]) => these.filter((row) => !those.includes(row));
       throw new Error(`${table} has ${only(got, wanted)} and not ${only(wanted, got)} after ${after}`);
     }
+    const handIns = await connection.query<{ id: number; cash: number }>(
+      "SELECT id, handIn ->> 'cashCentavos' AS cash FROM runs WHERE handIn IS NOT NULL",
+    );
+    drawerOf(this.auditor).handIns = new Map(handIns.map(({ id, cash }) => [id, cash]));
     const figures = Object.entries(expectedFigures(this.auditor)).map(([name, centavos]) => [
       name,
       { centavos },

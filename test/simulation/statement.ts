@@ -1,3 +1,4 @@
+import { drawerOf } from './areas/drawer';
 import { sum, TYPES, type Bill, type Books } from './books';
 
 type Query = (sql: string) => Promise<unknown[]>;
@@ -135,7 +136,12 @@ export function expectedFigures(books: Books) {
   return {
     salesToday: sum(sales, books.total),
     cashToday: sum(takings, ({ cash }) => cash),
-    cashWithDrivers: sum(takings, ({ cash, door }) => (door && !door.run.remitted ? cash : 0)),
+    cashWithDrivers: sum(books.trips, ([id, run]) => {
+      const taken = sum(takings, ({ cash, door }) => (door?.run === run ? cash : 0));
+      const received = drawerOf(books).received.get(id);
+      if (run.remitted || drawerOf(books).handedOver(id)) return 0;
+      return received ? Math.max(0, taken - received) : taken;
+    }),
     ewalletToday: sum(takings, ({ ewallet }) => ewallet),
     receivables: sum(books.bills, books.owed),
     netProfit: sum(collected, thisMonth) - sum(books.spending.values(), thisMonth),

@@ -1,7 +1,7 @@
 import type { Day, DayRange } from '../../domain/days';
 import type { Figure } from '../../domain/pesos';
 import type { ContainerType } from '../../domain/records';
-import { BALANCE, SALE, UNPAID_ORDERS, UNREMITTED } from '../conditions';
+import { BALANCE, HANDED_OVER, SALE, UNPAID_ORDERS, UNREMITTED } from '../conditions';
 import { Queries, toFigure, type FigureRow } from '../sql';
 import { newestCashBack, TAKINGS, type TakingsName } from './money/figures/takings';
 
@@ -12,9 +12,9 @@ const sales = (
 ): string => `SELECT sum(totalCentavos) AS centavos, max(flagged) AS flagged
   FROM orders WHERE day BETWEEN ${from} AND ${to} AND ${SALE}`;
 
-const takings = (from: string, to: string, name: TakingsName, also = 'true'): string =>
+const takings = (from: string, to: string, name: TakingsName): string =>
   `SELECT sum(${TAKINGS[name].amount}) AS centavos, max(flagged) AS flagged FROM sums INDEXED BY sums_day
-   WHERE day BETWEEN ${from} AND ${to} AND ${TAKINGS[name].only} AND ${also}`;
+   WHERE day BETWEEN ${from} AND ${to} AND ${TAKINGS[name].only}`;
 
 const expenses = (from: string, to: string): string => `SELECT sum(amountCentavos) AS centavos,
   max(flagged) AS flagged FROM expenses WHERE date BETWEEN ${from} AND ${to}`;
@@ -31,12 +31,12 @@ const PERIOD = {
 const DASHBOARD = {
   salesToday: sales('?3', '?3'),
   cashToday: takings('?3', '?3', 'cash'),
-  cashWithDrivers: takings(
-    '?3',
-    '?3',
-    'cash',
-    `runId IN (SELECT id FROM runs INDEXED BY runs_unremitted WHERE ${UNREMITTED})`,
-  ),
+  cashWithDrivers: `SELECT sum(coalesce(max(0, centavos - received), centavos)) AS centavos, max(flagged) AS flagged
+    FROM (SELECT sum(${TAKINGS.cash.amount}) AS centavos, max(flagged) AS flagged,
+        (SELECT receivedCashCentavos FROM runs WHERE id = runId) AS received
+      FROM sums INDEXED BY sums_day WHERE day = ?3 AND ${TAKINGS.cash.only}
+        AND runId IN (SELECT id FROM runs INDEXED BY runs_unremitted WHERE ${UNREMITTED} AND NOT ${HANDED_OVER})
+      GROUP BY runId)`,
   ewalletToday: takings('?3', '?3', 'ewallet'),
   monthCollected: PERIOD.collected,
   monthExpenses: PERIOD.expenses,

@@ -2,6 +2,7 @@ import type { Book } from '../book';
 import { checkContainers, leastOf } from '../containers/containers';
 import { checkDay, checkPastDay, type Day } from '../days';
 import { livePayments } from '../money/parts';
+import { demandOwner } from '../orders/authority';
 import { cancel } from '../orders/cancelling';
 import { isVisit, isWaiting, reviseOrder } from '../orders/orderState';
 import type { Containers, Run, Stop } from '../records';
@@ -128,6 +129,7 @@ export function editRun(book: Book, { runId, driverId, date, spares }: RunEdit):
 export function deleteRun(book: Book, runId: number): void {
   const run = unlockedRun(book, runId);
   demand(run.status === 'planned', 'runStarted');
+  if (run.receivedCashCentavos) demandOwner(book);
   for (const stop of run.stops) dropStop(book, runId, stop.orderId);
   receiveCash(book, runId, 0);
   // Stops that were marked and undone left void sums and reversed moves. They outlive the run.

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Rows } from '../../components/Card';
 import { ConfirmDialog } from '../../components/Dialog';
 import { Toggle } from '../../components/fields/Toggle';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { useToday } from '../../context/session';
 import { useCommand } from '../../context/useCommand';
@@ -37,6 +38,9 @@ function TermsDialog({ order, customer, onClose }: TermsProps & { onClose: () =>
       onClose={onClose}
     >
       <TermsFields terms={terms} today={today} onChange={change} />
+      {order.status === 'assigned' && terms.deliverOn && (
+        <Notice tone="accent" text={t('runs.terms.staysOnRun')} />
+      )}
       {!customer?.paysLater && (
         <Toggle
           label={t('runs.terms.onCredit')}

@@ -1,2 +1,3 @@
 export { ItemLines, ItemsEditor } from './ItemsEditor';
 export { OrderRow } from './OrderRow';
+export { useGuarded } from './useGuarded';

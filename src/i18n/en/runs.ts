@@ -37,6 +37,7 @@ export const runs = {
     day: 'Day to deliver',
     note: 'Note for the driver',
     onCredit: 'On credit',
+    staysOnRun: 'It is already on a run, and stays there until you take it off that run.',
     onCreditHint: 'The driver collects nothing for it.',
     cashOnDelivery: 'Cash on delivery',
     noNote: 'No note for the driver',
@@ -150,6 +151,7 @@ export const runs = {
     delete: 'Delete run',
     deleteTitle: 'Delete this run?',
     deleteText: 'Its orders go back to Unassigned.',
+    deleteCash: 'The drawer will expect {{amount}} less: the cash that was received for this run.',
     deleted: 'Run deleted',
   },
   text: {

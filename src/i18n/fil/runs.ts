@@ -36,6 +36,7 @@ export const runs = {
     day: 'Araw ng hatid',
     note: 'Bilin sa driver',
     onCredit: 'Utang muna',
+    staysOnRun: 'Nasa biyahe na ito, at mananatili roon hangga’t hindi mo inaalis.',
     onCreditHint: 'Hindi ito sisingilin ng driver.',
     cashOnDelivery: 'Bayad pagkahatid',
     noNote: 'Walang bilin sa driver',
@@ -149,6 +150,7 @@ export const runs = {
     delete: 'Burahin ang biyahe',
     deleteTitle: 'Burahin ang biyaheng ito?',
     deleteText: 'Babalik sa Naghihintay ang mga order nito.',
+    deleteCash: 'Mababawas sa dapat na cash ang {{amount}} na natanggap para sa biyaheng ito.',
     deleted: 'Nabura ang biyahe',
   },
   text: {

@@ -12,6 +12,8 @@ import {
   type TestStation,
 } from '../../../test/support/station';
 import { cashHandedOver } from '../../domain/runs/remittance';
+import { overview } from '../insights/dashboard';
+import { drawerNow } from '../money/drawer/closing';
 import { voidSum } from '../money/payments';
 import { cancelOrder, editOrder } from '../orders/orders';
 import {
@@ -159,8 +161,23 @@ describe('a hand-in', () => {
     await station.call(deliverRest, { runId });
     await station.call(enterRemittance, handing(runId, 10000));
     await station.call(undoStop, at(0));
+    await station.signIn(STAFF);
+    await expect(station.call(deleteRun, runId)).rejects.toMatchObject({ reason: 'ownerNeeded' });
+    await station.signIn(OWNER);
     await station.call(deleteRun, runId);
     expect(await drawer()).toEqual([10000, -10000]);
+  });
+
+  it('is no longer with the driver once it is received, nor is what was spent', async () => {
+    const { runId } = await runOf(4);
+    await station.call(deliverRest, { runId });
+    const withDrivers = async () => [
+      (await station.call(overview, undefined)).cashWithDrivers.centavos,
+      (await station.call(drawerNow, undefined)).withDrivers.length,
+    ];
+    expect(await withDrivers()).toEqual([10000, 1]);
+    await station.call(enterRemittance, { ...handing(runId, 7000), spentCentavos: 3000 });
+    expect(await withDrivers()).toEqual([0, 0]);
   });
 
   it.each([

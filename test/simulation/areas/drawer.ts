@@ -19,6 +19,8 @@ class Drawer {
   byMove = new Map<number, Slip>();
   moveOfExpense = new Map<number, number>();
   received = new Map<number, number>();
+  /** The cash on each run's hand-in, while that stands. */
+  handIns = new Map<number, number>();
   closedTakes = new Set<Take>();
   assigned = new Map<Take, { close: object; amount: number }>();
   closes: { day: string; over: number }[] = [];
@@ -55,6 +57,8 @@ class Drawer {
     this.received.set(runId, total);
   }
 
+  handedOver = (runId: number) => this.handIns.get(runId) === (this.received.get(runId) || NaN);
+
   ownCash = (take: Take) => (take.door ? 0 : take.cash - (this.assigned.get(take)?.amount ?? 0));
 
   /** Called after each piece of work, for what the other areas' work does to the drawer. */
@@ -78,10 +82,12 @@ class Drawer {
     return this.float + taken + sum(this.slips, (slip) => (slip.closed ? 0 : slip.amount)) - this.handedBack;
   }
 
-  /** Money in less money out. What a remitted run did not hand over was spent on the road, or was short. */
+  /** Money in less money out. What a run did not hand over was spent on the road, or was short. */
   get net(): number {
     const { takes, trips, cashOn } = this.books;
-    const lostOnRoad = sum(trips, ([id, run]) => (run.remitted ? cashOn(run) - this.received.get(id)! : 0));
+    const lostOnRoad = sum(trips, ([id, run]) =>
+      run.remitted || this.handedOver(id) ? cashOn(run) - this.received.get(id)! : 0,
+    );
     const outside = sum(this.slips, (slip) => (slip.inside ? 0 : slip.amount));
     return this.opening! + sum(takes, (take) => take.cash + take.ewallet) + outside - lostOnRoad;
   }

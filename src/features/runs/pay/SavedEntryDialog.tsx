@@ -104,7 +104,9 @@ export function SavedEntryDialog({
             })
           }
           onClose={() => setAsking(false)}
-        />
+        >
+          {entry.drawerMoveId !== undefined && <Notice tone="quiet" text={t('people.pay.past.ifClosed')} />}
+        </ConfirmDialog>
       )}
     </Dialog>
   );

@@ -7,12 +7,14 @@ import { DateField } from '../../../components/fields/DateField';
 import { Field } from '../../../components/fields/Field';
 import { Pills } from '../../../components/Pills';
 import { Text } from '../../../components/Text';
+import { Notice } from '../../../components/Notice';
 import { announce } from '../../../components/Toasts';
 import { useGo } from '../../../context/navigation';
 import { useCommand } from '../../../context/useCommand';
 import { NO_CONTAINERS } from '../../../domain/containers/containers';
 import { isDay } from '../../../domain/days';
 import { isVisit } from '../../../domain/orders/orderState';
+import { pesos } from '../../../domain/pesos';
 import type { Product } from '../../../domain/records';
 import type { RunSheet, StopSheet } from '../../../domain/runs/runSheet';
 import { readContainers, typedContainers } from '../../../forms/containers/typedContainers';
@@ -24,6 +26,7 @@ import { deleteRun, dropStop, editRun } from '../../../services/runs/planning';
 import { ContainerCounts } from '../../containers';
 import { EndDialog } from '../FailDialogs';
 import { useDrivers } from './useDrivers';
+import { useGuarded } from '../../orders';
 
 export interface RunDialogProps {
   sheet: RunSheet;
@@ -61,7 +64,8 @@ export function EditRunDialog({ sheet: { run }, onClose }: RunDialogProps): Reac
 
 export function DeleteRunDialog({ sheet, onClose }: RunDialogProps): ReactElement {
   const go = useGo();
-  const remove = useCommand(deleteRun);
+  const remove = useGuarded(deleteRun);
+  const received = sheet.run.receivedCashCentavos;
   const leave = (): void => {
     announce(t('runs.run.deleted'));
     go.to('Deliveries');
@@ -75,7 +79,12 @@ export function DeleteRunDialog({ sheet, onClose }: RunDialogProps): ReactElemen
       command={remove}
       onAction={() => remove.run(sheet.run.id, leave)}
       onClose={onClose}
-    />
+    >
+      {received ? (
+        <Notice tone="accent" text={t('runs.run.deleteCash', { amount: pesos(received) })} />
+      ) : null}
+      {remove.approval}
+    </ConfirmDialog>
   );
 }
 

@@ -53,16 +53,15 @@ function RunNotice({ sheet, onOpenStops }: RemitScreenProps): ReactElement | nul
     );
   }
   const { handIn, outdatedHandIn: old, receivedCashCentavos } = run;
-  if (handIn)
-    return (
-      <Notice
-        tone="accent"
-        text={t('runs.remit.waiting', { time: timeText(handIn.at) })}
-        testID="remit-waiting"
-      />
-    );
   return (
     <>
+      {handIn && (
+        <Notice
+          tone="accent"
+          text={t('runs.remit.waiting', { time: timeText(handIn.at) })}
+          testID="remit-waiting"
+        />
+      )}
       {old && (
         <Notice
           tone="accent"
@@ -70,7 +69,7 @@ function RunNotice({ sheet, onOpenStops }: RemitScreenProps): ReactElement | nul
           testID="remit-outdated"
         />
       )}
-      {receivedCashCentavos ? (
+      {receivedCashCentavos && receivedCashCentavos !== handIn?.cashCentavos ? (
         <Notice
           tone="quiet"
           text={t('runs.remit.alreadyReceived', { amount: pesos(receivedCashCentavos) })}

@@ -80,5 +80,7 @@ export const pay = {
     takeBack: 'Take back',
     question: 'Take back {{amount}}?',
     text: 'This undoes it as a mistake, with any expense and drawer cash that it recorded.',
+    ifClosed:
+      'If a close has counted that cash, today’s drawer does not change. Record cash that comes back, or that goes towards a new pay, with Put in.',
   },
 } as const;

@@ -80,5 +80,7 @@ export const pay = {
     takeBack: 'Bawiin',
     question: 'Bawiin ang {{amount}}?',
     text: 'Babawiin ito bilang pagkakamali, pati ang gastos at cash sa kaha na naitala nito.',
+    ifClosed:
+      'Kung nabilang na sa isang sara ang cash na iyon, hindi magbabago ang kaha ngayon. Itala sa Idagdag ang cash na ibinalik o isasama sa bagong sahod.',
   },
 };
