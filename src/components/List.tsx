@@ -2,6 +2,7 @@ import { FlashList, type ViewToken } from '@shopify/flash-list';
 import {
   createContext,
   useContext,
+  useDeferredValue,
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
@@ -10,7 +11,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useWindowSize } from '../design/windowSize';
 import { putInReadingOrder } from '../native/screenReader';
@@ -38,6 +39,12 @@ const KEEP_TOP = { disabled: true };
 const AT_ONCE = { minimumViewTime: 0 };
 /** A list scrolled past this row goes back to its top when its tab is left, and lets go of its rows. */
 const FAR_DOWN = 40;
+/** About as many rows as a screen shows. */
+const SCREENFUL = 12;
+/** FlashList would measure two rows at a time, with a layout after each two. */
+const IN_ONE_GO = { initialDrawBatchSize: SCREENFUL };
+/** FlashList's own defaults for how far past the edge it draws. */
+const DRAW_AHEAD = Platform.OS === 'web' ? 500 : 250;
 
 const Cells = createContext(new Set<View>());
 
@@ -72,6 +79,9 @@ export function List<Item>({ state, keyOf, renderRow, empty, header }: ListProps
   const [cells] = useState(() => new Set<View>());
   const [resting, setResting] = useState(false);
   const firstRow = useRef(0);
+  // As a list fills, the rows in view are shown first and those past the edge after.
+  const long = (state.data?.length ?? 0) > SCREENFUL;
+  const filling = useDeferredValue(long, false) !== long;
   const follow = ({ viewableItems }: { viewableItems: ViewToken<Item>[] }): void => {
     const rows = viewableItems.map(({ index }) => index ?? 0);
     if (rows.length === 0) return;
@@ -90,6 +100,8 @@ export function List<Item>({ state, keyOf, renderRow, empty, header }: ListProps
       data={items}
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={({ item }) => renderRow(item)}
+      drawDistance={filling ? 0 : DRAW_AHEAD}
+      overrideProps={IN_ONE_GO}
       CellRendererComponent={Cell}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}

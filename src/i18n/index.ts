@@ -30,6 +30,8 @@ void i18n.init({
   partialBundledLanguages: true,
   react: { useSuspense: false },
   initAsync: false,
+  // The default, but saying so spares every call a test of whether its key is a sentence.
+  keySeparator: '.',
   // React shows strings as text, and users' text is never read as a template.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });

@@ -4,7 +4,7 @@ import { Page } from '../../../components/Page';
 import { Loaded } from '../../../components/States';
 import { useGo } from '../../../context/navigation';
 import { useStation } from '../../../context/session';
-import { together, useLive } from '../../../context/useLive';
+import { useLive } from '../../../context/useLive';
 import { t } from '../../../i18n';
 import { overview } from '../../../services/insights/dashboard';
 import { openRuns } from '../../../services/runs/sheets';
@@ -12,10 +12,11 @@ import { DashboardScreen } from './DashboardScreen';
 
 export function DashboardContainer(): ReactElement {
   const go = useGo();
-  const state = together({ figures: useLive(overview), runs: useLive(openRuns) });
+  const state = useLive(overview);
+  const runs = useLive(openRuns);
   return (
     <Page title={useStation().station?.name ?? t('common.screens.dashboard')}>
-      <Loaded state={state}>{(data) => <DashboardScreen {...data} go={go} />}</Loaded>
+      <Loaded state={state}>{(figures) => <DashboardScreen figures={figures} runs={runs} go={go} />}</Loaded>
     </Page>
   );
 }

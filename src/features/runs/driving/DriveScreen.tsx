@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
@@ -10,6 +10,7 @@ import { Peso } from '../../../components/Peso';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Empty } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import { useLanguage } from '../../../context/language';
 import { useWindowSize } from '../../../design/windowSize';
 import type { Day } from '../../../domain/days';
 import type { Product, Run } from '../../../domain/records';
@@ -150,13 +151,17 @@ function RunActions({ driving, run }: { driving: Driving; run: Run }): ReactElem
   );
 }
 
-export function DriveScreen(props: DriveScreenProps): ReactElement {
-  const { sheet, products, driving, today } = props;
+interface StopsProps {
+  sheet: RunSheet;
+  products: readonly Product[];
+  current: StopSheet | undefined;
+  onOpen: Driving['open'];
+}
+
+/** Beside the card it has the progress too. It is not drawn again for a tap, only for what the tap saved. */
+const Stops = memo(function Stops({ sheet, products, current, onOpen }: StopsProps): ReactElement {
+  useLanguage();
   const { run, stops } = sheet;
-  const { current, command, question } = driving;
-  const { wide } = useWindowSize();
-  const locked = run.status === 'remitted';
-  const title = t('runs.drive.titleFor', { name: sheet.driverName });
   const empty = <Empty icon="truck" title={t('runs.drive.noStops')} hint={t('runs.drive.noStopsHint')} />;
   const row = (stop: StopSheet): ReactElement => (
     <StopRow
@@ -164,10 +169,32 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
       stop={stop}
       products={products}
       onCard={stop === current}
-      locked={locked}
-      onOpen={driving.open}
+      locked={run.status === 'remitted'}
+      onOpen={onOpen}
     />
   );
+  if (!useWindowSize().wide) return stops.length > 0 ? <Rows>{stops.map(row)}</Rows> : empty;
+  return (
+    <>
+      <Progress sheet={sheet} />
+      <List
+        state={{ data: stops, error: undefined, retry: () => undefined }}
+        keyOf={(stop) => stop.orderId}
+        renderRow={row}
+        empty={empty}
+      />
+    </>
+  );
+});
+
+export function DriveScreen(props: DriveScreenProps): ReactElement {
+  const { sheet, products, driving, today } = props;
+  const { run } = sheet;
+  const { current, command, question } = driving;
+  const { wide } = useWindowSize();
+  const locked = run.status === 'remitted';
+  const title = t('runs.drive.titleFor', { name: sheet.driverName });
+  const stops = <Stops sheet={sheet} products={products} current={current} onOpen={driving.open} />;
   const atHand = (
     <>
       <DayChoice run={run} today={today} value={driving.day} onChange={driving.setDay} />
@@ -182,28 +209,13 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
     </>
   );
 
-  if (wide) {
-    const list = (
-      <>
-        <Progress sheet={sheet} />
-        <List
-          state={{ data: stops, error: undefined, retry: () => undefined }}
-          keyOf={(stop) => stop.orderId}
-          renderRow={row}
-          empty={empty}
-        />
-      </>
-    );
-    return <SplitPage title={title} list={list} detail={atHand} />;
-  }
+  if (wide) return <SplitPage title={title} list={stops} detail={atHand} />;
   // The key takes the page back to its top, where the card is, when another stop is picked from the list.
   return (
     <Page key={driving.selling ? 'sale' : driving.chosenId} title={title} narrow>
       <Progress sheet={sheet} />
       {atHand}
-      <Section title={t('runs.drive.stops')}>
-        {stops.length > 0 ? <Rows>{stops.map(row)}</Rows> : empty}
-      </Section>
+      <Section title={t('runs.drive.stops')}>{stops}</Section>
     </Page>
   );
 }
