@@ -58,9 +58,14 @@ function Cell({ ref, onLayout, style, children }: ViewProps & { ref: Ref<View | 
     cells.add(cell);
     return () => void cells.delete(cell);
   }, [cells]);
-  // A browser reports a layout from a timer, when the row may be gone.
+  // A browser reports a layout from a timer, when the cell may be gone or hold another row.
+  const latest = useRef<typeof onLayout>(undefined);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+    return () => void (latest.current = undefined);
+  }, [onLayout]);
   return (
-    <View ref={view} onLayout={(event) => view.current && onLayout?.(event)} style={style}>
+    <View ref={view} onLayout={(event) => latest.current?.(event)} style={style}>
       {children}
     </View>
   );
