@@ -145,9 +145,7 @@ test('staff check in four stops with three exceptions in six taps, and a later c
   const taps = await tapCounter(page);
   const row = (name: string) => byId(page, 'check-in-row').filter({ hasText: name });
   await byId(page, 'run-check-in').click();
-  await row('Ana')
-    .getByRole('button', { name: 'One fewer: Gallon refill, Ana' })
-    .click();
+  await row('Ana').getByRole('button', { name: 'One fewer: Gallon refill, Ana' }).click();
   await row('Ben').getByTestId('check-in-ewallet').click();
   await row('Cora').getByTestId('check-in-failed').click();
   await row('Cora').getByRole('checkbox', { name: 'Closed' }).click();
