@@ -87,3 +87,22 @@ test('the sample is marked, and leaving it returns to an empty setup', async ({ 
   await expect(byId(page, 'receivables')).toHaveText('₱0.00');
   await expect(byId(page, 'sample-leave')).toHaveCount(0);
 });
+
+test('each profile keeps its own language, and changing it loses nothing typed', async ({ page }) => {
+  await setUpStation(page);
+  await addDriver(page, 'Jun');
+  await page.goto('/expenses/new');
+  await byId(page, 'expense-amount').fill('75');
+  await byId(page, 'profile-pill').click();
+  await byId(page, 'language-fil').click();
+  await expect(byId(page, 'tab-more')).toContainText('Iba pa');
+  await page.keyboard.press('Escape');
+  await expect(byId(page, 'expense-amount')).toHaveValue('75');
+  await expect(byId(page, 'expense-category')).toContainText('Kuryente');
+
+  await page.goto('/dashboard');
+  await expect(byId(page, 'tab-more')).toContainText('Iba pa');
+  await switchProfile(page, 'Jun');
+  await byId(page, 'profile-pill').click();
+  await expect(byId(page, 'language-en')).toBeChecked();
+});

@@ -107,6 +107,18 @@ it.each([
   expect((await sheet(runId)).run.date).toBe(driven);
 });
 
+it('logs the undoing of an even swap, which changes no count', async () => {
+  const customerId = await station.addCustomer('Even', { openingContainers: { gallon: 4, slim: 0 } });
+  const order = await station.order(customerId, 4);
+  const stop = { runId: await station.plan([order]), orderId: order.id };
+  await station.call(deliverStop, stop);
+  await station.call(undoStop, stop);
+  expect(await station.connection.query('SELECT reason, change FROM containerMoves WHERE runId')).toEqual([
+    { reason: 'stop', change: 0 },
+    { reason: 'reversal', change: 0 },
+  ]);
+});
+
 describe('a hand-in', () => {
   const drawer = async () =>
     (
