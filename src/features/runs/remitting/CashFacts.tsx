@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '../../../components/Badge';
 import { Inline } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { pesos } from '../../../domain/pesos';
+import type { Run } from '../../../domain/records';
 import { t } from '../../../i18n';
 import { differenceTone } from '../PastRunRow';
 
@@ -68,4 +71,18 @@ export function OwedToDriver({ centavos }: { centavos: number | undefined }): Re
       <Peso centavos={centavos} look="heading" tone="primary" testID="remit-owed" />
     </Fact>
   );
+}
+
+interface AlreadyReceivedProps {
+  run: Run;
+  /** The cash on the hand-in that is shown. */
+  enteredCentavos: number | undefined;
+  tone: 'quiet' | 'accent';
+}
+
+/** What the drawer has of the run's cash, if the hand-in says otherwise. */
+export function AlreadyReceived({ run, enteredCentavos, tone }: AlreadyReceivedProps): ReactElement | null {
+  const received = run.receivedCashCentavos;
+  if (!received || received === enteredCentavos) return null;
+  return <Notice tone={tone} text={t('runs.remit.alreadyReceived', { amount: pesos(received) })} />;
 }

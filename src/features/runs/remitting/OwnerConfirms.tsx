@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Stack } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
 import { Peso } from '../../../components/Peso';
 import { Fact } from '../../../components/Row';
 import type { CommandState } from '../../../components/States';
 import { Text } from '../../../components/Text';
-import { pesos } from '../../../domain/pesos';
 import { reckon, type HandIn } from '../../../domain/runs/remittance';
 import type { RunSheet } from '../../../domain/runs/runSheet';
 import { t } from '../../../i18n';
 import type { Credentials } from '../../../services/people/identity';
 import { OwnerApproval } from '../../people';
-import { Difference, HandedOver, OwedToDriver } from './CashFacts';
+import { AlreadyReceived, Difference, HandedOver, OwedToDriver } from './CashFacts';
 import { MissingNotice } from './ContainerFacts';
 
 interface OwnerConfirmsProps {
@@ -26,7 +24,6 @@ interface OwnerConfirmsProps {
 /** The owner confirms on someone else's screen, with the figures in view. That person stays signed in. */
 export function OwnerConfirms({ sheet, entry, ...approval }: OwnerConfirmsProps): ReactElement {
   const expectedCentavos = sheet.progress.cashCentavos;
-  const received = sheet.run.receivedCashCentavos;
   const { diffCentavos, owedToDriverCentavos } = reckon(expectedCentavos, entry);
   return (
     <OwnerApproval {...approval}>
@@ -36,9 +33,7 @@ export function OwnerConfirms({ sheet, entry, ...approval }: OwnerConfirmsProps)
         </Fact>
         <HandedOver {...entry} />
         <Difference centavos={diffCentavos} testID="owner-difference" />
-        {received && received !== entry.cashCentavos ? (
-          <Notice tone="accent" text={t('runs.remit.alreadyReceived', { amount: pesos(received) })} />
-        ) : null}
+        <AlreadyReceived run={sheet.run} enteredCentavos={entry.cashCentavos} tone="accent" />
         <OwedToDriver centavos={owedToDriverCentavos} />
         <MissingNotice sheet={sheet} counted={entry} />
         <Text look="caption" tone="quiet">

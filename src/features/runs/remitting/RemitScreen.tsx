@@ -25,7 +25,7 @@ import { t } from '../../../i18n';
 import { categoryOptions } from '../../../i18n/categoryText';
 import { containersText, timeText } from '../../../i18n/format';
 import { ContainerCounts } from '../../containers';
-import { Difference, OwedToDriver } from './CashFacts';
+import { AlreadyReceived, Difference, OwedToDriver } from './CashFacts';
 import { ContainerFacts, MissingNotice } from './ContainerFacts';
 import { RemitPage } from './RemitPage';
 
@@ -52,7 +52,7 @@ function RunNotice({ sheet, onOpenStops }: RemitScreenProps): ReactElement | nul
       </Notice>
     );
   }
-  const { handIn, outdatedHandIn: old, receivedCashCentavos } = run;
+  const { handIn, outdatedHandIn: old } = run;
   return (
     <>
       {handIn && (
@@ -69,12 +69,7 @@ function RunNotice({ sheet, onOpenStops }: RemitScreenProps): ReactElement | nul
           testID="remit-outdated"
         />
       )}
-      {receivedCashCentavos && receivedCashCentavos !== handIn?.cashCentavos ? (
-        <Notice
-          tone="quiet"
-          text={t('runs.remit.alreadyReceived', { amount: pesos(receivedCashCentavos) })}
-        />
-      ) : null}
+      <AlreadyReceived run={run} enteredCentavos={handIn?.cashCentavos} tone="quiet" />
     </>
   );
 }
