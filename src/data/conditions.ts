@@ -3,7 +3,7 @@ export const UNPAID =
   "paidCentavos < totalCentavos AND writtenOffCentavos IS NOT totalCentavos - paidCentavos AND status <> 'cancelled'";
 export const UNREMITTED = "status <> 'remitted'";
 /** A run whose hand-in the station has received. Its driver holds nothing, though the owner has yet to confirm. */
-export const HANDED_OVER = "coalesce(handIn ->> 'cashCentavos' = receivedCashCentavos, false)";
+export const HAND_IN_RECEIVED = "coalesce(handIn ->> 'cashCentavos' = receivedCashCentavos, false)";
 
 /** Goes after FROM. Reading through this index costs the same in year ten as in week one. */
 export const UNPAID_ORDERS = `orders INDEXED BY orders_unpaid WHERE ${UNPAID}`;

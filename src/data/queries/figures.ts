@@ -1,7 +1,7 @@
 import type { Day, DayRange } from '../../domain/days';
 import type { Figure } from '../../domain/pesos';
 import type { ContainerType } from '../../domain/records';
-import { BALANCE, HANDED_OVER, SALE, UNPAID_ORDERS, UNREMITTED } from '../conditions';
+import { BALANCE, HAND_IN_RECEIVED, SALE, UNPAID_ORDERS, UNREMITTED } from '../conditions';
 import { Queries, toFigure, type FigureRow } from '../sql';
 import { newestCashBack, TAKINGS, type TakingsName } from './money/figures/takings';
 
@@ -35,7 +35,7 @@ const DASHBOARD = {
     FROM (SELECT sum(${TAKINGS.cash.amount}) AS centavos, max(flagged) AS flagged,
         (SELECT receivedCashCentavos FROM runs WHERE id = runId) AS received
       FROM sums INDEXED BY sums_day WHERE day = ?3 AND ${TAKINGS.cash.only}
-        AND runId IN (SELECT id FROM runs INDEXED BY runs_unremitted WHERE ${UNREMITTED} AND NOT ${HANDED_OVER})
+        AND runId IN (SELECT id FROM runs INDEXED BY runs_unremitted WHERE ${UNREMITTED} AND NOT ${HAND_IN_RECEIVED})
       GROUP BY runId)`,
   ewalletToday: takings('?3', '?3', 'ewallet'),
   monthCollected: PERIOD.collected,

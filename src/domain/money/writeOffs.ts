@@ -22,7 +22,7 @@ function shiftAcross(book: Book, orders: readonly Order[], centavos: number, sig
   });
 }
 
-function note(
+function recordShift(
   book: Book,
   customerId: number | undefined,
   moved: readonly Portion[],
@@ -42,7 +42,7 @@ export function reinstate(
   key?: string,
 ): Portion[] {
   const moved = shiftAcross(book, orders, centavos, -1);
-  note(book, orders[0]?.customerId, moved, -1, key);
+  recordShift(book, orders[0]?.customerId, moved, -1, key);
   return moved;
 }
 
@@ -57,7 +57,7 @@ export function writeOffAgain(book: Book, { customerId, reinstated = [] }: Sum):
       1,
     ),
   );
-  note(book, customerId, moved, 1);
+  recordShift(book, customerId, moved, 1);
 }
 
 export function writtenOffOrders(orders: readonly Order[], customerId: number | undefined): Order[] {

@@ -24,9 +24,10 @@ export function toldOdd({ voids, refunds, changes }: Review, nameOf: NameOf): To
 export function toldLater({ later }: CloseReport, nameOf: NameOf): Told[] {
   return [
     // Cash that was assigned to an earlier close was never expected in this one.
-    ...later.voids
-      .map((sum) => ({ told: toldVoid(sum, nameOf), elsewhere: sum.countedCentavos ?? 0 }))
-      .map(({ told, elsewhere }) => ({ ...told, centavos: told.centavos + elsewhere })),
+    ...later.voids.map((sum) => {
+      const told = toldVoid(sum, nameOf);
+      return { ...told, centavos: told.centavos + (sum.countedCentavos ?? 0) };
+    }),
     ...later.corrections.map((move) => toldMove(move, nameOf)),
   ];
 }

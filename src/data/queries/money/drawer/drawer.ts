@@ -3,7 +3,7 @@ import type { Period } from '../../../../domain/money/drawer/closing';
 import type { Close, DrawerCash } from '../../../../domain/money/drawer/lines';
 import type { DrawerMove } from '../../../../domain/money/drawer/moves';
 import type { OrderChange, Remittance } from '../../../../domain/records';
-import { HANDED_OVER, UNREMITTED } from '../../../conditions';
+import { HAND_IN_RECEIVED, UNREMITTED } from '../../../conditions';
 import type { SqlValue } from '../../../connection';
 import { Queries, sparseIndex } from '../../../sql';
 import { TakingsQueries, type SumEntry } from '../figures/takings';
@@ -107,7 +107,7 @@ export class DrawerQueries extends Queries {
     return this.connection.query<RunCash>(
       `SELECT id AS runId, driverId, (SELECT coalesce(sum(cashCentavos), 0) FROM sums
          WHERE runId = runs.id AND voided IS NULL) - coalesce(receivedCashCentavos, 0) AS centavos
-       FROM runs INDEXED BY runs_unremitted WHERE ${UNREMITTED} AND NOT ${HANDED_OVER} AND centavos <> 0`,
+       FROM runs INDEXED BY runs_unremitted WHERE ${UNREMITTED} AND NOT ${HAND_IN_RECEIVED} AND centavos <> 0`,
     );
   }
 
