@@ -11,6 +11,7 @@ import { KeyboardRoom } from './src/components/KeyboardRoom';
 import { Page } from './src/components/Page';
 import { Busy } from './src/components/States';
 import { Overlays } from './src/components/Toasts';
+import { useTimePassed } from './src/components/useTimePassed';
 import { useDeviceSettings } from './src/context/deviceSettings';
 import { noteFault } from './src/context/faults';
 import { followGate, LedgerProvider } from './src/context/LedgerProvider';
@@ -20,6 +21,7 @@ import { PALETTES } from './src/design/tokens';
 import { JobSign, RecoveryContainer, RestoredNotice, UpgradeScreen } from './src/features/backup';
 import { t } from './src/i18n';
 import { letScreenDraw, whileAwake } from './src/native/awake';
+import { readFirstScreen } from './src/navigation/firstScreen';
 import { RootScreen } from './src/navigation/RootScreen';
 import type { Progress } from './src/services/backup/pace';
 import type { Gate } from './src/services/gate';
@@ -36,6 +38,7 @@ declare global {
 
 const useUpgrade = create<{ progress?: Progress }>(() => ({}));
 
+const SLOW_LAUNCH_MS = 500;
 const EXTRAS = { inBar: <JobSign />, underBar: <RestoredNotice /> };
 
 async function launch(): Promise<Launch> {
@@ -57,7 +60,18 @@ async function launch(): Promise<Launch> {
   followGate(gate);
   // A profile with a PIN is refused here, and the profile list then asks for it.
   if (profileId !== undefined) await gate.signIn({ profileId }).catch(() => undefined);
+  await readFirstScreen(gate);
   return { gate, profileId };
+}
+
+/** Drawing this would slow a usual launch, so it shows only in a longer one. */
+function Opening(): ReactElement | null {
+  if (!useTimePassed(SLOW_LAUNCH_MS)) return null;
+  return (
+    <Page title={t('common.appName')}>
+      <Busy />
+    </Page>
+  );
 }
 
 function Launcher(): ReactElement {
@@ -73,12 +87,7 @@ function Launcher(): ReactElement {
     setLaunched(undefined);
   };
   if (progress) return <UpgradeScreen {...progress} />;
-  if (!launched)
-    return (
-      <Page title={t('common.appName')}>
-        <Busy />
-      </Page>
-    );
+  if (!launched) return <Opening />;
   if ('error' in launched) return <RecoveryContainer error={launched.error} onRecovered={launchAgain} />;
   return (
     <LedgerProvider gate={launched.gate}>

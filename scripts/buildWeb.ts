@@ -22,7 +22,8 @@ const DIST = join(ROOT, 'dist');
 
 async function build(): Promise<void> {
   const sources = fingerprint();
-  expo(['export', '--platform', 'web', '--output-dir', UNFINISHED]);
+  // With live bindings, a module runs all its default imports at once, and the script is a tenth larger.
+  expo(['export', '--platform', 'web', '--output-dir', UNFINISHED], { EXPO_UNSTABLE_LIVE_BINDINGS: 'false' });
   for (const [folder, files] of Object.entries(COPIED))
     for (const file of files) cpSync(join(ROOT, file), join(UNFINISHED, folder, basename(file)));
   cpSync(join(ROOT, 'assets/icon.png'), join(UNFINISHED, 'icon.png'));

@@ -14,7 +14,9 @@ import { Gate } from './services/gate';
 export async function startLedger(upgrade?: Watch): Promise<Gate> {
   demand(await claimLedger(), 'openElsewhere');
   const ledger = await openLedger({ databases, devices }, upgrade);
-  clearLeftovers({ databases, devices }).catch((error: unknown) => noteFault('clearing leftovers', error));
+  clearLeftovers({ databases, devices }, ledger.repository).catch((error: unknown) =>
+    noteFault('clearing leftovers', error),
+  );
   scheduleDailyCopies({ databases, devices }, ledger, runJob);
   ledger.repository.onSlowWrite((waiting) => useSaveWaits.setState(waiting));
   return new Gate(ledger.repository, devices);

@@ -9,6 +9,8 @@ import { font } from '../../src/design/tokens';
 
 const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 const HEAD_MARK = '<!-- page start -->';
+/** expo-sqlite does not export its build of SQLite, which is why its version is pinned. */
+const WA_SQLITE = join(require.resolve('expo-sqlite/package.json'), '../web/wa-sqlite');
 /** The families of src/design/fonts.ts, and their files. */
 const FONT_FILES = {
   [font.regular]: /\/Inter_400Regular\.\w+\.ttf$/,
@@ -16,10 +18,11 @@ const FONT_FILES = {
   feather: /\/Feather\.\w+\.ttf$/,
 };
 
-function bundle(name: string, constants: Record<string, unknown>): string {
+function bundle(name: string, constants: Record<string, unknown> = {}): string {
   const { outputFiles } = buildSync({
     entryPoints: [join(__dirname, '../../src/browser', name)],
     define: Object.fromEntries(Object.entries(constants).map(([key, value]) => [key, JSON.stringify(value)])),
+    alias: { 'wa-sqlite': WA_SQLITE },
     bundle: true,
     minify: true,
     write: false,
@@ -33,12 +36,10 @@ function only(found: readonly string[], what: string): string {
   throw new Error(`The browser build should have one ${what}, and has ${found.length}.`);
 }
 
-/** Writes expo-sqlite's worker with the app's start after it, under a name that holds its hash. */
-function writeSqliteWorker(build: string, library: string, wasm: string): string {
-  const start = bundle('sqliteStart.ts', { SQLITE_WASM: wasm });
-  const script = `${readFileSync(join(build, library), 'utf8')}\n${start}`;
-  const path = library.replace(/worker-\w+/, `sqlite-${createHash('md5').update(script).digest('hex')}`);
-  writeFileSync(join(build, path), script);
+/** Writes a file under a name that holds its hash, and gives its address. */
+function writeHashed(build: string, name: string, content: string | Buffer): string {
+  const path = `/${name.replace('.', `.${createHash('md5').update(content).digest('hex')}.`)}`;
+  writeFileSync(join(build, path), content);
   return path;
 }
 
@@ -58,14 +59,15 @@ export function writePageStart(build: string): void {
   const faces = Object.entries(FONT_FILES).map(
     ([family, file]) => `@font-face{font-family:"${family}";src:url("${pathOf(file)}")}`,
   );
-  const library = pathOf(/\/worker-\w+\.js$/);
   const script = bundle('pageStart.ts', {
     APP_SCRIPT: pathOf(
       /\/index-\w+\.js$/,
       paths.filter((path) => page.includes(`"${path}"`)),
     ),
-    EXPO_SQLITE_WORKER: library,
-    SQLITE_WORKER: writeSqliteWorker(build, library, pathOf(/\/wa-sqlite\.\w+\.wasm$/)),
+    SQLITE_PATHS: {
+      worker: writeHashed(build, 'sqlite.js', bundle('sqlite/worker.ts')),
+      wasm: writeHashed(build, 'wa-sqlite.wasm', readFileSync(join(WA_SQLITE, 'wa-sqlite.wasm'))),
+    },
   });
   // expo-font takes the families in a style of this id as loaded, so the launch does not wait for them.
   const head = `<style id="expo-generated-fonts">${faces.join('')}</style><script>${script}</script>`;
@@ -80,7 +82,7 @@ export async function writeServiceWorker(build: string): Promise<void> {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: build,
     globPatterns: ['**/*'],
-    // Workbox would leave out node_modules, under which Expo files the fonts and SQLite.
+    // Workbox would leave out node_modules, under which Expo files the fonts.
     globIgnores: ['metadata.json', 'service-worker.js'],
     dontCacheBustURLsMatching: HASHED_FILE,
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,

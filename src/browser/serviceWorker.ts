@@ -26,6 +26,8 @@ self.addEventListener('install', (event) => {
   event.waitUntil(stored.install(event).then(() => self.skipWaiting()));
 });
 clientsClaim();
+// The page is then asked for while this worker is still starting.
+self.addEventListener('activate', (event) => event.waitUntil(self.registration.navigationPreload.enable()));
 
 // The page comes from the server while that runs, so a reload is all that a new version takes.
 registerRoute(

@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { useColors } from '../design/theme';
 import { t } from '../i18n';
 import type { Ink } from './Text';
+import { useTimePassed } from './useTimePassed';
 
 /** Longer than the pause after a tap, so that a quick save shows no spinner. */
 const SLOW_MS = 700;
@@ -21,11 +22,7 @@ export function showWaiting(): () => void {
 export function SaveSpinner({ ink }: { ink: Ink }): ReactElement | null {
   const color = useColors()[ink];
   const waiting = useWaitingSaves((count) => count > 0);
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useTimePassed(SLOW_MS);
   if (!waiting && !slow) return null;
   return (
     <ActivityIndicator

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { size, space } from '../design/tokens';
 import { DialogHost } from './dialogs/DialogHost';
@@ -15,9 +16,22 @@ const KINDS: ToastConfig = {
   ),
 };
 
+const useLatest = create<{ text?: string }>(() => ({}));
+
 /** Says that something was saved. A failure is a Notice, which stays until it is dealt with. */
 export function announce(text: string): void {
-  Toast.show({ type: 'success', text1: text, visibilityTime: 2000 });
+  useLatest.setState({ text });
+}
+
+/** Mounted for the first toast, since the library's animations would slow the launch. */
+function Toasts(): ReactElement | null {
+  const latest = useLatest();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (latest.text) Toast.show({ type: 'success', text1: latest.text, visibilityTime: 2000 });
+  }, [latest]);
+  useEffect(() => () => useLatest.setState({ text: undefined }), []);
+  return latest.text ? <Toast config={KINDS} topOffset={top + space.sm} /> : null;
 }
 
 /**
@@ -27,7 +41,7 @@ export function announce(text: string): void {
 export function Overlays(): ReactElement {
   return (
     <>
-      <Toast config={KINDS} topOffset={useSafeAreaInsets().top + space.sm} />
+      <Toasts />
       <DialogHost />
     </>
   );

@@ -3,10 +3,12 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import type { Gate } from '../services/gate';
+import type { Read } from '../services/useCase';
 import { confirmDate, lookAtClock } from './clock';
 import { useDeviceSettings } from './deviceSettings';
 import { noteFault } from './faults';
 import { GateContext, useSession } from './session';
+import { liveQuery } from './useLive';
 
 // React Query would otherwise wait for a timer before it draws each answer.
 notifyManager.setScheduler(queueMicrotask);
@@ -14,9 +16,11 @@ notifyManager.setScheduler(queueMicrotask);
 /** No event tells an app that the clock was changed, so it looks this often. */
 const CLOCK_LOOK_MS = 2000;
 
-function useClock(onNewDay: () => void): void {
+function useClock(): void {
   useEffect(() => {
-    const stopFollowing = useSession.subscribe(({ today }, before) => today !== before.today && onNewDay());
+    const stopFollowing = useSession.subscribe(
+      ({ today }, before) => today !== before.today && markReadsStale(),
+    );
     const timer = setInterval(lookAtClock, CLOCK_LOOK_MS);
     const waking = AppState.addEventListener('change', lookAtClock);
     return () => {
@@ -24,29 +28,41 @@ function useClock(onNewDay: () => void): void {
       clearInterval(timer);
       waking.remove();
     };
-  }, [onNewDay]);
+  }, []);
 }
 
-function ProfileCache({ gate, children }: { gate: Gate; children: ReactNode }): ReactElement {
-  const [{ client, refresh }] = useState(() => {
-    // The ledger is on the device, so being offline must not pause a read, and only a commit makes one stale.
-    const queries = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
-    const queryCache = new QueryCache({ onError: (error) => noteFault('reading', error) });
-    const made = new QueryClient({ queryCache, defaultOptions: { queries } });
-    return { client: made, refresh: () => void made.invalidateQueries() };
-  });
-  useEffect(() => gate.onCommit(refresh), [gate, refresh]);
+function newCache(): QueryClient {
+  // The ledger is on the device, so being offline must not pause a read, and only a commit makes one stale.
+  const queries = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
+  const queryCache = new QueryCache({ onError: (error) => noteFault('reading', error) });
+  return new QueryClient({ queryCache, defaultOptions: { queries } });
+}
+
+let cache = newCache();
+
+const markReadsStale = (): void => void cache.invalidateQueries();
+
+/** Starts a read before the screen that needs it is drawn. A failure is left for that screen to show. */
+export function readAhead<Output>(gate: Gate, read: Read<void, Output>): Promise<Output | undefined> {
+  return cache.fetchQuery(liveQuery(gate, read, undefined)).catch(() => undefined);
+}
+
+function ProfileCache({ children }: { children: ReactNode }): ReactElement {
+  const [client] = useState(cache);
   useEffect(() => () => client.clear(), [client]);
-  useClock(refresh);
+  useClock();
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 
 /** Keeps the session in step with the gate, from now on. */
 export function followGate(gate: Gate): void {
+  cache = newCache();
   useSession.setState({ signIns: 0, profileId: gate.profileId });
   lookAtClock();
   gate.beforeSaving(confirmDate);
+  gate.onCommit(markReadsStale);
   gate.onProfileChange(() => {
+    cache = newCache();
     useSession.setState(({ signIns }) => ({ signIns: signIns + 1, profileId: gate.profileId }));
     useDeviceSettings.setState(({ entryDays }) => {
       const someoneElse = gate.profileId !== undefined && gate.profileId !== entryDays?.profileId;
@@ -60,9 +76,7 @@ export function LedgerProvider({ gate, children }: { gate: Gate; children: React
   const signIns = useSession((session) => session.signIns);
   return (
     <GateContext value={gate}>
-      <ProfileCache key={signIns} gate={gate}>
-        {children}
-      </ProfileCache>
+      <ProfileCache key={signIns}>{children}</ProfileCache>
     </GateContext>
   );
 }

@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useId, useMemo, useRef } from 're
 
 import type { RowsInView } from '../components/List';
 import type { ReadState } from '../components/States';
+import type { Gate } from '../services/gate';
 import type { Page } from '../services/paging';
 import type { Read } from '../services/useCase';
 import { FIRST_PAGE, isSettled, NO_PAGES, pagesAround, settlePages, type Pages } from './pageWindow';
@@ -22,6 +23,14 @@ export function useCatchUp(inView: boolean): void {
     const behind = ({ state }: Query): boolean => state.isInvalidated || state.data === undefined;
     void client.refetchQueries({ type: 'active', predicate: behind }, { cancelRefetch: false });
   }, [client, inView]);
+}
+
+export function liveQuery<Input, Output>(
+  gate: Gate,
+  read: Read<Input, Output>,
+  input: Input,
+): { queryKey: unknown[]; queryFn: () => Promise<Output> } {
+  return { queryKey: [read.id, input], queryFn: () => gate.call(read, input) };
 }
 
 interface Options {
@@ -46,8 +55,7 @@ export function useLive<Input, Output>(
   const gate = useGate();
   const inView = useContext(InViewContext);
   const { data, error, refetch } = useQuery({
-    queryKey: [read.id, input],
-    queryFn: () => gate.call(read, input as Input),
+    ...liveQuery(gate, read, input as Input),
     enabled: options?.skip ? false : inView,
     placeholderData: options?.smooth ? keepPreviousData : undefined,
   });

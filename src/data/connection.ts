@@ -1,14 +1,22 @@
+import type { OnProgress } from './upgrades/step';
+
 export type SqlValue = string | number | null;
 
 /** What the repository needs from SQLite: expo-sqlite in the app, better-sqlite3 in tests and benchmarks. */
 export interface Connection {
-  /** Runs one statement and returns its rows. Parameters are numbered: ?1, ?2. */
-  query<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
+  /**
+   * Runs one statement and returns its rows. Parameters are numbered: ?1, ?2. Where connections share a thread,
+   * `inSlices` lets the others work between its rows.
+   */
+  query<Row>(sql: string, params?: readonly SqlValue[], options?: { inSlices: boolean }): Promise<Row[]>;
   /** Runs any number of statements that take no parameters. */
   execute(sql: string): Promise<void>;
   close(): Promise<void>;
-  /** Another connection, which goes on seeing the database as it is now until it is closed. */
-  snapshot?(): Promise<Connection>;
+  /**
+   * Another connection, which goes on seeing the database as it is when this returns. Where that takes a copy, `step`
+   * is awaited between its parts, and this connection can be used meanwhile.
+   */
+  snapshot?(step?: OnProgress): Promise<Connection>;
   /**
    * Opens the database again if a statement has failed, and says whether it did. In a browser, a connection whose
    * write ran out of space calls a sound file malformed from then on.

@@ -25,7 +25,7 @@ export interface Repository {
   /** A write of the app's own notes, such as the time of the last backup. It is not the station's work. */
   note<T>(work: (store: Store) => Promise<T>): Promise<T>;
   /** Long reading that holds up no write, and sees none. Without a snapshot to be had, it holds the queue. */
-  snapshot<T>(work: (snapshot: Snapshot) => Promise<T>): Promise<T>;
+  snapshot<T>(work: (snapshot: Snapshot) => Promise<T>, whileCopying?: OnProgress): Promise<T>;
   idle(): Promise<void>;
   /** Returns a function that stops the listening. */
   onCommit(listener: () => void): () => void;
@@ -105,8 +105,9 @@ export async function openRepository(
     },
     note: (work) => commit(true, work),
     replace: (work) => commit(false, work),
-    async snapshot(work) {
-      const frozen = await inTurn(async () => connection.snapshot?.());
+    async snapshot(work, whileCopying) {
+      await inTurn(async () => undefined);
+      const frozen = await connection.snapshot?.(whileCopying);
       if (!frozen) return inTurn(() => work({ store, connection, idle: async () => undefined }));
       try {
         return await work({ store: createStore(frozen), connection: frozen, idle: () => queue.idle() });

@@ -11,7 +11,7 @@ export async function isSound(connection: Connection): Promise<boolean> {
   }
 }
 
-const ROWS_A_STEP = 5000;
+const ROWS_A_STEP = 1000;
 
 /**
  * Whether every table and index can be read to its end. It is a little less thorough than isSound, but its
@@ -19,7 +19,7 @@ const ROWS_A_STEP = 5000;
  */
 export async function readsThrough(connection: Connection, step: OnProgress): Promise<boolean> {
   const read = <Row>(sql: string, ...params: SqlValue[]): Promise<Row[] | undefined> =>
-    connection.query<Row>(sql, params).catch(() => undefined);
+    connection.query<Row>(sql, params, { inSlices: true }).catch(() => undefined);
   const parts = await read<{ type: string; name: string; tbl_name: string; sql: string; last: string }>(
     `SELECT *, (SELECT name FROM pragma_table_info(tbl_name) ORDER BY cid DESC) AS last FROM sqlite_schema AS part
      WHERE sql NOT NULL AND sql NOT LIKE '%WITHOUT ROWID'`,
@@ -28,7 +28,9 @@ export async function readsThrough(connection: Connection, step: OnProgress): Pr
     // Reading a row's last column walks all of its pages.
     const rows = `SELECT max(place) AS after, count(value) FROM (SELECT rowid AS place, "${last}" || '' AS value
       FROM ${table} WHERE rowid > ?1 ORDER BY rowid LIMIT ${ROWS_A_STEP})`;
-    const entries = `SELECT NULL AS after, total(?1) FROM ${table} INDEXED BY ${name} ${/\sWHERE\s.*/s.exec(sql) ?? ''}`;
+    // An index cannot be read by ranges of rows, so it gives a row now and then, after which the counter has a turn.
+    const entries = `SELECT NULL AS after WHERE ?1 NOT NULL UNION ALL SELECT NULL FROM ${table} INDEXED BY ${name}
+      WHERE (${/\sWHERE\s(.*)/s.exec(sql)?.[1] ?? 'true'}) AND random() % ${ROWS_A_STEP} = 0`;
     for (let after: number | null = Number.MIN_SAFE_INTEGER; after !== null;) {
       await step(at / (parts?.length ?? 1));
       const found: { after: number | null }[] | undefined = await read(

@@ -7,9 +7,7 @@ import {
 
 import type { Connection, SqlValue } from '../data/connection';
 import type { Databases } from '../services/backup/ledgerFile/databases';
-import { IN_BROWSER, removeDatabase, setDatabaseAside } from './databaseFiles';
-
-const SNAPSHOT = 'snapshot.db';
+import { removeDatabase, setDatabaseAside } from './databaseFiles';
 
 // A shared connection can be closed under us when another handle to it is collected.
 const connect = (name: string): Promise<SQLiteDatabase> =>
@@ -55,7 +53,7 @@ class ExpoConnection implements Connection {
   }
 
   snapshot(): Promise<Connection> {
-    return IN_BROWSER ? copyOf(this) : readerOf(this.name);
+    return readerOf(this.name);
   }
 
   async reopenIfFailed(): Promise<boolean> {
@@ -80,7 +78,7 @@ const open = async (name: string): Promise<ExpoConnection> => new ExpoConnection
 async function copy(from: Connection, to: string): Promise<void> {
   const destDatabase = await connect(to);
   try {
-    // A half-made copy is thrown away, so it needs no journal, and the browser has room for few files.
+    // A half-made copy is thrown away, so it needs no journal.
     await destDatabase.execAsync('PRAGMA journal_mode = OFF');
     await backupDatabaseAsync({ sourceDatabase: (from as ExpoConnection).database, destDatabase });
   } finally {
@@ -95,26 +93,8 @@ async function readerOf(name: string): Promise<Connection> {
   return reader;
 }
 
-/** A browser's has no log, so its snapshot is a copy. */
-async function copyOf(ledger: Connection): Promise<Connection> {
-  await removeDatabase(SNAPSHOT);
-  try {
-    await copy(ledger, SNAPSHOT);
-  } catch (error) {
-    await removeDatabase(SNAPSHOT);
-    throw error;
-  }
-  const made = await open(SNAPSHOT);
-  await made.execute('PRAGMA temp_store = MEMORY');
-  return {
-    query: (sql, params) => made.query(sql, params),
-    execute: (sql) => made.execute(sql),
-    close: () => made.close().finally(() => removeDatabase(SNAPSHOT)),
-  };
-}
-
 export const databases: Databases = {
-  inBrowser: IN_BROWSER,
+  inBrowser: false,
   open,
   copy,
   remove: removeDatabase,

@@ -1,8 +1,6 @@
 import { files } from './files';
 import { storedFile } from './storedFile';
 
-export const IN_BROWSER: boolean = false;
-
 /** Where expo-sqlite keeps its files. Its own delete throws for a missing database and leaves the log behind. */
 const FOLDER = 'SQLite';
 /** The log goes first, so that it can never meet another database of the same name. */

@@ -31,12 +31,16 @@ function ledgerHeader(): Uint8Array<ArrayBuffer> {
   return header;
 }
 
+export function isSoundHeader(header: Uint8Array): boolean {
+  const stated = new Uint32Array(header.buffer, DIGEST_AT, 2);
+  return digestOf(header).every((word, at) => word === stated[at]);
+}
+
 async function examine(handle: FileSystemFileHandle) {
   const file = await handle.getFile();
   if (file.size <= HEADER_BYTES) return { handle, file, sound: true, isLedger: false };
   const header = new Uint8Array(await file.slice(0, DIGEST_END).arrayBuffer());
-  const stated = new Uint32Array(header.buffer, DIGEST_AT);
-  const sound = digestOf(header).every((word, at) => word === stated[at]);
+  const sound = isSoundHeader(header);
   return { handle, file, sound, isLedger: sound && new TextDecoder().decode(header).startsWith(LEDGER_NAME) };
 }
 

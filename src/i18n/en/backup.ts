@@ -118,7 +118,7 @@ export const backup = {
   counted: '{{name}}: {{number}}',
   stage: {
     waiting: 'Getting ready',
-    pausing: 'Copying the ledger. Saves wait a moment.',
+    snapshot: 'Getting the records ready',
     reading: 'Reading the records',
     sending: 'Copying it to the folder',
     writing: 'Writing the backup file',

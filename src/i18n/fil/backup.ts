@@ -119,7 +119,7 @@ export const backup = {
   counted: '{{name}}: {{number}}',
   stage: {
     waiting: 'Naghahanda',
-    pausing: 'Kinokopya ang talaan. Maghihintay sandali ang pag-save.',
+    snapshot: 'Inihahanda ang mga tala',
     reading: 'Binabasa ang mga record',
     sending: 'Kinokopya sa folder',
     writing: 'Isinusulat ang backup file',

@@ -24,7 +24,7 @@ export function givingWay(watch: Watch, idle: () => Promise<void>, stage: Stage)
 }
 
 export interface SnapshotWork {
-  /** The ledger as it was when the work began. */
+  /** The ledger as it was at one moment, after the work was asked for. */
   store: Snapshot['store'];
   /** Await a stage's pace after each piece of work of a few milliseconds, and before each long statement. */
   paceOf(stage: Stage): Pace;
@@ -37,9 +37,12 @@ export function readSnapshot<T>(
   work: (snapshot: SnapshotWork) => Promise<T>,
 ): Promise<T> {
   return noticingDamage(repository, devices.files, async () => {
-    await paceOf(watch, 'pausing')(0);
+    const copying = givingWay(watch, () => repository.idle(), 'snapshot');
     return repository
-      .snapshot(({ store, idle }) => work({ store, paceOf: (stage) => givingWay(watch, idle, stage) }))
+      .snapshot(
+        ({ store, idle }) => work({ store, paceOf: (stage) => givingWay(watch, idle, stage) }),
+        copying,
+      )
       .catch((error: unknown) => blameFullDisk(devices.files, error));
   });
 }

@@ -2,7 +2,7 @@ import { demand } from '../../domain/refusal';
 
 export type Stage =
   | 'waiting'
-  | 'pausing'
+  | 'snapshot'
   | 'reading'
   | 'writing'
   | 'verifying'

@@ -24,18 +24,12 @@ import {
   type JobKind,
 } from './jobs';
 
-function Running({
-  kind,
-  progress: { stage, fraction },
-}: {
-  kind: JobKind;
-  progress: Progress;
-}): ReactElement {
+function Running({ kind, progress: { fraction } }: { kind: JobKind; progress: Progress }): ReactElement {
   const styles = useStyles();
   const { wide } = useWindowSize();
   const name = t(`backup.work.name.${kind}`);
   const number = Math.floor(fraction * 100);
-  const paused = useSaveWaits() || stage === 'pausing';
+  const paused = useSaveWaits();
   const text = paused
     ? t(wide ? 'backup.work.paused' : 'backup.work.pausedShort')
     : wide

@@ -39,7 +39,7 @@ export interface Job {
 /** Jobs live here and not in a screen, so they go on through a change of screen or of profile. */
 export const useJobs = create<Partial<Record<JobKind, Job>>>(() => ({}));
 
-/** A save is being held up. In a browser one long statement of a job can do that. */
+/** A save is being held up, as it can be on a slow disk. */
 export const useSaveWaits = create(() => false);
 
 /** The jobs whose own screen is in view. */

@@ -10,7 +10,7 @@ import { readJson, writeJson } from '../../files';
 import { backupQueue } from '../backupQueue';
 import { demandFreeSpace } from '../freeSpace';
 import { givingWay } from '../longWork';
-import { paceOf, type Watch } from '../pace';
+import { between, type Watch } from '../pace';
 import { markDamage } from './damage';
 import type { Databases, Storage } from './databases';
 
@@ -117,7 +117,7 @@ export async function addCopy(
   }
 }
 
-/** Copies the ledger and checks the copy. In a browser the copying pauses the counter. */
+/** Copies the ledger and checks the copy. */
 async function copyLedger(
   { databases }: Storage,
   repository: Repository,
@@ -127,9 +127,8 @@ async function copyLedger(
 ): Promise<boolean> {
   const checking = givingWay(watch, () => repository.idle(), 'copying');
   if (databases.inBrowser) {
-    await paceOf(watch, 'pausing')(0);
-    await repository.read(() => databases.copy(ledger, name));
-    return withDatabase(databases, name, (copy) => readsThrough(copy, checking));
+    await databases.copy(ledger, name, between(checking, 0, 0.5));
+    return withDatabase(databases, name, (copy) => readsThrough(copy, between(checking, 0.5, 1)));
   }
   await checking(0);
   await repository.snapshot(({ connection }) => databases.copy(connection, name));

@@ -1,4 +1,5 @@
 import type { Connection } from '../../../data/connection';
+import type { OnProgress } from '../../../data/upgrades/step';
 import type { Devices } from '../../devices';
 
 export const LEDGER = 'ledger.db';
@@ -9,8 +10,11 @@ export interface Databases {
   inBrowser: boolean;
   /** Makes an empty one when there is none. */
   open(name: string): Promise<Connection>;
-  /** By SQLite's own backup. A plain copy of the file would miss what is still in its log. */
-  copy(from: Connection, to: string): Promise<void>;
+  /**
+   * By SQLite's own backup. A plain copy of the file would miss what is still in its log. A browser awaits `step`
+   * between its parts, and the source can be used meanwhile.
+   */
+  copy(from: Connection, to: string, step?: OnProgress): Promise<void>;
   /** For one that is closed. Does nothing when there is none. */
   remove(name: string): Promise<void>;
   /** Moves one that is closed, however damaged, to this path in app storage. */

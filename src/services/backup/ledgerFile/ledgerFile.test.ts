@@ -227,11 +227,19 @@ describe('a ledger that will not open', () => {
 });
 
 it('clears what a kill has left half made', async () => {
-  const { storage, launch } = await deviceAfter(2);
-  const parts = ['unfinished/bundle.crswap', 'picked/1', 'incoming/a.jpg', 'replaced/backup', 'copy-0.db'];
+  const { storage } = await deviceAfter(2);
+  const parts = [
+    'snapshot/a',
+    'unfinished/bundle.crswap',
+    'picked/1',
+    'incoming/a.jpg',
+    'replaced/backup',
+    'copy-0.db',
+  ];
   for (const path of parts) await writeWhole(storage.devices.files, path, new Uint8Array(9));
-  await (await launch()).close();
-  await clearLeftovers(storage);
+  const { repository } = await openLedger(storage);
+  await clearLeftovers(storage, repository);
+  await repository.close();
   for (const path of parts) expect(await storage.devices.files.open(path), path).toBeUndefined();
   expect(await listCopies(storage.devices.files)).toHaveLength(2);
 });

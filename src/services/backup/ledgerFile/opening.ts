@@ -40,9 +40,11 @@ export async function openLedger(storage: Storage, watch: Watch = {}): Promise<O
     const repository = await (older
       ? upgradeLedger(storage, connection, watch)
       : openRepository(connection, undefined, { upToDate: version === SCHEMA_VERSION }));
-    await repository.read((store) => store.backup.touchEveryTable());
+    const unsettled = await repository.read(({ backup }) =>
+      backup.touchEveryTable().then(() => backup.imagesWaiting()),
+    );
     // Files that cannot be moved now must not keep the station from selling.
-    await settleRestore(repository, files).catch(() => undefined);
+    if (unsettled) await settleRestore(repository, files).catch(() => undefined);
     return { connection, repository };
   } catch (error) {
     // A full disk fails here too, and that ledger needs space, not replacing.

@@ -3,7 +3,7 @@ import type { Connection } from '../../../data/connection';
 import { openRepository, type Repository } from '../../../data/repository';
 import { isSound } from '../../../data/soundness';
 import { blameFullDisk, demandFreeSpace } from '../freeSpace';
-import { paceOf, type Watch } from '../pace';
+import { between, paceOf, type Watch } from '../pace';
 import { SET_ASIDE_FOLDER } from '../storedBackups';
 import { addCopy, holdsLedger, tidyCopies, withDatabase } from './dailyCopies';
 import type { Storage } from './databases';
@@ -19,7 +19,7 @@ async function copyFirst(storage: Storage, ledger: Connection, watch: Watch): Pr
   const pace = paceOf(watch, 'copying');
   await addCopy(storage, { station, beforeUpgrade: true }, async (name) => {
     await pace(0);
-    await databases.copy(ledger, name);
+    await databases.copy(ledger, name, between(pace, 0, 0.4));
     await pace(0.4);
     if (await withDatabase(databases, name, holdsLedger)) return true;
     if (await isSound(ledger)) throw new Error('The copy before the upgrade did not read back.');

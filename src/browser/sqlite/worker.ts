@@ -1,0 +1,83 @@
+// SQLite in a browser. expo-sqlite's own worker takes three trips for a statement, copies a database in one go, and
+// starts only when the app's script asks. This one uses the same build of SQLite, and the same files.
+import { expose } from 'comlink';
+import { Factory, SQLITE_OPEN_CREATE, SQLITE_OPEN_READWRITE } from 'wa-sqlite/sqlite-api.js';
+import loadWasm, { type Wasm } from 'wa-sqlite/wa-sqlite.js';
+
+import type { SqliteWorker } from '../../native/sqliteWorker';
+import { Database } from './database';
+import { Pool } from './pool';
+
+/** It does not wait for the page, which is busy with its script. A page that is refused the ledger ends this worker. */
+const claimed = new Promise(
+  (held) => void navigator.locks.request(self.name, () => new Promise(() => held(true))),
+);
+/** The page's first message. */
+const compiled = new Promise<MessageEvent<WebAssembly.Module>>((resolve) =>
+  addEventListener('message', resolve, { once: true }),
+);
+const loading = new Promise<Wasm>((resolve, reject) => {
+  loadWasm({
+    instantiateWasm: (imports, take) =>
+      void compiled.then(({ data }) => WebAssembly.instantiate(data, imports)).then(take, reject),
+  }).then(resolve, reject);
+}).then((wasm) => ({ wasm, sqlite: Factory(wasm) }));
+const pools = new Map<string, Promise<Pool>>();
+const databases = new Map<number, Database>();
+let lastId = 0;
+
+async function openPool(folder: string): Promise<Pool> {
+  await claimed;
+  // Its files are opened while SQLite is still being compiled.
+  const pool = new Pool(folder);
+  await pool.isReady();
+  const { wasm, sqlite } = await loading;
+  pool._module = wasm;
+  sqlite.vfs_register(pool, false);
+  return pool;
+}
+
+function poolIn(folder: string): Promise<Pool> {
+  const pool = pools.get(folder) ?? openPool(folder);
+  pools.set(folder, pool);
+  return pool;
+}
+
+function database(id: number): Database {
+  const found = databases.get(id);
+  if (!found) throw new Error('The database is closed.');
+  return found;
+}
+
+const worker: SqliteWorker = {
+  takeFolder: async (folder) => void (await poolIn(folder)),
+  async releaseFolder(folder) {
+    const pool = pools.get(folder);
+    pools.delete(folder);
+    await (await pool)?.close();
+  },
+  async open(folder, name) {
+    const [{ wasm, sqlite }] = await Promise.all([loading, poolIn(folder)]);
+    const handle = await sqlite.open_v2(name, SQLITE_OPEN_READWRITE | SQLITE_OPEN_CREATE, folder);
+    databases.set(++lastId, new Database(wasm, sqlite, handle));
+    return lastId;
+  },
+  remove: async (folder, name) => {
+    const pool = await poolIn(folder);
+    for (const part of ['-journal', '']) pool.jDelete(name + part, 0);
+  },
+  query: (id, sql, params, inSlices) => database(id).query(sql, params, inSlices),
+  execute: (id, sql) => database(id).execute(sql),
+  beginCopy: (id, toId) => database(id).beginCopy(database(toId)),
+  copySome: (id) => database(id).copySome(),
+  endCopy: (id) => databases.get(id)?.endCopy(),
+  async close(id) {
+    const closing = database(id);
+    databases.delete(id);
+    await closing.close();
+  },
+};
+
+expose(worker);
+// The page meets any failure again when it asks for the same.
+poolIn(self.name).catch(() => undefined);
