@@ -5,6 +5,7 @@ import { useColors } from '../design/theme';
 import { radius, size, space, type Tone } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
 import { SaveSpinner } from './SaveSpinner';
+import { withStablePress } from './stablePress';
 import { Tap } from './Tap';
 import { Text, type Ink } from './Text';
 
@@ -67,13 +68,13 @@ function BaseButton({ iconOnly, ...props }: ButtonProps & { iconOnly?: boolean }
   );
 }
 
-export function Button(props: ButtonProps): ReactElement {
-  return <BaseButton {...props} />;
-}
+const KeptButton = withStablePress(BaseButton);
+
+export const Button: (props: ButtonProps) => ReactElement = KeptButton;
 
 /** Shows the icon alone. The label is for a screen reader. */
 export function IconButton(props: ButtonProps & { icon: IconName }): ReactElement {
-  return <BaseButton kind="plain" {...props} iconOnly />;
+  return <KeptButton kind="plain" {...props} iconOnly />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -23,7 +23,7 @@ interface IconProps {
 }
 
 /** Decoration: the control or text beside it carries the label. */
-export function Icon({ name, tone = 'text', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, tone = 'text', size = 22 }: IconProps): ReactElement {
   const color = useColors()[tone];
   if (name !== 'gallon' && name !== 'slim')
     return <Feather aria-hidden name={name} size={size} color={color} />;
@@ -38,21 +38,25 @@ export function Icon({ name, tone = 'text', size = 22 }: IconProps): ReactElemen
       />
     </Svg>
   );
-}
+});
 
 export function containerIcon(type: 'gallon' | 'slim' | 'other'): IconName {
   return type === 'other' ? 'package' : type;
 }
 
 /** An icon on a tinted square. */
-export function IconSquare({ name, tone = 'primary', size = 40 }: IconProps & { tone?: Tone }): ReactElement {
+export const IconSquare = memo(function IconSquare({
+  name,
+  tone = 'primary',
+  size = 40,
+}: IconProps & { tone?: Tone }): ReactElement {
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
     <View style={[styles.square, { width: size, height: size, backgroundColor }]}>
       <Icon name={name} tone={tone} size={Math.round(size * 0.55)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   square: { borderRadius: radius.field, alignItems: 'center', justifyContent: 'center' },

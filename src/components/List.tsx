@@ -15,6 +15,7 @@ import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useWindowSize } from '../design/windowSize';
 import { putInReadingOrder } from '../native/screenReader';
+import { useSizeChange } from '../native/sizeChange';
 import { Card, Divider } from './Card';
 import { Presence } from './presence';
 import { Loaded, type ReadState } from './States';
@@ -58,14 +59,8 @@ function Cell({ ref, onLayout, style, children }: ViewProps & { ref: Ref<View | 
     cells.add(cell);
     return () => void cells.delete(cell);
   }, [cells]);
-  // A browser reports a layout from a timer, when the cell may be gone or hold another row.
-  const latest = useRef<typeof onLayout>(undefined);
-  useLayoutEffect(() => {
-    latest.current = onLayout;
-    return () => void (latest.current = undefined);
-  }, [onLayout]);
   return (
-    <View ref={view} onLayout={(event) => latest.current?.(event)} style={style}>
+    <View ref={view} onLayout={useSizeChange(view, onLayout)} style={style}>
       {children}
     </View>
   );

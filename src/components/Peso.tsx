@@ -25,7 +25,7 @@ export function Peso({
   ...rest
 }: PesoProps): ReactElement {
   const amount = (
-    <Text {...rest} look={look} style={[styles.digits, style]}>
+    <Text {...rest} look={look} style={style ? [styles.digits, style] : styles.digits}>
       {signed ? signedPesos(centavos) : pesos(centavos)}
     </Text>
   );

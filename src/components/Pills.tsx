@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { themed } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
 import { Icon, type IconName } from './Icon';
+import { withStablePress } from './stablePress';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -19,7 +20,7 @@ interface PillProps extends Omit<Option<unknown>, 'value'> {
   onPress: () => void;
 }
 
-function Pill({
+const Pill = withStablePress(function Pill({
   label,
   icon,
   on,
@@ -44,7 +45,7 @@ function Pill({
       </Text>
     </Tap>
   );
-}
+});
 
 /** A pill that is on or off by itself: a filter, a weekday, a quick reason. */
 export function Chip(props: PillProps): ReactElement {

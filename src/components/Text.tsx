@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { themed } from '../design/theme';
@@ -27,7 +27,7 @@ const useInks = themed(
 );
 
 /** All text goes through here, so that it has the bundled font and a colour that can be read. */
-export function Text({
+export const Text = memo(function Text({
   look = 'body',
   tone = 'text',
   center,
@@ -42,4 +42,4 @@ export function Text({
       style={[styles.base, looks[look], inks[tone], center && styles.center, fill && styles.fill, style]}
     />
   );
-}
+});

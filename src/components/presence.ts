@@ -9,7 +9,7 @@ export const Presence = createContext<'shown' | 'covered' | 'left'>('shown');
  * 0 high, and draws every one of them.
  */
 export const unseen = StyleSheet.create({
-  /** A browser keeps a covered view in the page, where the Tab key would still reach it. */
-  covered: (Platform.OS === 'web' ? { visibility: 'hidden' } : {}) as ViewStyle,
+  /** A browser keeps a covered view in the page, where the Tab key would reach it. `visibility` would restyle all of it. */
+  covered: (Platform.OS === 'web' ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
   aside: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
 });

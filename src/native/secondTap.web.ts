@@ -30,14 +30,24 @@ function watchSpot(spot: Spot, control: Element): Watch {
     const top = document.elementsFromPoint(spot.x, spot.y).find((element) => element !== shield);
     return !control.contains(top ?? null) || nameOf(control) !== name;
   };
+  let frame = 0;
   // Just before a frame is drawn, looking costs no layout of its own.
-  let frame = requestAnimationFrame(function look() {
-    if (!isGone()) shield.remove();
-    else if (!shield.isConnected) document.body.append(shield);
-    frame = requestAnimationFrame(look);
-  });
+  const look = (): void => {
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(() => {
+      if (!isGone()) shield.remove();
+      else if (!shield.isConnected) document.body.append(shield);
+    });
+  };
+  const changes = new MutationObserver(look);
+  changes.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
+  const listening = new AbortController();
+  for (const move of ['scroll', 'resize'])
+    addEventListener(move, look, { capture: true, signal: listening.signal });
   const stop = (): void => {
     cancelAnimationFrame(frame);
+    changes.disconnect();
+    listening.abort();
     clearTimeout(timer);
     shield.remove();
     watch = undefined;

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
@@ -34,7 +34,12 @@ interface DriveScreenProps {
   onRemit: () => void;
 }
 
-function Progress({ sheet: { run, progress, containers } }: { sheet: RunSheet }): ReactElement {
+const Progress = memo(function Progress({
+  sheet: { run, progress, containers },
+}: {
+  sheet: RunSheet;
+}): ReactElement {
+  useLanguage();
   return (
     <Stack gap="xs">
       <Inline spread wrap>
@@ -59,7 +64,7 @@ function Progress({ sheet: { run, progress, containers } }: { sheet: RunSheet })
       )}
     </Stack>
   );
-}
+});
 
 function Finished({ sheet, driving, onRemit }: DriveScreenProps): ReactElement {
   const locked = sheet.run.status === 'remitted';
@@ -158,7 +163,7 @@ interface StopsProps {
   onOpen: Driving['open'];
 }
 
-/** Beside the card it has the progress too. It is not drawn again for a tap, only for what the tap saved. */
+/** It is not drawn again for a tap, only for what the tap saved. */
 const Stops = memo(function Stops({ sheet, products, current, onOpen }: StopsProps): ReactElement {
   useLanguage();
   const { run, stops } = sheet;
@@ -175,15 +180,12 @@ const Stops = memo(function Stops({ sheet, products, current, onOpen }: StopsPro
   );
   if (!useWindowSize().wide) return stops.length > 0 ? <Rows>{stops.map(row)}</Rows> : empty;
   return (
-    <>
-      <Progress sheet={sheet} />
-      <List
-        state={{ data: stops, error: undefined, retry: () => undefined }}
-        keyOf={(stop) => stop.orderId}
-        renderRow={row}
-        empty={empty}
-      />
-    </>
+    <List
+      state={{ data: stops, error: undefined, retry: () => undefined }}
+      keyOf={(stop) => stop.orderId}
+      renderRow={row}
+      empty={empty}
+    />
   );
 });
 
@@ -194,13 +196,16 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
   const { wide } = useWindowSize();
   const locked = run.status === 'remitted';
   const title = t('runs.drive.titleFor', { name: sheet.driverName });
-  const stops = <Stops sheet={sheet} products={products} current={current} onOpen={driving.open} />;
+  // The next stop's card is drawn first, and the list after it.
+  const [listed, onCard] = [useDeferredValue(sheet), useDeferredValue(current)];
+  const stops = <Stops sheet={listed} products={products} current={onCard} onOpen={driving.open} />;
+  const progress = <Progress sheet={sheet} />;
   const atHand = (
     <>
       <DayChoice run={run} today={today} value={driving.day} onChange={driving.setDay} />
       {!question && <Notice text={command.error} testID="drive-error" />}
       {current ? (
-        <StopCard key={current.orderId} stop={current} sheet={sheet} products={products} driving={driving} />
+        <StopCard stop={current} sheet={sheet} products={products} driving={driving} />
       ) : (
         run.status !== 'planned' && !driving.selling && <Finished {...props} />
       )}
@@ -209,11 +214,23 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
     </>
   );
 
-  if (wide) return <SplitPage title={title} list={stops} detail={atHand} />;
+  if (wide)
+    return (
+      <SplitPage
+        title={title}
+        list={
+          <>
+            {progress}
+            {stops}
+          </>
+        }
+        detail={atHand}
+      />
+    );
   // The key takes the page back to its top, where the card is, when another stop is picked from the list.
   return (
     <Page key={driving.selling ? 'sale' : driving.chosenId} title={title} narrow>
-      <Progress sheet={sheet} />
+      {progress}
       {atHand}
       <Section title={t('runs.drive.stops')}>{stops}</Section>
     </Page>

@@ -29,7 +29,7 @@ interface StopCardProps {
 }
 
 function Whereabouts({ stop, sheet, driving }: Omit<StopCardProps, 'products'>): ReactElement {
-  const [noDialler, setNoDialler] = useState(false);
+  const [notDialled, setNotDialled] = useState<string>();
   const { phone, area, addressNote } = stop.customer ?? {};
   const place = joined(addressNote, area);
   const turn =
@@ -55,12 +55,14 @@ function Whereabouts({ stop, sheet, driving }: Omit<StopCardProps, 'products'>):
             spoken={t('runs.drive.card.callNamed', { name: stopName(stop) })}
             icon="phone"
             busy={driving.command.busy}
-            onPress={() => void callPhone(phone).then((opened) => setNoDialler(!opened))}
+            onPress={() => void callPhone(phone).then((opened) => setNotDialled(opened ? undefined : phone))}
           />
         ) : null}
       </Inline>
       <Notice tone="primary" text={stop.order.driverNote} testID="stop-note" />
-      {noDialler && phone ? <Notice tone="quiet" text={t('runs.drive.card.noDialler', { phone })} /> : null}
+      {phone && phone === notDialled ? (
+        <Notice tone="quiet" text={t('runs.drive.card.noDialler', { phone })} />
+      ) : null}
     </>
   );
 }
