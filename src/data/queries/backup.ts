@@ -2,7 +2,7 @@ import type { Field } from '../../domain/fields';
 import { COLLECTIONS, type Collection, type Numbered } from '../../domain/records';
 import { databaseBytes } from '../anyVersion';
 import { isSound } from '../soundness';
-import { Queries } from '../sql';
+import { EACH_GIVEN, Queries } from '../sql';
 import { TABLES } from '../tables';
 import { RelinkingQueries } from './backup/relinking';
 
@@ -63,7 +63,7 @@ export class BackupQueries extends Queries {
     const { fields, columns } = TABLES[collection];
     const values = fields.map(([name]) => `value ->> '${name}'`).join(', ');
     await this.connection.query(
-      `INSERT INTO ${collection} (${columns}) SELECT ${values} FROM json_each(?1)`,
+      `INSERT INTO ${collection} (${columns}) SELECT ${values} FROM ${EACH_GIVEN}`,
       [json],
     );
   }

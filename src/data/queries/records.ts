@@ -7,7 +7,7 @@ import {
   type Records,
   type Station,
 } from '../../domain/records';
-import { Queries } from '../sql';
+import { EACH_GIVEN, Queries } from '../sql';
 import { TABLES, toValues } from '../tables';
 
 /** Collections that stay small however old the station is. */
@@ -28,7 +28,7 @@ const COUNTERS = HIGHEST.map(
 function upsert(collection: Collection): string {
   const columns = TABLES[collection].columns.split(', ').concat(collection === 'customers' ? 'search' : []);
   return `INSERT INTO ${collection} (${columns.join(', ')})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?1) WHERE true
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM ${EACH_GIVEN} WHERE true
     ON CONFLICT (id) DO UPDATE SET ${columns
       .slice(1)
       .map((column) => `${column} = excluded.${column}`)

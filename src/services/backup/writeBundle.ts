@@ -8,12 +8,13 @@ import { openBundle } from './bundle';
 import { DigestingSink, digestOf } from './digest';
 import { APP_NAME, DATA_ENTRY, MANIFEST_ENTRY, type Manifest } from './format';
 import { blameFullDisk, demandFreeSpace } from './freeSpace';
-import { PackedPieces } from './packedPieces';
 import { counting, type Pace } from './pace';
+import { PackedPieces } from './packedPieces';
 import { UNFINISHED_FOLDER } from './storedBackups';
 import { Survey } from './survey';
 import type { Take } from './zip/bytes';
 import { readPieces } from './zip/reader';
+import { PIECE_BYTES } from './zip/workers';
 import { writeZip, type NewEntry } from './zip/writer';
 
 /** A bundle gets its own name only once it has been read back. */
@@ -108,7 +109,9 @@ function entriesOf(
         const bytes = encoder.encode(text);
         await rest();
         await check(bytes);
-        await write(await pieces.deflated(bytes, rest));
+        const size = Math.ceil(bytes.length / Math.ceil(bytes.length / PIECE_BYTES));
+        for (let at = 0; at < bytes.length; at += size)
+          await write(await pieces.deflated(bytes.slice(at, at + size), rest));
         await advance(records * RECORD_WORK);
       }),
   };

@@ -41,6 +41,8 @@ interface Entry {
 
 /** Nearly as small as the default level, and faster. */
 const DEFLATE_LEVEL = 3;
+/** A longer piece makes the library slide its window, which takes a fifth of its time. */
+export const PIECE_BYTES = 65_000;
 const SYNC_FLUSH = 2;
 /** An empty block that ends a deflate stream. */
 export const LAST_BLOCK = Uint8Array.of(3, 0);
