@@ -28,7 +28,7 @@ export default defineConfig({
     // These test figures and files, which are the same at every size.
     {
       name: 'phone',
-      testIgnore: /(backup|checkData|maintenance|money|wholeDay)\.spec/,
+      testIgnore: /(backup|checkData|longWork|maintenance|money|wholeDay)\.spec/,
       use: { viewport: { width: 390, height: 844 } },
     },
   ],

@@ -1,51 +1,19 @@
 import type { Page } from '@playwright/test';
-import { randomBytes } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 
-import { sampleHistory } from '../src/domain/station/sample/history';
-import { COUNTER_HAND } from '../src/domain/station/sample/names';
 import { QUIET_MS } from '../src/services/backup/ledgerFile/schedule';
-import { saveCustomer } from '../src/services/customers/customers';
-import { saveProfile } from '../src/services/people/profiles';
-import { addReceipt, exported, unpack } from '../test/support/bundles';
-import { freshInstall, OWNER } from '../test/support/station';
-import { byId, switchProfile, takeOrder } from './support/app';
+import { unpack } from '../test/support/bundles';
+import { byId } from './support/app';
 import { pickBackup, startFromBundle } from './support/bundle';
+import {
+  contentsOf,
+  exportFile,
+  holdWriting,
+  NEW_CUSTOMER,
+  stationBackup,
+  storedSizes,
+  writeIntoLedger,
+} from './support/storedLedger';
 import { expect, test } from './support/test';
-
-const NEW_CUSTOMER = 'Zenaida Peña';
-
-/** A backup of an invented station, with a customer who owes nothing and one receipt photo. */
-async function stationBackup({ seed = 1, days = 3, pin = undefined as string | undefined } = {}) {
-  const app = await freshInstall();
-  const plan = { seed, days, ordersPerDay: 60, customers: 20 };
-  await app.repository.write(async ({ records }) => {
-    for (const day of sampleHistory(plan, app.devices.now(), await records.counters()))
-      await records.apply(day);
-  });
-  await app.signIn(OWNER);
-  await app.call(saveCustomer, { name: NEW_CUSTOMER });
-  await app.call(saveProfile, { id: OWNER, name: 'Owner', role: 'owner', pin });
-  await addReceipt(app, 'receipt.jpg', randomBytes(50_000));
-  return exported(app.gate);
-}
-
-async function exportFile(page: Page): Promise<Uint8Array> {
-  await page.goto('/backup');
-  const downloading = page.waitForEvent('download');
-  await page.getByTestId('backup-export').click();
-  const download = await downloading;
-  expect(download.suggestedFilename()).toMatch(/\.akback$/);
-  return readFileSync(await download.path());
-}
-
-async function contentsOf(bytes: Uint8Array) {
-  const { data, images } = await unpack(bytes);
-  return {
-    data,
-    images: Object.entries(images).map(([name, image]) => [name, Buffer.from(image).toString('hex')]),
-  };
-}
 
 test('a deleted customer comes back with a restore, and the counts match the preview', async ({ page }) => {
   await startFromBundle(page, await stationBackup());
@@ -82,6 +50,20 @@ test('a text file or half a backup shows an error and changes nothing', async ({
   await pickBackup(page, backup.subarray(0, backup.length >> 1));
   await expect(page.getByTestId('restore-error')).toContainText('its end is missing');
   await expect(page.getByTestId('restore-confirm')).toBeHidden();
+  expect(await contentsOf(await exportFile(page))).toEqual(await contentsOf(backup));
+});
+
+test('leaving a restore by the browser’s Back stops it, and says so', async ({ page }) => {
+  const backup = await stationBackup();
+  await startFromBundle(page, backup);
+  await byId(page, 'backup-age').click();
+  await pickBackup(page, await stationBackup({ seed: 2 }));
+  await expect(byId(page, 'restore-confirm')).toBeVisible();
+  const release = await holdWriting(page);
+  await byId(page, 'restore-confirm').click();
+  await page.goBack();
+  await release();
+  await expect(byId(page, 'toast')).toContainText('stopped. Your records have not changed');
   expect(await contentsOf(await exportFile(page))).toEqual(await contentsOf(backup));
 });
 
@@ -140,34 +122,8 @@ test('a second tab is told that the ledger is open elsewhere, and takes over onc
   await expect(second.getByTestId('station-name')).toBeVisible();
 });
 
-const storedSizes = (page: Page, folder: string) =>
-  page.evaluate(async (name) => {
-    const directory = await (
-      await navigator.storage.getDirectory()
-    ).getDirectoryHandle(name, { create: true });
-    const sizes: number[] = [];
-    for await (const file of directory.values())
-      if (file.kind === 'file') sizes.push((await file.getFile()).size);
-    return sizes;
-  }, folder);
-
-/** Closes the app, and writes zeros into the ledger's file. Its first 4096 bytes are expo-sqlite's own header. */
-async function zeroLedger(page: Page, bytes: number) {
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/blank');
-  await expect(() =>
-    page.evaluate(async (length) => {
-      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-      for await (const file of pool.values()) {
-        if (file.kind !== 'file') continue;
-        if (!(await (await file.getFile()).slice(0, 11).text()).startsWith('/ledger.db\0')) continue;
-        const stream = await file.createWritable({ keepExistingData: true });
-        await stream.write(new Uint8Array(length));
-        await stream.close();
-      }
-    }, bytes),
-  ).toPass();
-  await page.goto('/dashboard');
+async function zeroLedger(page: Page, length: number) {
+  await writeIntoLedger(page, 0, new Uint8Array(length));
   await expect(page.getByText('The ledger is damaged')).toBeVisible();
 }
 
@@ -219,38 +175,6 @@ test('a restore that runs out of space works once there is some, and says where 
     (await contentsOf(large)).data.orders,
   );
   await expect(page.getByTestId('before-restore')).toHaveCount(1);
-});
-
-test('an export goes on through a sale and a change of profile, and waits for the owner', async ({
-  page,
-}) => {
-  await startFromBundle(page, await stationBackup());
-  await page.goto('/backup');
-  // The export stops at the file that it writes to, until the test lets it go.
-  await page.evaluate(() => {
-    const { createWritable } = FileSystemFileHandle.prototype;
-    const released = new Promise((resolve) => addEventListener('release', resolve));
-    FileSystemFileHandle.prototype.createWritable = async function () {
-      if (this.name === 'bundle') await released;
-      return createWritable.call(this);
-    };
-  });
-  await byId(page, 'backup-export').click();
-  await expect(byId(page, 'backup-progress')).toContainText('Writing');
-  await switchProfile(page, COUNTER_HAND);
-  await takeOrder(page, { product: 'refill', qty: 3 });
-  await expect(byId(page, 'work-cancel')).toBeVisible();
-  await page.evaluate(() => dispatchEvent(new Event('release')));
-  await expect(byId(page, 'work-sign')).toHaveCount(0);
-  await expect(byId(page, 'work-ready')).toHaveCount(0);
-
-  await switchProfile(page, 'Owner');
-  const downloading = page.waitForEvent('download');
-  await byId(page, 'work-ready').click();
-  const atStart = await unpack(readFileSync(await (await downloading).path()));
-  await expect(byId(page, 'work-ready')).toHaveCount(0);
-  const { data } = await unpack(await exportFile(page));
-  expect(data.orders).toHaveLength(atStart.data.orders!.length + 1);
 });
 
 test('a chosen folder gets a backup each day, and the Dashboard says when it is gone', async ({ page }) => {

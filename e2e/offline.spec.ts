@@ -15,10 +15,14 @@ import {
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join, resolve, sep } from 'node:path';
+import encodeQR from 'qr';
 
 import { writeServiceWorker } from '../scripts/lib/offlineApp';
+import { SCHEMA_VERSION } from '../src/domain/records';
 import { addProduct, button, byId, openSample, openTab, setUpStation } from './support/app';
+import { writeIntoLedger } from './support/storedLedger';
 import { expect, test as base } from './support/test';
+import { giveCamera } from './support/twoDevices';
 
 const SCRIPTS = '_expo/static/js/web';
 
@@ -195,6 +199,35 @@ test('a new version waits for the next launch, and an open page keeps its own fi
   await page.reload();
   await expect(byId(page, 'sales-today')).toContainText('₱25');
   expect(await scriptOf(page)).toBe(app.script);
+});
+
+test('with its server stopped, the app reads a code, and says when the ledger is newer than itself', async ({
+  page,
+  context,
+  app,
+}) => {
+  await giveCamera(page);
+  await page.goto('/');
+  await buildStored(page);
+  await app.stop();
+  const paper = await context.newPage();
+  await paper.setContent(
+    `<div style="width:400px;background:white">${encodeQR('A shop’s own code', 'svg')}</div>`,
+  );
+  const png = (await paper.locator('div').screenshot()).toString('base64');
+  await paper.close();
+  await page.reload();
+  await byId(page, 'phone-setup').click();
+  await page.evaluate((picture) => window.pointCameraAt(picture), png);
+  await expect(byId(page, 'code-error')).toContainText('code');
+
+  await setUpStation(page);
+  await app.start();
+  // The last byte of SQLite's user_version.
+  await writeIntoLedger(page, 4096 + 63, Uint8Array.of(SCHEMA_VERSION + 1));
+  await app.stop();
+  await page.reload();
+  await expect(page.getByText('This app is too old for the ledger')).toBeVisible();
 });
 
 test.describe('before the build is stored', () => {

@@ -18,8 +18,8 @@ export interface Connection {
    */
   snapshot?(step?: OnProgress): Promise<Connection>;
   /**
-   * Opens the database again if a statement has failed, and says whether it did. In a browser, a connection whose
-   * write ran out of space calls a sound file malformed from then on.
+   * Opens the database again if a statement has failed, and says whether it did. After a fault of the disk, a
+   * connection can go on calling a sound file malformed.
    */
   reopenIfFailed?(): Promise<boolean>;
 }

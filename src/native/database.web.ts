@@ -117,6 +117,7 @@ async function copy(
   name: string,
   step?: OnProgress,
 ): Promise<void> {
+  await sqlite.calls.remove(folder, name);
   const made = await open(sqlite, folder, name);
   try {
     // A half-made copy is thrown away, so it needs no journal, and the browser has room for few files.

@@ -1,4 +1,5 @@
 import { AccessHandlePoolVFS } from 'wa-sqlite/AccessHandlePoolVFS.js';
+import { SQLITE_FULL, SQLITE_IOERR, SQLITE_OK } from 'wa-sqlite/sqlite-api.js';
 
 import { HEADER_BYTES, isSoundHeader, rescueDatabases } from '../../native/databaseRescue';
 
@@ -41,6 +42,15 @@ files.createSyncAccessHandle = async function (this: FileSystemFileHandle) {
   return lock();
 };
 
+/** A thrown error would unwind through SQLite. A copy that ran out of space would then take a sale down with it. */
+function asCode(write: () => number): number {
+  try {
+    return write();
+  } catch (error) {
+    return (error as Error).name === 'QuotaExceededError' ? SQLITE_FULL : SQLITE_IOERR;
+  }
+}
+
 const FLUSH_BYTES = 2 << 20;
 
 /** A folder of database files. It flushes as it goes, since flushing a whole copy at its end would hold up the counter. */
@@ -50,12 +60,12 @@ export class Pool extends AccessHandlePoolVFS {
   override jWrite(file: number, bytes: Uint8Array, offset: number): number {
     const waiting = (this.unflushed.get(file) ?? 0) + bytes.length;
     this.unflushed.set(file, waiting);
-    if (waiting >= FLUSH_BYTES) this.jSync(file, 0);
-    return super.jWrite(file, bytes, offset);
+    const flushed = waiting < FLUSH_BYTES ? SQLITE_OK : this.jSync(file, 0);
+    return flushed === SQLITE_OK ? asCode(() => super.jWrite(file, bytes, offset)) : flushed;
   }
 
   override jSync(file: number, flags: number): number {
     this.unflushed.delete(file);
-    return super.jSync(file, flags);
+    return asCode(() => super.jSync(file, flags));
   }
 }

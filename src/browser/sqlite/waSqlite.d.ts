@@ -32,6 +32,8 @@ declare module 'wa-sqlite/sqlite-api.js' {
   export function Factory(wasm: object): Sqlite;
   export const SQLITE_OK: number;
   export const SQLITE_BUSY: number;
+  export const SQLITE_FULL: number;
+  export const SQLITE_IOERR: number;
   export const SQLITE_ROW: number;
   export const SQLITE_DONE: number;
   export const SQLITE_OPEN_READWRITE: number;

@@ -71,6 +71,7 @@ export const backup = {
     pick: 'Restore from a backup file',
     unreadable: 'That file could not be read. Copy it onto this device and try again.',
     failed: 'The restore did not finish. Check that the device has free space, and try again.',
+    left: 'The restore was stopped. Your records have not changed.',
     unchanged: '{{reason}} Your records have not changed.',
   },
   restored: {

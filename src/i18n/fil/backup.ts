@@ -69,6 +69,7 @@ export const backup = {
     pick: 'I-restore mula sa backup',
     unreadable: 'Hindi mabasa ang file na iyan. Kopyahin ito sa device na ito at subukan ulit.',
     failed: 'Hindi natapos ang restore. Tingnan kung may space pa ang device, at subukan ulit.',
+    left: 'Itinigil ang restore. Walang nagbago sa mga record mo.',
     unchanged: '{{reason}} Walang nagbago sa mga record mo.',
   },
   restored: {

@@ -18,12 +18,19 @@ export interface LongWork {
 }
 
 /** Work with a progress bar and a Cancel button. It needs no gate, so it also serves a ledger that will not open. */
-export function useLongWork(): LongWork {
+export function useLongWork(onStoppedByLeaving?: () => void): LongWork {
   const [state, setState] = useState<Pick<LongWork, 'busy' | 'progress' | 'error' | 'foundDamage'>>({
     busy: false,
   });
   const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const left = useRef(false);
+  useEffect(
+    () => () => {
+      left.current = true;
+      running.current?.abort();
+    },
+    [],
+  );
 
   async function perform(...[work, faultText]: Parameters<LongWork['run']>): Promise<void> {
     running.current = new AbortController();
@@ -36,6 +43,7 @@ export function useLongWork(): LongWork {
     } catch (error) {
       noteFault('backing up or restoring', error);
       const reason = error instanceof Refusal ? error.reason : undefined;
+      if (left.current) onStoppedByLeaving?.();
       const text = reason === 'cancelled' ? undefined : errorText(error, faultText);
       setState({ busy: false, error: text, foundDamage: reason === 'damageFound' });
     }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { announce } from '../../../components/Toasts';
 import { t } from '../../../i18n';
 import { files } from '../../../native/files';
 import { pickFile } from '../../../native/pickFile';
@@ -28,7 +29,7 @@ export interface RestoreFlow {
 
 /** Choose a file, see what is in it, then confirm. */
 export function useRestore(steps: Steps): RestoreFlow {
-  const work = useLongWork();
+  const work = useLongWork(() => announce(t('backup.restoring.left')));
   const [preview, setPreview] = useState<RestorePreview>();
   useEffect(() => () => void preview?.bundle.source.close().catch(() => undefined), [preview]);
 

@@ -13,10 +13,11 @@ const SNAPSHOT = { folder: 'snapshot', besideLedger: 'snapshot.db' };
 /** Removes the part-files that a kill has left. Launch starts it, and does not wait for it. */
 export function clearLeftovers(storage: Storage, repository: Repository): Promise<void> {
   return backupQueue.run(async () => {
-    for (const folder of [UNFINISHED_FOLDER, PICKED_FOLDER, SNAPSHOT.folder])
-      await emptyFolder(storage.devices.files, folder);
+    for (const folder of [UNFINISHED_FOLDER, PICKED_FOLDER]) await emptyFolder(storage.devices.files, folder);
     await storage.databases.remove(SNAPSHOT.besideLedger);
     await tidyCopies(storage);
     await settleRestore(repository, storage.devices.files);
+    // Last, because the page before a reload can hold these files for a moment more.
+    await emptyFolder(storage.devices.files, SNAPSHOT.folder);
   });
 }
