@@ -2,7 +2,6 @@ import { FlashList, type ViewToken } from '@shopify/flash-list';
 import {
   createContext,
   useContext,
-  useDeferredValue,
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
@@ -19,6 +18,7 @@ import { useSizeChange } from '../native/sizeChange';
 import { Card, Divider } from './Card';
 import { Presence } from './presence';
 import { Loaded, type ReadState } from './States';
+import { useAfterFrame } from './useAfterFrame';
 
 export interface RowsInView {
   first: number;
@@ -81,7 +81,7 @@ export function List<Item>({ state, keyOf, renderRow, empty, header }: ListProps
   const firstRow = useRef(0);
   // As a list fills, the rows in view are shown first and those past the edge after.
   const long = (state.data?.length ?? 0) > SCREENFUL;
-  const filling = useDeferredValue(long, false) !== long;
+  const filling = useAfterFrame(long, false) !== long;
   const follow = ({ viewableItems }: { viewableItems: ViewToken<Item>[] }): void => {
     const rows = viewableItems.map(({ index }) => index ?? 0);
     if (rows.length === 0) return;

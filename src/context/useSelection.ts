@@ -1,5 +1,6 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
+import { useAfterFrame } from '../components/useAfterFrame';
 import { useWindowSize } from '../design/windowSize';
 import { useGo } from './navigation';
 
@@ -19,7 +20,7 @@ export function useSelection(screen: 'Order' | 'Customer', firstId: number | und
   const go = useGo();
   const [picked, setPicked] = useState<number>();
   // The list is drawn first, so that a keystroke in its search never waits for the detail.
-  const shownId = useDeferredValue(firstId);
+  const shownId = useAfterFrame(firstId);
   return {
     id: wide ? (picked ?? shownId) : undefined,
     open: (id) => (wide ? setPicked(id) : go.to(screen, { id })),

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
@@ -10,6 +10,7 @@ import { Peso } from '../../../components/Peso';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Empty } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import { useAfterFrame } from '../../../components/useAfterFrame';
 import { useLanguage } from '../../../context/language';
 import { useWindowSize } from '../../../design/windowSize';
 import type { Day } from '../../../domain/days';
@@ -197,8 +198,8 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
   const locked = run.status === 'remitted';
   const title = t('runs.drive.titleFor', { name: sheet.driverName });
   // The next stop's card is drawn first, and the list after it.
-  const [listed, onCard] = [useDeferredValue(sheet), useDeferredValue(current)];
-  const stops = <Stops sheet={listed} products={products} current={onCard} onOpen={driving.open} />;
+  const listed = useAfterFrame(useMemo(() => ({ sheet, current }), [sheet, current]));
+  const stops = <Stops {...listed} products={products} onOpen={driving.open} />;
   const progress = <Progress sheet={sheet} />;
   const atHand = (
     <>
