@@ -1,7 +1,7 @@
 import { demand } from '../../../domain/refusal';
 import type { FileSource } from '../../devices';
 import { LIMITS } from '../format';
-import type { Take } from './bytes';
+import { joinBytes, type Take } from './bytes';
 import { crc32 } from './crc32';
 import { inflater } from './workers';
 
@@ -92,7 +92,8 @@ async function readInflated(source: FileSource, start: number, length: number, t
   const ready: Uint8Array[] = [];
   worker.on('data', ({ data }) => ready.push(data));
   const drain = async (): Promise<void> => {
-    for (const bytes of ready.splice(0)) await take(bytes);
+    // The library gives small parts, and each would cost a hash, a write and a statement of its own.
+    if (ready.length > 0) await take(joinBytes(ready.splice(0)));
   };
   await readPieces(source, start, length, async (packed) => {
     for (let at = 0; at < packed.length; at += INFLATE_BYTES) {
