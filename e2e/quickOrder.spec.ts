@@ -92,3 +92,18 @@ test('an open Dashboard turns over at midnight', async ({ page }) => {
   await expect(byId(page, 'sales-today')).toHaveText('₱0.00');
   await expect(byText(page, 'Sat, Feb 1, 2031')).toBeVisible();
 });
+
+test('after a launch on Quick Order, the Dashboard never shows the figures from before a sale', async ({
+  page,
+}) => {
+  await page.reload();
+  for (const id of ['product-tile', 'order-save']) await byId(page, id).click();
+  await expect(byId(page, 'order-saved')).toBeVisible();
+  await page.evaluate(() => {
+    new MutationObserver(
+      () => (window.firstSales ??= document.querySelector('[data-testid="sales-today"]')?.textContent),
+    ).observe(document, { subtree: true, childList: true });
+  });
+  await expectSales(page, '₱25.00');
+  expect(await page.evaluate(() => window.firstSales)).toBe('₱25.00');
+});

@@ -9,7 +9,7 @@ export const Presence = createContext<'shown' | 'covered' | 'left'>('shown');
  * 0 high, and draws every one of them.
  */
 export const unseen = StyleSheet.create({
-  /** A browser keeps a covered view in the page, where the Tab key would reach it. `visibility` would restyle all of it. */
+  /** A browser keeps a covered view in the page, within the Tab key's reach. `visibility` would restyle it all. */
   covered: (Platform.OS === 'web' ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
   aside: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
 });

@@ -44,7 +44,13 @@ const markReadsStale = (): void => void cache.invalidateQueries();
 
 /** Starts a read before the screen that needs it is drawn. A failure is left for that screen to show. */
 export function readAhead<Output>(gate: Gate, read: Read<void, Output>): Promise<Output | undefined> {
-  return cache.fetchQuery(liveQuery(gate, read, undefined)).catch(() => undefined);
+  const query = liveQuery(gate, read, undefined);
+  // If no screen has taken the answer by the next save, none must open on it later.
+  const stop = gate.onCommit(() => {
+    stop();
+    cache.removeQueries({ queryKey: query.queryKey, predicate: (held) => held.getObserversCount() === 0 });
+  });
+  return cache.fetchQuery(query).catch(() => undefined);
 }
 
 function ProfileCache({ children }: { children: ReactNode }): ReactElement {

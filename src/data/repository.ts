@@ -106,6 +106,7 @@ export async function openRepository(
     note: (work) => commit(true, work),
     replace: (work) => commit(false, work),
     async snapshot(work, whileCopying) {
+      // It follows the saves that were asked for before it, but takes no turn, since a copy is long.
       await inTurn(async () => undefined);
       const frozen = await connection.snapshot?.(whileCopying);
       if (!frozen) return inTurn(() => work({ store, connection, idle: async () => undefined }));

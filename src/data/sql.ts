@@ -26,7 +26,7 @@ export function sparseIndex(table: Collection, column: string, ...more: string[]
   return `CREATE INDEX ${table}_${column} ON ${table} (${columns}) WHERE "${column}" IS NOT NULL;`;
 }
 
-/** The items of the JSON array ?1, as `value`. Each is parsed once: the OFFSET stops SQLite from doing so for every column. */
+/** The items of the JSON array ?1, as `value`. Without the OFFSET, SQLite would parse each for every column. */
 export const EACH_GIVEN = '(SELECT jsonb(value) AS value FROM json_each(?1) LIMIT -1 OFFSET 0)';
 
 /** The base of each area's queries. */

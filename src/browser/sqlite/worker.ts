@@ -8,7 +8,7 @@ import type { SqliteWorker } from '../../native/sqliteWorker';
 import { Database } from './database';
 import { Pool } from './pool';
 
-/** It does not wait for the page, which is busy with its script. A page that is refused the ledger ends this worker. */
+/** The worker is named for its folder, and claims it without waiting for the page. A refused page ends the worker. */
 const claimed = new Promise(
   (held) => void navigator.locks.request(self.name, () => new Promise(() => held(true))),
 );
