@@ -36,6 +36,11 @@ function only(found: readonly string[], what: string): string {
   throw new Error(`The browser build should have one ${what}, and has ${found.length}.`);
 }
 
+function appScript(build: string): string {
+  const page = readFileSync(join(build, 'index.html'), 'utf8');
+  return only(page.match(/(?<=<script src=")[^"]+\/index-\w+\.js/g) ?? [], 'launch script');
+}
+
 /** Writes a file under a name that holds its hash, and gives its address. */
 function writeHashed(build: string, name: string, content: string | Buffer): string {
   const path = `/${name.replace('.', `.${createHash('md5').update(content).digest('hex')}.`)}`;
@@ -50,9 +55,9 @@ export function writePageStart(build: string): void {
   const paths = readdirSync(build, { recursive: true, encoding: 'utf8' }).map(
     (file) => `/${file.replaceAll(sep, '/')}`,
   );
-  const pathOf = (pattern: RegExp, among = paths): string =>
+  const pathOf = (pattern: RegExp): string =>
     only(
-      among.filter((path) => pattern.test(path)),
+      paths.filter((path) => pattern.test(path)),
       `file like ${pattern}`,
     );
 
@@ -60,10 +65,7 @@ export function writePageStart(build: string): void {
     ([family, file]) => `@font-face{font-family:"${family}";src:url("${pathOf(file)}")}`,
   );
   const script = bundle('pageStart.ts', {
-    APP_SCRIPT: pathOf(
-      /\/index-\w+\.js$/,
-      paths.filter((path) => page.includes(`"${path}"`)),
-    ),
+    APP_SCRIPT: appScript(build),
     SQLITE_PATHS: {
       worker: writeHashed(build, 'sqlite.js', bundle('sqlite/worker.ts')),
       wasm: writeHashed(build, 'wa-sqlite.wasm', readFileSync(join(WA_SQLITE, 'wa-sqlite.wasm'))),
@@ -90,6 +92,6 @@ export async function writeServiceWorker(build: string): Promise<void> {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
   writeFileSync(
     join(build, 'service-worker.js'),
-    bundle('serviceWorker.ts', { BUILD_FILES: manifestEntries }),
+    bundle('serviceWorker.ts', { BUILD_FILES: manifestEntries, APP_SCRIPT: appScript(build) }),
   );
 }

@@ -1,6 +1,6 @@
 /// <reference lib="webworker" />
 // Keeps the whole build in the browser, so that every screen works with the server stopped.
-import { clientsClaim } from 'workbox-core';
+import { cacheNames, clientsClaim } from 'workbox-core';
 import {
   PrecacheController,
   PrecacheFallbackPlugin,
@@ -13,6 +13,7 @@ import { NetworkOnly } from 'workbox-strategies';
 declare const self: ServiceWorkerGlobalScope;
 /** Set by scripts/lib/offlineApp.ts. */
 declare const BUILD_FILES: PrecacheEntry[];
+declare const APP_SCRIPT: string;
 
 /** A stopped server refuses at once. This is for one that hangs. */
 const PATIENCE_SECONDS = 3;
@@ -28,6 +29,16 @@ self.addEventListener('install', (event) => {
 clientsClaim();
 // The page is then asked for while this worker is still starting.
 self.addEventListener('activate', (event) => event.waitUntil(self.registration.navigationPreload.enable()));
+
+/**
+ * Chromium compiles all of a script that is stored during the install, and loading all that slows a launch by a
+ * third. Stored again afterwards, it keeps only what a launch runs.
+ */
+async function storeLaunchScriptAgain(): Promise<void> {
+  const script = await stored.matchPrecache(APP_SCRIPT);
+  if (script) await (await caches.open(cacheNames.precache)).put(APP_SCRIPT, script);
+}
+self.addEventListener('activate', (event) => event.waitUntil(storeLaunchScriptAgain()));
 
 // The page comes from the server while that runs, so a reload is all that a new version takes.
 registerRoute(
