@@ -1,4 +1,6 @@
-import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+
+import { useStableCallback } from './useStableCallback';
 
 /** A control that is drawn again only when it would look different. A new `onPress` alone is not a reason. */
 export function withStablePress<Props extends { onPress: () => void }>(
@@ -6,9 +8,6 @@ export function withStablePress<Props extends { onPress: () => void }>(
 ): (props: Props) => ReactElement {
   const Kept = memo(Control);
   return function StablePress(props) {
-    const latest = useRef(props.onPress);
-    useLayoutEffect(() => void (latest.current = props.onPress));
-    const onPress = useCallback(() => latest.current(), []);
-    return <Kept {...props} onPress={onPress} />;
+    return <Kept {...props} onPress={useStableCallback(props.onPress)} />;
   };
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { useStableCallback } from '../useStableCallback';
 import { DragRow } from './DragRow';
 import type { DragListProps, OrderedItem } from './props';
 import { useDrag } from './useDrag';
@@ -10,22 +11,20 @@ import { useDrag } from './useDrag';
 export default function DragList({ items, onMove }: DragListProps): ReactElement {
   const { drag, scroller, viewport, onScroll, watchEdges } = useDrag();
   const measured = useRef(new Map<OrderedItem['id'], number>());
-  const latest = useRef({ items, onMove });
-  useLayoutEffect(() => void (latest.current = { items, onMove }));
 
   // Rows stay where they were dragged until the new order is drawn, so nothing jumps back in between.
   const order = items.map(({ id }) => id).join();
   useLayoutEffect(() => drag.from.set(-1), [order, drag]);
 
-  const move = useCallback((from: number, to: number) => latest.current.onMove(from, to), []);
+  const move = useStableCallback(onMove);
   const measure = useCallback(
     (id: OrderedItem['id'], height: number) => void measured.current.set(id, height),
     [],
   );
-  const lift = useCallback(() => {
-    drag.heights.set(latest.current.items.map(({ id }) => measured.current.get(id) ?? 0));
+  const lift = useStableCallback(() => {
+    drag.heights.set(items.map(({ id }) => measured.current.get(id) ?? 0));
     watchEdges(true);
-  }, [drag, watchEdges]);
+  });
   const drop = useCallback(
     (from: number, to: number) => {
       watchEdges(false);

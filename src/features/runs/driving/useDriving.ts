@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useStableCallback } from '../../../components/useStableCallback';
 import { useSaveKey, useToday } from '../../../context/session';
 import { useEntryDay } from '../../../context/useEntryDay';
 import { useLive } from '../../../context/useLive';
@@ -68,14 +69,12 @@ export function useDriving({ run, stops, containers }: RunSheet): Driving {
     });
   }
 
-  const latest = useRef(command);
-  useEffect(() => void (latest.current = command));
-  const open = useCallback((stop: StopSheet) => {
-    latest.current.clearError();
+  const open = useStableCallback((stop: StopSheet) => {
+    command.clearError();
     if (!isPending(stop)) return setQuestion({ kind: 'undo', orderId: stop.orderId });
     setRoad(undefined);
     choose(stop.orderId);
-  }, []);
+  });
 
   const pending = stops.filter(isPending);
   const selling = road !== undefined && road.items.length > 0 && !draft.error;
