@@ -54,7 +54,7 @@ export const storedSizes = (page: Page, folder: string) =>
     return sizes;
   }, folder);
 
-/** Closes the app, writes into the ledger's file, and opens the app again. Its first 4096 bytes are expo-sqlite's own header. */
+/** Closes the app, writes into the ledger's file, and opens the app again. Its first 4096 bytes are wa-sqlite's own header. */
 export async function writeIntoLedger(page: Page, position: number, bytes: Uint8Array) {
   await page.goto('/icon.png');
   await expect(() =>

@@ -1,5 +1,5 @@
 // Turns Expo's export into an app that starts early, installs, and runs with its server stopped.
-import { buildSync } from 'esbuild';
+import { buildSync, type Format } from 'esbuild';
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
@@ -9,8 +9,7 @@ import { font } from '../../src/design/tokens';
 
 const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 const HEAD_MARK = '<!-- page start -->';
-/** expo-sqlite does not export its build of SQLite, which is why its version is pinned. */
-const WA_SQLITE = join(require.resolve('expo-sqlite/package.json'), '../web/wa-sqlite');
+const SQLITE_WASM = require.resolve('@journeyapps/wa-sqlite/dist/wa-sqlite.wasm');
 /** The families of src/design/fonts.ts, and their files. */
 const FONT_FILES = {
   [font.regular]: /\/Inter_400Regular\.\w+\.ttf$/,
@@ -18,11 +17,11 @@ const FONT_FILES = {
   feather: /\/Feather\.\w+\.ttf$/,
 };
 
-function bundle(name: string, constants: Record<string, unknown> = {}): string {
+function bundle(name: string, constants: Record<string, unknown> = {}, format: Format = 'iife'): string {
   const { outputFiles } = buildSync({
     entryPoints: [join(__dirname, '../../src/browser', name)],
     define: Object.fromEntries(Object.entries(constants).map(([key, value]) => [key, JSON.stringify(value)])),
-    alias: { 'wa-sqlite': WA_SQLITE },
+    format,
     bundle: true,
     minify: true,
     write: false,
@@ -67,8 +66,8 @@ export function writePageStart(build: string): void {
   const script = bundle('pageStart.ts', {
     APP_SCRIPT: appScript(build),
     SQLITE_PATHS: {
-      worker: writeHashed(build, 'sqlite.js', bundle('sqlite/worker.ts')),
-      wasm: writeHashed(build, 'wa-sqlite.wasm', readFileSync(join(WA_SQLITE, 'wa-sqlite.wasm'))),
+      worker: writeHashed(build, 'sqlite.js', bundle('sqlite/worker.ts', {}, 'esm')),
+      wasm: writeHashed(build, 'wa-sqlite.wasm', readFileSync(SQLITE_WASM)),
     },
   });
   // expo-font takes the families in a style of this id as loaded, so the launch does not wait for them.

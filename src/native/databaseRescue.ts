@@ -1,11 +1,11 @@
 import { browserFolder, entriesOf, placeOf } from './browserStorage';
 
 /**
- * In a browser, expo-sqlite keeps each database in this folder under a random name. A header holds the real name,
- * the flags that it was opened with and a digest of both. See its AccessHandlePoolVFS.js.
+ * In a browser, each database is in this folder under a random name. A header holds the real name, the flags that
+ * it was opened with and a digest of both. See wa-sqlite's AccessHandlePoolVFS.js.
  */
 export const POOL = 'expo-sqlite';
-export const HEADER_BYTES = 4096;
+const HEADER_BYTES = 4096;
 const [FLAGS_AT, DIGEST_AT, DIGEST_END] = [512, 516, 524];
 const MAIN_DATABASE = 0x106;
 const LEDGER_NAME = '/ledger.db\0';
@@ -31,7 +31,7 @@ function ledgerHeader(): Uint8Array<ArrayBuffer> {
   return header;
 }
 
-export function isSoundHeader(header: Uint8Array): boolean {
+function isSoundHeader(header: Uint8Array): boolean {
   const stated = new Uint32Array(header.buffer, DIGEST_AT, 2);
   return digestOf(header).every((word, at) => word === stated[at]);
 }
@@ -55,7 +55,7 @@ export async function copyFromPool(file: Blob, path: string): Promise<void> {
 }
 
 /**
- * expo-sqlite empties a file whose header is damaged as soon as it starts, so this runs before. A file that can
+ * wa-sqlite empties a file whose header is damaged as soon as it starts, so this runs before. A file that can
  * only be the ledger gets its header back, and the recovery screen then takes over. If several could be,
  * they are set aside.
  */

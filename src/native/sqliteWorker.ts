@@ -36,9 +36,9 @@ declare global {
   var earlySqliteWorker: StartedWorker | undefined;
 }
 
-/** The worker opens its folder's files while the page compiles SQLite for it. */
+/** The worker checks its folder's files while the page compiles SQLite for it. */
 export function startWorker(folder: string): StartedWorker {
-  const worker = new Worker(sqlitePaths.worker, { name: folder });
+  const worker = new Worker(sqlitePaths.worker, { name: folder, type: 'module' });
   const broken = new Promise<never>((_, reject) => {
     worker.onerror = () => reject(new Error('SQLite’s worker did not load'));
   });

@@ -1,8 +1,16 @@
-import { SQLITE_BUSY, SQLITE_DONE, SQLITE_OK, SQLITE_ROW, type Sqlite } from 'wa-sqlite/sqlite-api.js';
-import type { Wasm } from 'wa-sqlite/wa-sqlite.js';
+import { SQLITE_BUSY, SQLITE_DONE, SQLITE_OK, SQLITE_ROW } from '@journeyapps/wa-sqlite';
 
 import type { SqlValue } from '../../data/connection';
 import type { Rows } from '../../native/sqliteWorker';
+
+/** SQLite's backup calls, which the library's build exports and its JavaScript API does not wrap. */
+export interface Wasm {
+  ccall(name: string, result: 'number', types: string[], values: (string | number)[]): number;
+  _sqlite3_backup_step(backup: number, pages: number): number;
+  _sqlite3_backup_remaining(backup: number): number;
+  _sqlite3_backup_pagecount(backup: number): number;
+  _sqlite3_backup_finish(backup: number): number;
+}
 
 /** Long work lets the counter's statements in this often. */
 const SLICE_MS = 3;
@@ -23,7 +31,7 @@ export class Database {
 
   constructor(
     private readonly wasm: Wasm,
-    private readonly sqlite: Sqlite,
+    private readonly sqlite: SQLiteAPI,
     private readonly handle: number,
   ) {}
 
@@ -37,7 +45,7 @@ export class Database {
       );
       const values: SqlValue[][] = [];
       for (let since = performance.now(); (await sqlite.step(statement)) === SQLITE_ROW;) {
-        values.push(sqlite.row(statement));
+        values.push(sqlite.row(statement) as SqlValue[]);
         if (inSlices && performance.now() - since > SLICE_MS)
           since = await giveWay().then(() => performance.now());
       }
@@ -71,7 +79,7 @@ export class Database {
   copySome(): number {
     const { wasm, copying } = this;
     if (!copying) throw new Error('The database could not be copied.');
-    let code = SQLITE_OK;
+    let code: number = SQLITE_OK;
     for (const end = performance.now() + SLICE_MS; code === SQLITE_OK && performance.now() < end;)
       code = wasm._sqlite3_backup_step(copying, PAGES_A_STEP);
     if (code === SQLITE_DONE) return 1;

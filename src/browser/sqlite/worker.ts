@@ -1,11 +1,11 @@
 // SQLite in a browser. expo-sqlite's own worker takes three trips for a statement, copies a database in one go, and
-// starts only when the app's script asks. This one uses the same build of SQLite, and the same files.
+// starts only when the app's script asks. This one runs the library that it is built on, and opens the same files.
+import { Factory, SQLITE_OPEN_CREATE, SQLITE_OPEN_READWRITE } from '@journeyapps/wa-sqlite';
+import loadWasm from '@journeyapps/wa-sqlite/dist/wa-sqlite.mjs';
 import { expose } from 'comlink';
-import { Factory, SQLITE_OPEN_CREATE, SQLITE_OPEN_READWRITE } from 'wa-sqlite/sqlite-api.js';
-import loadWasm, { type Wasm } from 'wa-sqlite/wa-sqlite.js';
 
 import type { SqliteWorker } from '../../native/sqliteWorker';
-import { Database } from './database';
+import { Database, type Wasm } from './database';
 import { Pool } from './pool';
 
 /** The worker is named for its folder, and claims it without waiting for the page. A refused page ends the worker. */
@@ -18,22 +18,19 @@ const compiled = new Promise<MessageEvent<WebAssembly.Module>>((resolve) =>
 );
 const loading = new Promise<Wasm>((resolve, reject) => {
   loadWasm({
-    instantiateWasm: (imports, take) =>
+    instantiateWasm: (imports: WebAssembly.Imports, take: (made: WebAssembly.Instance) => void) =>
       void compiled.then(({ data }) => WebAssembly.instantiate(data, imports)).then(take, reject),
   }).then(resolve, reject);
-}).then((wasm) => ({ wasm, sqlite: Factory(wasm) }));
+});
+const api = loading.then(Factory);
 const pools = new Map<string, Promise<Pool>>();
 const databases = new Map<number, Database>();
 let lastId = 0;
 
 async function openPool(folder: string): Promise<Pool> {
   await claimed;
-  // Its files are opened while SQLite is still being compiled.
-  const pool = new Pool(folder);
-  await pool.isReady();
-  const { wasm, sqlite } = await loading;
-  pool._module = wasm;
-  sqlite.vfs_register(pool, false);
+  const pool = await Pool.open(folder, loading);
+  (await api).vfs_register(pool, false);
   return pool;
 }
 
@@ -57,7 +54,7 @@ const worker: SqliteWorker = {
     await (await pool)?.close();
   },
   async open(folder, name) {
-    const [{ wasm, sqlite }] = await Promise.all([loading, poolIn(folder)]);
+    const [wasm, sqlite] = await Promise.all([loading, api, poolIn(folder)]);
     const handle = await sqlite.open_v2(name, SQLITE_OPEN_READWRITE | SQLITE_OPEN_CREATE, folder);
     databases.set(++lastId, new Database(wasm, sqlite, handle));
     return lastId;
