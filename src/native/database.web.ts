@@ -133,6 +133,7 @@ const remove = async (name: string): Promise<void> => (await ledgerWorker()).cal
 
 export const databases: Databases = {
   inBrowser: true,
+  started: ledgerWorker,
   open: async (name) => open(await ledgerWorker(), POOL, name),
   copy: (from, to, step) => copy(from as WorkerConnection, POOL, to, step),
   remove,

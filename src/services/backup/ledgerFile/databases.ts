@@ -8,6 +8,8 @@ export const LEDGER = 'ledger.db';
 export interface Databases {
   /** There all connections share one thread and SQLite keeps no log, so a long statement holds up the counter. */
   inBrowser: boolean;
+  /** A browser looks its files over as it starts, and marks any damage. This waits for that. */
+  started?(): Promise<unknown>;
   /** Makes an empty one when there is none. */
   open(name: string): Promise<Connection>;
   /**

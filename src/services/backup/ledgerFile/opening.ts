@@ -30,6 +30,7 @@ async function hadLedger(files: FileStore): Promise<boolean> {
 export async function openLedger(storage: Storage, watch: Watch = {}): Promise<OpenLedger> {
   const { databases, devices } = storage;
   const { files } = devices;
+  await databases.started?.();
   demand(!(await damageMark(files)), 'databaseDamaged');
   const connection = await databases.open(LEDGER);
   try {
