@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,44 +42,59 @@ export function Frame({ title, children }: FrameProps): ReactElement {
   );
 }
 
+const TopBar = memo(function TopBar({
+  title,
+  backLabel,
+}: {
+  title: string;
+  backLabel: string;
+}): ReactElement {
+  const styles = useStyles();
+  const { onBack, pill, banner } = useContext(FrameSlots);
+  const { inBar, underBar } = useContext(FrameExtras);
+  const { gutter, wide, short } = useWindowSize();
+  const { top: paddingTop } = useSafeAreaInsets();
+  return (
+    <View role="banner" style={[styles.ground, { paddingTop }]}>
+      <View
+        style={[
+          styles.bar,
+          short && styles.shortBar,
+          { paddingLeft: onBack ? space.xs : gutter, paddingRight: gutter },
+        ]}
+      >
+        {onBack && (
+          <Tap label={backLabel} onPress={onBack} style={styles.back} testID="back">
+            <Icon name="arrow-left" tone="onBar" size={24} />
+          </Tap>
+        )}
+        <Text
+          look={!wide && title.length > LONG_TITLE ? 'label' : 'heading'}
+          tone="onBar"
+          role="heading"
+          fill
+        >
+          {title}
+        </Text>
+        {inBar}
+        {pill}
+      </View>
+      {banner}
+      {underBar}
+    </View>
+  );
+});
+
 /** A screen's top bar, and the room under it. */
 export function BareFrame({ title, children }: FrameProps): ReactElement {
   const styles = useStyles();
-  const { onBack, pill, banner, tabsBelow } = useContext(FrameSlots);
-  const { inBar, underBar } = useContext(FrameExtras);
-  const { gutter, wide, short } = useWindowSize();
-  const { top: paddingTop, bottom } = useSafeAreaInsets();
+  const { tabsBelow } = useContext(FrameSlots);
+  const { bottom } = useSafeAreaInsets();
   // Android draws under its navigation bar. An open keyboard covers that bar itself.
   const paddingBottom = useKeyboardOpen() || tabsBelow ? 0 : bottom;
   return (
     <View style={[styles.page, { paddingBottom }]}>
-      <View role="banner" style={[styles.ground, { paddingTop }]}>
-        <View
-          style={[
-            styles.bar,
-            short && styles.shortBar,
-            { paddingLeft: onBack ? space.xs : gutter, paddingRight: gutter },
-          ]}
-        >
-          {onBack && (
-            <Tap label={t('common.back')} onPress={onBack} style={styles.back} testID="back">
-              <Icon name="arrow-left" tone="onBar" size={24} />
-            </Tap>
-          )}
-          <Text
-            look={!wide && title.length > LONG_TITLE ? 'label' : 'heading'}
-            tone="onBar"
-            role="heading"
-            fill
-          >
-            {title}
-          </Text>
-          {inBar}
-          {pill}
-        </View>
-        {banner}
-        {underBar}
-      </View>
+      <TopBar title={title} backLabel={t('common.back')} />
       <View role="main" style={styles.page}>
         {children}
       </View>

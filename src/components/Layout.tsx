@@ -33,9 +33,9 @@ interface InlineProps extends StackProps {
 }
 
 /** Left to right. */
-export function Inline({ gap = 'sm', wrap, spread, top, style, ...rest }: InlineProps): ReactElement {
-  const line = [styles.across, wrap && styles.wrap, spread && styles.spread, top && styles.top, style];
-  return <Stack {...rest} gap={gap} style={line} />;
+export function Inline({ gap = 'sm', fill, wrap, spread, top, style, ...rest }: InlineProps): ReactElement {
+  const line = [styles.across, wrap && styles.wrap, spread && styles.spread, top && styles.top];
+  return <View {...rest} style={[gaps[gap], fill && styles.fill, line, style]} />;
 }
 
 /** Equal columns on a tablet, and one under the other on a phone. */

@@ -37,8 +37,6 @@ export interface Repository {
 const SLOW_MS = 300;
 
 const SETTINGS = [
-  // The browser has no WAL, and keeps its own journal mode.
-  'journal_mode = WAL',
   // A commit waits for the disk, so that an acknowledged sale survives a brownout.
   'synchronous = FULL',
   // Off for an upgrade, which rebuilds tables that others refer to. The first write turns them on.
@@ -64,7 +62,9 @@ export async function openRepository(
   onUpgrade?: OnProgress,
   { upToDate = false } = {},
 ): Promise<Repository> {
-  await connection.execute(SETTINGS);
+  // A file that is held exclusively keeps its journal between commits, which spares two flushes of five.
+  const settings = `PRAGMA ${connection.exclusive ? 'locking_mode = EXCLUSIVE' : 'journal_mode = WAL'}; ${SETTINGS}`;
+  await connection.execute(settings);
   if (!upToDate) await migrate(connection, undefined, undefined, onUpgrade);
   const store = createStore(connection);
   const queue = new Queue();
@@ -76,7 +76,7 @@ export async function openRepository(
     return queue.run(async () => {
       if (await connection.reopenIfFailed?.()) {
         keysOn = false;
-        await connection.execute(SETTINGS);
+        await connection.execute(settings);
       }
       return work();
     });

@@ -1,6 +1,6 @@
 import { wrap, type Remote } from 'comlink';
 
-import type { Connection, SqlValue } from '../data/connection';
+import type { Connection, SqlValue, Statement } from '../data/connection';
 import type { OnProgress } from '../data/upgrades/step';
 import type { Databases } from '../services/backup/ledgerFile/databases';
 import { storedBlob } from './browserStorage';
@@ -43,6 +43,7 @@ function ledgerWorker(): Promise<Sqlite> {
 }
 
 class WorkerConnection implements Connection {
+  readonly exclusive = true;
   private failed = false;
 
   constructor(
@@ -54,6 +55,10 @@ class WorkerConnection implements Connection {
   async query<Row>(sql: string, params: readonly SqlValue[] = [], { inSlices = false } = {}): Promise<Row[]> {
     const { names, values } = await this.noting(this.sqlite.calls.query(this.id, sql, params, inSlices));
     return values.map((row) => Object.fromEntries(names.map((name, at) => [name, row[at]])) as Row);
+  }
+
+  runAll(statements: readonly Statement[]): Promise<void> {
+    return this.noting(this.sqlite.calls.runAll(this.id, statements));
   }
 
   execute(sql: string): Promise<void> {

@@ -1,5 +1,5 @@
 // For the browser only. The page's head script is bundled from this file too, so it imports nothing from a package.
-import type { SqlValue } from '../data/connection';
+import type { SqlValue, Statement } from '../data/connection';
 
 export interface Rows {
   names: string[];
@@ -15,6 +15,7 @@ export interface SqliteWorker {
   remove(folder: string, name: string): Promise<void>;
   /** `inSlices` lets other connections work between its rows. */
   query(id: number, sql: string, params: readonly SqlValue[], inSlices: boolean): Promise<Rows>;
+  runAll(id: number, statements: readonly Statement[]): Promise<void>;
   execute(id: number, sql: string): Promise<void>;
   beginCopy(id: number, toId: number): void;
   copySome(id: number): number;

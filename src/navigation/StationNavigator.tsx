@@ -60,7 +60,10 @@ export function StationNavigator({ role, resumed }: { role: Role; resumed: boole
     <TabBar
       tabs={tabsFor(role)}
       current={current && litTab(current)}
-      onOpen={(tab) => goWith(navigation).to(tab as 'More')}
+      // Going by way of the stack draws both navigators twice, so that is only for leaving a stacked screen.
+      onOpen={(tab) =>
+        current && isTab(current) ? navigation.navigate(tab) : goWith(navigation).to(tab as 'More')
+      }
     />
   );
   const screens = useMemo(() => {

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
+import { withStablePress } from '../components/stablePress';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import type { Tab } from '../context/navigation';
@@ -11,6 +12,41 @@ import { radius, size, space } from '../design/tokens';
 import { useKeyboardOpen, useWindowSize } from '../design/windowSize';
 import { t } from '../i18n';
 import { SCREENS } from './screens';
+
+interface TabButtonProps {
+  tab: Tab;
+  label: string;
+  lit: boolean;
+  onPress: () => void;
+}
+
+const TabButton = withStablePress(function TabButton({
+  tab,
+  label,
+  lit,
+  onPress,
+}: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const { rail, wide, short } = useWindowSize();
+  const tone = lit ? 'primary' : 'quiet';
+  return (
+    <Tap
+      role="tab"
+      label={label}
+      aria-selected={lit}
+      onPress={onPress}
+      testID={`tab-${SCREENS[tab].path}`}
+      style={[styles.tab, rail ? styles.inRail : styles.inLine, !rail && short && wide && styles.inShortLine]}
+    >
+      <View style={[styles.icon, lit && styles.lit]}>
+        <Icon name={SCREENS[tab].icon} tone={tone} />
+      </View>
+      <Text look={wide ? 'label' : 'tab'} tone={tone} center maxFontSizeMultiplier={wide ? 1.2 : 1}>
+        {label}
+      </Text>
+    </Tap>
+  );
+});
 
 interface TabBarProps {
   tabs: readonly Tab[];
@@ -21,39 +57,21 @@ interface TabBarProps {
 /** At the foot of a phone, and at the side of a tablet. It stays in view on every screen. */
 export function TabBar({ tabs, current, onOpen }: TabBarProps): ReactElement | null {
   const styles = useStyles();
-  const { rail, wide, short } = useWindowSize();
+  const { rail } = useWindowSize();
   const { top, bottom } = useSafeAreaInsets();
   if (useKeyboardOpen() && !rail) return null;
   if (tabs.length < 2) return rail ? null : <View style={{ height: bottom }} />;
   const list = (
     <View role="tablist" style={!rail && styles.line}>
-      {tabs.map((tab) => {
-        const { icon } = SCREENS[tab];
-        const label = t(SCREENS[tab].label);
-        const tone = tab === current ? 'primary' : 'quiet';
-        return (
-          <Tap
-            key={tab}
-            role="tab"
-            label={label}
-            aria-selected={tab === current}
-            onPress={() => onOpen(tab)}
-            testID={`tab-${SCREENS[tab].path}`}
-            style={[
-              styles.tab,
-              rail ? styles.inRail : styles.inLine,
-              !rail && short && wide && styles.inShortLine,
-            ]}
-          >
-            <View style={[styles.icon, tab === current && styles.lit]}>
-              <Icon name={icon} tone={tone} />
-            </View>
-            <Text look={wide ? 'label' : 'tab'} tone={tone} center maxFontSizeMultiplier={wide ? 1.2 : 1}>
-              {label}
-            </Text>
-          </Tap>
-        );
-      })}
+      {tabs.map((tab) => (
+        <TabButton
+          key={tab}
+          tab={tab}
+          label={t(SCREENS[tab].label)}
+          lit={tab === current}
+          onPress={() => onOpen(tab)}
+        />
+      ))}
     </View>
   );
   if (!rail) {

@@ -64,6 +64,9 @@ const worker: SqliteWorker = {
     for (const part of ['-journal', '']) pool.jDelete(name + part, 0);
   },
   query: (id, sql, params, inSlices) => database(id).query(sql, params, inSlices),
+  async runAll(id, statements) {
+    for (const [sql, params] of statements) await database(id).query(sql, params, false);
+  },
   execute: (id, sql) => database(id).execute(sql),
   beginCopy: (id, toId) => database(id).beginCopy(database(toId)),
   copySome: (id) => database(id).copySome(),

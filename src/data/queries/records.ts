@@ -7,6 +7,7 @@ import {
   type Records,
   type Station,
 } from '../../domain/records';
+import type { Statement } from '../connection';
 import { EACH_GIVEN, Queries } from '../sql';
 import { TABLES, toValues } from '../tables';
 
@@ -25,14 +26,19 @@ const COUNTERS = HIGHEST.map(
 ).join(', ');
 
 /** Any number of rows in one statement, because each statement is a trip to native code. */
-function upsert(collection: Collection): string {
+function upsert<C extends Collection>(collection: C, records: readonly Records[C][]): Statement {
   const columns = TABLES[collection].columns.split(', ').concat(collection === 'customers' ? 'search' : []);
-  return `INSERT INTO ${collection} (${columns.join(', ')})
+  const sql = `INSERT INTO ${collection} (${columns.join(', ')})
     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM ${EACH_GIVEN} WHERE true
     ON CONFLICT (id) DO UPDATE SET ${columns
       .slice(1)
       .map((column) => `${column} = excluded.${column}`)
       .join(', ')}`;
+  return [sql, [JSON.stringify(records.map((record) => toValues(collection, record)))]];
+}
+
+function removal(collection: Collection, ids: readonly unknown[]): Statement {
+  return [`DELETE FROM ${collection} WHERE id IN (SELECT value FROM json_each(?1))`, [JSON.stringify(ids)]];
 }
 
 /** Reads and writes that are the same for every collection. */
@@ -85,21 +91,20 @@ export class RecordQueries extends Queries {
   }
 
   async save<C extends Collection>(collection: C, records: readonly Records[C][]): Promise<void> {
-    const rows = records.map((record) => toValues(collection, record));
-    await this.connection.query(upsert(collection), [JSON.stringify(rows)]);
+    await this.connection.query(...upsert(collection, records));
   }
 
   /** One statement for each collection that changed. */
   async apply({ saved, removed }: Changes): Promise<void> {
     if (Object.keys(removed).length > 0) await this.raiseCounters();
+    const statements: Statement[] = [];
     for (const collection of COLLECTIONS) {
       const [records, ids] = [saved[collection], removed[collection]];
-      if (records) await this.save<Collection>(collection, records);
-      if (ids) {
-        const sql = `DELETE FROM ${collection} WHERE id IN (SELECT value FROM json_each(?1))`;
-        await this.connection.query(sql, [JSON.stringify(ids)]);
-      }
+      if (records) statements.push(upsert<Collection>(collection, records));
+      if (ids) statements.push(removal(collection, ids));
     }
+    if (this.connection.runAll) return this.connection.runAll(statements);
+    for (const statement of statements) await this.connection.query(...statement);
   }
 
   async clear(): Promise<void> {

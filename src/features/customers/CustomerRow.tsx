@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
+import { withStablePress } from '../../components/stablePress';
 import { pesos } from '../../domain/pesos';
 import { t } from '../../i18n';
 import { dayText, joined } from '../../i18n/format';
@@ -30,7 +31,11 @@ function detailOf(
   );
 }
 
-export function CustomerRow({ customer, withPhone, ...row }: CustomerRowProps): ReactElement {
+export const CustomerRow = withStablePress(function CustomerRow({
+  customer,
+  withPhone,
+  ...row
+}: CustomerRowProps): ReactElement {
   const { name, archived, balanceCentavos } = customer;
   return (
     <Row testID="customer-row" {...row} title={name} detail={detailOf(customer, withPhone)}>
@@ -44,4 +49,4 @@ export function CustomerRow({ customer, withPhone, ...row }: CustomerRowProps): 
       )}
     </Row>
   );
-}
+});

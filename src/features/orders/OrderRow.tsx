@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Peso } from '../../components/Peso';
 import { Row } from '../../components/Row';
+import { withStablePress } from '../../components/stablePress';
+import { useToday } from '../../context/session';
 import type { Tone } from '../../design/tokens';
 import { shownStatusOf, type ShownStatus } from '../../domain/orders/orderFilter';
 import { balanceOf } from '../../domain/orders/orderState';
@@ -36,8 +38,13 @@ interface OrderRowProps {
   onPress: () => void;
 }
 
-export function OrderRow({ order, products, byDay, ...row }: OrderRowProps): ReactElement {
-  const day = dayText(order.day);
+export const OrderRow = withStablePress(function OrderRow({
+  order,
+  products,
+  byDay,
+  ...row
+}: OrderRowProps): ReactElement {
+  const day = dayText(order.day, useToday());
   const balance = balanceOf(order);
   const owing = balance > 0 && (order.paidCentavos > 0 || order.status === 'delivered');
   const particulars = joined(
@@ -60,4 +67,4 @@ export function OrderRow({ order, products, byDay, ...row }: OrderRowProps): Rea
       <OrderBadge order={order} />
     </Row>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
@@ -8,6 +8,7 @@ import { Peso } from '../../../components/Peso';
 import { RecordButton } from '../../../components/RecordButton';
 import { Fact } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useLanguage } from '../../../context/language';
 import { NO_CONTAINERS } from '../../../domain/containers/containers';
 import { balanceOf, isVisit } from '../../../domain/orders/orderState';
 import { pesos } from '../../../domain/pesos';
@@ -130,18 +131,19 @@ function StopActions({ stop, driving }: Pick<StopCardProps, 'stop' | 'driving'>)
   );
 }
 
-/** The stop at hand, with all that the driver needs at the door. */
-export function StopCard({ products, ...props }: StopCardProps): ReactElement {
-  const { order, customer, toCollectCentavos, oldBalanceCentavos } = props.stop;
-  const knowsBalance = useKnowsBalance(props.stop);
+const StopFacts = memo(function StopFacts({
+  stop,
+  products,
+}: Pick<StopCardProps, 'stop' | 'products'>): ReactElement {
+  const { order, customer, toCollectCentavos, oldBalanceCentavos } = stop;
+  const knowsBalance = useKnowsBalance(stop);
+  useLanguage();
   return (
-    <Card accent testID="stop-card">
-      <Whereabouts {...props} />
-      <Divider />
+    <>
       <Inline top wrap gap="md" style={{ justifyContent: 'flex-end' }}>
         <Stack gap="none" style={{ flexGrow: 1, flexBasis: 130 }}>
           <Text look="heading">{orderText(order, products)}</Text>
-          {props.stop.onCredit && balanceOf(order) > 0 && (
+          {stop.onCredit && balanceOf(order) > 0 && (
             <Text look="label" tone="accent" testID="stop-credit">
               {t('runs.drive.card.credit', { amount: pesos(balanceOf(order)) })}
             </Text>
@@ -149,7 +151,7 @@ export function StopCard({ products, ...props }: StopCardProps): ReactElement {
           {order.paidCentavos > 0 && (
             <Text look="label" tone="success">
               {t(
-                props.stop.fromAdvanceCentavos === order.paidCentavos
+                stop.fromAdvanceCentavos === order.paidCentavos
                   ? 'runs.drive.card.fromAdvance'
                   : 'runs.drive.card.paidAhead',
                 { amount: pesos(order.paidCentavos) },
@@ -176,6 +178,17 @@ export function StopCard({ products, ...props }: StopCardProps): ReactElement {
           {containersText(customer?.containersHeld ?? NO_CONTAINERS)}
         </Fact>
       </Stack>
+    </>
+  );
+});
+
+/** The stop at hand, with all that the driver needs at the door. */
+export function StopCard({ products, ...props }: StopCardProps): ReactElement {
+  return (
+    <Card accent testID="stop-card">
+      <Whereabouts {...props} />
+      <Divider />
+      <StopFacts stop={props.stop} products={products} />
       <StopActions {...props} />
     </Card>
   );
