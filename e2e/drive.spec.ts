@@ -80,6 +80,16 @@ test('a normal stop is one tap, and a double tap does not reach the next stop', 
   await expect(byId(page, 'drive-cash')).toHaveText('₱225.00');
 });
 
+test('a stop picked from far down the list comes into view on the card', async ({ page }) => {
+  await startRun(page, ['Ana', 'Ben', 'Cora']);
+  await byId(page, 'stop-row').last().click();
+  await expect(byId(page, 'stop-name')).toHaveText('Cora');
+  await expect(byId(page, 'drive-progress')).toBeInViewport();
+  await byId(page, 'stop-delivered').click();
+  await expect(byId(page, 'stop-name')).toHaveText('Ana');
+  await expect(byId(page, 'stop-delivered')).toBeInViewport({ ratio: 1 });
+});
+
 test('a remittance takes only valid money, waits for the owner, and then locks the run', async ({ page }) => {
   await startRun(page, ['Ana']);
   await byId(page, 'stop-delivered').click();

@@ -146,3 +146,42 @@ test('a covered list rests and keeps its place, and one whose tab is left lets g
   await openTab(page, 'orders');
   await expect(rows.first()).toHaveText(newest, { useInnerText: true });
 });
+
+for (const [path, search, row] of [
+  ['/orders', 'order-search', 'order-row'],
+  ['/customers', 'customer-search', 'customer-row'],
+]) {
+  test(`a search on ${path} starts at its first match, however far the list was scrolled`, async ({
+    page,
+  }) => {
+    await openSample(page);
+    await goInPage(page, path);
+    const rows = byId(page, row);
+    const everyone = await rows.first().innerText();
+    await byId(page, search).fill('a');
+    await page.waitForTimeout(1000);
+    const firstMatch = await rows.first().innerText();
+    await byId(page, search).fill('');
+    await expect(rows.first()).toHaveText(everyone, { useInnerText: true });
+
+    await rows.first().hover();
+    await page.mouse.wheel(0, 1500);
+    await expect(rows.first()).not.toBeInViewport();
+    await byId(page, search).fill('a');
+    await expect(rows.first()).toHaveText(firstMatch, { useInnerText: true });
+    await expect(rows.first()).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('on a phone, a sale brings the products back into view and closes the keyboard', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openSample(page);
+  await openTab(page, 'quick-order');
+  const tile = byId(page, 'product-tile').first();
+  await tile.click();
+  await byId(page, 'order-paid').fill('100');
+  await expect(tile).not.toBeInViewport();
+  await byId(page, 'order-save').click();
+  await expect(tile).toBeInViewport({ ratio: 1 });
+  await expect(byId(page, 'order-paid')).not.toBeFocused();
+});

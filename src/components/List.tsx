@@ -1,4 +1,4 @@
-import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import {
   createContext,
   useContext,
@@ -19,6 +19,7 @@ import { Card, Divider } from './Card';
 import { Presence } from './presence';
 import { Loaded, type ReadState } from './States';
 import { useAfterFrame } from './useAfterFrame';
+import { useOnChange } from './useOnChange';
 
 export interface RowsInView {
   first: number;
@@ -34,6 +35,8 @@ interface ListProps<Item> {
   empty: ReactElement;
   /** Scrolls with the rows. */
   header?: ReactElement;
+  /** When this changes, as with another search or filter, the top comes back into view. */
+  backToTopOn?: string;
 }
 
 const KEEP_TOP = { disabled: true };
@@ -75,10 +78,19 @@ function TabWatch({ onChange }: { onChange: (left: boolean) => void }): null {
 }
 
 /** A long list in a card. It scrolls by itself and fills its parent, so it cannot go in a scrolling Page. */
-export function List<Item>({ state, keyOf, renderRow, empty, header }: ListProps<Item>): ReactElement {
+export function List<Item>({
+  state,
+  keyOf,
+  renderRow,
+  empty,
+  header,
+  backToTopOn,
+}: ListProps<Item>): ReactElement {
   const [cells] = useState(() => new Set<View>());
   const [resting, setResting] = useState(false);
   const firstRow = useRef(0);
+  const list = useRef<FlashListRef<Item>>(null);
+  useOnChange(backToTopOn, () => list.current?.scrollToOffset({ offset: 0, animated: false }));
   // As a list fills, the rows in view are shown first and those past the edge after.
   const long = (state.data?.length ?? 0) > SCREENFUL;
   const filling = useAfterFrame(long, false) !== long;
@@ -97,6 +109,7 @@ export function List<Item>({ state, keyOf, renderRow, empty, header }: ListProps
   };
   const rows = (items: readonly Item[]): ReactElement => (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={({ item }) => renderRow(item)}

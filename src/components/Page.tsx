@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { themed } from '../design/theme';
 import { size, space } from '../design/tokens';
@@ -7,17 +7,29 @@ import { useWindowSize } from '../design/windowSize';
 import { BareFrame } from './Frame';
 import { Stack } from './Layout';
 import { Filled, Foot } from './Scrolling';
+import { useOnChange } from './useOnChange';
+
+interface ScrollProps {
+  /** When this changes, the keyboard closes and the top comes back into view. */
+  backToTopOn?: string | number;
+  children: ReactNode;
+}
 
 /** Scrolls its content. With the keyboard open, one tap still reaches a button. */
-export function Scroll({ children }: { children: ReactNode }): ReactElement {
+export function Scroll({ backToTopOn, children }: ScrollProps): ReactElement {
+  const view = useRef<ScrollView>(null);
+  useOnChange(backToTopOn, () => {
+    Keyboard.dismiss();
+    view.current?.scrollTo({ y: 0, animated: false });
+  });
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={useStyles().scroll}>
+    <ScrollView ref={view} keyboardShouldPersistTaps="handled" tabIndex={0} style={useStyles().scroll}>
       {children}
     </ScrollView>
   );
 }
 
-interface PageProps {
+interface PageProps extends ScrollProps {
   title: string;
   /** At most 560 px wide, as a form is. */
   narrow?: boolean;
@@ -25,10 +37,9 @@ interface PageProps {
   fixed?: boolean;
   /** Stays at the foot, for the main action. */
   footer?: ReactNode;
-  children: ReactNode;
 }
 
-export function Page({ title, narrow, fixed, footer, children }: PageProps): ReactElement {
+export function Page({ title, narrow, fixed, footer, backToTopOn, children }: PageProps): ReactElement {
   const styles = useStyles();
   const { gutter, short } = useWindowSize();
   const column = [
@@ -42,7 +53,7 @@ export function Page({ title, narrow, fixed, footer, children }: PageProps): Rea
   );
   return (
     <BareFrame title={title}>
-      {fixed ? <Filled>{content}</Filled> : <Scroll>{content}</Scroll>}
+      {fixed ? <Filled>{content}</Filled> : <Scroll backToTopOn={backToTopOn}>{content}</Scroll>}
       {footer ? (
         <View style={styles.footer}>
           <Foot>

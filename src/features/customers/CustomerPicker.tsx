@@ -62,6 +62,7 @@ export function CustomerPicker({ onPick, onClose, existingOnly }: CustomerPicker
         </Inline>
         <Notice text={adding.error} />
         <List
+          backToTopOn={text}
           state={found}
           keyOf={(customer) => customer.id}
           renderRow={(customer) => <CustomerRow customer={customer} onPress={() => onPick(customer)} />}

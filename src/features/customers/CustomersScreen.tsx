@@ -105,6 +105,7 @@ export function CustomersScreen(props: CustomersScreenProps): ReactElement {
       </CustomerFilters>
       <Notice tone="accent" text={contactProblem} />
       <List
+        backToTopOn={JSON.stringify(search)}
         state={props.customers}
         keyOf={(customer) => customer.id}
         renderRow={(customer) => (

@@ -99,7 +99,7 @@ export function ExpensesScreen({
         />
       </Inline>
       <List
-        key={from}
+        backToTopOn={from}
         state={expenses}
         keyOf={({ id }) => id}
         renderRow={renderRow}

@@ -70,8 +70,7 @@ export function OrdersScreen({
         {totals === undefined ? ' ' : totalsText(totals)}
       </Text>
       <List
-        // Another filter starts at the top.
-        key={JSON.stringify(filter)}
+        backToTopOn={JSON.stringify(filter)}
         state={orders}
         keyOf={(order) => order.id}
         renderRow={(order) => (

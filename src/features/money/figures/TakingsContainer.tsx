@@ -39,6 +39,7 @@ export function TakingsContainer(params: { day?: Day }): ReactElement {
         </Fact>
       </Card>
       <List
+        backToTopOn={figure}
         state={usePaged(listTakings, { day, figure, after: undefined })}
         keyOf={({ id }) => id}
         renderRow={(sum) => <SumRow sum={sum} />}

@@ -24,10 +24,9 @@ export function QuickOrderScreen(props: TicketProps): ReactElement {
   const { wide, gutter } = useWindowSize();
   const title = t('common.screens.quickOrder');
   if (!wide) {
-    // The key takes the page back to its top, where the products are, after each sale.
     return (
       <Page
-        key={props.lastSale?.order.id}
+        backToTopOn={props.lastSale?.order.id}
         title={title}
         narrow
         footer={

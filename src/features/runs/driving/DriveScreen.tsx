@@ -228,9 +228,8 @@ export function DriveScreen(props: DriveScreenProps): ReactElement {
         detail={atHand}
       />
     );
-  // The key takes the page back to its top, where the card is, when another stop is picked from the list.
   return (
-    <Page key={driving.selling ? 'sale' : driving.chosenId} title={title} narrow>
+    <Page backToTopOn={driving.selling ? 'sale' : driving.chosenId} title={title} narrow>
       {progress}
       {atHand}
       <Section title={t('runs.drive.stops')}>{stops}</Section>

@@ -124,6 +124,7 @@ export function DriverRecordScreen(props: DriverRecordScreenProps): ReactElement
   const summary = <Summary {...props} />;
   const runs = (
     <List
+      backToTopOn={wide ? JSON.stringify([props.driverId, props.range]) : undefined}
       state={props.runs}
       keyOf={({ run }) => run.id}
       renderRow={(detail) => <PastRunRow detail={detail} onPress={() => props.onOpen(detail.run.id)} />}
