@@ -1,5 +1,13 @@
 import type { FileStore } from '../services/devices';
-import { blobSource, browserFolder, entriesOf, placeOf, storedBlob, unlessMissing } from './browserStorage';
+import {
+  blobSource,
+  browserFolder,
+  entriesOf,
+  placeOf,
+  storedBlob,
+  streamSink,
+  unlessMissing,
+} from './browserStorage';
 
 /** Browsers have this for an origin's private files, but TypeScript's DOM types do not yet. */
 type Movable = FileSystemFileHandle & { move(to: FileSystemDirectoryHandle, name: string): Promise<void> };
@@ -11,8 +19,7 @@ export const files: FileStore = {
   },
   async create(path) {
     const [folder, name] = await placeOf(path);
-    const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
-    return { write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>), close: () => stream.close() };
+    return streamSink(await (await folder.getFileHandle(name, { create: true })).createWritable());
   },
   list: async (folder) => (await entriesOf(await browserFolder(folder))).map(({ name }) => name),
   async move(from, to) {

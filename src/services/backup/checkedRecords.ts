@@ -4,6 +4,7 @@ import { randomHex, type Devices, type FileSink } from '../devices';
 import { withFile } from '../files';
 import type { Bundle } from './bundle';
 import { counting, type Pace } from './pace';
+import { readingAhead } from './readingAhead';
 import { readRecords, RecordReader, type RecordBatch } from './readRecords';
 
 /** Files that are being read for a restore. Whatever is here at launch was left by a kill. */
@@ -50,14 +51,19 @@ export class CheckedRecords {
     return withFile(devices.files, this.path, async (source) => {
       const advance = counting(pace, source.size);
       const decoder = new TextDecoder();
+      const left = batches.values();
       let offset = 0;
-      for (const { collection, length, hash } of batches) {
-        const bytes = await source.read(offset, length);
-        demand((await devices.hashBytes(bytes)) === hash, 'backupDamaged');
-        await take(collection, decoder.decode(bytes));
-        offset += length;
-        await advance(length);
-      }
+      await readingAhead(
+        async () => {
+          const batch = left.next().value;
+          if (!batch) return undefined;
+          const bytes = await source.read(offset, batch.length);
+          offset += batch.length;
+          demand((await devices.hashBytes(bytes)) === batch.hash, 'backupDamaged');
+          return { ...batch, json: decoder.decode(bytes) };
+        },
+        ({ collection, json, length }) => take(collection, json).then(() => advance(length)),
+      );
     });
   }
 

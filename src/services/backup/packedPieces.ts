@@ -53,13 +53,15 @@ export class PackedPieces {
     const key = await this.hash(bytes);
     const [crc = crc32(bytes), offset = 0, length = 0, knownHash] = this.known[key] ?? [];
     let packed = knownHash === undefined ? undefined : await this.earlier?.read(offset, length);
+    let packedHash = knownHash;
     if (!packed || (await this.hash(packed)) !== knownHash) {
       await rest();
       packed = await deflatePiece(bytes);
       await rest();
       demand((await this.hash(await inflatePiece(packed))) === key, 'backupUnverified');
+      packedHash = await this.hash(packed);
     }
-    this.made[key] = [crc, this.offset, packed.length, await this.hash(packed)];
+    this.made[key] = [crc, this.offset, packed.length, packedHash];
     this.offset += packed.length;
     await this.sink.write(packed);
     return { packed, size: bytes.length, crc };

@@ -1,3 +1,4 @@
+import type { LinePage } from '../../data/queries/backup';
 import type { Store } from '../../data/store';
 import { sumOf } from '../../domain/quantity';
 import { COLLECTIONS, SCHEMA_VERSION, type Station } from '../../domain/records';
@@ -10,6 +11,7 @@ import { APP_NAME, DATA_ENTRY, MANIFEST_ENTRY, type Manifest } from './format';
 import { blameFullDisk, demandFreeSpace } from './freeSpace';
 import { counting, type Pace } from './pace';
 import { PackedPieces } from './packedPieces';
+import { readingAhead } from './readingAhead';
 import { UNFINISHED_FOLDER } from './storedBackups';
 import { Survey } from './survey';
 import type { Take } from './zip/bytes';
@@ -80,10 +82,14 @@ async function writeData(store: Store, station: Station, put: Put): Promise<void
   for (const collection of COLLECTIONS) {
     if (collection === 'stations') continue;
     await put(`\n],\n"${collection}":[`);
-    for (let after: number | undefined, page; (page = await store.backup.linesAfter(collection, after));) {
-      await put(`${after === undefined ? '' : ','}\n${page.lines}`, page.count);
-      after = page.lastId;
-    }
+    let separator = '';
+    await readingAhead<LinePage>(
+      (last) => store.backup.linesAfter(collection, last?.lastId),
+      async ({ lines, count }) => {
+        await put(`${separator}\n${lines}`, count);
+        separator = ',';
+      },
+    );
   }
   await put('\n]\n}\n');
 }

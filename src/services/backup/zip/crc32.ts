@@ -1,35 +1,28 @@
 const POLYNOMIAL = 0xedb88320;
 
-let tables: [byte: Int32Array, low: Int32Array, high: Int32Array] | undefined;
-
 const shift = (value: number, bits: number): number =>
   bits === 0 ? value : shift(value & 1 ? POLYNOMIAL ^ (value >>> 1) : value >>> 1, bits - 1);
 
-function makeTables(): NonNullable<typeof tables> {
-  const byBits = (bits: number): Int32Array =>
-    Int32Array.from({ length: 256 }, (_, byte) => shift(byte, bits));
-  const paired = (first: Int32Array, second: Int32Array): Int32Array => {
-    const table = new Int32Array(1 << 16);
-    for (let at = 0; at < table.length; at++)
-      table[at] = (first[at & 255] as number) ^ (second[at >> 8] as number);
-    return table;
-  };
-  const byte = byBits(8);
-  return [byte, paired(byBits(32), byBits(24)), paired(byBits(16), byte)];
-}
+const table = (bits: number): Int32Array => Int32Array.from({ length: 256 }, (_, byte) => shift(byte, bits));
+/** One for each byte of a word. Larger tables need fewer look-ups, but fall out of the processor's cache. */
+const TABLES = [table(32), table(24), table(16), table(8)] as const;
 
-/** A zip's checksum, continued from `previous`. It takes four bytes in two look-ups, as Hermes has no JIT. */
+/** A zip's checksum, continued from `previous`. It takes four bytes at a time, as Hermes has no JIT. */
 export function crc32(bytes: Uint8Array, previous = 0): number {
-  const [byByte, low, high] = (tables ??= makeTables());
+  const [first, second, third, last] = TABLES;
   const aligned = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);
   const words = new Int32Array(aligned.buffer, aligned.byteOffset, bytes.length >>> 2);
   let crc = ~previous;
   for (let at = 0, end = words.length; at < end; at++) {
     crc ^= words[at] as number;
-    crc = (low[crc & 65535] as number) ^ (high[crc >>> 16] as number);
+    crc =
+      (first[crc & 255] as number) ^
+      (second[(crc >> 8) & 255] as number) ^
+      (third[(crc >> 16) & 255] as number) ^
+      (last[crc >>> 24] as number);
   }
   for (const byte of bytes.subarray(words.length * 4))
-    crc = (byByte[(crc ^ byte) & 255] as number) ^ (crc >>> 8);
+    crc = (last[(crc ^ byte) & 255] as number) ^ (crc >>> 8);
   return ~crc >>> 0;
 }
 
