@@ -16,7 +16,7 @@ export async function pickLastingFolder(): Promise<ChosenFolder | undefined> {
 }
 
 /** Only a browser needs to ask again. */
-export async function renewFolderPermission(): Promise<void> {}
+export const renewFolderPermission: (folder: ChosenFolder) => Promise<void> = async () => undefined;
 
 export function outsideFolder({ place }: ChosenFolder): OutsideFolder {
   const folder = new Directory(place);

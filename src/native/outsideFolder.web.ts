@@ -9,7 +9,6 @@ type Picker = { showDirectoryPicker(access: typeof WRITE): Promise<Folder> };
 
 const WRITE = { mode: 'readwrite' } as const;
 const STORE = 'folders';
-const PLACE = 'second-copy';
 
 function answerOf<T>(request: IDBRequest<T>): Promise<T> {
   return new Promise((resolve, reject) => {
@@ -28,24 +27,35 @@ async function withHandles<T>(ask: (store: IDBObjectStore) => IDBRequest<T>): Pr
   );
 }
 
-const chosenFolder = (): Promise<Folder> => withHandles((store) => store.get(PLACE) as IDBRequest<Folder>);
+const folderAt = (place: string): Promise<Folder> =>
+  withHandles((store) => store.get(place) as IDBRequest<Folder>);
+
+/** A browser tells no path. A folder that is picked again gets the place that it had, and its files are known. */
+async function placeOf(folder: Folder): Promise<string> {
+  const places = (await withHandles((store) => store.getAllKeys())).map(String);
+  for (const place of places) if (await folder.isSameEntry(await folderAt(place))) return place;
+  return `folder-${places.length}`;
+}
 
 export const hasLastingFolders = (): boolean => 'showDirectoryPicker' in window;
 
 export async function pickLastingFolder(): Promise<ChosenFolder | undefined> {
   const folder = await (window as unknown as Picker).showDirectoryPicker(WRITE).catch(() => undefined);
-  if (folder) await withHandles((store) => store.put(folder, PLACE));
-  return folder && { place: PLACE, name: folder.name };
+  if (!folder) return undefined;
+  const place = await placeOf(folder);
+  await withHandles((store) => store.put(folder, place));
+  return { place, name: folder.name };
 }
 
 /** After a restart a browser may want the user's word again. It asks only in answer to a tap. */
-export async function renewFolderPermission(): Promise<void> {
-  await chosenFolder()
+export async function renewFolderPermission({ place }: ChosenFolder): Promise<void> {
+  await folderAt(place)
     .then((folder) => folder.requestPermission(WRITE))
     .catch(() => undefined);
 }
 
-export function outsideFolder(): OutsideFolder {
+export function outsideFolder({ place }: ChosenFolder): OutsideFolder {
+  const chosenFolder = (): Promise<Folder> => folderAt(place);
   return {
     isReachable: () =>
       chosenFolder()

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Rows } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { useGo } from '../../context/navigation';
 import { useLive } from '../../context/useLive';
@@ -49,9 +50,14 @@ export function BackupAgeRow({
   return <Row {...shared} title={ageText(status)} detail={detail} icon="shield" tone={tone} />;
 }
 
-/** The age of the last backup file, as a row that leads to Backup. */
-export function BackupAge(): ReactElement | null {
+/** The age of the last backup file, as a row that leads to Backup. It has one place when `urgent`, and one when not. */
+export function BackupAge({ urgent = false }: { urgent?: boolean }): ReactElement | null {
   const go = useGo();
   const { data: status } = useLive(backupStatus);
-  return status ? <BackupAgeRow status={status} onPress={() => go.to('Backup')} /> : null;
+  if (!status || urgent !== (status.damaged || status.secondCopy?.trouble !== undefined)) return null;
+  return (
+    <Rows>
+      <BackupAgeRow status={status} onPress={() => go.to('Backup')} />
+    </Rows>
+  );
 }

@@ -61,7 +61,7 @@ export const backup = {
     missing: 'The backup folder “{{name}}” is missing',
     missingHint: 'Put the card or stick back in, then tap Copy now on Backup.',
     full: 'The backup folder “{{name}}” is full or faulty',
-    fullHint: 'Free some space there, or choose another folder on Backup.',
+    fullHint: 'Free some space there or choose another folder, then tap Copy now on Backup.',
     failed: 'No backup was made for “{{name}}”',
     failedHint: 'Tap Copy now on Backup to see why.',
   },

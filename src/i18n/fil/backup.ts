@@ -59,7 +59,7 @@ export const backup = {
     missing: 'Nawawala ang backup folder na “{{name}}”',
     missingHint: 'Ibalik ang card o USB, saka pindutin ang “Kopyahin na” sa Backup.',
     full: 'Puno o may sira ang backup folder na “{{name}}”',
-    fullHint: 'Magbakante ng space doon, o pumili ng ibang folder sa Backup.',
+    fullHint: 'Magbakante ng space doon o pumili ng ibang folder, saka pindutin ang “Kopyahin na” sa Backup.',
     failed: 'Walang nagawang backup para sa “{{name}}”',
     failedHint: 'Pindutin ang “Kopyahin na” sa Backup para malaman kung bakit.',
   },

@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { crc32 as zlibCrc32 } from 'node:zlib';
 import { describe, expect, it, vi } from 'vitest';
@@ -7,12 +7,11 @@ import { contents, exported, restore, unpack } from '../../../test/support/bundl
 import { busyStation, photo } from '../../../test/support/busyStation';
 import { nodeConnection } from '../../../test/support/nodeConnection';
 import { scratchFolder } from '../../../test/support/scratchFolder';
-import { freshInstall, refusal, STAFF, testStation } from '../../../test/support/station';
+import { freshInstall, refusal, STAFF } from '../../../test/support/station';
 import { readsThrough } from '../../data/soundness';
 import { readWhole, receiptPath, writeWhole } from '../files';
 import { exportBackup } from './exporting';
 import type { Watch } from './pace';
-import { keepSecondCopy, makeSecondCopy, setSecondCopyFolder } from './secondCopy';
 import { backupStatus } from './status';
 import { crc32, joinCrc32 } from './zip/crc32';
 import * as workers from './zip/workers';
@@ -117,100 +116,4 @@ it('finds a spoiled page of any table or index by reading in short steps', async
     expect(await reads(Buffer.from(sound).fill(255, (rootpage - 1) * 4096, rootpage * 4096)), name).toBe(
       false,
     );
-});
-
-describe('the second copy', () => {
-  async function stationWithCard() {
-    const app = await testStation();
-    const card = join(scratchFolder(), 'card');
-    mkdirSync(card);
-    await app.call(setSecondCopyFolder, { place: card, name: 'Card' });
-    const lull = (time: string) => (
-      app.setClock(`2027-01-${time}`),
-      keepSecondCopy(app, {}, { ifDue: true })
-    );
-    const onCard = () =>
-      readdirSync(card)
-        .map((name) => name.replace(/^test-station-2027-01-|00\.akback$/g, ''))
-        .sort();
-    const status = async () => (await app.call(backupStatus, undefined)).secondCopy;
-    return { ...app, card, lull, onCard, status };
-  }
-
-  it('is not written before the owner has chosen a folder, nor after stopping', async () => {
-    const app = await stationWithCard();
-    await app.call(setSecondCopyFolder, undefined);
-    await app.lull('15T09:00');
-    await app.call(makeSecondCopy, {});
-    expect([app.onCard(), await app.status()]).toEqual([[], undefined]);
-  });
-
-  it('is written once a day and again after closing, and the last three days are kept', async () => {
-    const app = await stationWithCard();
-    const strangers = ['photo.jpg', 'test-station-2020-01-01-090000.akback'];
-    for (const name of strangers) writeFileSync(join(app.card, name), 'not ours');
-    for (const time of ['15T09:00', '16T09:00', '17T09:00', '18T09:00', '18T12:00']) await app.lull(time);
-    await app.sell(1);
-    app.setClock('2027-01-18T19:00');
-    await app.call(makeSecondCopy, {});
-    expect(app.onCard()).toEqual([
-      '16-0900',
-      '17-0900',
-      '18-1900',
-      'photo.jpg',
-      'test-station-2020-01-01-0900',
-    ]);
-    const other = await freshInstall();
-    await restore(other.gate, readFileSync(join(app.card, 'test-station-2027-01-18-190000.akback')));
-    expect(await contents(other)).toEqual(await contents(app));
-    expect(await app.call(backupStatus, undefined)).toMatchObject({
-      lastBackupAt: '2027-01-18T11:00:00.000Z',
-    });
-  });
-
-  it("never removes another station's files, though it has the same name", async () => {
-    const app = await stationWithCard();
-    await app.lull('15T09:00');
-    await restore(app.gate, await exported((await testStation()).gate));
-    for (const day of [15, 16, 17, 18]) await app.lull(`${day}T10:00`);
-    expect(app.onCard()).toEqual(['15-0900', '16-1000', '17-1000', '18-1000']);
-  });
-
-  it('says that the card is missing, until it is back', async () => {
-    const app = await stationWithCard();
-    renameSync(app.card, `${app.card}-out`);
-    await expect(app.lull('15T09:00')).rejects.toMatchObject(refusal('folderMissing'));
-    expect(await app.status()).toMatchObject({ trouble: 'missing' });
-    renameSync(`${app.card}-out`, app.card);
-    await app.lull('15T09:05');
-    expect(await app.status()).toEqual({ folderName: 'Card', lastAt: '2027-01-15T01:05:00.000Z' });
-  });
-
-  it.each<[string, (bytes: Buffer) => Buffer]>([
-    ['is cut short', (bytes) => bytes.subarray(0, 100)],
-    ['has one wrong bit', (bytes) => bytes.fill(bytes[500]! ^ 1, 500, 501)],
-  ])('keeps the older files and says so when the new one %s', async (_how, spoil) => {
-    const app = await stationWithCard();
-    for (const day of [15, 16, 17]) await app.lull(`${day}T09:00`);
-    const folder = app.devices.outsideFolder({ place: app.card, name: '' });
-    const copyIn = async (path: string) => {
-      await folder.copyIn(path);
-      const copy = join(app.card, path.split('/')[1]!);
-      return void writeFileSync(copy, spoil(readFileSync(copy)));
-    };
-    app.devices.outsideFolder = () => ({ ...folder, copyIn });
-    await expect(app.lull('18T09:00')).rejects.toMatchObject(refusal('folderCopyFailed'));
-    expect(app.onCard()).toEqual(['15-0900', '16-0900', '17-0900']);
-    expect(await app.call(backupStatus, undefined)).toMatchObject({
-      days: 1,
-      secondCopy: { trouble: 'full' },
-    });
-  });
-
-  it('does not take one dated in the future for today’s', async () => {
-    const app = await stationWithCard();
-    await app.lull('30T09:00');
-    await app.lull('15T09:00');
-    expect(app.onCard()).toEqual(['15-0900', '30-0900']);
-  });
 });

@@ -21,6 +21,7 @@ export interface MadeBackup extends BackupFile {
   name: string;
   station: Station;
   exportedAt: string;
+  records: number;
 }
 
 /** Such as "agos-water-station-2027-01-15-090000.akback", which any card or chat app accepts. */
@@ -35,7 +36,7 @@ export async function makeBackup(ledger: Ledger, watch: Watch, folder: string): 
   await settleRestore(repository, devices.files);
   return readSnapshot(ledger, watch, async ({ store, paceOf }) => {
     const plan = await planBundle(store, devices, false, paceOf('writing'));
-    const { station, manifest } = plan;
+    const { station, manifest, records } = plan;
     const name = fileName(station.name, manifest.exportedAt);
     const paces = [paceOf('writing'), paceOf('verifying')] as const;
     const { path, missingImages } = await writeBundle(
@@ -46,7 +47,7 @@ export async function makeBackup(ledger: Ledger, watch: Watch, folder: string): 
       paces,
     );
     const bytes = (await sizeOf(devices.files, path)) ?? 0;
-    return { path, name, bytes, missingImages, station, exportedAt: manifest.exportedAt };
+    return { path, name, bytes, missingImages, station, records, exportedAt: manifest.exportedAt };
   });
 }
 

@@ -2,7 +2,7 @@ import { dayOf, daysBetween, type Day } from '../../domain/days';
 import { read } from '../useCase';
 import { listCopies, type DailyCopy } from './ledgerFile/dailyCopies';
 import { damageMark } from './ledgerFile/damage';
-import { latestWritten, secondCopyState, type CopyTrouble } from './secondCopy';
+import { latestWritten, secondCopyState, type CopyTrouble } from './secondCopyState';
 import { listStoredBackups, type StoredBackups } from './storedBackups';
 
 export const BACKUP_WARNING_DAYS = 7;

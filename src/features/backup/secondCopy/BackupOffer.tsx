@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
+import { Section } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { useMay } from '../../../context/session';
 import { t } from '../../../i18n';
@@ -9,11 +10,25 @@ import { exportBackup } from '../../../services/backup/exporting';
 import { JobProgress } from '../longWork/JobProgress';
 import { useJob } from '../longWork/useJob';
 import { bundleFile } from '../useExport';
+import { useSecondCopy } from './useSecondCopy';
 
-/** For the screen that shows a saved close. Where no folder lasts, it offers the owner the share sheet. */
-export function BackupOffer(): ReactElement | null {
+/** The copy that closing has started, if the owner has chosen a folder. */
+function FolderCopy(): ReactElement | null {
+  const flow = useSecondCopy();
+  if (!flow.progress && !flow.error) return null;
+  return (
+    <Section title={t('backup.work.name.secondCopy')}>
+      <JobProgress {...flow} />
+      <Notice text={flow.error} testID="second-copy-error">
+        <Button label={t('common.retry')} kind="plain" tone="danger" onPress={flow.copyNow} />
+      </Notice>
+    </Section>
+  );
+}
+
+function ShareOffer(): ReactElement | null {
   const job = useJob('backup', exportBackup, { faultText: t('backup.exporting.failed'), fileOf: bundleFile });
-  if (!useMay('manage') || hasLastingFolders()) return null;
+  if (!useMay('manage')) return null;
   return (
     <>
       <Button
@@ -27,4 +42,9 @@ export function BackupOffer(): ReactElement | null {
       <Notice text={job.error} />
     </>
   );
+}
+
+/** For the screen that shows a saved close. Where no folder lasts, it offers the owner the share sheet. */
+export function BackupOffer(): ReactElement {
+  return hasLastingFolders() ? <FolderCopy /> : <ShareOffer />;
 }

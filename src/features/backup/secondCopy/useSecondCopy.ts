@@ -3,6 +3,7 @@ import { errorText, t } from '../../../i18n';
 import { hasLastingFolders, pickLastingFolder, renewFolderPermission } from '../../../native/outsideFolder';
 import type { Progress } from '../../../services/backup/pace';
 import { makeSecondCopy, setSecondCopyFolder } from '../../../services/backup/secondCopy';
+import { secondCopyState } from '../../../services/backup/secondCopyState';
 import type { Gate } from '../../../services/gate';
 import { cancelJob, startJob, useJobs } from '../longWork/jobs';
 import { useLongWork } from '../restore/useLongWork';
@@ -43,7 +44,12 @@ export function useSecondCopy(): SecondCopyFlow {
         await gate.call(setSecondCopyFolder, folder);
         startSecondCopy(gate);
       }),
-    copyNow: () => set(() => renewFolderPermission().then(() => startSecondCopy(gate))),
+    copyNow: () =>
+      set(async () => {
+        const { folder } = await secondCopyState(gate.devices.files);
+        if (folder) await renewFolderPermission(folder);
+        startSecondCopy(gate);
+      }),
     stop() {
       cancelJob('secondCopy');
       set(() => gate.call(setSecondCopyFolder, undefined));

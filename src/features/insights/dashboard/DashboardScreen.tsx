@@ -79,9 +79,7 @@ function RunsAndAlerts({
         )}
         <StockAlerts />
         <MaintenanceAlerts />
-        <Rows>
-          <BackupAge />
-        </Rows>
+        <BackupAge />
       </Section>
     </Columns>
   );
@@ -92,6 +90,7 @@ export function DashboardScreen({ figures, runs, go }: DashboardScreenProps): Re
   const data = useDeferredValue(runs.data);
   return (
     <>
+      <BackupAge urgent />
       {!figures.hasSales && <FirstSteps hasProducts={figures.hasProducts} go={go} />}
       <Section title={fullDayText(figures.today)} action={<CloseDayButton />}>
         <FigureTiles figures={figures} go={go} />

@@ -120,6 +120,20 @@ describe('daily copies', () => {
     await app.close();
   });
 
+  it('are made on a new day in an app that is left open, with nothing saved', async () => {
+    const device = await deviceAfter(1);
+    const app = await device.launch();
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    scheduleDailyCopies(device.storage, app);
+    await vi.advanceTimersByTimeAsync(QUIET_MS);
+    await vi.waitFor(() => expect(vi.getTimerCount()).toBe(1));
+    device.nextDay();
+    await vi.advanceTimersByTimeAsync(60 * 60_000);
+    await vi.waitFor(async () => expect(await device.copyDays()).toEqual([2, 1]), 30_000);
+    await app.close();
+  });
+
   it('are not replaced by a damaged ledger, which is reported instead', async () => {
     const device = await deviceAfter(2);
     device.spoilIndex();

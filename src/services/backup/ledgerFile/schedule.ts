@@ -15,7 +15,7 @@ type Chore = 'dailyCopy' | 'secondCopy';
 /** Runs a chore where the user can see it and cancel it. */
 export type ShowChore = (chore: Chore, work: (watch: Watch) => Promise<void>) => Promise<void>;
 
-/** Makes each day's copies in the first lull after launch or after a save, also when the app stays open for weeks. */
+/** Makes each day's copies in the first lull after launch or after a save. While nothing is saved, it looks hourly. */
 export function scheduleDailyCopies(
   storage: Storage,
   { repository, connection }: OpenLedger,
@@ -45,11 +45,12 @@ export function scheduleDailyCopies(
     for (const [chore, work] of chores)
       if (!resting.has(chore)) await show(chore, work).catch((error: unknown) => rest(chore, error));
     working = false;
+    lookIn(timer === fired ? RETRY_MS : QUIET_MS);
   };
-  const awaitLull = (): void => {
+  const lookIn = (milliseconds: number): void => {
     clearTimeout(timer);
-    timer = setTimeout(() => void doChores(), QUIET_MS);
+    timer = setTimeout(() => void doChores(), milliseconds);
   };
-  repository.onCommit(awaitLull);
-  awaitLull();
+  repository.onCommit(() => lookIn(QUIET_MS));
+  lookIn(QUIET_MS);
 }
