@@ -18,7 +18,13 @@ import { followGate, LedgerProvider } from './src/context/LedgerProvider';
 import { loadFonts } from './src/design/fonts';
 import { SchemeContext } from './src/design/theme';
 import { PALETTES } from './src/design/tokens';
-import { JobSign, RecoveryContainer, RestoredNotice, UpgradeScreen } from './src/features/backup';
+import {
+  JobSign,
+  keepOfferingBackup,
+  RecoveryContainer,
+  RestoredNotice,
+  UpgradeScreen,
+} from './src/features/backup';
 import { t } from './src/i18n';
 import { letScreenDraw, whileAwake } from './src/native/awake';
 import { readFirstScreen } from './src/navigation/firstScreen';
@@ -58,6 +64,7 @@ async function launch(): Promise<Launch> {
   const gate = ledger.value;
   const profileId = useDeviceSettings.getState().lastProfileId;
   followGate(gate);
+  keepOfferingBackup();
   // A profile with a PIN is refused here, and the profile list then asks for it.
   if (profileId !== undefined) await gate.signIn({ profileId }).catch(() => undefined);
   await readFirstScreen(gate);

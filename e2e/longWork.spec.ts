@@ -50,7 +50,7 @@ async function sell(page: Page, number: number) {
   await expect(byId(page, 'order-saved')).toContainText(`#${number}`);
 }
 
-test('an export goes on through a sale and a change of profile, and waits for the owner', async ({
+test('an export goes on through a sale and a change of profile, and waits for the owner past a reload', async ({
   page,
 }) => {
   await startFromBundle(page, await stationBackup());
@@ -65,10 +65,14 @@ test('an export goes on through a sale and a change of profile, and waits for th
   await expect(byId(page, 'work-sign')).toHaveCount(0);
   await expect(byId(page, 'work-ready')).toHaveCount(0);
 
+  await page.reload();
   await switchProfile(page, 'Owner');
   const downloading = page.waitForEvent('download');
   await byId(page, 'work-ready').click();
   const atStart = await unpack(readFileSync(await (await downloading).path()));
+  await expect(byId(page, 'work-ready')).toHaveCount(0);
+  await page.reload();
+  await expect(byId(page, 'profile-pill')).toBeVisible();
   await expect(byId(page, 'work-ready')).toHaveCount(0);
   const { data } = await unpack(await exportFile(page));
   expect(data.orders).toHaveLength(atStart.data.orders!.length + 1);

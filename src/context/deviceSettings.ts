@@ -19,6 +19,8 @@ export interface DeviceSettings {
   /** The latest day that the clock has shown, or the last one that a user said was right. */
   latestDay?: Day;
   draft?: TicketDraft;
+  /** The path of a backup file that is ready, until it has been handed over. */
+  unsentBackup?: string;
   /** Earlier days chosen for paper entries, by form. They last until midnight or a change of profile. */
   entryDays?: { chosenOn: Day; profileId: number; days: Record<string, Day | undefined> };
 }

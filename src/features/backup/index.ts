@@ -7,6 +7,7 @@ export { RestoredNotice } from './restore/RestoredNotice';
 export { JobProgress } from './longWork/JobProgress';
 export { runJob, useSaveWaits } from './longWork/jobs';
 export { JobSign } from './longWork/JobSign';
+export { keepOfferingBackup } from './longWork/unsentBackup';
 export { useJob, type JobRunner } from './longWork/useJob';
 export { BackupOffer } from './secondCopy/BackupOffer';
 export { startSecondCopy as backUpAfterClosing } from './secondCopy/useSecondCopy';

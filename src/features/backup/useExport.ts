@@ -23,7 +23,7 @@ export interface ExportFlow {
   saveToFolder?(path: string): void;
 }
 
-export const bundleFile = ({ path }: BackupFile): MadeFile => ({ path, mimeType: BUNDLE_TYPE });
+export const bundleFile = ({ path }: Pick<BackupFile, 'path'>): MadeFile => ({ path, mimeType: BUNDLE_TYPE });
 
 function madeText({ missingImages }: BackupFile): string {
   if (missingImages === 0) return t('backup.exporting.made');

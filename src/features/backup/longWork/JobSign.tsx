@@ -23,12 +23,13 @@ import {
   type Job,
   type JobKind,
 } from './jobs';
+import { percentOf } from './percent';
 
-function Running({ kind, progress: { fraction } }: { kind: JobKind; progress: Progress }): ReactElement {
+function Running({ kind, progress }: { kind: JobKind; progress: Progress }): ReactElement {
   const styles = useStyles();
   const { wide } = useWindowSize();
   const name = t(`backup.work.name.${kind}`);
-  const number = Math.floor(fraction * 100);
+  const number = percentOf(kind, progress);
   const paused = useSaveWaits();
   const text = paused
     ? t(wide ? 'backup.work.paused' : 'backup.work.pausedShort')
@@ -37,9 +38,7 @@ function Running({ kind, progress: { fraction } }: { kind: JobKind; progress: Pr
       : t('backup.percent', { number });
   return (
     <View style={[styles.sign, paused && styles.paused]} testID="work-sign">
-      {wide && (
-        <Icon name={paused ? 'pause-circle' : 'refresh-cw'} tone={paused ? 'accent' : 'onBar'} size={16} />
-      )}
+      <Icon name={paused ? 'pause-circle' : 'refresh-cw'} tone={paused ? 'accent' : 'onBar'} size={16} />
       <Text look="caption" tone={paused ? 'accent' : 'onBar'} numberOfLines={1}>
         {text}
       </Text>

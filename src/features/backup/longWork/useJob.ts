@@ -28,7 +28,7 @@ interface Options<Output> {
 export function useJob<Input extends Watch | undefined, Output>(
   kind: JobKind,
   task: Task<Input, Output>,
-  { faultText, fileOf }: Options<Output>,
+  { faultText, fileOf }: Options<NoInfer<Output>>,
 ): JobRunner<NonNullable<Input>, Output> {
   const gate = useGate();
   const job = useJobs((jobs) => jobs[kind]);
