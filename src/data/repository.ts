@@ -12,6 +12,15 @@ export interface Snapshot {
   idle(): Promise<void>;
 }
 
+export interface SnapshotOptions {
+  whileCopying?: OnProgress;
+  /**
+   * For work that can start again, and whose statements are all short. Where a snapshot is a copy of the whole
+   * ledger, the work first reads the ledger itself, and the copy is made only if a save comes meanwhile.
+   */
+  restartable?: boolean;
+}
+
 /** The only way to the stored records. All work takes its turn in one queue. */
 export interface Repository {
   read<T>(work: (store: Store) => Promise<T>): Promise<T>;
@@ -25,7 +34,7 @@ export interface Repository {
   /** A write of the app's own notes, such as the time of the last backup. It is not the station's work. */
   note<T>(work: (store: Store) => Promise<T>): Promise<T>;
   /** Long reading that holds up no write, and sees none. Without a snapshot to be had, it holds the queue. */
-  snapshot<T>(work: (snapshot: Snapshot) => Promise<T>, whileCopying?: OnProgress): Promise<T>;
+  snapshot<T>(work: (snapshot: Snapshot) => Promise<T>, options?: SnapshotOptions): Promise<T>;
   idle(): Promise<void>;
   /** Returns a function that stops the listening. */
   onCommit(listener: () => void): () => void;
@@ -35,6 +44,8 @@ export interface Repository {
 }
 
 const SLOW_MS = 300;
+
+class LedgerChanged extends Error {}
 
 const SETTINGS = [
   // A commit waits for the disk, so that an acknowledged sale survives a brownout.
@@ -70,6 +81,7 @@ export async function openRepository(
   const queue = new Queue();
   const listeners = new Set<() => void>();
   let keysOn = false;
+  let writes = 0;
   let tellSlow: ((waiting: boolean) => void) | undefined;
 
   function inTurn<T>(work: () => Promise<T>): Promise<T> {
@@ -85,6 +97,7 @@ export async function openRepository(
   // Keys go back on before the next write, not after the commit, where a failure would report a done write as lost.
   function commit<T>(withKeys: boolean, work: (store: Store) => Promise<T>, around?: Around): Promise<T> {
     return inTurn(async () => {
+      writes++;
       if (withKeys !== keysOn) await connection.execute(`PRAGMA foreign_keys = ${withKeys}`);
       keysOn = withKeys;
       const result = await inTransaction(connection, () => work(store), around);
@@ -92,6 +105,24 @@ export async function openRepository(
       for (const listener of listeners) listener();
       return result;
     });
+  }
+
+  const snapshotOn = (frozen: Connection): Snapshot => ({
+    store: createStore(frozen),
+    connection: frozen,
+    idle: () => queue.idle(),
+  });
+
+  /** The ledger itself, a statement a turn, for as long as nothing is written. */
+  function untilWritten(): Connection {
+    const before = writes;
+    const run = <T>(statement: () => Promise<T>): Promise<T> =>
+      inTurn(() => (writes === before ? statement() : Promise.reject(new LedgerChanged())));
+    return {
+      query: (sql, params) => run(() => connection.query(sql, params)),
+      execute: (sql) => run(() => connection.execute(sql)),
+      close: async () => undefined,
+    };
   }
 
   return {
@@ -105,13 +136,18 @@ export async function openRepository(
     },
     note: (work) => commit(true, work),
     replace: (work) => commit(false, work),
-    async snapshot(work, whileCopying) {
+    async snapshot(work, { whileCopying, restartable } = {}) {
       // It follows the saves that were asked for before it, but takes no turn, since a copy is long.
       await inTurn(async () => undefined);
+      try {
+        if (restartable && connection.exclusive) return await work(snapshotOn(untilWritten()));
+      } catch (error) {
+        if (!(error instanceof LedgerChanged)) throw error;
+      }
       const frozen = await connection.snapshot?.(whileCopying);
       if (!frozen) return inTurn(() => work({ store, connection, idle: async () => undefined }));
       try {
-        return await work({ store: createStore(frozen), connection: frozen, idle: () => queue.idle() });
+        return await work(snapshotOn(frozen));
       } finally {
         await frozen.close();
       }

@@ -1,4 +1,4 @@
-import type { Repository, Snapshot } from '../../data/repository';
+import type { Repository, Snapshot, SnapshotOptions } from '../../data/repository';
 import type { Devices } from '../devices';
 import { backupQueue } from './backupQueue';
 import { blameFullDisk } from './freeSpace';
@@ -35,14 +35,15 @@ export function readSnapshot<T>(
   { repository, devices }: Ledger,
   watch: Watch,
   work: (snapshot: SnapshotWork) => Promise<T>,
+  options?: Pick<SnapshotOptions, 'restartable'>,
 ): Promise<T> {
   return noticingDamage(repository, devices.files, async () => {
-    const copying = givingWay(watch, () => repository.idle(), 'snapshot');
+    const whileCopying = givingWay(watch, () => repository.idle(), 'snapshot');
     return repository
-      .snapshot(
-        ({ store, idle }) => work({ store, paceOf: (stage) => givingWay(watch, idle, stage) }),
-        copying,
-      )
+      .snapshot(({ store, idle }) => work({ store, paceOf: (stage) => givingWay(watch, idle, stage) }), {
+        ...options,
+        whileCopying,
+      })
       .catch((error: unknown) => blameFullDisk(devices.files, error));
   });
 }
@@ -52,6 +53,7 @@ export function fromSnapshot<T>(
   ledger: Ledger,
   watch: Watch,
   work: (snapshot: SnapshotWork) => Promise<T>,
+  options?: Pick<SnapshotOptions, 'restartable'>,
 ): Promise<T> {
-  return inItsTurn(watch, () => readSnapshot(ledger, watch, work));
+  return inItsTurn(watch, () => readSnapshot(ledger, watch, work, options));
 }

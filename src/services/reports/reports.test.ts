@@ -14,6 +14,7 @@ import {
   testStation,
   type TestStation,
 } from '../../../test/support/station';
+import { watchedConnection } from '../../../test/support/watchedConnection';
 import { ReportQueries } from '../../data/queries/reports';
 import type { Order } from '../../domain/records';
 import { MAX_REPORT_ORDERS, periodBefore } from '../../domain/reports/reportRange';
@@ -269,6 +270,28 @@ describe('a report', () => {
     ]);
     await app.repository.close();
   });
+
+  it.each([0, 2, 5, Infinity])(
+    'copies a browser’s ledger only when a sale comes, here after %d statements, and shows one moment',
+    async (statements) => {
+      const { real, connection, watching } = watchedConnection();
+      const snapshot = vi.fn(real.snapshot);
+      const app = await testStation({ ...connection, snapshot, exclusive: true });
+      await app.sell(1);
+      let [seen, sale]: [number, unknown] = [0, undefined];
+      const { summary, records } = await watching(
+        ({ sql }) => void (sql.includes('_day') && seen++ === statements && (sale = app.sell(2))),
+        () => report(app),
+      );
+      await sale;
+      const [pesos, sales] = sale ? [75, 2] : [25, 1];
+      expect(sale !== undefined).toBe(statements < Infinity);
+      expect(snapshot).toHaveBeenCalledTimes(sales - 1);
+      expect(summary).toMatchObject({ Sales: pesos, Collected: pesos });
+      expect(records('Orders Ledger')).toHaveLength(sales);
+      expect(records('Money Received')).toHaveLength(sales);
+    },
+  );
 
   it('leaves no part of a file when it is cancelled, and keeps the last report', async () => {
     const app = await testStation();

@@ -1,7 +1,7 @@
 import type { DayRange } from '../../domain/days';
 import { checkRange, checkReportSize, MAX_REPORT_ORDERS } from '../../domain/reports/reportRange';
 import { demandFreeSpace } from '../backup/freeSpace';
-import { fromSnapshot } from '../backup/longWork';
+import { fromSnapshot, type SnapshotWork } from '../backup/longWork';
 import { between, type Watch } from '../backup/pace';
 import { UNFINISHED_FOLDER } from '../backup/storedBackups';
 import { closing, emptyFolder } from '../files';
@@ -35,7 +35,7 @@ export const exportReport = task('manage', async (context, { range, words, ...wa
   const { devices, today } = context;
   const { files } = devices;
   const path = `${REPORTS_FOLDER}/report-${checkRange(range).from}-to-${range.to}.xlsx`;
-  await fromSnapshot(context, watch, async ({ store, paceOf }) => {
+  const write = async ({ store, paceOf }: SnapshotWork): Promise<void> => {
     const pace = paceOf('reading');
     const facts = await readFacts(store, range, today, between(pace, 0, FACTS_SHARE));
     await demandFreeSpace(files, facts.orders * BYTES_AN_ORDER);
@@ -54,6 +54,7 @@ export const exportReport = task('manage', async (context, { range, words, ...wa
     } finally {
       await files.remove(UNFINISHED);
     }
-  });
+  };
+  await fromSnapshot(context, watch, write, { restartable: true });
   return path;
 });
