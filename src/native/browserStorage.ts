@@ -47,7 +47,7 @@ export function streamSink(stream: FileSystemWritableFileStream): FileSink {
   const waiting = new Uint8Array(TRIP_BYTES);
   let filled = 0;
   async function flush(): Promise<void> {
-    await stream.write(waiting.subarray(0, filled));
+    await stream.write(waiting.slice(0, filled));
     filled = 0;
   }
   return {
